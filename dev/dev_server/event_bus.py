@@ -1,0 +1,22 @@
+import asyncio
+from collections.abc import AsyncIterator
+
+from evencall.events.schemas import Event
+
+
+class InProcessEventBus:
+    def __init__(self) -> None:
+        self._loop_by_queue: dict[asyncio.Queue[Event], asyncio.AbstractEventLoop] = {}
+
+    def publish_event(self, event: Event) -> None:
+        for queue, loop in list(self._loop_by_queue.items()):
+            loop.call_soon_threadsafe(queue.put_nowait, event)
+
+    async def subscribe_to_events(self) -> AsyncIterator[Event]:
+        queue: asyncio.Queue[Event] = asyncio.Queue()
+        self._loop_by_queue[queue] = asyncio.get_running_loop()
+        try:
+            while True:
+                yield await queue.get()
+        finally:
+            del self._loop_by_queue[queue]

@@ -1,0 +1,14 @@
+"""Runs each job in a thread of this process. Set `runtime` once the app exists."""
+
+from threading import Thread
+
+from evencall.adapters.interfaces import JobName
+from evencall.jobs import QUEUED_JOBS
+from evencall.runtime import Runtime
+
+
+class ThreadJobQueue:
+    runtime: Runtime
+
+    def enqueue_job(self, name: JobName, record_id: str) -> None:
+        Thread(target=QUEUED_JOBS[name], args=(self.runtime, record_id), daemon=True).start()

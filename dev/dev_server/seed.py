@@ -1,0 +1,153 @@
+"""Sample data, dated relative to today."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from dateutil.relativedelta import relativedelta
+from sqlalchemy import select
+
+from dev_server import accounts
+from dev_server.identity_provider import build_account_claims
+from evencall.auth.id_tokens import Identity
+from evencall.auth.service import upsert_user
+from evencall.contexts import MemberContext, UserContext
+from evencall.domain.availability import TimeOffType
+from evencall.domain.dates import ONE_DAY, DateRange, format_month
+from evencall.domain.slots import AssignmentUpdates, Slot
+from evencall.groups.schemas import CreateGroupInput
+from evencall.groups.service import create_group
+from evencall.members.creation import create_member
+from evencall.models.history import ChangeKind
+from evencall.models.member import Member
+from evencall.models.schedule import MonthSchedule, MonthStatus
+from evencall.models.time_off import ApprovalStatus, TimeOff
+from evencall.models.user import User
+from evencall.permissions import Role
+from evencall.positions.queries import list_positions
+from evencall.runtime import Transaction
+from evencall.schedules.snapshot import load_snapshot
+from evencall.schedules.writer import write_assignments
+
+TIME_OFF_INTERVAL_DAYS = 12
+TIME_OFF_DURATION_DAYS = 4
+
+
+def seed_database(transaction: Transaction) -> None:
+    """Do nothing if the database already has a user."""
+    if transaction.session.scalar(select(User.id).limit(1)):
+        return
+    today = transaction.now.date()
+    end_of_month = today + relativedelta(day=31)
+    _seed_cardiology(transaction, DateRange(today + relativedelta(years=-2, day=1), end_of_month))
+    _seed_heart_center(transaction, DateRange(today.replace(day=1), end_of_month))
+
+
+def create_user(transaction: Transaction, email: str) -> User:
+    """Create the account that signing in as `email` at the fake provider would create."""
+    claims = build_account_claims(email)
+    identity = Identity(f"{claims['tid']}:{claims['oid']}", claims["name"], email, email, email)
+    return transaction.session.get_one(User, upsert_user(transaction, identity))
+
+
+def _seed_cardiology(transaction: Transaction, history_range: DateRange) -> None:
+    context = _create_group(
+        transaction, accounts.OWNER_EMAIL, "Cardiology", "Riverside Medical Center"
+    )
+    members = [
+        context.actor,
+        _add_account(context, accounts.SCHEDULE_EDITOR_EMAIL, Role.SCHEDULE_EDITOR),
+        _add_account(context, accounts.MEMBER_MANAGER_EMAIL, Role.MEMBER_MANAGER),
+        _add_account(context, accounts.VIEW_ONLY_EMAIL, Role.VIEW_ONLY),
+        _add_account(context, accounts.COVERING_EMAIL, Role.VIEW_ONLY),
+        member_without_thanksgiving := create_member(context, "Felix Tran"),
+        create_member(context, "Grace Whitfield"),
+    ]
+    _add_time_off(context, members, history_range.add_margin(90))
+    excluded = {
+        (member_without_thanksgiving.id, holiday.date)
+        for holiday in context.group.list_holiday_occurrences(history_range)
+        if holiday.key == "thanksgiving"
+    }
+    _fill_history(context, members, history_range, excluded)
+
+
+def _seed_heart_center(transaction: Transaction, history_range: DateRange) -> None:
+    context = _create_group(
+        transaction, accounts.SECOND_OWNER_EMAIL, "Heart Center", "Lakeview Community Hospital"
+    )
+    members = [
+        context.actor,
+        _add_account(context, accounts.COVERING_EMAIL, Role.VIEW_ONLY),
+        create_member(context, "Ivan Novak"),
+        create_member(context, "Julia Moreau"),
+        create_member(context, "Kwame Asante"),
+    ]
+    _fill_history(context, members, history_range, excluded=set())
+
+
+def _create_group(transaction: Transaction, email: str, name: str, site: str) -> MemberContext:
+    context = UserContext(transaction, create_user(transaction, email), login_session_id="")
+    body = CreateGroupInput(name=name, site=site, time_zone="America/Chicago")
+    return create_group(context, body)
+
+
+def _add_account(context: MemberContext, email: str, role: Role) -> Member:
+    user = create_user(context.transaction, email)
+    is_covering = email == accounts.COVERING_EMAIL
+    return create_member(
+        context, user.display_name, role=role, user_id=user.id, is_covering=is_covering
+    )
+
+
+def _add_time_off(context: MemberContext, members: Sequence[Member], date_range: DateRange) -> None:
+    for index, start_date in enumerate(list(date_range)[::TIME_OFF_INTERVAL_DAYS]):
+        context.session.add(
+            TimeOff(
+                group_id=context.group.id,
+                member_id=members[index % len(members)].id,
+                start_date=start_date,
+                end_date=start_date + (TIME_OFF_DURATION_DAYS - 1) * ONE_DAY,
+                type=TimeOffType.VACATION if index % 3 else TimeOffType.CME,
+                note="",
+                status=ApprovalStatus.APPROVED,
+                created_at=context.now,
+            )
+        )
+
+
+def _fill_history(
+    context: MemberContext,
+    members: Sequence[Member],
+    date_range: DateRange,
+    excluded: set[tuple[str, date]],
+) -> None:
+    """Rotate weekdays and weekend days separately, and mark every month complete."""
+    position_id = list_positions(context)[0].id
+    snapshot = load_snapshot(context, date_range)
+    weekday_queue = [member.id for member in members]
+    weekend_queue = list(reversed(weekday_queue))
+    updates: AssignmentUpdates = {}
+    for day in date_range:
+        slot = Slot(position_id, day)
+        queue = weekend_queue if snapshot.rules.is_weekend_day(day) else weekday_queue
+        member_id = next(
+            member_id
+            for member_id in queue
+            if (member_id, day) not in excluded
+            and member_id != updates.get(Slot(position_id, day - ONE_DAY))
+            and not snapshot.list_conflicts(member_id, slot)
+        )
+        updates[slot] = member_id
+        queue.remove(member_id)
+        queue.append(member_id)
+    write_assignments(context, updates, ChangeKind.IMPORT)
+    context.session.add_all(
+        MonthSchedule(
+            group_id=context.group.id,
+            month=month,
+            status=MonthStatus.COMPLETE,
+            locked_by_member_id=context.actor.id,
+            locked_at=context.now,
+        )
+        for month in {format_month(day) for day in date_range}
+    )

@@ -1,0 +1,30 @@
+"""Assembles the API from its routers and the adapters that an entry point supplies."""
+
+from fastapi import FastAPI
+
+from evencall.adapters.interfaces import Adapters
+from evencall.error_handlers import ErrorResponse, register_error_handlers
+from evencall.routers import ROUTERS
+from evencall.runtime import Runtime
+from evencall.settings import Settings
+
+
+def declare_api() -> FastAPI:
+    """Return the routes without a runtime, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Evencall",
+        version="0.1.0",
+        openapi_url=None,
+        responses={"default": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = declare_api()
+    app.state.runtime = Runtime(settings, adapters)
+    return app

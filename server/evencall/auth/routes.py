@@ -1,0 +1,66 @@
+from typing import Annotated
+from urllib.parse import urlencode
+
+import httpx
+from fastapi import APIRouter, Query, Request, Response
+from fastapi.responses import RedirectResponse
+
+from evencall.access import RuntimeDependency, UserAccess
+from evencall.auth import service
+from evencall.auth.callback import CallbackQuery, resolve_callback
+from evencall.auth.provider import CALLBACK_PATH
+from evencall.auth.schemas import (
+    CredentialsResponse,
+    RedeemCodeInput,
+    StartSignInInput,
+    StartSignInResponse,
+)
+from evencall.encryption import generate_token
+from evencall.errors import ServiceUnavailableError
+from evencall.pages import render_message_page
+from evencall.rate_limits import RateLimit, enforce_rate_limit
+
+router = APIRouter(tags=["auth"])
+
+
+@router.post("/auth/microsoft")
+def start_sign_in(
+    request: Request, runtime: RuntimeDependency, body: StartSignInInput
+) -> StartSignInResponse:
+    client_address = request.client.host if request.client else ""
+    enforce_rate_limit(runtime, RateLimit.SIGN_IN_PER_ADDRESS, client_address)
+    state = generate_token()
+    with runtime.begin_transaction() as transaction:
+        attempt = service.create_attempt(transaction, body, state)
+    try:
+        authorization_url = runtime.identity_provider.build_authorization_url(
+            state, attempt.nonce, attempt.provider_code_verifier
+        )
+    except httpx.HTTPError as error:
+        detail = f"OpenID Connect discovery failed: {error!r}"
+        raise ServiceUnavailableError("identity_provider_unavailable", detail) from error
+    return StartSignInResponse(authorization_url=authorization_url)
+
+
+@router.get(CALLBACK_PATH, include_in_schema=False)
+def handle_callback(
+    runtime: RuntimeDependency, query: Annotated[CallbackQuery, Query()]
+) -> Response:
+    with runtime.begin_transaction() as transaction:
+        attempt = service.consume_attempt(transaction, query.state)
+    if attempt is None:
+        return render_message_page(400, "Sign-in expired", "Go back to Evencall and sign in again.")
+    parameters = resolve_callback(runtime, attempt, query)
+    return RedirectResponse(f"{attempt.app_redirect_uri}?{urlencode(parameters)}", 303)
+
+
+@router.post("/auth/session", status_code=201)
+def redeem_sign_in_code(runtime: RuntimeDependency, body: RedeemCodeInput) -> CredentialsResponse:
+    with runtime.begin_transaction() as transaction:
+        return service.redeem_code(transaction, body)
+
+
+@router.delete("/auth/session", status_code=204)
+def revoke_login_session(access: UserAccess) -> None:
+    with access.open_context() as context:
+        service.revoke_login_session(context)

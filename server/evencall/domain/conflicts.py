@@ -1,0 +1,116 @@
+"""Why a member should not hold a slot."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass, replace
+from datetime import date
+from enum import StrEnum
+from functools import cached_property
+
+from evencall.domain.availability import Availability, TimeOffType
+from evencall.domain.call_shares import get_share_percent
+from evencall.domain.rules import CallRules, find_run
+from evencall.domain.slots import Assignments, AssignmentUpdates, Slot, apply_updates
+
+
+class ConflictKind(StrEnum):
+    MEMBER_REMOVED = "member_removed"
+    NOT_ELIGIBLE = "not_eligible"
+    NO_CALL_SHARE = "no_call_share"
+    TIME_OFF = "time_off"
+    EXCLUDED_WEEKDAY = "excluded_weekday"
+    EXTERNAL_CALL = "external_call"
+    OTHER_POSITION = "other_position"
+    CONSECUTIVE_LIMIT = "consecutive_limit"
+    SHORT_REST = "short_rest"
+    TIME_OFF_EVE = "time_off_eve"
+    SPLIT_BLOCK = "split_block"
+
+
+@dataclass(frozen=True)
+class Conflict:
+    kind: ConflictKind
+    # The run length for consecutive_limit, or the free days for short_rest, and the group's limit.
+    day_count: int | None = None
+    limit: int | None = None
+    # Set for time_off.
+    time_off_type: TimeOffType | None = None
+    start_date: date | None = None
+    end_date: date | None = None
+    # Set for other_position.
+    position_id: str | None = None
+
+
+@dataclass(frozen=True)
+class ScheduleSnapshot:
+    """A group's assignments and availability in a date range and RULE_MARGIN_DAYS around it."""
+
+    rules: CallRules
+    assignments: Assignments
+    # Has an entry for every member, removed ones included, in the group's member order.
+    availability_by_member: Mapping[str, Availability]
+
+    def apply_updates(self, updates: AssignmentUpdates) -> "ScheduleSnapshot":
+        """Return the snapshot as it would be after `updates`."""
+        return replace(self, assignments=apply_updates(self.assignments, updates))
+
+    def list_conflicts(self, member_id: str, slot: Slot) -> list[Conflict]:
+        """Return the conflicts of `member_id` holding `slot`, whoever holds it now; worst first."""
+        return [
+            *self.find_availability_conflicts(member_id, slot),
+            *self._find_pattern_conflicts(member_id, slot),
+        ]
+
+    def find_availability_conflicts(self, member_id: str, slot: Slot) -> Iterator[Conflict]:
+        """Yield the conflicts that no other assignment of this group can cause or resolve."""
+        availability = self.availability_by_member[member_id]
+        if availability.removal_date and slot.date >= availability.removal_date:
+            yield Conflict(ConflictKind.MEMBER_REMOVED)
+            return
+        if slot.position_id not in availability.position_ids:
+            yield Conflict(ConflictKind.NOT_ELIGIBLE)
+        if get_share_percent(availability.call_shares, slot.date) == 0:
+            yield Conflict(ConflictKind.NO_CALL_SHARE)
+        if period := availability.find_time_off(slot.date):
+            yield Conflict(
+                ConflictKind.TIME_OFF,
+                time_off_type=period.type,
+                start_date=period.dates.start,
+                end_date=period.dates.end,
+            )
+        if availability.is_weekday_excluded(slot.date):
+            yield Conflict(ConflictKind.EXCLUDED_WEEKDAY)
+        if slot.date in availability.external_overlap_dates:
+            yield Conflict(ConflictKind.EXTERNAL_CALL)
+
+    def _find_pattern_conflicts(self, member_id: str, slot: Slot) -> Iterator[Conflict]:
+        rules = self.rules
+        availability = self.availability_by_member[member_id]
+        held_slots = self._slots_by_member[member_id]
+        call_dates = {held.date for held in held_slots} | availability.external_call_dates
+        for held in held_slots:
+            if held.date == slot.date and held != slot:
+                yield Conflict(ConflictKind.OTHER_POSITION, position_id=held.position_id)
+        run = find_run(call_dates, slot.date)
+        if not rules.is_run_allowed(run):
+            yield Conflict(ConflictKind.CONSECUTIVE_LIMIT, len(run), rules.max_consecutive)
+        if free_day_count := rules.find_short_rest(call_dates, slot.date):
+            yield Conflict(ConflictKind.SHORT_REST, free_day_count, rules.min_days_between_calls)
+        if rules.avoids_time_off_eve and availability.is_time_off_eve(slot.date):
+            yield Conflict(ConflictKind.TIME_OFF_EVE)
+        if self._is_block_split(member_id, slot):
+            yield Conflict(ConflictKind.SPLIT_BLOCK)
+
+    def _is_block_split(self, member_id: str, slot: Slot) -> bool:
+        return any(
+            self.assignments.get(Slot(slot.position_id, day), member_id) != member_id
+            for day in self.rules.find_weekend_block(slot.date) or ()
+            if day != slot.date
+        )
+
+    @cached_property
+    def _slots_by_member(self) -> defaultdict[str, list[Slot]]:
+        slots_by_member = defaultdict(list)
+        for slot, member_id in self.assignments.items():
+            slots_by_member[member_id].append(slot)
+        return slots_by_member

@@ -1,0 +1,38 @@
+"""Initials that are unique within a group."""
+
+import re
+import unicodedata
+from collections import Counter
+from collections.abc import Iterator, Sequence
+from itertools import count
+
+TITLES = {"dr", "doctor", "prof"}
+MAX_SURNAME_LETTER_COUNT = 3
+
+
+def _generate_options(display_name: str) -> Iterator[str]:
+    """Yield initials for "Dr. Amara Okafor, MD", shortest first: AO, AOk, AmO, AOka, AO2, AO3."""
+    name = unicodedata.normalize("NFC", display_name).split(",")[0]
+    words = [re.sub(r"[\W_]", "", word) for word in name.split()]
+    words = [word for word in words if word and word.lower() not in TITLES] or ["?"]
+    first, last = (words[0], words[-1]) if len(words) > 1 else (words[0][0], words[0][1:])
+    shortest = (first[0] + last[:1]).upper()
+    yield shortest
+    yield first[0].upper() + last[:2].capitalize()
+    yield first[:2].capitalize() + last[:1].upper()
+    yield first[0].upper() + last[:MAX_SURNAME_LETTER_COUNT].capitalize()
+    for number in count(2):
+        yield f"{shortest}{number}"
+
+
+def assign_initials(display_names: Sequence[str], reserved: Sequence[str] = ()) -> list[str]:
+    """Return unique initials, none in `reserved`. Every name in a clash gets longer initials."""
+    shortest_counts = Counter(next(_generate_options(name)) for name in display_names)
+    taken = {initials for initials, name_count in shortest_counts.items() if name_count > 1}
+    taken.update(reserved)
+    assigned = []
+    for name in display_names:
+        initials = next(option for option in _generate_options(name) if option not in taken)
+        taken.add(initials)
+        assigned.append(initials)
+    return assigned

@@ -1,0 +1,23 @@
+"""The in-memory form of a schedule."""
+
+from datetime import date
+from typing import NamedTuple
+
+
+class Slot(NamedTuple):
+    """One position on one date."""
+
+    position_id: str
+    date: date
+
+
+# The member id of each assigned slot. Open slots are absent.
+Assignments = dict[Slot, str]
+# The new member id of each slot to change. None opens the slot.
+AssignmentUpdates = dict[Slot, str | None]
+
+
+def apply_updates(assignments: Assignments, updates: AssignmentUpdates) -> Assignments:
+    """Return a copy of `assignments` with `updates` applied."""
+    merged = {**assignments, **updates}
+    return {slot: member_id for slot, member_id in merged.items() if member_id is not None}

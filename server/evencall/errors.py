@@ -1,0 +1,48 @@
+"""The error hierarchy. Every API error is sent as `{code, detail}`; the app words each `code`."""
+
+from collections.abc import Mapping
+
+
+class ApiError(Exception):
+    status_code = 500
+
+    def __init__(
+        self, code: str, detail: str, parameters: Mapping[str, str | int] | None = None
+    ) -> None:
+        """`parameters` holds the values that the app inserts into its message for `code`."""
+        super().__init__(detail)
+        self.code = code
+        self.detail = detail
+        self.parameters = dict(parameters or {})
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+
+
+class ForbiddenError(ApiError):
+    status_code = 403
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+
+
+class ConflictError(ApiError):
+    status_code = 409
+
+
+class PayloadTooLargeError(ApiError):
+    status_code = 413
+
+
+class InvalidInputError(ApiError):
+    status_code = 422
+
+
+class RateLimitError(ApiError):
+    status_code = 429
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = 503

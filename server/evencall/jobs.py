@@ -1,0 +1,43 @@
+"""Every background job. Each one can run twice safely."""
+
+import logging
+from collections.abc import Callable
+
+from evencall.adapters.interfaces import JobName
+from evencall.auth.jobs import delete_expired_credentials
+from evencall.autofill.jobs import process_stale_runs, run_autofill
+from evencall.imports.jobs import delete_expired_uploads
+from evencall.invites.jobs import process_stale_invites, send_invite
+from evencall.notifications.jobs import deliver_notice, process_stale_notices
+from evencall.runtime import Runtime
+from evencall.swaps.jobs import close_started_swaps
+from evencall.users.jobs import erase_due_accounts
+
+logger = logging.getLogger(__name__)
+
+SCHEDULE_INTERVAL_SECONDS = 30
+
+QUEUED_JOBS: dict[JobName, Callable[[Runtime, str], None]] = {
+    JobName.RUN_AUTOFILL: run_autofill,
+    JobName.SEND_INVITE: send_invite,
+    JobName.DELIVER_NOTICE: deliver_notice,
+}
+
+SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [
+    process_stale_runs,
+    process_stale_invites,
+    process_stale_notices,
+    close_started_swaps,
+    erase_due_accounts,
+    delete_expired_uploads,
+    delete_expired_credentials,
+]
+
+
+def run_scheduled_jobs(runtime: Runtime) -> None:
+    """Process whatever is due. A failing job does not prevent the others."""
+    for job in SCHEDULED_JOBS:
+        try:
+            job(runtime)
+        except Exception:
+            logger.exception("scheduled job=%s failed", job.__name__)

@@ -1,0 +1,62 @@
+"""Member lookups that several features share."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import select
+
+from evencall.contexts import GroupContext
+from evencall.domain.call_shares import DatedShare
+from evencall.domain.initials import assign_initials
+from evencall.errors import NotFoundError
+from evencall.models.member import CallShare, Member
+from evencall.permissions import PERMISSIONS_BY_ROLE, Permission
+
+
+def list_members(context: GroupContext) -> Sequence[Member]:
+    """Return every member, removed ones included, in the order in which they were added."""
+    return context.session.scalars(
+        select(Member).where(Member.group_id == context.group.id).order_by(Member.sort_order)
+    ).all()
+
+
+def get_active_member(context: GroupContext, member_id: str) -> Member:
+    member = context.session.get(Member, member_id)
+    if member is None or member.group_id != context.group.id or member.removed_at:
+        raise NotFoundError("member_not_found", f"group has no active member_id={member_id}")
+    return member
+
+
+def list_member_ids_with_permission(context: GroupContext, permission: Permission) -> set[str]:
+    """Return the members who have access and whose role has `permission`."""
+    roles = [role for role, granted in PERMISSIONS_BY_ROLE.items() if permission in granted]
+    query = select(Member.id).where(
+        Member.group_id == context.group.id, Member.user_id.is_not(None), Member.role.in_(roles)
+    )
+    return set(context.session.scalars(query))
+
+
+def load_call_shares(context: GroupContext) -> defaultdict[str, list[DatedShare]]:
+    """Return each member's call shares, ordered by start date."""
+    rows = context.session.execute(
+        select(CallShare.member_id, CallShare.start_date, CallShare.percent)
+        .where(CallShare.group_id == context.group.id)
+        .order_by(CallShare.start_date.nulls_first())
+    )
+    shares_by_member = defaultdict(list)
+    for member_id, start_date, percent in rows:
+        shares_by_member[member_id].append(DatedShare(start_date or date.min, percent))
+    return shares_by_member
+
+
+def compute_initials(members: Sequence[Member]) -> dict[str, str]:
+    """Return initials by member id. A removed member never lengthens an active member's."""
+    initials_by_member: dict[str, str] = {}
+    active_members = [member for member in members if not member.removed_at]
+    removed_members = [member for member in members if member.removed_at]
+    for subset in (active_members, removed_members):
+        names = [member.display_name for member in subset]
+        initials = assign_initials(names, reserved=list(initials_by_member.values()))
+        initials_by_member.update(zip((member.id for member in subset), initials, strict=True))
+    return initials_by_member

@@ -1,0 +1,55 @@
+import datetime as dt
+from enum import StrEnum
+
+from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from evencall.models.base import ID_TYPE, Base, define_serial_id, require_same_group
+
+
+class ChangeKind(StrEnum):
+    AUTOFILL = "autofill"
+    MANUAL = "manual"
+    SWAP = "swap"
+    IMPORT = "import"
+    REMOVAL = "removal"
+    UNDO = "undo"
+    LOCK = "lock"
+    UNLOCK = "unlock"
+
+
+class ChangeSet(Base):
+    """One action in a group's history. Append-only."""
+
+    __tablename__ = "change_sets"
+    __table_args__ = (
+        require_same_group("actor_member_id", "members"),
+        Index(None, "group_id", "id"),
+    )
+
+    id: Mapped[int] = define_serial_id()
+    group_id: Mapped[str] = mapped_column(ID_TYPE, ForeignKey("groups.id", ondelete="CASCADE"))
+    kind: Mapped[ChangeKind]
+    # Null when a scheduled job made the change.
+    actor_member_id: Mapped[str | None] = mapped_column(ID_TYPE)
+    # Set for kind=lock and kind=unlock.
+    month: Mapped[str | None]
+    # Set for kind=undo.
+    undone_change_set_id: Mapped[int | None] = mapped_column(
+        BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), unique=True
+    )
+    created_at: Mapped[dt.datetime]
+
+
+class AssignmentChange(Base):
+    """One slot's change within a change set. Append-only."""
+
+    __tablename__ = "assignment_changes"
+
+    change_set_id: Mapped[int] = mapped_column(
+        BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), primary_key=True
+    )
+    date: Mapped[dt.date] = mapped_column(primary_key=True)
+    position_id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
+    previous_member_id: Mapped[str | None] = mapped_column(ID_TYPE)
+    new_member_id: Mapped[str | None] = mapped_column(ID_TYPE)

@@ -1,0 +1,63 @@
+from datetime import date, datetime
+
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    SmallInteger,
+    UniqueConstraint,
+    text,
+)
+from sqlalchemy.orm import Mapped, mapped_column
+
+from evencall.encryption import EncryptedText
+from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
+from evencall.permissions import Role
+
+
+class Member(Entity):
+    """A person in one group. The row outlives removal, so that past days keep their name."""
+
+    __tablename__ = "members"
+    __table_args__ = (
+        UniqueConstraint("id", "group_id"),
+        UniqueConstraint("user_id", "group_id"),
+        Index("uq_members_owner", "group_id", unique=True, postgresql_where=text("role = 'owner'")),
+        CheckConstraint("role <> 'owner' OR user_id IS NOT NULL", name="owner_has_account"),
+        CheckConstraint("removed_at IS NULL OR user_id IS NULL", name="removal_ends_access"),
+    )
+
+    group_id: Mapped[str] = define_reference("groups")
+    # Set exactly while the member has access: null before an invite is accepted and after removal.
+    user_id: Mapped[str | None] = mapped_column(ID_TYPE, ForeignKey("users.id"))
+    # The account of a removed member, kept so that account deletion can erase the name.
+    former_user_id: Mapped[str | None] = mapped_column(
+        ID_TYPE, ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    display_name: Mapped[str] = mapped_column(EncryptedText)
+    role: Mapped[Role]
+    color: Mapped[str]
+    is_covering: Mapped[bool]
+    # The ranks of Monday to Sunday; 1 is the first choice.
+    weekday_rank: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
+    sort_order: Mapped[int]
+    joined_at: Mapped[datetime]
+    removed_at: Mapped[datetime | None]
+
+
+class CallShare(Entity):
+    """A member's call share from start_date until their next share. Before the first, it is 0."""
+
+    __tablename__ = "call_shares"
+    __table_args__ = (
+        require_same_group("member_id", "members"),
+        UniqueConstraint("member_id", "start_date", postgresql_nulls_not_distinct=True),
+        CheckConstraint("percent BETWEEN 0 AND 100", name="percent"),
+    )
+
+    group_id: Mapped[str] = define_reference("groups")
+    member_id: Mapped[str] = mapped_column(ID_TYPE)
+    # Null means no start date.
+    start_date: Mapped[date | None]
+    percent: Mapped[int]

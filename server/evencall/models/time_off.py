@@ -1,0 +1,54 @@
+from datetime import date, datetime
+from enum import StrEnum
+
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from evencall.domain.availability import TimeOffType
+from evencall.encryption import EncryptedText
+from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
+
+
+class ApprovalStatus(StrEnum):
+    """Scheduling respects an entry unless it is declined."""
+
+    PENDING = "pending"
+    APPROVED = "approved"
+    DECLINED = "declined"
+
+
+class TimeOff(Entity):
+    __tablename__ = "time_off"
+    __table_args__ = (
+        require_same_group("member_id", "members"),
+        CheckConstraint("start_date <= end_date", name="date_order"),
+        Index(None, "group_id", "end_date"),
+    )
+
+    group_id: Mapped[str] = mapped_column(ID_TYPE)
+    member_id: Mapped[str] = mapped_column(ID_TYPE)
+    start_date: Mapped[date]
+    end_date: Mapped[date]
+    type: Mapped[TimeOffType]
+    note: Mapped[str] = mapped_column(EncryptedText)
+    status: Mapped[ApprovalStatus]
+    created_at: Mapped[datetime]
+
+
+class WeekdayExclusion(Entity):
+    """A weekday on which a member never takes call."""
+
+    __tablename__ = "weekday_exclusions"
+    __table_args__ = (
+        require_same_group("member_id", "members"),
+        UniqueConstraint("member_id", "weekday"),
+        CheckConstraint("weekday BETWEEN 0 AND 6", name="weekday"),
+    )
+
+    group_id: Mapped[str] = define_reference("groups")
+    member_id: Mapped[str] = mapped_column(ID_TYPE)
+    # Monday is 0.
+    weekday: Mapped[int]
+    # The rule does not apply to earlier dates, which were scheduled without it.
+    start_date: Mapped[date]
+    status: Mapped[ApprovalStatus]

@@ -1,0 +1,45 @@
+"""The router of each feature."""
+
+from evencall.auth.routes import router as auth_router
+from evencall.autofill.routes import router as autofill_router
+from evencall.events.routes import router as events_router
+from evencall.exports.routes import router as exports_router
+from evencall.groups.routes import router as groups_router
+from evencall.health.routes import router as health_router
+from evencall.history.routes import router as history_router
+from evencall.imports.routes import router as imports_router
+from evencall.invites.routes import router as invites_router
+from evencall.members.routes import router as members_router
+from evencall.messages.routes import router as messages_router
+from evencall.notifications.routes import router as notifications_router
+from evencall.positions.routes import router as positions_router
+from evencall.preferences.routes import router as preferences_router
+from evencall.public.routes import router as public_router
+from evencall.schedules.routes import router as schedules_router
+from evencall.swaps.routes import router as swaps_router
+from evencall.tallies.routes import router as tallies_router
+from evencall.time_off.routes import router as time_off_router
+from evencall.users.routes import router as users_router
+
+ROUTERS = [
+    auth_router,
+    autofill_router,
+    events_router,
+    exports_router,
+    groups_router,
+    health_router,
+    history_router,
+    imports_router,
+    invites_router,
+    members_router,
+    messages_router,
+    notifications_router,
+    positions_router,
+    preferences_router,
+    public_router,
+    schedules_router,
+    swaps_router,
+    tallies_router,
+    time_off_router,
+    users_router,
+]
