@@ -7,6 +7,7 @@ from datetime import date
 from enum import StrEnum
 
 from evencall.domain.dates import ONE_DAY, DateRange
+from evencall.domain.slots import Assignments, Slot
 
 MAX_CONSECUTIVE_LIMIT = 7
 MIN_DAYS_BETWEEN_CALLS_LIMIT = 7
@@ -32,6 +33,18 @@ class CallRules:
     def first_weekend_weekday(self) -> int:
         return FRIDAY if self.weekend_block is WeekendBlock.FRIDAY_TO_SUNDAY else SATURDAY
 
+    @property
+    def block_length(self) -> int:
+        """The days in a weekend block; 0 if blocks are off."""
+        if self.weekend_block is WeekendBlock.OFF:
+            return 0
+        return SUNDAY - self.first_weekend_weekday + 1
+
+    @property
+    def short_rest_lengths(self) -> range:
+        """The counts of free days between two runs that are below the minimum."""
+        return range(1, self.min_days_between_calls)
+
     def is_weekend_day(self, day: date) -> bool:
         return day.weekday() >= self.first_weekend_weekday
 
@@ -42,6 +55,14 @@ class CallRules:
         monday = day - day.weekday() * ONE_DAY
         return DateRange(monday + self.first_weekend_weekday * ONE_DAY, monday + SUNDAY * ONE_DAY)
 
+    def is_block_split(self, assignments: Assignments, member_id: str, slot: Slot) -> bool:
+        """Return whether a member other than `member_id` holds another day of `slot`'s block."""
+        return any(
+            assignments.get(Slot(slot.position_id, day), member_id) != member_id
+            for day in self.find_weekend_block(slot.date) or ()
+            if day != slot.date
+        )
+
     def is_run_allowed(self, run: DateRange) -> bool:
         """A run may exceed max_consecutive only if it lies within one weekend block."""
         if len(run) <= self.max_consecutive:
@@ -51,7 +72,7 @@ class CallRules:
 
     def find_short_rest(self, call_dates: Container[date], day: date) -> int | None:
         """Return the free days between `day` and a separate call, if fewer than the minimum."""
-        for free_day_count in range(1, self.min_days_between_calls):
+        for free_day_count in self.short_rest_lengths:
             for step in (-ONE_DAY, ONE_DAY):
                 is_run_boundary = day + step not in call_dates
                 if is_run_boundary and day + (free_day_count + 1) * step in call_dates:
