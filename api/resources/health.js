@@ -1,0 +1,3 @@
+import { sendRequest } from '../client';
+
+export const checkHealth = (timeout) => sendRequest('GET', '/health', { timeout });

@@ -1,0 +1,18 @@
+import { useSelector } from '@legendapp/state/react';
+import { Redirect } from 'expo-router';
+
+import GroupTabs from '@/components/navigation/GroupTabs';
+import SelectedGroupLoader from '@/components/navigation/SelectedGroupLoader';
+import { choices$ } from '@/state/choices';
+
+export default function TabsLayout() {
+	const groupId = useSelector(choices$.selectedGroupId);
+	if (!groupId) {
+		return <Redirect href="/groups" />;
+	}
+	return (
+		<SelectedGroupLoader groupId={groupId}>
+			<GroupTabs />
+		</SelectedGroupLoader>
+	);
+}

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE, DARK_PALETTE, MEMBER_COLORS } from '@/constants/theme';
+import { usePalette } from '@/context/PaletteProvider';
+import { mergeClassNames } from '@/lib/classNames';
+
+// 32 percent, as the alpha byte of a hex color.
+const DARK_SURFACE_ALPHA = '52';
+
+function getChipColors(member, isSolid, palette) {
+	if (!member) {
+		return { textColor: palette.destructive };
+	}
+	if (isSolid) {
+		return { backgroundColor: member.color, textColor: palette.primaryForeground };
+	}
+	const { light, dark } = MEMBER_COLORS[member.color];
+	return palette === DARK_PALETTE
+		? { backgroundColor: member.color + DARK_SURFACE_ALPHA, textColor: light }
+		: { backgroundColor: light, textColor: dark };
+}
+
+/** A day's assignee in a month grid, or "Open" if `member` is null. The viewer's own are solid. */
+export default function MemberChip({ member, isSolid = false, isCompact = false, className }) {
+	const { backgroundColor, textColor } = getChipColors(member, isSolid, usePalette());
+	return (
+		<View
+			className={mergeClassNames(
+				'items-center justify-center rounded-[7px]',
+				isCompact ? 'h-[18px]' : 'h-[26px]',
+				!member && 'border border-dashed border-destructive',
+				className,
+			)}
+			style={{ backgroundColor }}
+		>
+			<Text
+				numberOfLines={1}
+				maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+				className={['font-semibold', isCompact || !member ? 'text-xs' : 'text-sm']}
+				style={{ color: textColor }}
+			>
+				{member?.initials ?? 'Open'}
+			</Text>
+		</View>
+	);
+}

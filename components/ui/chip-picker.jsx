@@ -1,0 +1,40 @@
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { mergeClassNames } from '@/lib/classNames';
+
+import { Text } from './text';
+
+/** A single choice among `options` (`{ value, label }`) that scrolls sideways if they do not fit. */
+export function ChipPicker({ label, options, value, onChange }) {
+	return (
+		<ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 shrink-0 grow-0">
+			<View role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
+				{options.map((option) => {
+					const isSelected = option.value === value;
+					return (
+						<Pressable
+							key={option.value}
+							role="radio"
+							aria-checked={isSelected}
+							className="min-h-11 justify-center active:opacity-60"
+							onPress={() => onChange(option.value)}
+						>
+							<View
+								className={mergeClassNames(
+									'rounded-full bg-card px-3.5 py-2',
+									isSelected && 'bg-primary',
+								)}
+							>
+								<Text
+									className={mergeClassNames('font-semibold text-sm', isSelected && 'text-white')}
+								>
+									{option.label}
+								</Text>
+							</View>
+						</Pressable>
+					);
+				})}
+			</View>
+		</ScrollView>
+	);
+}

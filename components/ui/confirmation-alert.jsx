@@ -1,0 +1,76 @@
+import * as AlertDialog from '@rn-primitives/alert-dialog';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { formatApiError } from '@/lib/errors';
+
+import { Button } from './button';
+import { Callout } from './callout';
+import { Overlay } from './overlay-root';
+import { Text } from './text';
+
+/**
+ * A dialog, open while it is rendered. It closes when `onConfirm()` resolves and shows the error if
+ * it rejects. `children` appear below the message.
+ */
+export function ConfirmationAlert({
+	title,
+	message,
+	confirmLabel,
+	cancelLabel = 'Cancel',
+	isDestructive = false,
+	onConfirm,
+	onClose,
+	children,
+}) {
+	const confirmation = useMutation({
+		mutationFn: async () => onConfirm(),
+		onSuccess: () => onClose(),
+	});
+
+	useEffect(() => Keyboard.dismiss(), []);
+
+	return (
+		<Overlay>
+			<View className="absolute inset-0 justify-center bg-black/50 p-6">
+				<AlertDialog.Root open onOpenChange={() => onClose()}>
+					<AlertDialog.Content>
+						<View className="gap-3 rounded-2xl border border-border bg-background p-5">
+							<AlertDialog.Title asChild>
+								<Text variant="header">{title}</Text>
+							</AlertDialog.Title>
+							<ScrollView tabIndex={0} className="max-h-72" contentContainerClassName="gap-3">
+								<AlertDialog.Description asChild>
+									<Text variant="description">{message}</Text>
+								</AlertDialog.Description>
+								{children}
+							</ScrollView>
+							{confirmation.isError && (
+								<Callout variant="error" message={formatApiError(confirmation.error)} />
+							)}
+							<View className="mt-1 flex-row flex-wrap-reverse gap-2">
+								<Button
+									label={cancelLabel}
+									variant="secondary"
+									className="min-w-[45%] grow"
+									onPress={() => onClose()}
+								/>
+								<Button
+									label={confirmLabel}
+									variant={isDestructive ? 'destructive' : 'primary'}
+									className={[
+										'min-h-12 min-w-[45%] grow',
+										isDestructive && 'bg-destructive-surface',
+									]}
+									isLoading={confirmation.isPending}
+									onPress={() => confirmation.mutate()}
+								/>
+							</View>
+						</View>
+					</AlertDialog.Content>
+				</AlertDialog.Root>
+			</View>
+		</Overlay>
+	);
+}

@@ -1,0 +1,69 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { formatApiError } from '@/lib/errors';
+
+import { Callout } from './callout';
+import { ConfirmationAlert } from './confirmation-alert';
+import { IconButton } from './icon-button';
+import { ScrollContent } from './scroll-content';
+import { Sheet } from './sheet';
+
+export function SaveButton({ label = 'Save', ...props }) {
+	return (
+		<IconButton
+			icon={Check}
+			label={label}
+			color="primaryForeground"
+			size={18}
+			circleClassName="bg-primary"
+			requiresNetwork
+			{...props}
+		/>
+	);
+}
+
+/**
+ * A Sheet for a `useSchemaForm` form. It closes when `onSubmit(values)` resolves. A rejection keeps
+ * the input and shows the error. Closing with unsaved changes asks first.
+ */
+export function EditorSheet({ form, submitLabel, onSubmit, onClose, children, ...sheetProps }) {
+	const { isDirty, isSubmitting } = useFormState({ control: form.control });
+	const [submitError, setSubmitError] = useState(null);
+	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+	const submitForm = form.handleSubmit(async (values) => {
+		setSubmitError(null);
+		try {
+			await onSubmit(values);
+			onClose();
+		} catch (error) {
+			setSubmitError(error);
+		}
+	});
+
+	return (
+		<Sheet
+			action={<SaveButton label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />}
+			onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+			{...sheetProps}
+		>
+			{submitError && (
+				<Callout variant="error" message={formatApiError(submitError)} className="mx-4 my-2" />
+			)}
+			<ScrollContent>{children}</ScrollContent>
+			{isConfirmingDiscard && (
+				<ConfirmationAlert
+					title="Discard changes?"
+					message="What you entered here has not been saved."
+					confirmLabel="Discard"
+					cancelLabel="Keep editing"
+					isDestructive
+					onConfirm={onClose}
+					onClose={() => setIsConfirmingDiscard(false)}
+				/>
+			)}
+		</Sheet>
+	);
+}

@@ -1,0 +1,21 @@
+import { Switch } from 'react-native';
+
+import { usePalette } from '@/context/PaletteProvider';
+
+import { ListRow } from './list-row';
+
+export function SwitchRow({ title, subtitle, leading, value, onChange, disabled }) {
+	const palette = usePalette();
+	const toggle = (
+		<Switch
+			aria-label={title}
+			value={value}
+			onValueChange={onChange}
+			disabled={disabled}
+			trackColor={{ false: palette.outline, true: palette.brand }}
+			thumbColor={palette.primaryForeground}
+			activeThumbColor={palette.primaryForeground}
+		/>
+	);
+	return <ListRow title={title} subtitle={subtitle} leading={leading} trailing={toggle} />;
+}

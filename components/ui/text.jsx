@@ -1,0 +1,23 @@
+import { cva } from 'class-variance-authority';
+import { Text as NativeText } from 'react-native';
+
+import { mergeClassNames } from '@/lib/classNames';
+
+const getTextClasses = cva('font-normal text-base text-foreground', {
+	variants: {
+		variant: {
+			title: 'font-bold text-xl tracking-tight',
+			header: 'font-semibold text-lg',
+			label: 'font-medium',
+			section: 'font-semibold text-sm text-muted',
+			description: 'text-md text-muted',
+			caption: 'text-sm text-muted',
+		},
+	},
+});
+
+export function Text({ variant, className, ...props }) {
+	return (
+		<NativeText className={mergeClassNames(getTextClasses({ variant }), className)} {...props} />
+	);
+}

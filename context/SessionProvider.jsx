@@ -1,0 +1,57 @@
+import { QueryClientProvider, onlineManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { configureApiClient } from '@/api/client';
+import { useConnectivityMonitor } from '@/hooks/connectivity';
+import { useSession } from '@/hooks/session';
+import {
+	createQueryClient,
+	eraseQueryCache,
+	persistQueryCache,
+	restoreQueryCache,
+} from '@/lib/queryCache';
+import { restoreChoices } from '@/state/choices';
+import { endSession, readCredentials, resumeSession } from '@/state/session';
+
+import { useServices } from './ServicesContext';
+
+async function restoreSession(secretStore, queryClient) {
+	const credentials = await readCredentials(secretStore);
+	if (credentials) {
+		await restoreQueryCache(queryClient, credentials.userId).catch(console.error);
+		resumeSession(credentials);
+	}
+}
+
+/** Renders its children once the stored session, choices and offline cache are restored. */
+export default function SessionProvider({ children }) {
+	const { apiUrl, httpAdapter, secretStore } = useServices();
+	const { userId } = useSession();
+	const [queryClient] = useState(createQueryClient);
+	const [isRestored, setIsRestored] = useState(false);
+
+	useEffect(() => {
+		configureApiClient({
+			apiUrl,
+			httpAdapter,
+			onReachabilityChange: (isReachable) => onlineManager.setOnline(isReachable),
+			onUnauthenticated: () => endSession(secretStore, 'unauthenticated'),
+		});
+		Promise.allSettled([restoreChoices(), restoreSession(secretStore, queryClient)]).then(() =>
+			setIsRestored(true),
+		);
+	}, [apiUrl, httpAdapter, secretStore, queryClient]);
+
+	useEffect(() => {
+		if (userId) {
+			return persistQueryCache(queryClient, userId);
+		}
+		if (isRestored) {
+			eraseQueryCache(queryClient);
+		}
+	}, [isRestored, queryClient, userId]);
+
+	useConnectivityMonitor(apiUrl);
+
+	return <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>;
+}

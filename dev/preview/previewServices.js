@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { FakePushService } from '../FakePushService';
+import { fileService } from './fileService';
+import { imageService } from './imageService';
+import { spreadsheetPicker } from './spreadsheetPicker';
+
+/** Browser replacements for `phoneServices`. */
+export const previewServices = {
+	createWebSocket: (url) => new WebSocket(url),
+	fileService,
+	imageService,
+	pushService: new FakePushService(),
+	secretStore: AsyncStorage,
+	signInBrowser: {
+		getRedirectUri: () => `${window.location.origin}/sign-in`,
+		openSignInPage: async (authorizationUrl) => window.location.assign(authorizationUrl),
+	},
+	spreadsheetPicker,
+};

@@ -1,0 +1,5 @@
+export class FakeWebSocket {
+	send() {}
+
+	close() {}
+}

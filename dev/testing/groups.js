@@ -1,0 +1,72 @@
+const OWNER_PERMISSIONS = [
+	'participate',
+	'edit_schedule',
+	'unlock_month',
+	'manage_members',
+	'manage_group',
+];
+
+export const GROUP_PATH = '/groups/cardiology';
+
+/** Returns a MemberResponse whose id is the lower-case first name. */
+export function buildMember(displayName, fields) {
+	const words = displayName.split(' ');
+	return {
+		id: words[0].toLowerCase(),
+		displayName,
+		initials: words.map((word) => word[0]).join(''),
+		color: '#2563EB',
+		role: 'view_only',
+		isCovering: false,
+		hasAccount: true,
+		isRemoved: false,
+		weekdayRank: null,
+		callSharePercent: 100,
+		callShares: [{ startDate: null, percent: 100 }],
+		...fields,
+	};
+}
+
+/** Returns a PositionResponse whose id is the lower-case name. */
+export function buildPosition(name, fields) {
+	return {
+		id: name.toLowerCase(),
+		name,
+		isPublic: true,
+		isRetired: false,
+		eligibleMemberIds: ['amara', 'ben', 'carmen'],
+		...fields,
+	};
+}
+
+/** Returns a GroupResponse as its Owner, Amara Okafor, receives it. */
+export function buildGroup(fields) {
+	return {
+		id: 'cardiology',
+		name: 'Cardiology',
+		site: 'Riverside Medical Center',
+		timeZone: 'America/Chicago',
+		maxConsecutive: 2,
+		shiftStart: '07:00',
+		holidays: [{ key: 'thanksgiving', label: 'Thanksgiving', rule: '11-THU-4' }],
+		weekendBlock: 'off',
+		minDaysBetweenCalls: 0,
+		avoidsTimeOffEve: false,
+		usesObservedHolidays: false,
+		hasHolidayCap: true,
+		swapApproval: 'by_month_status',
+		viewerMemberId: 'amara',
+		permissions: OWNER_PERMISSIONS,
+		members: [
+			buildMember('Amara Okafor', { role: 'owner' }),
+			buildMember('Ben Lindqvist'),
+			buildMember('Carmen Ruiz', { hasAccount: false }),
+		],
+		positions: [buildPosition('Primary')],
+		...fields,
+	};
+}
+
+/** Returns the same group as Ben Lindqvist, who is View Only, receives it. */
+export const buildViewOnlyGroup = (fields) =>
+	buildGroup({ viewerMemberId: 'ben', permissions: ['participate'], ...fields });

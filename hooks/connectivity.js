@@ -1,0 +1,47 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { checkHealth } from '@/api/resources/health';
+
+const PROBE_INTERVAL_MS = 3000;
+const PROBE_TIMEOUT_MS = 5000;
+
+const subscribeToOnlineStatus = (listener) => onlineManager.subscribe(listener);
+
+// The API client reports the outcome of every request to onlineManager, this one included.
+const probeServer = () => checkHealth(PROBE_TIMEOUT_MS).catch(() => {});
+
+/** Returns false while the phone has no network or the last request did not reach the server. */
+export function useIsOnline() {
+	return useSyncExternalStore(subscribeToOnlineStatus, () => onlineManager.isOnline());
+}
+
+export function useConnectivityMonitor(apiUrl) {
+	const isOnline = useIsOnline();
+
+	useEffect(() => {
+		// NetInfo polls a third party's address unless it is given one.
+		configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
+		return addEventListener(({ isConnected }) => {
+			if (isConnected === false) {
+				onlineManager.setOnline(false);
+			}
+		});
+	}, [apiUrl]);
+
+	useEffect(() => {
+		if (!isOnline) {
+			const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
+			return () => clearInterval(timer);
+		}
+	}, [isOnline]);
+
+	useEffect(() => {
+		const subscription = AppState.addEventListener('change', (status) =>
+			focusManager.setFocused(status === 'active'),
+		);
+		return () => subscription.remove();
+	}, []);
+}

@@ -1,0 +1,3 @@
+export function useSwapActionCount() {
+	return 0;
+}

@@ -1,0 +1,3 @@
+export function usePendingTimeOffCount() {
+	return 0;
+}

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+
+import AppRoot from '@/components/navigation/AppRoot';
+import { phoneServices } from '@/services/phoneServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl?.startsWith('https://')) {
+	throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl}; expected an https:// address`);
+}
+const services = { ...phoneServices, apiUrl };
+
+registerRootComponent(() => <AppRoot services={services} />);

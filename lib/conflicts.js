@@ -1,0 +1,30 @@
+import { formatDateRange } from './dates';
+import { formatCount } from './text';
+
+const TIME_OFF_PREFIXES = {
+	vacation: 'On vacation',
+	out: 'Out',
+	cme: 'At CME',
+	no_call: 'No call',
+};
+
+const FORMATTERS = {
+	member_removed: () => 'No longer in the group; needs cover',
+	not_eligible: () => 'Doesn’t take this position',
+	no_call_share: () => 'Not taking call on this date',
+	time_off: ({ timeOffType, startDate, endDate }) =>
+		`${TIME_OFF_PREFIXES[timeOffType]} ${formatDateRange(startDate, endDate)}`,
+	excluded_weekday: () => 'Never takes call on this weekday',
+	external_call: () => 'On call at another site',
+	other_position: ({ positionId }, positionsById) =>
+		`Already ${positionsById[positionId]?.name ?? 'on call'} on this day`,
+	consecutive_limit: ({ dayCount, limit }) => `Would be ${dayCount} days in a row (limit ${limit})`,
+	short_rest: ({ dayCount, limit }) =>
+		`Only ${formatCount(dayCount, 'day')} between calls (minimum ${limit})`,
+	time_off_eve: () => 'Time out starts the next morning',
+	split_block: () => 'Splits the weekend block',
+};
+
+/** Returns the user's wording of a ConflictResponse. */
+export const formatConflict = (conflict, positionsById) =>
+	FORMATTERS[conflict.kind](conflict, positionsById);

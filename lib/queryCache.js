@@ -1,0 +1,91 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+	persistQueryClientRestore,
+	persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+const STORAGE_KEY = 'evencall.queries';
+// Increase when a persisted response changes shape; the stored copy is then fetched again.
+const FORMAT_VERSION = 1;
+const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+// Android cannot read an AsyncStorage value above 2 MB. A month with six positions is about 25 KB.
+const MAX_PERSISTED_QUERY_COUNT = 50;
+const STALE_TIME_MS = 30_000;
+
+/** A request that did not reach the server is retried when it is reachable again. */
+function shouldRetryQuery(failureCount, error) {
+	return error.code === 'network_error' || (error.status >= 500 && failureCount < 1);
+}
+
+export function createQueryClient() {
+	return new QueryClient({
+		defaultOptions: {
+			queries: {
+				gcTime: Infinity,
+				staleTime: STALE_TIME_MS,
+				retry: shouldRetryQuery,
+				retryDelay: 300,
+				refetchOnReconnect: 'always',
+				refetchOnWindowFocus: 'always',
+			},
+			// An edit made offline fails at once instead of replaying later.
+			mutations: { networkMode: 'always', gcTime: 0 },
+		},
+	});
+}
+
+/** Keeps the most recently fetched queries, without the error of a failed refetch. */
+function serializeClient(client) {
+	const queries = [...client.clientState.queries]
+		.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+		.slice(0, MAX_PERSISTED_QUERY_COUNT)
+		.map((query) => ({
+			...query,
+			state: { ...query.state, status: 'success', error: null, isInvalidated: true },
+		}));
+	return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+function buildPersistOptions(queryClient, userId, storage = AsyncStorage) {
+	return {
+		queryClient,
+		persister: createAsyncStoragePersister({
+			storage,
+			key: STORAGE_KEY,
+			serialize: serializeClient,
+		}),
+		buster: `${FORMAT_VERSION}:${userId}`,
+		maxAge: MAX_AGE_MS,
+		dehydrateOptions: {
+			shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted && state.data !== undefined,
+		},
+	};
+}
+
+export function restoreQueryCache(queryClient, userId) {
+	return persistQueryClientRestore(buildPersistOptions(queryClient, userId));
+}
+
+/** Stores the queries that have `meta.isPersisted` until the returned function is called. */
+export function persistQueryCache(queryClient, userId) {
+	let isActive = true;
+	const storage = {
+		...AsyncStorage,
+		// Writes are throttled, so one can still be due after sign-out has erased the cache.
+		setItem: (key, value) => isActive && AsyncStorage.setItem(key, value),
+	};
+	const unsubscribe = persistQueryClientSubscribe(
+		buildPersistOptions(queryClient, userId, storage),
+	);
+	return () => {
+		isActive = false;
+		unsubscribe();
+	};
+}
+
+export function eraseQueryCache(queryClient) {
+	queryClient.clear();
+	return AsyncStorage.removeItem(STORAGE_KEY);
+}
