@@ -13,6 +13,7 @@ def build_dev_settings(database_url: str, public_url: str, **overrides: object) 
     discovery_url = f"{public_url}{IDENTITY_PATH}/.well-known/openid-configuration"
     values = {
         "database_url": database_url,
+        "database_pool_size": 5,
         "public_url": public_url,
         "session_secret": "development-session-secret-000000",
         "encryption_keys": [urlsafe_b64encode(b"development-encryption-key-00000").decode()],
