@@ -1,0 +1,56 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { CardList } from '@/components/ui/card-list';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { QueryView } from '@/components/ui/query-view';
+import { Sheet } from '@/components/ui/sheet';
+import { ListSkeleton } from '@/components/ui/skeleton';
+import { ROLE_LABELS } from '@/constants/roles';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useGroups } from '@/hooks/groups';
+import { joinParts } from '@/lib/text';
+import { selectGroup } from '@/state/choices';
+
+import CreateGroupSheet from './CreateGroupSheet';
+import GroupIcon from './GroupIcon';
+
+export default function GroupSwitcherSheet({ onClose }) {
+	const { groupId } = useCurrentGroup();
+	const groupsQuery = useGroups();
+	const [isCreating, setIsCreating] = useState(false);
+
+	function renderGroup(group) {
+		return (
+			<ChoiceRow
+				title={group.name}
+				subtitle={joinParts(group.site, ROLE_LABELS[group.role])}
+				leading={<GroupIcon />}
+				isSelected={group.id === groupId}
+				onPress={() => {
+					onClose();
+					selectGroup(group.id);
+				}}
+			/>
+		);
+	}
+
+	const createButton = (
+		<Button
+			label="Create group"
+			icon={Plus}
+			variant="secondary"
+			requiresNetwork
+			onPress={() => setIsCreating(true)}
+		/>
+	);
+	return (
+		<Sheet title="Switch group" query={groupsQuery} footer={createButton} onClose={onClose}>
+			<QueryView query={groupsQuery} skeleton={<ListSkeleton rowCount={2} />}>
+				{(groups) => <CardList sections={[{ data: groups }]} renderRow={renderGroup} />}
+			</QueryView>
+			{isCreating && <CreateGroupSheet onClose={() => setIsCreating(false)} />}
+		</Sheet>
+	);
+}
