@@ -34,6 +34,8 @@ export function buildPosition(name, fields) {
 		name,
 		isPublic: true,
 		isRetired: false,
+		startDate: null,
+		endDate: null,
 		eligibleMemberIds: ['amara', 'ben', 'carmen'],
 		...fields,
 	};

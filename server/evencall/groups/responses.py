@@ -72,6 +72,8 @@ def _build_position_responses(context: GroupContext) -> list[PositionResponse]:
             name=position.name,
             is_public=position.is_public,
             is_retired=position.end_date is not None,
+            start_date=position.start_date,
+            end_date=position.end_date,
             eligible_member_ids=sorted(
                 row.member_id for row in eligibilities if row.position_id == position.id
             ),

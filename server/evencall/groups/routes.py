@@ -2,15 +2,29 @@ from fastapi import APIRouter
 
 from evencall.access import ManageGroupAccess, ParticipateAccess, UserAccess
 from evencall.groups import service
+from evencall.groups.holidays import DEFAULT_HOLIDAYS, OPTIONAL_HOLIDAYS
 from evencall.groups.responses import build_group_response
 from evencall.groups.schemas import (
     CreateGroupInput,
     GroupInput,
+    GroupOptionsResponse,
     GroupResponse,
     GroupSummaryResponse,
+    RulesInput,
 )
+from evencall.groups.time_zones import list_time_zones
 
 router = APIRouter(tags=["groups"])
+
+
+@router.get("/group-options")
+def get_group_options(access: UserAccess) -> GroupOptionsResponse:
+    with access.open_context() as context:
+        return GroupOptionsResponse(
+            time_zones=list_time_zones(context.now.year),
+            default_holidays=DEFAULT_HOLIDAYS,
+            optional_holidays=OPTIONAL_HOLIDAYS,
+        )
 
 
 @router.get("/groups")
@@ -36,3 +50,16 @@ def update_group(access: ManageGroupAccess, body: GroupInput) -> GroupResponse:
     with access.open_context() as context:
         service.update_group(context, body)
         return build_group_response(context)
+
+
+@router.put("/groups/{group_id}/rules")
+def update_rules(access: ManageGroupAccess, body: RulesInput) -> GroupResponse:
+    with access.open_context() as context:
+        service.update_rules(context, body)
+        return build_group_response(context)
+
+
+@router.delete("/groups/{group_id}", status_code=204)
+def delete_group(access: ManageGroupAccess) -> None:
+    with access.open_context() as context:
+        service.delete_group(context)

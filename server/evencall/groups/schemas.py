@@ -1,55 +1,15 @@
 from datetime import date
-from functools import cache
 from typing import Annotated
-from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field
 
 from evencall.domain.call_shares import FULL_SHARE_PERCENT
-from evencall.domain.holidays import resolve_holiday_date
-from evencall.domain.rules import MAX_CONSECUTIVE_LIMIT, WeekendBlock
+from evencall.domain.rules import MAX_CONSECUTIVE_LIMIT, MIN_DAYS_BETWEEN_CALLS_LIMIT, WeekendBlock
+from evencall.groups.holidays import DEFAULT_HOLIDAYS, HolidayList, HolidaySchema
+from evencall.groups.time_zones import TimeZoneResponse, validate_time_zone
 from evencall.models.group import SwapApproval
 from evencall.permissions import Permission, Role
 from evencall.schemas import ApiModel, Percent, constrain_text
-
-MAX_HOLIDAY_COUNT = 40
-NON_LEAP_YEAR = 2001
-
-list_time_zone_names = cache(available_timezones)
-
-
-def validate_time_zone(name: str) -> str:
-    if name not in list_time_zone_names():
-        raise ValueError("expected an IANA time zone name")
-    return name
-
-
-def validate_holiday_rule(rule: str) -> str:
-    """A rule must name a date in every year, which excludes 02-29."""
-    resolve_holiday_date(rule, NON_LEAP_YEAR)
-    return rule
-
-
-class HolidaySchema(ApiModel):
-    key: Annotated[str, StringConstraints(pattern=r"^[a-z0-9_]{1,60}$")]
-    label: Annotated[str, constrain_text(1, 40)]
-    rule: Annotated[str, StringConstraints(max_length=20), AfterValidator(validate_holiday_rule)]
-
-
-def validate_unique_keys(holidays: list[HolidaySchema]) -> list[HolidaySchema]:
-    if len({holiday.key for holiday in holidays}) < len(holidays):
-        raise ValueError("expected a unique key for each holiday")
-    return holidays
-
-
-DEFAULT_HOLIDAYS = [
-    HolidaySchema(key="new_years_day", label="New Year’s Day", rule="01-01"),
-    HolidaySchema(key="memorial_day", label="Memorial Day", rule="05-MON-LAST"),
-    HolidaySchema(key="independence_day", label="Independence Day", rule="07-04"),
-    HolidaySchema(key="labor_day", label="Labor Day", rule="09-MON-1"),
-    HolidaySchema(key="thanksgiving", label="Thanksgiving", rule="11-THU-4"),
-    HolidaySchema(key="christmas", label="Christmas", rule="12-25"),
-]
 
 
 class GroupInput(ApiModel):
@@ -58,16 +18,29 @@ class GroupInput(ApiModel):
     time_zone: Annotated[str, AfterValidator(validate_time_zone)]
     max_consecutive: int = Field(default=2, ge=1, le=MAX_CONSECUTIVE_LIMIT)
     shift_start: str = Field(default="07:00", pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")
-    holidays: Annotated[
-        list[HolidaySchema],
-        Field(max_length=MAX_HOLIDAY_COUNT),
-        AfterValidator(validate_unique_keys),
-    ] = DEFAULT_HOLIDAYS
+    holidays: HolidayList = DEFAULT_HOLIDAYS
 
 
 class CreateGroupInput(GroupInput):
     # The call share of the creator, who becomes the Owner.
     call_share_percent: Percent = FULL_SHARE_PERCENT
+
+
+class RulesInput(ApiModel):
+    """An omitted or null field keeps its stored value. Each field names a column of Group."""
+
+    weekend_block: WeekendBlock | None = None
+    min_days_between_calls: int | None = Field(default=None, ge=0, le=MIN_DAYS_BETWEEN_CALLS_LIMIT)
+    avoids_time_off_eve: bool | None = None
+    uses_observed_holidays: bool | None = None
+    has_holiday_cap: bool | None = None
+    swap_approval: SwapApproval | None = None
+
+
+class GroupOptionsResponse(ApiModel):
+    time_zones: list[TimeZoneResponse]
+    default_holidays: list[HolidaySchema]
+    optional_holidays: list[HolidaySchema]
 
 
 class GroupSummaryResponse(ApiModel):
@@ -103,6 +76,9 @@ class PositionResponse(ApiModel):
     name: str
     is_public: bool
     is_retired: bool
+    # The first and last active dates. Null is unbounded.
+    start_date: date | None
+    end_date: date | None
     eligible_member_ids: list[str]
 
 

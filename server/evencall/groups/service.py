@@ -1,17 +1,20 @@
 from datetime import time
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from evencall.contexts import GroupContext, MemberContext, UserContext
-from evencall.events.schemas import EventType
-from evencall.groups.schemas import CreateGroupInput, GroupInput, GroupSummaryResponse
+from evencall.errors import ConflictError
+from evencall.events.schemas import Event, EventType
+from evencall.groups.schemas import CreateGroupInput, GroupInput, GroupSummaryResponse, RulesInput
 from evencall.members.creation import create_member
 from evencall.models.group import Group
 from evencall.models.member import Member
 from evencall.models.position import Position
+from evencall.models.user import User
 from evencall.permissions import Role
 
 FIRST_POSITION_NAME = "Primary"
+MAX_OWNED_GROUP_COUNT = 50
 
 
 def list_groups(context: UserContext) -> list[GroupSummaryResponse]:
@@ -26,6 +29,7 @@ def list_groups(context: UserContext) -> list[GroupSummaryResponse]:
 
 def create_group(context: UserContext, body: CreateGroupInput) -> MemberContext:
     """Return the context of the new group, with its Owner as the actor."""
+    _enforce_group_limit(context)
     group = Group(created_at=context.now)
     group.regenerate_public_token()
     _copy_input(body, group)
@@ -45,6 +49,41 @@ def create_group(context: UserContext, body: CreateGroupInput) -> MemberContext:
 def update_group(context: MemberContext, body: GroupInput) -> None:
     _copy_input(body, context.group)
     context.publish_change(EventType.GROUP_CHANGED)
+
+
+def update_rules(context: MemberContext, body: RulesInput) -> None:
+    for column_name, value in body.model_dump(by_alias=False, exclude_none=True).items():
+        setattr(context.group, column_name, value)
+    context.publish_change(EventType.GROUP_CHANGED)
+
+
+def delete_group(context: GroupContext) -> None:
+    """Delete the group; foreign keys cascade to all its data. The caller holds its row lock."""
+    group_id = context.group.id
+    user_ids = context.session.scalars(select(Member.user_id).where(Member.group_id == group_id))
+    # No membership exists at delivery time, so the event names its recipients.
+    context.transaction.publish_event(
+        Event(
+            type=EventType.GROUP_CHANGED,
+            group_id=group_id,
+            recipient_user_ids=sorted(filter(None, user_ids)),
+        )
+    )
+    context.session.execute(delete(Group).where(Group.id == group_id))
+
+
+def _enforce_group_limit(context: UserContext) -> None:
+    user_id = context.user.id
+    # The user's row lock keeps two concurrent requests from both passing the count.
+    context.session.execute(
+        select(User.id).where(User.id == user_id).with_for_update(key_share=True)
+    )
+    owned_count = context.session.execute(
+        select(func.count()).where(Member.user_id == user_id, Member.role == Role.OWNER)
+    ).scalar_one()
+    if owned_count >= MAX_OWNED_GROUP_COUNT:
+        detail = f"owned_count={owned_count}; expected fewer than {MAX_OWNED_GROUP_COUNT}"
+        raise ConflictError("group_limit_reached", detail, {"limit": MAX_OWNED_GROUP_COUNT})
 
 
 def _copy_input(body: GroupInput, group: Group) -> None:

@@ -16,10 +16,22 @@ def list_positions(context: GroupContext) -> Sequence[Position]:
     ).all()
 
 
+def list_active_positions(context: GroupContext) -> list[Position]:
+    """Return the positions that are not retired, in display order."""
+    return [position for position in list_positions(context) if position.end_date is None]
+
+
 def get_position(context: GroupContext, position_id: str) -> Position:
     position = context.session.get(Position, position_id)
     if position is None or position.group_id != context.group.id:
         raise NotFoundError("position_not_found", f"group has no position_id={position_id}")
+    return position
+
+
+def get_active_position(context: GroupContext, position_id: str) -> Position:
+    position = get_position(context, position_id)
+    if position.end_date is not None:
+        raise NotFoundError("position_not_found", f"position_id={position_id} is retired")
     return position
 
 
