@@ -1,15 +1,19 @@
 from collections.abc import Sequence
 
+from evencall.notifications.schemas import PushMessage
+from evencall.notifications.stored_push_service import StoredPushService
+from evencall.runtime import Transaction
 
-class FakePushService:
-    """Records what is registered and sent."""
+
+class FakePushService(StoredPushService):
+    """Delivers as production does and records each send, or fails while `is_failing` is set."""
 
     def __init__(self) -> None:
-        self.registrations: list[tuple[str, str]] = []
         self.messages: list[tuple[list[str], str, str]] = []
+        self.is_failing = False
 
-    def register(self, user_id: str, installation_id: str, platform: str) -> None:
-        self.registrations.append((user_id, installation_id))
-
-    def send(self, user_ids: Sequence[str], title: str, body: str) -> None:
-        self.messages.append((list(user_ids), title, body))
+    def send(self, transaction: Transaction, user_ids: Sequence[str], message: PushMessage) -> None:
+        if self.is_failing:
+            raise ConnectionError("push service is unavailable")
+        super().send(transaction, user_ids, message)
+        self.messages.append((list(user_ids), message.title, message.body))

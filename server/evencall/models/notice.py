@@ -30,4 +30,10 @@ class Notice(Entity):
     kind: Mapped[NoticeKind]
     month: Mapped[str | None]
     recipient_member_ids: Mapped[list[str]] = mapped_column(ARRAY(ID_TYPE))
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    # Null once the notice is delivered or its last attempt has begun.
+    next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)
+    # What earlier attempts delivered, which a retry skips.
+    is_pushed: Mapped[bool] = mapped_column(default=False)
+    emailed_member_ids: Mapped[list[str]] = mapped_column(ARRAY(ID_TYPE), default=list)

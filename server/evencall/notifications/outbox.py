@@ -20,6 +20,7 @@ def queue_notice(
         month=month,
         recipient_member_ids=recipient_member_ids,
         created_at=context.now,
+        next_attempt_at=context.now,
     )
     context.session.add(notice)
     context.transaction.enqueue_job(JobName.DELIVER_NOTICE, notice.id)

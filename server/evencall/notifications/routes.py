@@ -1,3 +1,48 @@
 from fastapi import APIRouter
 
+from evencall.access import RuntimeDependency, UserAccess
+from evencall.models.notice_switch import NoticeSwitch
+from evencall.notifications import stored_push_service, switches
+from evencall.notifications.emails import get_verified_address
+from evencall.notifications.schemas import (
+    DeviceInput,
+    NoticeSettingsResponse,
+    NoticeSwitchInput,
+    PendingNoticesResponse,
+)
+from evencall.schemas import Id
+
 router = APIRouter(tags=["notifications"])
+
+
+@router.put("/me/device", status_code=204)
+def register_device(access: UserAccess, runtime: RuntimeDependency, body: DeviceInput) -> None:
+    with access.open_context() as context:
+        runtime.adapters.push_service.register(context, body)
+
+
+@router.get("/me/notices")
+def list_pending_notices(access: UserAccess) -> PendingNoticesResponse:
+    with access.open_context() as context:
+        return stored_push_service.list_pending_notices(context)
+
+
+@router.delete("/me/notices/{notice_id}", status_code=204)
+def acknowledge_notice(access: UserAccess, notice_id: Id) -> None:
+    with access.open_context() as context:
+        stored_push_service.acknowledge_notice(context, notice_id)
+
+
+@router.get("/me/notice-settings")
+def get_notice_settings(access: UserAccess) -> NoticeSettingsResponse:
+    with access.open_context() as context:
+        return NoticeSettingsResponse(
+            disabled_switches=switches.list_disabled_switches(context),
+            email_address=get_verified_address(context.user),
+        )
+
+
+@router.put("/me/notice-settings/{switch}", status_code=204)
+def set_notice_switch(access: UserAccess, switch: NoticeSwitch, body: NoticeSwitchInput) -> None:
+    with access.open_context() as context:
+        switches.set_switch(context, switch, body.is_enabled)

@@ -82,6 +82,33 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
     )
     op.create_table(
+        "disabled_notice_switches",
+        sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column(
+            "switch",
+            sa.Enum(
+                "month_completed",
+                "month_unlocked",
+                "cover_needed",
+                "swaps",
+                "time_off",
+                "messages",
+                "email",
+                name="noticeswitch",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_disabled_notice_switches_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "switch", name=op.f("pk_disabled_notice_switches")),
+    )
+    op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=False),
@@ -174,12 +201,20 @@ def upgrade() -> None:
         sa.Column("month", sa.Text(), nullable=True),
         sa.Column("recipient_member_ids", sa.ARRAY(sa.Uuid(as_uuid=False)), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_pushed", sa.Boolean(), nullable=False),
+        sa.Column("emailed_member_ids", sa.ARRAY(sa.Uuid(as_uuid=False)), nullable=False),
         sa.ForeignKeyConstraint(
             ["group_id"], ["groups.id"], name=op.f("fk_notices_group_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
     )
+    op.create_index(op.f("ix_notices_created_at"), "notices", ["created_at"], unique=False)
     op.create_index(op.f("ix_notices_group_id"), "notices", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_notices_next_attempt_at"), "notices", ["next_attempt_at"], unique=False
+    )
     op.create_table(
         "positions",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -196,6 +231,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "group_id", name=op.f("uq_positions_id_group_id")),
     )
     op.create_index(op.f("ix_positions_group_id"), "positions", ["group_id"], unique=False)
+    op.create_table(
+        "read_markers",
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("message_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_read_markers_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_read_markers")),
+    )
     op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -285,6 +333,28 @@ def upgrade() -> None:
         op.f("ix_change_sets_group_id_id"), "change_sets", ["group_id", "id"], unique=False
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("login_session_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("installation_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["login_session_id"],
+            ["login_sessions.id"],
+            name=op.f("fk_device_tokens_login_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("login_session_id", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_installation_id"), "device_tokens", ["installation_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
         "eligibilities",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
@@ -316,6 +386,30 @@ def upgrade() -> None:
         ["member_id", "position_id"],
         unique=True,
         postgresql_where=sa.text("accrual_end_date IS NULL"),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("sender_member_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_messages_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_member_id", "group_id"],
+            ["members.id", "members.group_id"],
+            name=op.f("fk_messages_sender_member_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("group_id", "id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "sender_member_id",
+            "idempotency_key",
+            name=op.f("uq_messages_sender_member_id_idempotency_key"),
+        ),
     )
     op.create_table(
         "month_schedules",
@@ -508,9 +602,35 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_assignments_member_id_date"), "assignments", ["member_id", "date"], unique=False
     )
+    op.create_table(
+        "pending_notices",
+        sa.Column("login_session_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("collapse_key", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["login_session_id"],
+            ["device_tokens.login_session_id"],
+            name=op.f("fk_pending_notices_login_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_pending_notices_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "login_session_id", "collapse_key", name=op.f("pk_pending_notices")
+        ),
+    )
+    op.create_index(
+        op.f("ix_pending_notices_notice_id"), "pending_notices", ["notice_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_pending_notices_notice_id"), table_name="pending_notices")
+    op.drop_table("pending_notices")
     op.drop_index(op.f("ix_assignments_member_id_date"), table_name="assignments")
     op.drop_index(op.f("ix_assignments_group_id_date"), table_name="assignments")
     op.drop_index(op.f("ix_assignments_change_set_id"), table_name="assignments")
@@ -523,6 +643,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_prior_holidays_group_id"), table_name="prior_holidays")
     op.drop_table("prior_holidays")
     op.drop_table("month_schedules")
+    op.drop_table("messages")
     op.drop_index(
         "uq_eligibilities_current",
         table_name="eligibilities",
@@ -530,15 +651,21 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_eligibilities_group_id"), table_name="eligibilities")
     op.drop_table("eligibilities")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_installation_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("ix_change_sets_group_id_id"), table_name="change_sets")
     op.drop_table("change_sets")
     op.drop_index(op.f("ix_call_shares_group_id"), table_name="call_shares")
     op.drop_table("call_shares")
     op.drop_index(op.f("ix_sign_in_codes_user_id"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
+    op.drop_table("read_markers")
     op.drop_index(op.f("ix_positions_group_id"), table_name="positions")
     op.drop_table("positions")
+    op.drop_index(op.f("ix_notices_next_attempt_at"), table_name="notices")
     op.drop_index(op.f("ix_notices_group_id"), table_name="notices")
+    op.drop_index(op.f("ix_notices_created_at"), table_name="notices")
     op.drop_table("notices")
     op.drop_index(
         "uq_members_owner", table_name="members", postgresql_where=sa.text("role = 'owner'")
@@ -548,6 +675,7 @@ def downgrade() -> None:
     op.drop_table("members")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")
+    op.drop_table("disabled_notice_switches")
     op.drop_table("users")
     op.drop_table("sign_in_attempts")
     op.drop_table("groups")

@@ -1,0 +1,37 @@
+"""The e-mail copy of a notice, which reaches a member whose app is closed."""
+
+from email.message import EmailMessage
+
+from evencall.models.notice import Notice
+from evencall.models.notice_switch import NoticeSwitch
+from evencall.models.user import User
+from evencall.notifications.content import NOTICE_DEFINITIONS
+from evencall.notifications.schemas import PushMessage
+from evencall.notifications.switches import load_recipients
+from evencall.pages import templates
+from evencall.runtime import Transaction
+
+
+def get_verified_address(user: User) -> str | None:
+    return user.verified_email or user.verified_upn
+
+
+def load_unsent_addresses(transaction: Transaction, notice: Notice) -> dict[str, str]:
+    """Return, by member id, the addresses to which `notice` has yet to be sent."""
+    if not NOTICE_DEFINITIONS[notice.kind].is_emailed:
+        return {}
+    return {
+        member_id: address
+        for member_id, user in load_recipients(transaction, notice, NoticeSwitch.EMAIL).items()
+        if member_id not in notice.emailed_member_ids and (address := get_verified_address(user))
+    }
+
+
+def build_notice_email(message: PushMessage, address: str) -> EmailMessage:
+    email = EmailMessage()
+    email["To"] = address
+    # A header rejects Unicode line separators, and would decode "=?" as an RFC 2047 encoded word.
+    email["Subject"] = " ".join(f"{message.title}: {message.body}".replace("=?", "= ?").split())
+    email["Auto-Submitted"] = "auto-generated"
+    email.set_content(templates.get_template("notice_email.txt").render(message=message))
+    return email
