@@ -21,6 +21,10 @@ def list_members(context: GroupContext) -> Sequence[Member]:
     ).all()
 
 
+def list_active_members(context: GroupContext) -> list[Member]:
+    return [member for member in list_members(context) if not member.removed_at]
+
+
 def get_active_member(context: GroupContext, member_id: str) -> Member:
     member = context.session.get(Member, member_id)
     if member is None or member.group_id != context.group.id or member.removed_at:

@@ -388,6 +388,84 @@ def upgrade() -> None:
         postgresql_where=sa.text("accrual_end_date IS NULL"),
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("inviter_member_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner",
+                "member_manager",
+                "schedule_editor",
+                "view_only",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_covering", sa.Boolean(), nullable=False),
+        sa.Column("call_share_percent", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "accepted", "revoked", name="invitestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sa.Text(), nullable=True),
+        sa.Column(
+            "delivery_status",
+            sa.Enum(
+                "queued",
+                "sending",
+                "sent",
+                "failed",
+                name="invitedeliverystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("role <> 'owner'", name=op.f("ck_invites_role")),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_invites_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_member_id", "group_id"],
+            ["members.id", "members.group_id"],
+            name=op.f("fk_invites_inviter_member_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id", "group_id"],
+            ["members.id", "members.group_id"],
+            name=op.f("fk_invites_member_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_invites_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_invites_delivery_status"), "invites", ["delivery_status"], unique=False
+    )
+    op.create_index(op.f("ix_invites_email_hash"), "invites", ["email_hash"], unique=False)
+    op.create_index(op.f("ix_invites_expires_at"), "invites", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_invites_group_id"), "invites", ["group_id"], unique=False)
+    op.create_index(
+        "uq_invites_pending",
+        "invites",
+        ["group_id", "email_hash"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "messages",
         sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -435,6 +513,21 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("group_id", "month", name=op.f("pk_month_schedules")),
+    )
+    op.create_table(
+        "ownership_transfers",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id", "group_id"],
+            ["members.id", "members.group_id"],
+            name=op.f("fk_ownership_transfers_member_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ownership_transfers")),
+        sa.UniqueConstraint("group_id", name=op.f("uq_ownership_transfers_group_id")),
     )
     op.create_table(
         "prior_holidays",
@@ -642,8 +735,17 @@ def downgrade() -> None:
     op.drop_table("time_off")
     op.drop_index(op.f("ix_prior_holidays_group_id"), table_name="prior_holidays")
     op.drop_table("prior_holidays")
+    op.drop_table("ownership_transfers")
     op.drop_table("month_schedules")
     op.drop_table("messages")
+    op.drop_index(
+        "uq_invites_pending", table_name="invites", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
+    op.drop_index(op.f("ix_invites_expires_at"), table_name="invites")
+    op.drop_index(op.f("ix_invites_email_hash"), table_name="invites")
+    op.drop_index(op.f("ix_invites_delivery_status"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(
         "uq_eligibilities_current",
         table_name="eligibilities",

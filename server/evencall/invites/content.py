@@ -1,0 +1,67 @@
+"""The invite's e-mail, and the page that its link opens."""
+
+from email.message import EmailMessage
+
+from fastapi.responses import HTMLResponse
+
+from evencall.invites.acceptance import find_invite
+from evencall.invites.service import INVITE_LIFETIME
+from evencall.models.group import Group
+from evencall.models.invite import Invite, InviteStatus
+from evencall.models.member import Member
+from evencall.pages import render_message_page, render_page, templates
+from evencall.permissions import Role
+from evencall.runtime import Transaction
+
+ROLE_TEXTS = {
+    Role.MEMBER_MANAGER: ("Member Manager", "You can invite members and change their roles."),
+    Role.SCHEDULE_EDITOR: ("Schedule Editor", "You can fill, edit and finalize the schedule."),
+    Role.VIEW_ONLY: ("View Only", "You can see the schedule and request time out and swaps."),
+}
+
+
+def build_invite_email(transaction: Transaction, invite: Invite, token: str) -> EmailMessage:
+    values = _load_template_values(transaction, invite) | {
+        "email": invite.email,
+        "link": f"{transaction.settings.public_url}/invites/{token}",
+        "lifetime_days": str(INVITE_LIFETIME.days),
+    }
+    subject = f"{values['inviter_name']} invited you to {values['group_name']} on Evencall"
+    message = EmailMessage()
+    message["To"] = invite.email
+    # A name can contain a Unicode line separator, which a header cannot.
+    message["Subject"] = " ".join(subject.split())
+    message.set_content(templates.get_template("invite_email.txt").render(values))
+    message.add_alternative(templates.get_template("invite_email.html").render(values), "html")
+    return message
+
+
+def render_invite_page(transaction: Transaction, token: str) -> HTMLResponse:
+    """Name the group only while the invite can be accepted."""
+    invite = find_invite(transaction, token)
+    if invite is None:
+        advice = "Open the link in your newest invite e-mail, or ask for a new invite."
+        return render_message_page(404, "Invite not found", advice)
+    app_link = f"{transaction.settings.app_url}invites/{token}"
+    if invite.status is InviteStatus.ACCEPTED:
+        return render_page("invite_used.html", 410, app_link=transaction.settings.app_url)
+    advice = "Ask the person who invited you to send a new one."
+    if invite.status is InviteStatus.REVOKED:
+        return render_message_page(410, "This invite was revoked", advice)
+    if invite.expires_at <= transaction.now:
+        return render_message_page(410, "This invite has expired", advice)
+    values = _load_template_values(transaction, invite)
+    return render_page("invite.html", 200, app_link=app_link, **values)
+
+
+def _load_template_values(transaction: Transaction, invite: Invite) -> dict[str, str]:
+    group = transaction.session.get_one(Group, invite.group_id)
+    inviter = transaction.session.get_one(Member, invite.inviter_member_id)
+    role_label, role_description = ROLE_TEXTS[invite.role]
+    return {
+        "group_name": group.name,
+        "site": group.site,
+        "inviter_name": inviter.display_name,
+        "role_label": role_label,
+        "role_description": role_description,
+    }

@@ -1,0 +1,10 @@
+"""The addresses that an account is proven to own."""
+
+from evencall.encryption import hash_email
+from evencall.models.user import User
+from evencall.settings import Settings
+
+
+def hash_verified_addresses(settings: Settings, user: User) -> set[str]:
+    addresses = (user.verified_email, user.verified_upn)
+    return {hash_email(settings, address) for address in addresses if address}
