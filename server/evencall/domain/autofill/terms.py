@@ -1,7 +1,8 @@
-"""The three forms in which every rule is written. A term maps one member's calls to a cost."""
+"""The four forms in which every rule is written. A term maps one member's calls to a cost."""
 
 from dataclasses import dataclass, field
 from enum import IntEnum
+from itertools import pairwise
 
 from evencall.domain.autofill.masks import Mask, merge_masks
 
@@ -77,22 +78,39 @@ class DeviationTerm:
 
 @dataclass(slots=True)
 class PatternTerm:
-    """Costs `weight` if there is a call in each of `required_masks` and none in `absent_mask`."""
+    """Costs `weight` if there is a call in each of `required_masks`."""
 
     rule: Rule
     required_masks: tuple[Mask, ...]
-    absent_mask: Mask = 0
     weight: int = 1
     mask: Mask = field(init=False)
 
     def __post_init__(self) -> None:
-        self.mask = merge_masks(self.required_masks) | self.absent_mask
+        self.mask = merge_masks(self.required_masks)
 
     def compute_cost(self, calls: Mask) -> int:
         for required_mask in self.required_masks:
             if not calls & required_mask:
                 return 0
-        return 0 if calls & self.absent_mask else self.weight
+        return self.weight
 
 
-Term = ExcessTerm | DeviationTerm | PatternTerm
+@dataclass(slots=True)
+class RunCountTerm:
+    """Costs 1 for each run of calls beyond the first, in the consecutive days of `day_masks`."""
+
+    rule: Rule
+    day_masks: tuple[Mask, ...]
+    mask: Mask = field(init=False)
+
+    def __post_init__(self) -> None:
+        self.mask = merge_masks(self.day_masks)
+
+    def compute_cost(self, calls: Mask) -> int:
+        if (calls & self.mask).bit_count() < 2:
+            return 0
+        days = pairwise((0, *self.day_masks))
+        return sum(1 for previous, day in days if calls & day and not calls & previous) - 1
+
+
+Term = ExcessTerm | DeviationTerm | PatternTerm | RunCountTerm
