@@ -37,7 +37,7 @@ function convertToApiError({ response, message }) {
 	if (!response || GATEWAY_STATUSES.includes(response.status)) {
 		return new ApiError({ code: 'network_error', detail: message });
 	}
-	return new ApiError({ status: response.status, code: 'unexpected_response', detail: message });
+	return new ApiError({ status: response.status, code: `http_${response.status}`, detail: message });
 }
 
 /** Resolves with the response body, or rejects with an ApiError. `options` is an axios config. */

@@ -2,7 +2,7 @@ export default {
 	network_error: 'Evencall can’t be reached. Check your connection and try again.',
 	service_unavailable: 'Evencall is unavailable right now. Try again in a moment.',
 	invalid_input: 'That entry isn’t valid. Check it and try again.',
-	payload_too_large: 'That is too large to send.',
+	http_413: 'That is too large to send.',
 	rate_limited: 'That was too many in a short time. Wait a little and try again.',
 	unauthenticated: 'You were signed out. Sign in again to continue.',
 	permission_denied: 'Your role in this group doesn’t allow that.',

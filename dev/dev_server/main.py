@@ -23,7 +23,7 @@ from evencall.adapters.clock import get_system_time
 from evencall.adapters.interfaces import Adapters
 from evencall.adapters.smtp_mailer import SmtpMailer
 from evencall.application import create_app
-from evencall.jobs import SCHEDULE_INTERVAL_SECONDS, run_scheduled_jobs
+from evencall.jobs import schedule_jobs
 
 SENDER = "Evencall <no-reply@evencall.example>"
 
@@ -69,8 +69,6 @@ def create_dev_app() -> FastAPI:
     )
 
     scheduler = BackgroundScheduler()
-    scheduler.add_job(
-        run_scheduled_jobs, "interval", [app.state.runtime], seconds=SCHEDULE_INTERVAL_SECONDS
-    )
+    schedule_jobs(scheduler, app.state.runtime)
     scheduler.start()
     return app

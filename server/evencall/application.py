@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from evencall.adapters.interfaces import Adapters
 from evencall.error_handlers import ErrorResponse, register_error_handlers
+from evencall.middleware import PRIVACY_HEADERS, BodyLimitMiddleware, DefaultHeadersMiddleware
 from evencall.routers import ROUTERS
 from evencall.runtime import Runtime
 from evencall.settings import Settings
@@ -17,6 +18,8 @@ def declare_api() -> FastAPI:
         openapi_url=None,
         responses={"default": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
+        # Spans and log records would export paths that contain tokens.
+        telemetry={"tracing": False, "logs": False, "metrics": False, "auto_configure": False},
     )
     register_error_handlers(app)
     for router in ROUTERS:
@@ -27,4 +30,6 @@ def declare_api() -> FastAPI:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = declare_api()
     app.state.runtime = Runtime(settings, adapters)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware, headers=PRIVACY_HEADERS)
     return app

@@ -11,6 +11,8 @@ from sqlalchemy import Dialect, Engine, Text, TypeDecorator
 from evencall.settings import Settings
 
 TOKEN_BYTE_COUNT = 24
+# Base64 encodes 3 bytes in 4 characters.
+TOKEN_LENGTH = TOKEN_BYTE_COUNT * 4 // 3
 
 # SQLAlchemy passes a column type only the dialect, of which each engine has its own instance.
 _cipher_by_dialect: WeakKeyDictionary[Dialect, MultiFernet] = WeakKeyDictionary()

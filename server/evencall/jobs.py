@@ -3,6 +3,8 @@
 import logging
 from collections.abc import Callable
 
+from apscheduler.schedulers.base import BaseScheduler
+
 from evencall.adapters.interfaces import JobName
 from evencall.auth.jobs import delete_expired_credentials
 from evencall.autofill.jobs import process_stale_runs, run_autofill
@@ -41,3 +43,15 @@ def run_scheduled_jobs(runtime: Runtime) -> None:
             job(runtime)
         except Exception:
             logger.exception("scheduled job=%s failed", job.__name__)
+
+
+def schedule_jobs(scheduler: BaseScheduler, runtime: Runtime) -> None:
+    """Run the scheduled jobs at start-up and then every SCHEDULE_INTERVAL_SECONDS."""
+    scheduler.add_job(
+        run_scheduled_jobs,
+        "interval",
+        [runtime],
+        seconds=SCHEDULE_INTERVAL_SECONDS,
+        next_run_time=runtime.adapters.get_current_time(),
+        misfire_grace_time=None,
+    )

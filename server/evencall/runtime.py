@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 
+from limits.storage import MemoryStorage
 from sqlalchemy.orm import Session
 
 from evencall.adapters.interfaces import Adapters, JobName
@@ -40,6 +41,8 @@ class Runtime:
         self.settings = settings
         self.adapters = adapters
         self.identity_provider = IdentityProviderClient(settings, adapters.identity_transport)
+        # Counts within this process while adapters.rate_limit_storage is unavailable.
+        self.fallback_rate_limit_storage = MemoryStorage()
         self.engine = create_database_engine(settings)
         # Every statement of a read sees one snapshot, so a response never mixes two states.
         self._read_only_engine = self.engine.execution_options(

@@ -1,0 +1,54 @@
+from dataclasses import replace
+
+import pytest
+from fastapi.testclient import TestClient
+from limits.storage import RedisStorage
+
+from evencall.adapters.redis_event_bus import RedisEventBus
+from evencall.application import create_app
+from evencall.errors import RateLimitError
+from evencall.events.schemas import Event, EventType
+from evencall.rate_limits import RateLimit, enforce_rate_limit
+from evencall.runtime import Runtime
+from tests.support.factories import UserClient
+
+
+@pytest.fixture
+def stopped_redis_url(tmp_path):
+    return f"unix://{tmp_path}/redis.sock"
+
+
+def test_rolled_back_transaction_publishes_no_event(runtime, event_bus):
+    with pytest.raises(LookupError), runtime.begin_transaction() as transaction:
+        transaction.publish_event(Event(type=EventType.GROUP_CHANGED, group_id=None))
+        raise LookupError
+
+    assert event_bus.events == []
+
+
+def test_write_succeeds_while_event_bus_is_unavailable(
+    owner, settings, adapters, stopped_redis_url
+):
+    app = create_app(
+        settings, replace(adapters, event_bus=RedisEventBus(stopped_redis_url, "test"))
+    )
+    user = UserClient(TestClient(app), owner.email)
+
+    response = user.send("POST", "/groups", {"name": "Cardiology", "timeZone": "America/Chicago"})
+
+    assert response.status_code == 201
+
+
+def test_rate_limit_applies_while_redis_is_unavailable(settings, adapters, stopped_redis_url):
+    storage = RedisStorage(f"redis+{stopped_redis_url}", wrap_exceptions=True)
+    runtime = Runtime(settings, replace(adapters, rate_limit_storage=storage))
+    enforce_rate_limit(runtime, RateLimit.MESSAGES_PER_MEMBER, "member", cost=60)
+
+    with pytest.raises(RateLimitError):
+        enforce_rate_limit(runtime, RateLimit.MESSAGES_PER_MEMBER, "member")
+
+
+def test_readiness_returns_503_while_database_is_unavailable(settings, adapters, tmp_path):
+    settings.database_url = f"postgresql:///evencall?host={tmp_path}"
+
+    assert TestClient(create_app(settings, adapters)).get("/health/ready").status_code == 503
