@@ -9,6 +9,10 @@ from datetime import date
 from evencall.domain.call_shares import DatedShare, get_share_percent
 from evencall.domain.dates import ONE_DAY, DateRange, format_month
 
+# Enough digits to keep any real difference, and few enough to drop floating-point error.
+FAIR_SHARE_DECIMAL_PLACES = 6
+TOLERATED_EXCESS_CALL_COUNT = 1
+
 
 @dataclass(frozen=True)
 class Participation:
@@ -57,3 +61,12 @@ def compute_fair_shares(
         for member_id, weight in weights.items():
             fair_shares[member_id] += day_count * weight / total_weight
     return fair_shares
+
+
+def compute_excess(call_count: int, fair_share: float) -> float:
+    """Return the calls above `fair_share`; negative for a member below it."""
+    return round(call_count - fair_share, FAIR_SHARE_DECIMAL_PLACES)
+
+
+def is_above_fair_share(call_count: int, fair_share: float) -> bool:
+    return compute_excess(call_count, fair_share) > TOLERATED_EXCESS_CALL_COUNT

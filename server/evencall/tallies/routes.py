@@ -1,3 +1,28 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+
+from evencall.access import EditScheduleAccess, ParticipateAccess
+from evencall.schemas import Id, Year
+from evencall.tallies.prior_holidays import set_prior_holiday_year
+from evencall.tallies.schemas import PriorHolidayInput, TalliesResponse
+from evencall.tallies.service import build_tallies_table
 
 router = APIRouter(tags=["tallies"])
+
+
+@router.get("/groups/{group_id}/tallies")
+def get_tallies(access: ParticipateAccess, year: Year) -> TalliesResponse:
+    with access.open_context() as context:
+        return build_tallies_table(context, year)
+
+
+@router.put("/groups/{group_id}/members/{member_id}/prior-holidays/{holiday_key}", status_code=204)
+def set_prior_holiday(
+    access: EditScheduleAccess,
+    member_id: Id,
+    holiday_key: Annotated[str, Path(max_length=60)],
+    body: PriorHolidayInput,
+) -> None:
+    with access.open_context() as context:
+        set_prior_holiday_year(context, member_id, holiday_key, body.year)
