@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evencall.domain.availability import TimeOffType
@@ -23,6 +23,7 @@ class TimeOff(Entity):
         require_same_group("member_id", "members"),
         CheckConstraint("start_date <= end_date", name="date_order"),
         Index(None, "group_id", "end_date"),
+        Index("ix_time_off_pending", "group_id", postgresql_where=text("status = 'pending'")),
     )
 
     group_id: Mapped[str] = mapped_column(ID_TYPE)

@@ -595,6 +595,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_time_off_group_id_end_date"), "time_off", ["group_id", "end_date"], unique=False
     )
+    op.create_index(
+        "ix_time_off_pending",
+        "time_off",
+        ["group_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_table(
         "weekday_exclusions",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -731,6 +738,9 @@ def downgrade() -> None:
     op.drop_table("assignment_changes")
     op.drop_index(op.f("ix_weekday_exclusions_group_id"), table_name="weekday_exclusions")
     op.drop_table("weekday_exclusions")
+    op.drop_index(
+        "ix_time_off_pending", table_name="time_off", postgresql_where=sa.text("status = 'pending'")
+    )
     op.drop_index(op.f("ix_time_off_group_id_end_date"), table_name="time_off")
     op.drop_table("time_off")
     op.drop_index(op.f("ix_prior_holidays_group_id"), table_name="prior_holidays")
