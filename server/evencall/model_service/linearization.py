@@ -53,11 +53,11 @@ class MemberModel:
         }
         if limit > 0 and len(calls) > 1:
             cost |= self._add_limit(term, calls | dict.fromkeys(cost, limit), limit, term.weight)
-        if cost and term.limit == term.weight == 1:
+        links = [link for mask, link in self._links.items() if mask & term.mask == mask]
+        if links and cost and term.limit == term.weight == 1:
             # Cut: each link in the mask is a call beyond the first.
-            if links := [link for mask, link in self._links.items() if mask & term.mask == mask]:
-                row = combine_expressions(links, [cost])
-                self._program.add_row(row, term.compute_cost(self._fixed_calls), is_lazy=True)
+            row = combine_expressions(links, [cost])
+            self._program.add_row(row, term.compute_cost(self._fixed_calls), is_lazy=True)
         return cost
 
     def _add_deviation(self, term: DeviationTerm) -> Expression:

@@ -1,7 +1,6 @@
 """Finds the lexicographically best schedule, with one stage for each objective."""
 
 import logging
-from collections.abc import Iterator
 from functools import cached_property, partial
 from math import ceil
 from time import monotonic

@@ -36,7 +36,7 @@ class Stage:
         # The Program's index of each column and row in HiGHS.
         self._columns = np.flatnonzero(program.upper_bounds)
         self._rows: Indices = np.zeros(0, np.intp)
-        self._highs = highspy.Highs()
+        self._highs = highspy.Highs()  # type: ignore[no-untyped-call]
         self._set_options(LP_OPTIONS)
         self._load_columns()
         self._load_rows(np.flatnonzero(~program.is_lazy))
