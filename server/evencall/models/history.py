@@ -38,6 +38,8 @@ class ChangeSet(Base):
     undone_change_set_id: Mapped[int | None] = mapped_column(
         BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), unique=True
     )
+    # The number of AssignmentChange rows, stored so that listing the history does not count them.
+    change_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[dt.datetime]
 
 

@@ -18,6 +18,7 @@ def record_change_set(
     kind: ChangeKind,
     *,
     month: str | None = None,
+    change_count: int = 0,
     undone_change_set_id: int | None = None,
 ) -> ChangeSet:
     change_set = ChangeSet(
@@ -25,6 +26,7 @@ def record_change_set(
         kind=kind,
         actor_member_id=context.actor.id if isinstance(context, MemberContext) else None,
         month=month,
+        change_count=change_count,
         undone_change_set_id=undone_change_set_id,
         created_at=context.now,
     )
@@ -53,7 +55,9 @@ def write_assignments(
     if not changes:
         return None
 
-    change_set = record_change_set(context, kind, undone_change_set_id=undone_change_set_id)
+    change_set = record_change_set(
+        context, kind, change_count=len(changes), undone_change_set_id=undone_change_set_id
+    )
     history_rows = [
         {
             "change_set_id": change_set.id,

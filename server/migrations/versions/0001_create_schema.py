@@ -308,6 +308,7 @@ def upgrade() -> None:
         sa.Column("actor_member_id", sa.Uuid(as_uuid=False), nullable=True),
         sa.Column("month", sa.Text(), nullable=True),
         sa.Column("undone_change_set_id", sa.BigInteger(), nullable=True),
+        sa.Column("change_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["actor_member_id", "group_id"],
@@ -550,6 +551,90 @@ def upgrade() -> None:
         op.f("ix_prior_holidays_group_id"), "prior_holidays", ["group_id"], unique=False
     )
     op.create_table(
+        "swap_requests",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("give", "trade", "offer", name="swapkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "awaiting_approval",
+                "applied",
+                "declined",
+                "rejected",
+                "withdrawn",
+                "shift_started",
+                "reassigned",
+                "member_removed",
+                name="swapstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("requester_member_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("recipient_member_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("declined_member_ids", sa.ARRAY(sa.Uuid(as_uuid=False)), nullable=False),
+        sa.Column("position_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("return_position_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("return_start_date", sa.Date(), nullable=True),
+        sa.Column("return_end_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(resolved_at IS NULL) = (status IN ('pending', 'awaiting_approval'))",
+            name=op.f("ck_swap_requests_resolution"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_swap_requests_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["position_id", "group_id"],
+            ["positions.id", "positions.group_id"],
+            name=op.f("fk_swap_requests_position_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_member_id", "group_id"],
+            ["members.id", "members.group_id"],
+            name=op.f("fk_swap_requests_recipient_member_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_member_id", "group_id"],
+            ["members.id", "members.group_id"],
+            name=op.f("fk_swap_requests_requester_member_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["return_position_id", "group_id"],
+            ["positions.id", "positions.group_id"],
+            name=op.f("fk_swap_requests_return_position_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_swap_requests")),
+    )
+    op.create_index(
+        op.f("ix_swap_requests_group_id_resolved_at"),
+        "swap_requests",
+        ["group_id", "resolved_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_swap_requests_open_call",
+        "swap_requests",
+        ["position_id", "start_date"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
         "time_off",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
@@ -743,6 +828,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_time_off_group_id_end_date"), table_name="time_off")
     op.drop_table("time_off")
+    op.drop_index(
+        "uq_swap_requests_open_call",
+        table_name="swap_requests",
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_swap_requests_group_id_resolved_at"), table_name="swap_requests")
+    op.drop_table("swap_requests")
     op.drop_index(op.f("ix_prior_holidays_group_id"), table_name="prior_holidays")
     op.drop_table("prior_holidays")
     op.drop_table("ownership_transfers")

@@ -1,0 +1,131 @@
+"""Builds what one member sees of swap requests."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import exists, select
+
+from evencall.contexts import GroupContext, MemberContext, UserContext
+from evencall.domain.conflicts import ScheduleSnapshot
+from evencall.domain.swaps import Call, Transfer, list_transfer_conflicts
+from evencall.models.group import Group
+from evencall.models.member import Member
+from evencall.models.swap import SwapRequest, SwapStatus
+from evencall.permissions import Permission
+from evencall.swaps.policy import SwapAction, SwapPolicy, load_swap_policy
+from evencall.swaps.queries import (
+    IS_UNRESOLVED,
+    list_open_swaps,
+    list_recently_resolved_swaps,
+    list_unresolved_swaps,
+)
+from evencall.swaps.schemas import (
+    SwapCallResponse,
+    SwapConflictResponse,
+    SwapCountResponse,
+    SwapResponse,
+)
+
+COUNTED_ACTIONS = {SwapAction.ACCEPT, SwapAction.APPROVE}
+
+
+def list_visible_swaps(context: MemberContext) -> list[SwapResponse]:
+    """Return the actor's own requests, those they can act on and, for an editor, accepted ones."""
+    swaps = [*list_unresolved_swaps(context), *list_recently_resolved_swaps(context)]
+    is_editor = context.has_permission(Permission.EDIT_SCHEDULE)
+    return [
+        swap
+        for swap in build_swap_responses(context, swaps)
+        if swap.actions
+        or context.actor.id in (swap.requester_member_id, swap.recipient_member_id)
+        or (is_editor and swap.status is SwapStatus.AWAITING_APPROVAL)
+    ]
+
+
+def list_swap_counts(context: UserContext) -> list[SwapCountResponse]:
+    """Return each of the user's groups in which a request awaits their answer."""
+    rows = context.session.execute(
+        select(Group, Member)
+        .join(Member, Member.group_id == Group.id)
+        .where(
+            Member.user_id == context.user.id,
+            exists().where(SwapRequest.group_id == Group.id, IS_UNRESOLVED),
+        )
+        .order_by(Group.name, Group.id)
+    ).all()
+    return [
+        SwapCountResponse(group_id=group.id, group_name=group.name, action_count=action_count)
+        for group, member in rows
+        if (action_count := _count_actions(MemberContext(context.transaction, group, member)))
+    ]
+
+
+def _count_actions(context: MemberContext) -> int:
+    swaps = list_open_swaps(context)
+    if not swaps:
+        return 0
+    policy = _load_policy_for_swaps(context, swaps)
+    return sum(
+        not COUNTED_ACTIONS.isdisjoint(policy.list_actions(swap, context.actor.id))
+        for swap in swaps
+    )
+
+
+def _load_policy_for_swaps(context: GroupContext, swaps: Sequence[SwapRequest]) -> SwapPolicy:
+    return load_swap_policy(context, [call for swap in swaps for call in swap.calls])
+
+
+def build_swap_responses(
+    context: MemberContext, swaps: Sequence[SwapRequest]
+) -> list[SwapResponse]:
+    responses = {swap.id: _build_base_response(context, swap) for swap in swaps}
+    if open_swaps := [swap for swap in swaps if swap.is_open(context.current_shift_date)]:
+        policy = _load_policy_for_swaps(context, open_swaps)
+        for swap in open_swaps:
+            _add_open_swap_fields(responses[swap.id], swap, policy, context.actor.id)
+    return list(responses.values())
+
+
+def _build_base_response(context: GroupContext, swap: SwapRequest) -> SwapResponse:
+    return SwapResponse(
+        id=swap.id,
+        kind=swap.kind,
+        status=swap.compute_status(context.current_shift_date),
+        requester_member_id=swap.requester_member_id,
+        recipient_member_id=swap.recipient_member_id,
+        call=build_call_response(context, swap.call),
+        return_call=build_call_response(context, swap.return_call) if swap.return_call else None,
+        created_at=swap.created_at,
+        approver=None,
+        conflicts=[],
+        actions=[],
+    )
+
+
+def _add_open_swap_fields(
+    response: SwapResponse, swap: SwapRequest, policy: SwapPolicy, viewer_member_id: str
+) -> None:
+    response.actions = policy.list_actions(swap, viewer_member_id)
+    can_accept = SwapAction.ACCEPT in response.actions
+    recipient_id = viewer_member_id if can_accept else swap.recipient_member_id
+    if policy.list_approver_ids(swap).isdisjoint({swap.requester_member_id, recipient_id}):
+        response.approver = policy.get_required_approver(swap)
+    if recipient_id:
+        transfers = swap.list_transfers(recipient_id)
+        response.conflicts = build_conflict_responses(policy.snapshot, transfers)
+
+
+def build_call_response(context: GroupContext, call: Call) -> SwapCallResponse:
+    holidays = context.group.list_holiday_occurrences(call.dates)
+    return SwapCallResponse(
+        position_id=call.position_id,
+        start_date=call.start_date,
+        end_date=call.end_date,
+        holiday_labels=[holiday.label for holiday in holidays],
+    )
+
+
+def build_conflict_responses(
+    snapshot: ScheduleSnapshot, transfers: Sequence[Transfer]
+) -> list[SwapConflictResponse]:
+    conflicts = list_transfer_conflicts(snapshot, transfers)
+    return [SwapConflictResponse.model_validate(conflict) for conflict in conflicts]
