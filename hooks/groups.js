@@ -1,11 +1,21 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { createGroup, fetchGroup, fetchGroups, updateGroup } from '@/api/resources/groups';
+import {
+	createGroup,
+	deleteGroup,
+	fetchGroup,
+	fetchGroupOptions,
+	fetchGroups,
+	updateGroup,
+	updateRules,
+} from '@/api/resources/groups';
 import { selectGroup } from '@/state/choices';
 
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey, buildUserKey } from './queryKeys';
+
+const GROUP_OPTIONS_KEY = ['group-options'];
 
 export function useGroups() {
 	return useQuery({
@@ -23,6 +33,11 @@ export function useGroup(groupId) {
 	});
 }
 
+/** The time zones and holidays to choose from. No change by a user invalidates them. */
+export function useGroupOptions() {
+	return useQuery({ queryKey: GROUP_OPTIONS_KEY, queryFn: fetchGroupOptions, staleTime: Infinity });
+}
+
 export function useCreateGroup() {
 	const queryClient = useQueryClient();
 	return useMutation({
@@ -36,8 +51,19 @@ export function useCreateGroup() {
 
 export const useUpdateGroup = () => useGroupMutation(updateGroup);
 
+export const useUpdateRules = () => useGroupMutation(updateRules);
+
+/** The refetch that follows finds no group, upon which SelectedGroupLoader opens the picker. */
+export const useDeleteGroup = () => useGroupMutation(deleteGroup);
+
 /** Selects the group and shows `href`, by default its Calendar. */
 export function openGroup(groupId, href = '/') {
 	selectGroup(groupId);
 	router.navigate(href, { withAnchor: true });
+}
+
+/** As openGroup, for a screen outside the tabs. That screen leaves the stack, so Back skips it. */
+export function dismissToGroup(groupId, href = '/') {
+	selectGroup(groupId);
+	router.dismissTo(href, { withAnchor: true });
 }

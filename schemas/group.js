@@ -1,12 +1,60 @@
 import { z } from 'zod';
 
+export const MAX_CONSECUTIVE_LIMIT = 7;
+export const MIN_DAYS_BETWEEN_CALLS_LIMIT = 7;
+const MAX_HOLIDAY_COUNT = 40;
+export const MAX_ACTIVE_POSITION_COUNT = 6;
+
+// Empty, or 3 to 15 digits with punctuation and an optional extension.
+const CALL_IN_LINE_PATTERN = /^(\+?([ ().-]*\d){3,15}[ ().-]*((,|,? ?(x|ext\.?)) ?\d{1,8})?)?$/i;
+
+const buildTextSchema = (maxLength) =>
+	z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
+
 export const groupSchema = z.object({
-	name: z
-		.string()
-		.trim()
-		.min(2, 'Use at least 2 characters.')
-		.max(60, 'Use at most 60 characters.'),
-	site: z.string().trim().max(80, 'Use at most 80 characters.'),
-	timeZone: z.string(),
+	name: buildTextSchema(60).min(2, 'Use at least 2 characters.'),
+	site: buildTextSchema(80),
+	timeZone: z.string('Choose a time zone.'),
+	shiftStart: z.string(),
 	maxConsecutive: z.number(),
+	// Without a list, the server selects the default holidays.
+	holidays: z
+		.array(z.object({ key: z.string(), label: z.string(), rule: z.string() }))
+		.max(MAX_HOLIDAY_COUNT, `Choose at most ${MAX_HOLIDAY_COUNT} holidays.`)
+		.optional(),
+});
+
+export const newGroupSchema = groupSchema.extend({ takesCall: z.boolean() });
+
+export const customHolidaySchema = z.object({
+	label: buildTextSchema(40).min(1, 'Enter a name.'),
+	kind: z.enum(['date', 'weekday', 'easter']),
+	month: z.string(),
+	day: z.number(),
+	weekday: z.string(),
+	ordinal: z.string(),
+	dayOffset: z.number(),
+});
+
+export const rulesSchema = z.object({
+	weekendBlock: z.string(),
+	minDaysBetweenCalls: z.number(),
+	avoidsTimeOffEve: z.boolean(),
+	usesObservedHolidays: z.boolean(),
+	hasHolidayCap: z.boolean(),
+	swapApproval: z.string(),
+});
+
+export const positionSchema = z.object({
+	name: buildTextSchema(24).min(1, 'Enter a name.'),
+	isPublic: z.boolean(),
+	startDate: z.string().nullable(),
+	eligibleMemberIds: z.array(z.string()).min(1, 'Choose at least one member.'),
+});
+
+export const callInLineSchema = z.object({
+	callInLine: buildTextSchema(40).regex(
+		CALL_IN_LINE_PATTERN,
+		'Enter a phone number, such as (555) 010-0142.',
+	),
 });

@@ -19,3 +19,15 @@ export const createGroup = (data) => sendRequest('POST', '/groups', { data });
  * @returns {Promise<Schemas['GroupResponse']>}
  */
 export const updateGroup = (groupId, data) => sendRequest('PUT', `/groups/${groupId}`, { data });
+
+/**
+ * @param {Schemas['RulesInput']} data
+ * @returns {Promise<Schemas['GroupResponse']>}
+ */
+export const updateRules = (groupId, data) =>
+	sendRequest('PUT', `/groups/${groupId}/rules`, { data });
+
+export const deleteGroup = (groupId) => sendRequest('DELETE', `/groups/${groupId}`);
+
+/** @returns {Promise<Schemas['GroupOptionsResponse']>} */
+export const fetchGroupOptions = () => sendRequest('GET', '/group-options');

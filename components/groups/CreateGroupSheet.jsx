@@ -3,24 +3,40 @@ import { getCalendars } from 'expo-localization';
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
-import { StepperRow } from '@/components/ui/stepper-row';
-import { TextField } from '@/components/ui/text-field';
-import { openGroup, useCreateGroup } from '@/hooks/groups';
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { useCreateGroup } from '@/hooks/groups';
 import { useSchemaForm } from '@/hooks/schemaForm';
-import { groupSchema } from '@/schemas/group';
+import { newGroupSchema } from '@/schemas/group';
 
-export default function CreateGroupSheet({ onClose }) {
+import GroupFields from './GroupFields';
+
+/** `onCreated` receives the id of the new group. */
+export default function CreateGroupSheet({ onCreated, onClose }) {
 	const creation = useCreateGroup();
-	const form = useSchemaForm(groupSchema, {
+	const form = useSchemaForm(newGroupSchema, {
 		name: '',
 		site: '',
 		timeZone: getCalendars()[0].timeZone,
+		shiftStart: '07:00',
 		maxConsecutive: 2,
+		holidays: undefined,
+		takesCall: true,
 	});
 
-	async function createAndOpenGroup(values) {
-		const group = await creation.mutateAsync(values);
-		openGroup(group.id);
+	// A phone can report a zone that is no IANA name, such as GMT+05:30.
+	function markRejectedTimeZone(error) {
+		if (error.parameters?.field === 'timeZone') {
+			form.setError('timeZone', { message: 'Choose a time zone from the list.' });
+		}
+	}
+
+	async function submitGroup({ takesCall, ...values }) {
+		const group = await creation.mutateAsync(
+			{ ...values, callSharePercent: takesCall ? 100 : 0 },
+			{ onError: markRejectedTimeZone },
+		);
+		onCreated(group.id);
 	}
 
 	return (
@@ -28,34 +44,21 @@ export default function CreateGroupSheet({ onClose }) {
 			title="Create group"
 			form={form}
 			isFullHeight
-			onSubmit={createAndOpenGroup}
+			onSubmit={submitGroup}
 			onClose={onClose}
 		>
-			<FormField
-				as={TextField}
-				form={form}
-				name="name"
-				label="Group name"
-				placeholder="Cardiology"
-				autoFocus
-			/>
-			<FormField
-				as={TextField}
-				form={form}
-				name="site"
-				label="Site (optional)"
-				placeholder="Hospital or practice"
-			/>
-			<RowGroup>
-				<FormField
-					as={StepperRow}
-					form={form}
-					name="maxConsecutive"
-					title="Most call days in a row"
-					min={1}
-					max={7}
-				/>
-			</RowGroup>
+			<GroupFields form={form} autoFocus />
+			<Section title="You, the Owner">
+				<RowGroup>
+					<FormField
+						as={SwitchRow}
+						form={form}
+						name="takesCall"
+						title="Takes call?"
+						subtitle="Turn off if you only make the schedule"
+					/>
+				</RowGroup>
+			</Section>
 		</EditorSheet>
 	);
 }

@@ -1,32 +1,60 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { openGroup, useGroups } from '@/hooks/groups';
+import { dismissToGroup, useGroups } from '@/hooks/groups';
 
 import CreateGroupSheet from './CreateGroupSheet';
+import GroupIcon from './GroupIcon';
 import GroupRow from './GroupRow';
+
+function MyScheduleLink() {
+	return (
+		<RowGroup>
+			<ListRow
+				title="My schedule (all groups)"
+				subtitle="Your calls at every site"
+				leading={<GroupIcon icon={Stethoscope} />}
+				hasChevron
+				onPress={() => router.push('/groups/my-schedule')}
+			/>
+		</RowGroup>
+	);
+}
 
 export default function GroupPickerScreen() {
 	const groupsQuery = useGroups();
 	const [isCreating, setIsCreating] = useState(false);
+	const settingsButton = (
+		<IconButton icon={Settings} label="Settings" onPress={() => router.push('/groups/settings')} />
+	);
 	return (
-		<Screen title="Groups" query={groupsQuery} hasBottomInset>
+		<Screen title="Groups" action={settingsButton} query={groupsQuery} hasBottomInset>
 			<QueryView query={groupsQuery}>
 				{(groups) => (
 					<CardList
-						sections={[{ data: groups }]}
-						renderRow={(group) => <GroupRow group={group} onPress={() => openGroup(group.id)} />}
+						header={groups.length > 0 && <MyScheduleLink />}
+						sections={[{ title: 'Your groups', data: groups }]}
+						renderRow={(group) => (
+							<GroupRow group={group} onPress={() => dismissToGroup(group.id)} />
+						)}
 						empty={
 							<EmptyState
 								icon={Users}
 								title="Create or join a group"
-								message="To join a colleague’s group, open the link in their invite e-mail."
+								message="Create a group to start its call schedule. To join a colleague’s group, open the link in their invite e-mail."
 							/>
 						}
 						onRefresh={groupsQuery.refetch}
@@ -34,9 +62,16 @@ export default function GroupPickerScreen() {
 				)}
 			</QueryView>
 			<View className="mt-auto p-4">
-				<Button label="Create group" requiresNetwork onPress={() => setIsCreating(true)} />
+				<Button
+					label="Create group"
+					icon={Plus}
+					requiresNetwork
+					onPress={() => setIsCreating(true)}
+				/>
 			</View>
-			{isCreating && <CreateGroupSheet onClose={() => setIsCreating(false)} />}
+			{isCreating && (
+				<CreateGroupSheet onCreated={dismissToGroup} onClose={() => setIsCreating(false)} />
+			)}
 		</Screen>
 	);
 }

@@ -21,6 +21,11 @@ export default function GroupSwitcherSheet({ onClose }) {
 	const groupsQuery = useGroups();
 	const [isCreating, setIsCreating] = useState(false);
 
+	function switchGroup(newGroupId) {
+		onClose();
+		selectGroup(newGroupId);
+	}
+
 	function renderGroup(group) {
 		return (
 			<ChoiceRow
@@ -28,10 +33,7 @@ export default function GroupSwitcherSheet({ onClose }) {
 				subtitle={joinParts(group.site, ROLE_LABELS[group.role])}
 				leading={<GroupIcon />}
 				isSelected={group.id === groupId}
-				onPress={() => {
-					onClose();
-					selectGroup(group.id);
-				}}
+				onPress={() => switchGroup(group.id)}
 			/>
 		);
 	}
@@ -50,7 +52,9 @@ export default function GroupSwitcherSheet({ onClose }) {
 			<QueryView query={groupsQuery} skeleton={<ListSkeleton rowCount={2} />}>
 				{(groups) => <CardList sections={[{ data: groups }]} renderRow={renderGroup} />}
 			</QueryView>
-			{isCreating && <CreateGroupSheet onClose={() => setIsCreating(false)} />}
+			{isCreating && (
+				<CreateGroupSheet onCreated={switchGroup} onClose={() => setIsCreating(false)} />
+			)}
 		</Sheet>
 	);
 }
