@@ -788,6 +788,69 @@ def upgrade() -> None:
         op.f("ix_assignments_member_id_date"), "assignments", ["member_id", "date"], unique=False
     )
     op.create_table(
+        "autofill_runs",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("month_count", sa.Integer(), nullable=False),
+        sa.Column("replaces_all", sa.Boolean(), nullable=False),
+        sa.Column("fills_past_days", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "proposed",
+                "applied",
+                "failed",
+                name="runstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("solved_month_count", sa.Integer(), nullable=False),
+        sa.Column("enqueue_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "engine",
+            sa.Enum("model", "fallback", name="autofillengine", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "proposal", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("input_hash", sa.Text(), nullable=True),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "autofill_failed",
+                "autofill_timed_out",
+                name="runerrorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("change_set_id", sa.BigInteger(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["change_set_id"],
+            ["change_sets.id"],
+            name=op.f("fk_autofill_runs_change_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_autofill_runs_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_autofill_runs")),
+    )
+    op.create_index(
+        op.f("ix_autofill_runs_change_set_id"), "autofill_runs", ["change_set_id"], unique=False
+    )
+    op.create_index(op.f("ix_autofill_runs_group_id"), "autofill_runs", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_autofill_runs_updated_at"), "autofill_runs", ["updated_at"], unique=False
+    )
+    op.create_table(
         "pending_notices",
         sa.Column("login_session_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("collapse_key", sa.Text(), nullable=False),
@@ -816,6 +879,10 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_pending_notices_notice_id"), table_name="pending_notices")
     op.drop_table("pending_notices")
+    op.drop_index(op.f("ix_autofill_runs_updated_at"), table_name="autofill_runs")
+    op.drop_index(op.f("ix_autofill_runs_group_id"), table_name="autofill_runs")
+    op.drop_index(op.f("ix_autofill_runs_change_set_id"), table_name="autofill_runs")
+    op.drop_table("autofill_runs")
     op.drop_index(op.f("ix_assignments_member_id_date"), table_name="assignments")
     op.drop_index(op.f("ix_assignments_group_id_date"), table_name="assignments")
     op.drop_index(op.f("ix_assignments_change_set_id"), table_name="assignments")
