@@ -16,15 +16,16 @@ const FORMATTERS = {
 		`${TIME_OFF_PREFIXES[timeOffType]} ${formatDateRange(startDate, endDate)}`,
 	excluded_weekday: () => 'Never takes call on this weekday',
 	external_call: () => 'On call at another site',
-	other_position: ({ positionId }, positionsById) =>
-		`Already ${positionsById[positionId]?.name ?? 'on call'} on this day`,
-	consecutive_limit: ({ dayCount, limit }) => `Would be ${dayCount} days in a row (limit ${limit})`,
+	other_position: ({ positionId }, { positionsById, isAssigned }) =>
+		`${isAssigned ? 'Also' : 'Already'} ${positionsById[positionId]?.name ?? 'on call'} on this day`,
+	consecutive_limit: ({ dayCount, limit }, { isAssigned }) =>
+		`${isAssigned ? '' : 'Would be '}${dayCount} days in a row (limit ${limit})`,
 	short_rest: ({ dayCount, limit }) =>
 		`Only ${formatCount(dayCount, 'day')} between calls (minimum ${limit})`,
 	time_off_eve: () => 'Time out starts the next morning',
 	split_block: () => 'Splits the weekend block',
 };
 
-/** Returns the user's wording of a ConflictResponse. */
-export const formatConflict = (conflict, positionsById) =>
-	FORMATTERS[conflict.kind](conflict, positionsById);
+/** Returns the user's wording of a ConflictResponse. `isAssigned`: the member already has the call. */
+export const formatConflict = (conflict, positionsById, { isAssigned = false } = {}) =>
+	FORMATTERS[conflict.kind](conflict, { positionsById, isAssigned });

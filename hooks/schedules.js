@@ -1,0 +1,77 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+
+import {
+	completeMonth,
+	fetchCandidates,
+	fetchMonth,
+	fetchMySchedule,
+	unlockMonth,
+	updateAssignment,
+} from '@/api/resources/schedules';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+
+import { useGroupMutation } from './groupMutation';
+import { buildGroupKey, buildUserKey } from './queryKeys';
+
+const buildMonthQuery = (groupId, month) => ({
+	queryKey: buildGroupKey(groupId, 'month', month),
+	queryFn: () => fetchMonth(groupId, month),
+	meta: { isPersisted: true },
+});
+
+export function useMonth(month) {
+	return useQuery(buildMonthQuery(useCurrentGroup().groupId, month));
+}
+
+function combineMonthQueries(queries) {
+	const loadedMonths = queries.map((query) => query.data).filter(Boolean);
+	return {
+		loadedMonths,
+		data: loadedMonths.length === queries.length ? loadedMonths : undefined,
+		dataUpdatedAt: Math.min(...queries.map((query) => query.dataUpdatedAt)),
+		isPaused: queries.some((query) => query.isPaused),
+		isError: queries.some((query) => query.isError),
+		isRefetchError: queries.some((query) => query.isRefetchError),
+		refetch: () => Promise.all(queries.map((query) => query.refetch())),
+	};
+}
+
+/** Returns one query for `months`. It has `data` once all have loaded, and always `loadedMonths`. */
+export function useMonths(months) {
+	const { groupId } = useCurrentGroup();
+	return useQueries({
+		queries: [...new Set(months)].map((month) => buildMonthQuery(groupId, month)),
+		combine: combineMonthQueries,
+	});
+}
+
+export function useCandidates(selection) {
+	const { groupId } = useCurrentGroup();
+	return useQuery({
+		queryKey: buildGroupKey(groupId, 'candidates', selection),
+		queryFn: () => fetchCandidates(groupId, selection),
+		// A cached list would show old conflicts, then reorder under the editor's finger.
+		gcTime: 0,
+	});
+}
+
+/** Saves a list of AssignmentInput in order, and stops at the first that fails. */
+export function useUpdateAssignments() {
+	return useGroupMutation(async (groupId, assignments) => {
+		for (const assignment of assignments) {
+			await updateAssignment(groupId, assignment);
+		}
+	});
+}
+
+export const useCompleteMonth = () => useGroupMutation(completeMonth);
+
+export const useUnlockMonth = () => useGroupMutation(unlockMonth);
+
+export function useMySchedule() {
+	return useQuery({
+		queryKey: buildUserKey('schedule'),
+		queryFn: fetchMySchedule,
+		meta: { isPersisted: true },
+	});
+}
