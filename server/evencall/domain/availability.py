@@ -22,6 +22,10 @@ class TimeOffPeriod:
     type: TimeOffType
     is_pending: bool = False
 
+    @property
+    def is_absence(self) -> bool:
+        return self.type is not TimeOffType.NO_CALL
+
 
 @dataclass
 class Availability:
@@ -42,10 +46,14 @@ class Availability:
         return next((period for period in self.time_off if day in period.dates), None)
 
     def is_out(self, day: date) -> bool:
-        return any(
-            day in period.dates and period.type is not TimeOffType.NO_CALL
-            for period in self.time_off
-        )
+        return any(day in period.dates and period.is_absence for period in self.time_off)
+
+    def collect_out_dates(self, date_range: DateRange) -> set[date]:
+        absences = (period.dates for period in self.time_off if period.is_absence)
+        return {day for dates in absences for day in dates.compute_overlap(date_range)}
+
+    def is_removed_on(self, day: date) -> bool:
+        return self.removal_date is not None and day >= self.removal_date
 
     def is_time_off_eve(self, day: date) -> bool:
         """The shift of such a day runs into the first morning on which the member is out."""

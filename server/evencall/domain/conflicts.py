@@ -1,6 +1,5 @@
 """Why a member should not hold a slot."""
 
-from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, replace
 from datetime import date
@@ -25,6 +24,16 @@ class ConflictKind(StrEnum):
     SHORT_REST = "short_rest"
     TIME_OFF_EVE = "time_off_eve"
     SPLIT_BLOCK = "split_block"
+
+
+# These come from settings that keep no history, so they cannot be judged for a past shift.
+UNDATED_CONFLICT_KINDS = {
+    ConflictKind.NOT_ELIGIBLE,
+    ConflictKind.CONSECUTIVE_LIMIT,
+    ConflictKind.SHORT_REST,
+    ConflictKind.TIME_OFF_EVE,
+    ConflictKind.SPLIT_BLOCK,
+}
 
 
 @dataclass(frozen=True)
@@ -64,7 +73,7 @@ class ScheduleSnapshot:
     def find_availability_conflicts(self, member_id: str, slot: Slot) -> Iterator[Conflict]:
         """Yield the conflicts that no other assignment of this group can cause or resolve."""
         availability = self.availability_by_member[member_id]
-        if availability.removal_date and slot.date >= availability.removal_date:
+        if availability.is_removed_on(slot.date):
             yield Conflict(ConflictKind.MEMBER_REMOVED)
             return
         if slot.position_id not in availability.position_ids:
@@ -86,11 +95,10 @@ class ScheduleSnapshot:
     def _find_pattern_conflicts(self, member_id: str, slot: Slot) -> Iterator[Conflict]:
         rules = self.rules
         availability = self.availability_by_member[member_id]
-        held_slots = self._slots_by_member[member_id]
-        call_dates = {held.date for held in held_slots} | availability.external_call_dates
-        for held in held_slots:
-            if held.date == slot.date and held != slot:
-                yield Conflict(ConflictKind.OTHER_POSITION, position_id=held.position_id)
+        call_dates = self._calls_by_member[member_id]
+        for position_id in call_dates.get(slot.date, ()):
+            if position_id != slot.position_id:
+                yield Conflict(ConflictKind.OTHER_POSITION, position_id=position_id)
         run = find_run(call_dates, slot.date)
         if not rules.is_run_allowed(run):
             yield Conflict(ConflictKind.CONSECUTIVE_LIMIT, len(run), rules.max_consecutive)
@@ -98,19 +106,16 @@ class ScheduleSnapshot:
             yield Conflict(ConflictKind.SHORT_REST, free_day_count, rules.min_days_between_calls)
         if rules.avoids_time_off_eve and availability.is_time_off_eve(slot.date):
             yield Conflict(ConflictKind.TIME_OFF_EVE)
-        if self._is_block_split(member_id, slot):
+        if rules.is_block_split(self.assignments, member_id, slot):
             yield Conflict(ConflictKind.SPLIT_BLOCK)
 
-    def _is_block_split(self, member_id: str, slot: Slot) -> bool:
-        return any(
-            self.assignments.get(Slot(slot.position_id, day), member_id) != member_id
-            for day in self.rules.find_weekend_block(slot.date) or ()
-            if day != slot.date
-        )
-
     @cached_property
-    def _slots_by_member(self) -> defaultdict[str, list[Slot]]:
-        slots_by_member = defaultdict(list)
+    def _calls_by_member(self) -> dict[str, dict[date, list[str]]]:
+        """Each member's call dates, with the position ids that they hold in this group on each."""
+        calls_by_member: dict[str, dict[date, list[str]]] = {
+            member_id: {day: [] for day in availability.external_call_dates}
+            for member_id, availability in self.availability_by_member.items()
+        }
         for slot, member_id in self.assignments.items():
-            slots_by_member[member_id].append(slot)
-        return slots_by_member
+            calls_by_member[member_id].setdefault(slot.date, []).append(slot.position_id)
+        return calls_by_member

@@ -1,3 +1,40 @@
 from fastapi import APIRouter
 
+from evencall.access import EditScheduleAccess, ParticipateAccess, UnlockMonthAccess, UserAccess
+from evencall.schedules import editing, locking
+from evencall.schedules.month_view import build_month_response
+from evencall.schedules.my_schedule import build_my_schedule
+from evencall.schedules.schemas import AssignmentInput, MonthResponse, MyScheduleResponse
+from evencall.schemas import Month
+
 router = APIRouter(tags=["schedules"])
+
+
+@router.get("/groups/{group_id}/assignments")
+def get_month(access: ParticipateAccess, month: Month) -> MonthResponse:
+    with access.open_context() as context:
+        return build_month_response(context, month)
+
+
+@router.put("/groups/{group_id}/assignments", status_code=204)
+def update_assignment(access: EditScheduleAccess, body: AssignmentInput) -> None:
+    with access.open_context() as context:
+        editing.update_assignment(context, body)
+
+
+@router.post("/groups/{group_id}/months/{month}/complete", status_code=204)
+def complete_month(access: EditScheduleAccess, month: Month) -> None:
+    with access.open_context() as context:
+        locking.complete_month(context, month)
+
+
+@router.post("/groups/{group_id}/months/{month}/unlock", status_code=204)
+def unlock_month(access: UnlockMonthAccess, month: Month) -> None:
+    with access.open_context() as context:
+        locking.unlock_month(context, month)
+
+
+@router.get("/me/schedule")
+def get_my_schedule(access: UserAccess) -> MyScheduleResponse:
+    with access.open_context() as context:
+        return build_my_schedule(context)

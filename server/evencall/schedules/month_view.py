@@ -1,0 +1,73 @@
+"""Builds the month that the calendar shows."""
+
+from collections import defaultdict
+from datetime import date
+
+from evencall.contexts import GroupContext
+from evencall.domain.conflicts import UNDATED_CONFLICT_KINDS, ScheduleSnapshot
+from evencall.domain.dates import DateRange, get_month_range
+from evencall.domain.slots import Slot
+from evencall.models.group import Group
+from evencall.models.schedule import MonthStatus
+from evencall.positions.queries import list_positions
+from evencall.schedules.queries import find_complete_months
+from evencall.schedules.schemas import DayAssignmentResponse, DayResponse, MonthResponse
+from evencall.schedules.shift_schema import build_shift_response
+from evencall.schedules.snapshot import load_snapshot
+
+
+def build_month_response(context: GroupContext, month: str) -> MonthResponse:
+    group = context.group
+    dates = get_month_range(month)
+    snapshot = load_snapshot(context, dates)
+    positions = list_positions(context)
+    holiday_labels = group_holiday_labels(group, dates)
+    out_member_ids = _group_out_member_ids(snapshot, dates)
+    current_shift_date = context.current_shift_date
+    days = [
+        DayResponse(
+            date=day,
+            shift=build_shift_response(day, group.shift_start, group.time_zone),
+            holiday_labels=holiday_labels[day],
+            out_member_ids=out_member_ids[day],
+            assignments=[
+                _build_assignment(snapshot, slot, has_ended=day < current_shift_date)
+                for position in positions
+                if (slot := Slot(position.id, day)) in snapshot.assignments
+                or position.is_active_on(day)
+            ],
+        )
+        for day in dates
+    ]
+    status = MonthStatus.COMPLETE if find_complete_months(context, [month]) else MonthStatus.DRAFT
+    return MonthResponse(month=month, status=status, days=days)
+
+
+def group_holiday_labels(group: Group, dates: DateRange) -> defaultdict[date, list[str]]:
+    labels_by_date = defaultdict(list)
+    for holiday in group.list_holiday_occurrences(dates):
+        labels_by_date[holiday.date].append(holiday.label)
+    return labels_by_date
+
+
+def _group_out_member_ids(
+    snapshot: ScheduleSnapshot, dates: DateRange
+) -> defaultdict[date, list[str]]:
+    member_ids_by_date = defaultdict(list)
+    for member_id, availability in snapshot.availability_by_member.items():
+        for day in availability.collect_out_dates(dates):
+            if not availability.is_removed_on(day):
+                member_ids_by_date[day].append(member_id)
+    return member_ids_by_date
+
+
+def _build_assignment(
+    snapshot: ScheduleSnapshot, slot: Slot, *, has_ended: bool
+) -> DayAssignmentResponse:
+    member_id = snapshot.assignments.get(slot)
+    conflicts = snapshot.list_conflicts(member_id, slot) if member_id else []
+    if has_ended:
+        conflicts = [item for item in conflicts if item.kind not in UNDATED_CONFLICT_KINDS]
+    return DayAssignmentResponse(
+        position_id=slot.position_id, member_id=member_id, conflicts=conflicts
+    )
