@@ -1,1 +1,81 @@
-export function usePendingInviteRedirect() {}
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import {
+	acceptInvite,
+	createInvites,
+	fetchInvitePreview,
+	fetchInvites,
+	resendInvite,
+	revokeInvite,
+} from '@/api/resources/invites';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useServices } from '@/context/ServicesContext';
+
+import { useGroupMutation } from './groupMutation';
+import { buildGroupKey, buildUserKey } from './queryKeys';
+
+// Stored, because the system can terminate the app during sign-in.
+const PENDING_TOKEN_KEY = 'evencall.pendingInviteToken';
+const DELIVERY_POLL_INTERVAL_MS = 1500;
+
+export const isInviteSending = (invite) => ['queued', 'sending'].includes(invite.deliveryStatus);
+
+export function useInvites() {
+	const { groupId, hasPermission } = useCurrentGroup();
+	return useQuery({
+		queryKey: buildGroupKey(groupId, 'invites'),
+		queryFn: () => fetchInvites(groupId),
+		enabled: hasPermission('manage_members'),
+		refetchInterval: ({ state }) => state.data?.some(isInviteSending) && DELIVERY_POLL_INTERVAL_MS,
+	});
+}
+
+export const useCreateInvites = () => useGroupMutation(createInvites);
+
+export const useResendInvite = () => useGroupMutation(resendInvite);
+
+export const useRevokeInvite = () => useGroupMutation(revokeInvite);
+
+export function useInvitePreview(token) {
+	return useQuery({
+		queryKey: buildUserKey('invitePreview', token),
+		queryFn: () => fetchInvitePreview(token),
+		gcTime: 0,
+	});
+}
+
+export function useAcceptInvite() {
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn: acceptInvite,
+		onSettled: () => {
+			queryClient.invalidateQueries({ queryKey: buildUserKey() });
+		},
+	});
+}
+
+/** Stores `token` and opens Sign-in. usePendingInviteRedirect returns to the invite afterwards. */
+export function useSignInRedirect(token) {
+	const { secretStore } = useServices();
+	useEffect(() => {
+		secretStore.setItem(PENDING_TOKEN_KEY, token).finally(() => router.dismissTo('/sign-in'));
+	}, [secretStore, token]);
+}
+
+async function openPendingInvite(secretStore) {
+	const token = await secretStore.getItem(PENDING_TOKEN_KEY);
+	if (token) {
+		await secretStore.removeItem(PENDING_TOKEN_KEY);
+		router.navigate({ pathname: '/invites/[token]', params: { token } });
+	}
+}
+
+/** Opens the invite whose link was followed before sign-in, if any. */
+export function usePendingInviteRedirect() {
+	const { secretStore } = useServices();
+	useEffect(() => {
+		openPendingInvite(secretStore);
+	}, [secretStore]);
+}

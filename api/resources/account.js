@@ -4,3 +4,12 @@ import { sendRequest } from '../client';
 
 /** @returns {Promise<Schemas['UserResponse']>} */
 export const fetchAccount = () => sendRequest('GET', '/me');
+
+/** @returns {Promise<Schemas['DeletionResponse']>} */
+export const fetchDeletion = () => sendRequest('GET', '/me/deletion');
+
+/** @returns {Promise<Schemas['DeletionResponse']>} */
+export const requestDeletion = () => sendRequest('POST', '/me/deletion');
+
+/** @returns {Promise<Schemas['DeletionResponse']>} */
+export const cancelDeletion = () => sendRequest('DELETE', '/me/deletion');

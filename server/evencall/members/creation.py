@@ -14,7 +14,7 @@ from evencall.events.schemas import EventType
 from evencall.models.member import CallShare, Member
 from evencall.permissions import Role
 from evencall.positions.eligibility import grant_eligibility
-from evencall.positions.queries import list_positions
+from evencall.positions.queries import list_active_positions
 
 MAX_MEMBER_COUNT = 300
 MEMBER_COLORS = (
@@ -79,7 +79,7 @@ def create_members(
         for member, new_member in zip(members, new_members, strict=True)
     )
     if position_ids is None:
-        position_ids = [item.id for item in list_positions(context) if item.end_date is None]
+        position_ids = [position.id for position in list_active_positions(context)]
     grant_eligibility(context, position_ids, [member.id for member in members])
     context.publish_change(EventType.GROUP_CHANGED)
     return members

@@ -8,6 +8,7 @@ from evencall.contexts import GroupContext, MemberContext
 from evencall.errors import NotFoundError
 from evencall.events.schemas import EventType
 from evencall.members.actions import MemberAction, authorize_action
+from evencall.members.queries import list_members
 from evencall.models.member import Member
 from evencall.models.ownership_transfer import OwnershipTransfer
 from evencall.permissions import Role
@@ -50,3 +51,10 @@ def replace_owner(context: GroupContext, owner: Member, new_owner: Member) -> No
     context.session.flush()
     new_owner.role = Role.OWNER
     context.publish_change(EventType.GROUP_CHANGED)
+
+
+def find_successor(context: GroupContext) -> Member | None:
+    """Return the longest-standing member with an account in the highest role below Owner."""
+    members = list_members(context)
+    candidates = [member for member in members if member.user_id and member.role is not Role.OWNER]
+    return min(candidates, key=lambda member: list(Role).index(member.role), default=None)

@@ -37,6 +37,10 @@ class RemovalImpact:
     def opened_dates(self) -> list[date]:
         return sorted({slot.date for slot in self.opened_slots})
 
+    @property
+    def affected_dates(self) -> list[date]:
+        return sorted(self.opened_dates + self.cover_dates)
+
 
 def compute_removal_impact(context: GroupContext, member_id: str) -> RemovalImpact:
     """Classify the member's shifts that have not ended. The one in progress stays stored."""
@@ -84,9 +88,9 @@ def end_membership(context: GroupContext, member: Member) -> None:
     _end_time_off(context, member.id)
     close_swaps_for_member(context, member.id)
     write_assignments(context, dict.fromkeys(impact.opened_slots), ChangeKind.REMOVAL)
-    if dates := impact.opened_dates + impact.cover_dates:
+    if dates := impact.affected_dates:
         editor_ids = list_member_ids_with_permission(context, Permission.EDIT_SCHEDULE)
-        queue_notice(context, NoticeKind.COVER_NEEDED, editor_ids, format_month(min(dates)))
+        queue_notice(context, NoticeKind.COVER_NEEDED, editor_ids, format_month(dates[0]))
     context.publish_change(EventType.GROUP_CHANGED)
 
 

@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
 from evencall.access import UserAccess
-from evencall.users.schemas import UserResponse
+from evencall.users import service
+from evencall.users.schemas import DeletionResponse, UserResponse
 
 router = APIRouter(tags=["users"])
 
@@ -10,3 +11,23 @@ router = APIRouter(tags=["users"])
 def get_account(access: UserAccess) -> UserResponse:
     with access.open_context() as context:
         return UserResponse.model_validate(context.user)
+
+
+@router.get("/me/deletion")
+def get_deletion(access: UserAccess) -> DeletionResponse:
+    with access.open_context() as context:
+        return service.describe_deletion(context)
+
+
+@router.post("/me/deletion")
+def request_deletion(access: UserAccess) -> DeletionResponse:
+    with access.open_context() as context:
+        service.request_deletion(context)
+        return service.describe_deletion(context)
+
+
+@router.delete("/me/deletion")
+def cancel_deletion(access: UserAccess) -> DeletionResponse:
+    with access.open_context() as context:
+        service.cancel_deletion(context)
+        return service.describe_deletion(context)

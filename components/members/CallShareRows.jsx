@@ -1,0 +1,34 @@
+import { Divider } from '@/components/ui/card';
+import { StepperRow } from '@/components/ui/stepper-row';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { FULL_SHARE_PERCENT } from '@/lib/callShares';
+
+const COMMON_PERCENTS = [5, 10, 15, 20, 25, 30, 33, 40, 50, 60, 67, 70, 75, 80, 90, 100];
+
+/** The rows of a RowGroup that set a call share. `value` is the percent; 0 takes no call. */
+export default function CallShareRows({ value, onChange }) {
+	const percents = [...new Set([...COMMON_PERCENTS, value])].sort((low, high) => low - high);
+	return (
+		<>
+			<SwitchRow
+				title="Takes call?"
+				value={value > 0}
+				onChange={(takesCall) => onChange(takesCall ? FULL_SHARE_PERCENT : 0)}
+			/>
+			{value > 0 && (
+				<>
+					<Divider />
+					<StepperRow
+						title="Call share"
+						subtitle={value === FULL_SHARE_PERCENT ? 'Full time' : 'Part time'}
+						value={percents.indexOf(value)}
+						min={0}
+						max={percents.length - 1}
+						formatValue={(index) => `${percents[index]}%`}
+						onChange={(index) => onChange(percents[index])}
+					/>
+				</>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,54 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import {
+	addMembers,
+	changeMemberRole,
+	confirmOwnershipTransfer,
+	fetchMemberActions,
+	fetchRemovalImpact,
+	leaveGroup,
+	removeMember,
+	replaceCallShares,
+	startOwnershipTransfer,
+	updateMemberProfile,
+} from '@/api/resources/members';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+
+import { useGroupMutation } from './groupMutation';
+import { buildGroupKey } from './queryKeys';
+
+const indexActionsByMember = (entries) =>
+	Object.fromEntries(entries.map(({ id, actions }) => [id, actions]));
+
+/** The data is what the viewer may do to each active member, by member id. */
+export function useMemberActions() {
+	const { groupId } = useCurrentGroup();
+	return useQuery({
+		queryKey: buildGroupKey(groupId, 'memberActions'),
+		queryFn: () => fetchMemberActions(groupId),
+		select: indexActionsByMember,
+		meta: { isPersisted: true },
+	});
+}
+
+/** A mutation, although it only reads: a confirmation must never show cached counts. */
+export function useLoadRemovalImpact() {
+	const { groupId } = useCurrentGroup();
+	return useMutation({ mutationFn: (memberId) => fetchRemovalImpact(groupId, memberId) });
+}
+
+export const useAddMembers = () => useGroupMutation(addMembers);
+
+export const useUpdateMemberProfile = () => useGroupMutation(updateMemberProfile);
+
+export const useChangeMemberRole = () => useGroupMutation(changeMemberRole);
+
+export const useReplaceCallShares = () => useGroupMutation(replaceCallShares);
+
+export const useRemoveMember = () => useGroupMutation(removeMember);
+
+export const useLeaveGroup = () => useGroupMutation(leaveGroup);
+
+export const useStartOwnershipTransfer = () => useGroupMutation(startOwnershipTransfer);
+
+export const useConfirmOwnershipTransfer = () => useGroupMutation(confirmOwnershipTransfer);

@@ -1,0 +1,62 @@
+"""Requests, cancels and previews the deletion of an account."""
+
+from datetime import timedelta
+
+from sqlalchemy import func, select
+
+from evencall.contexts import GroupContext, UserContext
+from evencall.members.ownership import find_successor
+from evencall.members.removal import compute_removal_impact
+from evencall.models.group import Group
+from evencall.models.member import Member
+from evencall.permissions import Role
+from evencall.users.locking import lock_signed_in_user
+from evencall.users.schemas import DeletionImpactResponse, DeletionOutcome, DeletionResponse
+
+DELETION_GRACE_PERIOD = timedelta(days=14)
+
+
+def request_deletion(context: UserContext) -> None:
+    """A repeated request keeps the time of the first."""
+    lock_signed_in_user(context)
+    context.user.deletion_requested_at = context.user.deletion_requested_at or context.now
+
+
+def cancel_deletion(context: UserContext) -> None:
+    lock_signed_in_user(context)
+    context.user.deletion_requested_at = None
+
+
+def describe_deletion(context: UserContext) -> DeletionResponse:
+    memberships = context.session.execute(
+        select(Group, Member)
+        .join(Member, Member.group_id == Group.id)
+        .where(Member.user_id == context.user.id)
+        .order_by(func.lower(Group.name), Group.created_at)
+    )
+    requested_at = context.user.deletion_requested_at
+    return DeletionResponse(
+        erasure_at=(requested_at or context.now) + DELETION_GRACE_PERIOD,
+        is_requested=requested_at is not None,
+        impacts=[
+            _describe_impact(GroupContext(context.transaction, group), member)
+            for group, member in memberships
+        ],
+    )
+
+
+def _describe_impact(context: GroupContext, member: Member) -> DeletionImpactResponse:
+    successor = None
+    if member.role is not Role.OWNER:
+        outcome = DeletionOutcome.MEMBERSHIP_ENDS
+    elif successor := find_successor(context):
+        outcome = DeletionOutcome.OWNERSHIP_PASSES
+    else:
+        outcome = DeletionOutcome.GROUP_IS_DELETED
+    return DeletionImpactResponse(
+        group_id=context.group.id,
+        group_name=context.group.name,
+        outcome=outcome,
+        successor_name=successor.display_name if successor else None,
+        upcoming_call_count=len(compute_removal_impact(context, member.id).affected_dates),
+    )
