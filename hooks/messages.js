@@ -1,3 +1,79 @@
+import { useSelector } from '@legendapp/state/react';
+import {
+	focusManager,
+	useInfiniteQuery,
+	useMutation,
+	useQuery,
+	useQueryClient,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { advanceReadMarker, fetchMessages, fetchUnreadCount } from '@/api/resources/messages';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { visibleThreadGroupId$ } from '@/state/messages';
+
+import { buildGroupKey } from './queryKeys';
+
+export const buildMessagesKey = (groupId) => buildGroupKey(groupId, 'messages');
+export const buildThreadKey = (groupId) => [...buildMessagesKey(groupId), 'thread'];
+export const buildUnreadCountKey = (groupId) => [...buildMessagesKey(groupId), 'unreadCount'];
+
+const flattenPages = ({ pages }) => pages.flatMap((page) => page.messages);
+
+const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
+
+/** The loaded messages, newest first. They are refetched only while their screen is focused. */
+export function useMessages() {
+	const { groupId } = useCurrentGroup();
+	return useInfiniteQuery({
+		queryKey: buildThreadKey(groupId),
+		queryFn: ({ pageParam }) => fetchMessages(groupId, pageParam),
+		initialPageParam: null,
+		getNextPageParam: (page) => page.nextCursor,
+		select: flattenPages,
+		enabled: useIsFocused(),
+	});
+}
+
+function useServerUnreadCount(groupId) {
+	const { data } = useQuery({
+		queryKey: buildUnreadCountKey(groupId),
+		queryFn: () => fetchUnreadCount(groupId),
+	});
+	return data?.unreadCount ?? 0;
+}
+
 export function useUnreadMessageCount() {
-	return 0;
+	const { groupId } = useCurrentGroup();
+	const unreadCount = useServerUnreadCount(groupId);
+	return useSelector(visibleThreadGroupId$) === groupId ? 0 : unreadCount;
+}
+
+/** Marks the messages of `messagesQuery` as read while their screen and the app are in front. */
+export function useReadMarker({ data: messages, dataUpdatedAt }) {
+	const { groupId } = useCurrentGroup();
+	const queryClient = useQueryClient();
+	const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+	const isVisible = useIsFocused() && isAppFocused;
+	const unreadCount = useServerUnreadCount(groupId);
+	const newestMessageId = messages?.[0]?.id;
+	const { mutate: markAsRead } = useMutation({
+		mutationFn: (messageId) => advanceReadMarker(groupId, { messageId }),
+		onSuccess: () => queryClient.invalidateQueries({ queryKey: buildUnreadCountKey(groupId) }),
+	});
+
+	useEffect(() => {
+		if (isVisible) {
+			visibleThreadGroupId$.set(groupId);
+			return () => visibleThreadGroupId$.set(null);
+		}
+	}, [groupId, isVisible]);
+
+	// Depending on dataUpdatedAt repeats a failed request after the next refetch.
+	useEffect(() => {
+		if (isVisible && newestMessageId && unreadCount > 0) {
+			markAsRead(newestMessageId);
+		}
+	}, [dataUpdatedAt, isVisible, markAsRead, newestMessageId, unreadCount]);
 }

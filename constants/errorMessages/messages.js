@@ -1,1 +1,1 @@
-export default {};
+export default { message_not_found: 'That message no longer exists.' };

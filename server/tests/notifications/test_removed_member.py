@@ -1,0 +1,39 @@
+from evencall.notifications.jobs import process_stale_notices
+from tests.support.notices import list_pending_notices, notify_members
+from tests.support.sockets import open_event_socket, receive_events
+
+
+def remove_member(group, member):
+    group.owner.fetch_json("DELETE", f"{group.path}/members/{member.id}")
+
+
+def test_open_socket_receives_no_event_after_removal(group, owner, member):
+    with open_event_socket(member.user) as socket:
+        remove_member(group, member)
+        receive_events(member.user, socket)
+
+        owner.fetch_json("POST", f"{group.path}/months/2027-06/complete")
+
+        assert receive_events(member.user, socket) == []
+
+
+def test_notice_queued_before_removal_is_not_sent(
+    group, member, runtime, job_queue, push_service, mailer
+):
+    job_queue.is_failing = True
+    notify_members(group, member)
+    remove_member(group, member)
+
+    job_queue.is_failing = False
+    process_stale_notices(runtime)
+
+    assert push_service.messages == []
+    assert mailer.messages == []
+
+
+def test_notice_stored_before_removal_is_not_returned(group, member):
+    notify_members(group, member)
+
+    remove_member(group, member)
+
+    assert list_pending_notices(member.user) == []
