@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from evencall.access import ParticipateAccess, UserAccess
 from evencall.domain.slots import Slot
+from evencall.rate_limits import RateLimit, enforce_rate_limit
 from evencall.schemas import Id
 from evencall.swaps import creation, decisions, options, responses
 from evencall.swaps.policy import SwapAction
@@ -35,6 +36,7 @@ def list_swaps(access: ParticipateAccess) -> list[SwapResponse]:
 @router.post("/groups/{group_id}/swaps", status_code=201)
 def create_swap(access: ParticipateAccess, body: SwapInput) -> SwapResponse:
     with access.open_context() as context:
+        enforce_rate_limit(access.caller.runtime, RateLimit.SWAPS_PER_MEMBER, context.actor.id)
         swap = creation.create_swap(context, body)
         return responses.build_swap_responses(context, [swap])[0]
 
