@@ -1,6 +1,6 @@
 """Why a member should not hold a slot."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
 from datetime import date
 from enum import StrEnum
@@ -69,6 +69,12 @@ class ScheduleSnapshot:
             *self.find_availability_conflicts(member_id, slot),
             *self._find_pattern_conflicts(member_id, slot),
         ]
+
+    def list_combined_conflicts(self, member_id: str, slots: Sequence[Slot]) -> list[Conflict]:
+        """Return the distinct conflicts of `member_id` holding all of `slots`."""
+        snapshot = self.apply_updates(dict.fromkeys(slots, member_id)) if len(slots) > 1 else self
+        conflicts = (item for slot in slots for item in snapshot.list_conflicts(member_id, slot))
+        return list(dict.fromkeys(conflicts))
 
     def find_availability_conflicts(self, member_id: str, slot: Slot) -> Iterator[Conflict]:
         """Yield the conflicts that no other assignment of this group can cause or resolve."""

@@ -1,10 +1,19 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from evencall.access import EditScheduleAccess, ParticipateAccess, UnlockMonthAccess, UserAccess
 from evencall.schedules import editing, locking
+from evencall.schedules.candidates import build_candidates_response
 from evencall.schedules.month_view import build_month_response
 from evencall.schedules.my_schedule import build_my_schedule
-from evencall.schedules.schemas import AssignmentInput, MonthResponse, MyScheduleResponse
+from evencall.schedules.schemas import (
+    AssignmentInput,
+    DayCandidatesResponse,
+    MonthResponse,
+    MyScheduleResponse,
+    SlotSelection,
+)
 from evencall.schemas import Month
 
 router = APIRouter(tags=["schedules"])
@@ -14,6 +23,14 @@ router = APIRouter(tags=["schedules"])
 def get_month(access: ParticipateAccess, month: Month) -> MonthResponse:
     with access.open_context() as context:
         return build_month_response(context, month)
+
+
+@router.get("/groups/{group_id}/candidates")
+def list_candidates(
+    access: EditScheduleAccess, selection: Annotated[SlotSelection, Query()]
+) -> DayCandidatesResponse:
+    with access.open_context() as context:
+        return build_candidates_response(context, selection)
 
 
 @router.put("/groups/{group_id}/assignments", status_code=204)

@@ -43,7 +43,7 @@ class AssignmentInput(SlotSelection):
 
 class CandidateHolidayResponse(ApiModel):
     label: str
-    # The latest other year in which the member has this holiday.
+    # The latest earlier year in which the member had this holiday.
     last_year: int | None
 
 
@@ -52,6 +52,7 @@ class DayCandidateResponse(ApiModel):
     # The tallies of the position in the date's year.
     call_count: int
     weekend_count: int
+    month_call_count: int
     holidays: list[CandidateHolidayResponse]
     conflicts: list[ConflictResponse]
 

@@ -1,0 +1,16 @@
+import pytest
+
+
+@pytest.fixture
+def ben_id(group):
+    return group.add_member("Ben Lindqvist")
+
+
+@pytest.fixture
+def editor(group):
+    return group.add_signed_in_member("schedule_editor")
+
+
+@pytest.fixture
+def weekend_blocks(group):
+    group.set_columns(weekend_block="friday_to_sunday")
