@@ -1,4 +1,4 @@
-from tests.support.autofill import add_colleagues, preview_autofill
+from tests.support.autofill import add_colleagues, get_previewed_assignees, preview_autofill
 
 
 def test_model_error_gives_full_preview_with_engine_fallback(group, model_transport):
@@ -7,6 +7,5 @@ def test_model_error_gives_full_preview_with_engine_fallback(group, model_transp
 
     run = preview_autofill(group, "2027-03")
 
-    days = run["proposal"]["months"][0]["positions"][0]["days"]
     assert (run["status"], run["engine"]) == ("proposed", "fallback")
-    assert sum(day["memberId"] is not None for day in days) == 31
+    assert len(get_previewed_assignees(run)) == 31
