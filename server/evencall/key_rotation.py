@@ -1,4 +1,4 @@
-"""Re-encrypts stored values with the first of ENCRYPTION_KEYS: `python -m evencall.key_rotation`."""
+"""Re-encrypts stored values with the first encryption key: `python -m evencall.key_rotation`."""
 
 from typing import Any
 

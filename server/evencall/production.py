@@ -9,7 +9,7 @@ from evencall.adapters.clock import get_system_time
 from evencall.adapters.interfaces import Adapters
 from evencall.adapters.redis_event_bus import REDIS_TIMEOUT_SECONDS, RedisEventBus
 from evencall.adapters.smtp_mailer import SmtpMailer
-from evencall.notifications.push_service import PushService
+from evencall.notifications.stored_push_service import StoredPushService
 from evencall.settings import Settings
 
 
@@ -46,7 +46,7 @@ def build_production_adapters(settings: ProductionSettings) -> Adapters:
             settings.smtp_username,
             settings.smtp_password.get_secret_value() if settings.smtp_password else None,
         ),
-        push_service=PushService(),
+        push_service=StoredPushService(),
         model_client=httpx.Client(base_url=settings.model_url),
         identity_transport=httpx.HTTPTransport(),
         rate_limit_storage=RedisStorage(

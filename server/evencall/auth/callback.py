@@ -31,6 +31,8 @@ class CallbackQuery(BaseModel):
     code: str = ""
     error: str = ""
     error_description: str = ""
+    # "True" in the reply to an administrator's consent link, which belongs to no sign-in attempt.
+    admin_consent: str = ""
 
 
 def resolve_callback(

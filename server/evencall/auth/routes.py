@@ -46,6 +46,8 @@ def start_sign_in(
 def handle_callback(
     runtime: RuntimeDependency, query: Annotated[CallbackQuery, Query()]
 ) -> Response:
+    if query.admin_consent and not query.error:
+        return render_message_page(200, "Evencall is approved", "Your colleagues can now sign in.")
     with runtime.begin_transaction() as transaction:
         attempt = service.consume_attempt(transaction, query.state)
     if attempt is None:

@@ -44,6 +44,12 @@ def test_callback_rejects_reused_state(flow, client):
     assert client.get(callback_url).status_code == 400
 
 
+def test_callback_confirms_admin_consent(client):
+    response = client.get("/auth/microsoft/callback?admin_consent=True&tenant=hospital")
+
+    assert "Evencall is approved" in response.text
+
+
 def test_code_is_single_use(flow):
     code = flow.get_app_parameters()["code"]
     flow.redeem_code(code)
