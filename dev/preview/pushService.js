@@ -17,5 +17,8 @@ class BrowserPushService extends FakePushService {
 
 export const pushService = new BrowserPushService();
 
-// End-to-end tests read the recorded notices and tap them.
+// End-to-end tests read the recorded notices and tap them, or launch the app with a tap.
 window.pushService = pushService;
+if (window.launchNotice) {
+	pushService.tapNotice(window.launchNotice);
+}

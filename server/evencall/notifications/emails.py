@@ -2,13 +2,13 @@
 
 from email.message import EmailMessage
 
+from evencall.emails import render_email
 from evencall.models.notice import Notice
 from evencall.models.notice_switch import NoticeSwitch
 from evencall.models.user import User
 from evencall.notifications.content import NOTICE_DEFINITIONS
 from evencall.notifications.schemas import PushMessage
 from evencall.notifications.switches import load_recipients
-from evencall.pages import templates
 from evencall.runtime import Transaction
 
 
@@ -28,10 +28,5 @@ def load_unsent_addresses(transaction: Transaction, notice: Notice) -> dict[str,
 
 
 def build_notice_email(message: PushMessage, address: str) -> EmailMessage:
-    email = EmailMessage()
-    email["To"] = address
-    # A header rejects Unicode line separators, and would decode "=?" as an RFC 2047 encoded word.
-    email["Subject"] = " ".join(f"{message.title}: {message.body}".replace("=?", "= ?").split())
-    email["Auto-Submitted"] = "auto-generated"
-    email.set_content(templates.get_template("notice_email.txt").render(message=message))
-    return email
+    subject = f"{message.title}: {message.body}"
+    return render_email("notice_email", address, subject, {"message": message})

@@ -1,0 +1,95 @@
+import { expect } from '@playwright/test';
+
+import { createAccount, createGroup } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { openApp, test } from '../support/app';
+import { addSignedInMember } from '../support/members';
+import { postMessage } from '../support/messages';
+
+const NEXT_YEAR = new Date().getFullYear() + 1;
+
+let owner;
+let account;
+let groupId;
+
+test.beforeEach(async () => {
+	owner = await createAccount('Amara Okafor');
+	groupId = (await createGroup(owner)).id;
+	({ account } = await addSignedInMember(owner, groupId, 'Ben Lindqvist'));
+});
+
+async function openRegisteredApp(page, selectedGroupId, path) {
+	const registration = page.waitForResponse(`${API_URL}/me/device`, { timeout: 0 });
+	await openApp(page, { account, groupId: selectedGroupId }, path);
+	await registration;
+}
+
+const completeMarch = () =>
+	owner.sendRequest('POST', `/groups/${groupId}/months/${NEXT_YEAR}-03/complete`);
+
+const listNoticeTexts = (page) =>
+	page.evaluate(() => window.pushService?.presentedNotices.map(({ title, body }) => [title, body]));
+
+test('acceptance 10: the completion notice has only the group name and month', async ({ page }) => {
+	await openRegisteredApp(page, groupId);
+
+	await completeMarch();
+
+	await expect
+		.poll(() => listNoticeTexts(page))
+		.toEqual([['Cardiology', 'March schedule is final']]);
+});
+
+test('a notice that was sent while the app was closed is presented at launch', async ({ page }) => {
+	await openRegisteredApp(page, groupId);
+	await page.goto('about:blank');
+	await completeMarch();
+
+	await page.goto('/');
+
+	await expect.poll(() => listNoticeTexts(page)).toHaveLength(1);
+});
+
+test('tapping a notice opens its month in its group', async ({ page }) => {
+	const otherGroup = await createGroup(account, { name: 'Heart Center' });
+	await openRegisteredApp(page, otherGroup.id, '/more/settings');
+	await completeMarch();
+	await expect.poll(() => listNoticeTexts(page)).toHaveLength(1);
+
+	await page.evaluate(() => window.pushService.tapNotice(window.pushService.presentedNotices[0]));
+
+	await expect(page.getByRole('button', { name: 'Cardiology, switch group' })).toBeVisible();
+	await expect(page.getByText(`March ${NEXT_YEAR}`, { exact: true })).toBeVisible();
+});
+
+test('a tap that launches the app opens the screen of its notice', async ({ page }) => {
+	await postMessage(owner, groupId, 'Who has Friday?');
+	const notice = { kind: 'message_created', groupId };
+	await page.addInitScript((launchNotice) => Object.assign(window, { launchNotice }), notice);
+
+	await openApp(page, { account });
+
+	await expect(page.getByText('Who has Friday?')).toBeVisible();
+});
+
+test('a switch in Settings stops its notices', async ({ page }) => {
+	await openRegisteredApp(page, null, '/groups/settings');
+	const save = page.waitForResponse(`${API_URL}/me/notice-settings/month_completed`);
+	await page.getByRole('switch', { name: 'Month is final' }).tap();
+	await save;
+
+	await completeMarch();
+	await postMessage(owner, groupId, 'March is done.');
+
+	await expect.poll(() => listNoticeTexts(page)).toEqual([['Cardiology', 'New message']]);
+});
+
+test('Sign out revokes the bearer token', async ({ page }) => {
+	await openRegisteredApp(page, groupId, '/more/settings');
+
+	await page.getByRole('button', { name: 'Sign out' }).tap();
+	await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
+
+	await expect(page.getByRole('button', { name: /Continue with Microsoft/ })).toBeVisible();
+	await expect(account.sendRequest('GET', '/me/notices')).rejects.toThrow('status=401');
+});

@@ -1,0 +1,57 @@
+import { expect } from '@playwright/test';
+
+import { createAccount, createGroup, signInToSeededGroup } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { openApp, test } from '../support/app';
+import { addSignedInMember } from '../support/members';
+import { postMessage, sendMessageFromApp } from '../support/messages';
+import { captureLoadStates, captureScreen } from '../support/screenshots';
+
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen Featherstonehaugh Smyth';
+
+test('Messages', async ({ page }) => {
+	await openApp(page, await signInToSeededGroup(), '/messages');
+	await expect(page.getByText('Is hand-off still at 7?')).toBeVisible();
+	await captureScreen(page, 'messages');
+	await captureLoadStates(page, 'messages', /\/messages$/);
+});
+
+test('Messages when empty, with long text and with a failed send', async ({ page }) => {
+	const account = await createAccount('Amara Okafor');
+	const { id: groupId } = await createGroup(account, {
+		name: 'Interventional Cardiology and Cardiac Electrophysiology West',
+	});
+	const colleague = await addSignedInMember(account, groupId, LONG_NAME);
+	await openApp(page, { account, groupId }, '/messages');
+	await expect(page.getByText('No messages yet')).toBeVisible();
+	await captureScreen(page, 'messages-empty');
+
+	await postMessage(
+		colleague.account,
+		groupId,
+		`https://intranet.example/${'directory'.repeat(9)}`,
+	);
+	await page.route(`${API_URL}/groups/${groupId}/messages`, (route) =>
+		route.request().method() === 'POST' ? route.fulfill({ status: 500 }) : route.continue(),
+	);
+	await sendMessageFromApp(page, 'Thanks, I will look at it after rounds.');
+	await expect(page.getByText('Not sent')).toBeVisible();
+	await page.getByRole('textbox').fill('This draft is longer than the limit. '.repeat(28));
+	await captureScreen(page, 'messages-not-sent');
+});
+
+test('Settings', async ({ page }) => {
+	await openApp(page, await signInToSeededGroup(), '/more/settings');
+	await expect(page.getByRole('switch', { name: 'Swaps' })).toBeVisible();
+	await captureScreen(page, 'settings');
+	await captureLoadStates(page, 'settings', /notice-settings$/);
+});
+
+test('Settings without a group', async ({ page }) => {
+	await openApp(page, { account: await createAccount(LONG_NAME) }, '/groups/settings');
+	await expect(page.getByRole('switch', { name: 'Swaps' })).toBeVisible();
+	await page.getByText('Request data deletion').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'settings-end');
+	await page.getByRole('button', { name: 'Sign out' }).tap();
+	await captureScreen(page, 'settings-sign-out');
+});

@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from 'expo-router/testing-library';
+
+import { FakePushService } from '@/dev/FakePushService';
+import { buildNotice } from '@/dev/testing/notices';
+import { renderScreen } from '@/dev/testing/rendering';
+import { choices$, selectGroup } from '@/state/choices';
+import { endSession, startSession } from '@/state/session';
+
+import { useNoticeDelivery } from '../notices';
+import { useSession } from '../session';
+
+let pushService;
+
+beforeEach(() => {
+	pushService = new FakePushService();
+});
+
+function NoticeEffects() {
+	useNoticeDelivery();
+	return null;
+}
+
+const SignedInRoot = () => useSession().isSignedIn && <NoticeEffects />;
+
+const renderRoot = (options) =>
+	renderScreen(<SignedInRoot />, { services: { pushService }, ...options });
+
+it.each([
+	['month_completed', '/?month=2028-03'],
+	['cover_needed', '/?month=2028-03'],
+	['message_created', '/messages'],
+	['time_off_declined', '/more/time-off'],
+	['swap_requested', '/more/swaps'],
+])('opens a tapped %s notice at %s', async (kind, href) => {
+	await renderRoot();
+
+	await act(async () => pushService.tapNotice(buildNotice({ kind })));
+
+	expect(screen.getPathnameWithParams()).toContain(href);
+});
+
+it('selects the group of the notice that launched the app', async () => {
+	pushService.tapNotice(buildNotice({ groupId: 'heart-center' }));
+
+	await renderRoot();
+
+	expect(choices$.selectedGroupId.get()).toBe('heart-center');
+});
+
+it('does not request the permission before a group is open', async () => {
+	await renderRoot({ isSignedIn: false });
+
+	await act(() => startSession(AsyncStorage, { bearerToken: 'token', userId: 'user' }));
+
+	expect(pushService.permissionRequestCount).toBe(0);
+});
+
+it('requests the permission once', async () => {
+	await renderRoot();
+
+	await act(async () => selectGroup(null));
+	await act(async () => selectGroup('cardiology'));
+
+	expect(pushService.permissionRequestCount).toBe(1);
+});
+
+it('stops the background task and dismisses notices at sign-out', async () => {
+	await renderRoot();
+	await pushService.presentNotice(buildNotice());
+
+	await act(() => endSession(AsyncStorage));
+
+	expect(pushService).toMatchObject({ isBackgroundTaskStarted: false, presentedNotices: [] });
+});
+
+it('keeps the background task when the app unmounts while signed in', async () => {
+	await renderRoot();
+
+	screen.unmount();
+
+	expect(pushService.isBackgroundTaskStarted).toBe(true);
+});
