@@ -1,0 +1,21 @@
+import { sendRequest } from '../client';
+
+/** @typedef {import('../schema').components['schemas']} Schemas */
+
+/**
+ * @param {Schemas['AutofillOptions']} data
+ * @returns {Promise<Schemas['AutofillRunResponse']>}
+ */
+export const createAutofillRun = (groupId, data) =>
+	sendRequest('POST', `/groups/${groupId}/autofill`, { data });
+
+/** @returns {Promise<Schemas['AutofillRunResponse']>} */
+export const fetchAutofillRun = (groupId, runId) =>
+	sendRequest('GET', `/groups/${groupId}/autofill/${runId}`);
+
+/** @returns {Promise<Schemas['AppliedRunResponse']>} */
+export const applyAutofillRun = (groupId, runId) =>
+	sendRequest('POST', `/groups/${groupId}/autofill/${runId}/apply`);
+
+export const discardAutofillRun = (groupId, runId) =>
+	sendRequest('DELETE', `/groups/${groupId}/autofill/${runId}`);

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import MemberAvatar from '@/components/members/MemberAvatar';
+import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+
+const COLUMNS = [
+	{ field: 'callCount', label: 'Total', widthClass: 'min-w-[56px]' },
+	{ field: 'weekendCount', label: 'Weekend', widthClass: 'min-w-[70px]' },
+	{ field: 'holidayCount', label: 'Holiday', widthClass: 'min-w-[56px]' },
+];
+
+/** Hidden from screen readers: each row names its columns. */
+export function ProposalTallyHeader({ title }) {
+	return (
+		<View aria-hidden className="flex-row items-end px-1.5 pb-1.5">
+			<Text className="flex-1 font-medium text-xs text-muted">{title}</Text>
+			{COLUMNS.map(({ label, widthClass }) => (
+				<Text
+					key={label}
+					maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+					className={['text-right font-medium text-xs text-muted', widthClass]}
+				>
+					{label}
+				</Text>
+			))}
+		</View>
+	);
+}
+
+export function ProposalTallyRow({ tally: { memberId, kept, proposed } }) {
+	const member = useCurrentGroup().getMember(memberId);
+	const descriptions = COLUMNS.map(
+		({ field, label }) => `${label} ${kept[field]} plus ${proposed[field]} new`,
+	);
+	return (
+		<View
+			accessible
+			role="group"
+			aria-label={[member.displayName, ...descriptions].join(', ')}
+			className="min-h-[33px] flex-row items-center border-t border-border px-1.5 py-1"
+		>
+			<MemberAvatar member={member} size={24} />
+			<Text numberOfLines={2} className="ml-2 flex-1 text-sm">
+				{member.displayName}
+			</Text>
+			{COLUMNS.map(({ field, widthClass }) => (
+				<Text
+					key={field}
+					maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+					className={['pl-1 text-right text-sm', widthClass]}
+				>
+					{kept[field]}
+					{proposed[field] > 0 && (
+						<Text className="font-semibold text-sm text-tint"> +{proposed[field]}</Text>
+					)}
+				</Text>
+			))}
+		</View>
+	);
+}

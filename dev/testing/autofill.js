@@ -1,0 +1,59 @@
+const MEMBER_IDS = ['amara', 'ben', 'carmen'];
+
+/** Returns the ProposalDays of the first 30 days of `month`. `fieldsByDay` is keyed by day number. */
+export const buildProposalDays = (fieldsByDay = {}, month = '2027-11') =>
+	Array.from({ length: 30 }, (_, index) => ({
+		date: `${month}-${String(index + 1).padStart(2, '0')}`,
+		memberId: MEMBER_IDS[index % MEMBER_IDS.length],
+		origin: 'proposed',
+		conflictKinds: [],
+		...fieldsByDay[index + 1],
+	}));
+
+export const buildPositionProposal = (fields) => ({
+	positionId: 'primary',
+	days: buildProposalDays(),
+	spread: { kind: 'even', minCallCount: 10, maxCallCount: 10 },
+	holidays: [],
+	rankedDayCount: 0,
+	preferredDayCount: 0,
+	relaxations: [],
+	...fields,
+});
+
+export const buildMonthProposal = (fields) => ({
+	month: '2027-11',
+	isComplete: false,
+	holidays: [],
+	positions: [buildPositionProposal({ days: buildProposalDays({}, fields?.month) })],
+	pastOpenDates: [],
+	excludedMembers: [],
+	pendingTimeOff: [],
+	pendingWeekdays: [],
+	...fields,
+});
+
+export const buildPendingRun = (fields) => ({
+	id: 'run-1',
+	status: 'pending',
+	monthCount: 1,
+	solvedMonthCount: 0,
+	engine: null,
+	proposal: null,
+	error: null,
+	...fields,
+});
+
+export const buildProposedRun = ({
+	months = [buildMonthProposal()],
+	tallies = [],
+	...fields
+} = {}) =>
+	buildPendingRun({
+		status: 'proposed',
+		monthCount: months.length,
+		solvedMonthCount: months.length,
+		engine: 'model',
+		proposal: { months, tallies },
+		...fields,
+	});
