@@ -3,24 +3,38 @@
 from collections import defaultdict
 from datetime import date
 
+from sqlalchemy import bindparam, select
+
 from evencall.contexts import GroupContext
 from evencall.domain.conflicts import UNDATED_CONFLICT_KINDS, ScheduleSnapshot
 from evencall.domain.dates import DateRange, get_month_range
 from evencall.domain.slots import Slot
 from evencall.models.group import Group
-from evencall.models.schedule import MonthStatus
-from evencall.positions.queries import list_positions
-from evencall.schedules.queries import find_complete_months
+from evencall.models.position import Position
+from evencall.models.schedule import MonthSchedule, MonthStatus
 from evencall.schedules.schemas import DayAssignmentResponse, DayResponse, MonthResponse
 from evencall.schedules.shift_schema import build_shift_response
 from evencall.schedules.snapshot import load_snapshot
+
+# Every group has a position, so the month's status can share their statement.
+POSITIONS_WITH_STATUS_QUERY = (
+    select(Position, MonthSchedule.status)
+    .outerjoin(
+        MonthSchedule,
+        (MonthSchedule.group_id == Position.group_id) & (MonthSchedule.month == bindparam("month")),
+    )
+    .where(Position.group_id == bindparam("group_id"))
+    .order_by(Position.sort_order)
+)
 
 
 def build_month_response(context: GroupContext, month: str) -> MonthResponse:
     group = context.group
     dates = get_month_range(month)
     snapshot = load_snapshot(context, dates)
-    positions = list_positions(context)
+    parameters = {"group_id": group.id, "month": month}
+    rows = context.session.execute(POSITIONS_WITH_STATUS_QUERY, parameters).all()
+    positions = [row.Position for row in rows]
     holiday_labels = group_holiday_labels(group, dates)
     out_member_ids = _group_out_member_ids(snapshot, dates)
     current_shift_date = context.current_shift_date
@@ -39,8 +53,7 @@ def build_month_response(context: GroupContext, month: str) -> MonthResponse:
         )
         for day in dates
     ]
-    status = MonthStatus.COMPLETE if find_complete_months(context, [month]) else MonthStatus.DRAFT
-    return MonthResponse(month=month, status=status, days=days)
+    return MonthResponse(month=month, status=rows[0].status or MonthStatus.DRAFT, days=days)
 
 
 def group_holiday_labels(group: Group, dates: DateRange) -> defaultdict[date, list[str]]:
