@@ -14,7 +14,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useServices } from '@/context/ServicesContext';
 
 import { useGroupMutation } from './groupMutation';
-import { buildGroupKey, buildUserKey } from './queryKeys';
+import { buildGroupKey, invalidateGroupData } from './queryKeys';
 
 // Stored, because the system can terminate the app during sign-in.
 const PENDING_TOKEN_KEY = 'evencall.pendingInviteToken';
@@ -38,20 +38,26 @@ export const useResendInvite = () => useGroupMutation(resendInvite);
 
 export const useRevokeInvite = () => useGroupMutation(revokeInvite);
 
+// Not a user key: the event that follows Join would refetch it and report the invite as used.
+const buildPreviewKey = (token) => ['invitePreview', token];
+
 export function useInvitePreview(token) {
 	return useQuery({
-		queryKey: buildUserKey('invitePreview', token),
+		queryKey: buildPreviewKey(token),
 		queryFn: () => fetchInvitePreview(token),
 		gcTime: 0,
 	});
 }
 
-export function useAcceptInvite() {
+export function useAcceptInvite(token) {
 	const queryClient = useQueryClient();
 	return useMutation({
-		mutationFn: acceptInvite,
-		onSettled: () => {
-			queryClient.invalidateQueries({ queryKey: buildUserKey() });
+		mutationFn: () => acceptInvite(token),
+		onSuccess: ({ groupId }) => {
+			invalidateGroupData(queryClient, groupId);
+		},
+		onError: () => {
+			queryClient.invalidateQueries({ queryKey: buildPreviewKey(token) });
 		},
 	});
 }

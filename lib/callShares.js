@@ -8,7 +8,7 @@ const getSortKey = (share) => share.startDate ?? '';
 
 const formatFullDate = (date) => formatDate(date, 'MMM d, yyyy');
 
-const getPercentOn = (shares, date) =>
+export const getPercentOn = (shares, date) =>
 	shares.filter((share) => getSortKey(share) <= date).at(-1)?.percent ?? 0;
 
 /** Returns `shares` with `newShare` in order, replacing one with the same start date. */

@@ -75,8 +75,6 @@ export const memberRoleSchema = z.object({ role: z.string() });
 
 export const callShareSchema = z.object({ startDate: z.string().nullable(), percent: z.number() });
 
-export const callSharesSchema = z.object({ callShares: z.array(callShareSchema) });
-
 export const leaveSchema = z
 	.object({
 		startDate: z.string('Choose the first day.'),

@@ -1,11 +1,11 @@
 import { Divider } from '@/components/ui/card';
 import { DatePickerRow } from '@/components/ui/date-picker';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { getPhoneDate } from '@/lib/dates';
+import { useToday } from '@/hooks/onCall';
 
 /** The rows of a RowGroup that set the date on which a member starts call. Null is no start date. */
 export default function CallStartRows({ value, onChange }) {
-	const today = getPhoneDate();
+	const today = useToday();
 	return (
 		<>
 			<SwitchRow

@@ -1,0 +1,87 @@
+import { useWatch } from 'react-hook-form';
+
+import CallShareRows from '@/components/members/CallShareRows';
+import CoveringRow from '@/components/members/CoveringRow';
+import RolePicker from '@/components/members/RolePicker';
+import { RowGroup } from '@/components/ui/card';
+import { EditorSheet } from '@/components/ui/editor-sheet';
+import { FormField } from '@/components/ui/form-field';
+import { Section } from '@/components/ui/section';
+import { TextField } from '@/components/ui/text-field';
+import { useCreateInvites } from '@/hooks/invites';
+import { useSchemaForm } from '@/hooks/schemaForm';
+import { FULL_SHARE_PERCENT } from '@/lib/callShares';
+import { parseEmailList } from '@/lib/pastedLists';
+import { formatCount } from '@/lib/text';
+import { showToast } from '@/lib/toasts';
+import { invitesSchema } from '@/schemas/member';
+
+import InvitedMemberPicker from './InvitedMemberPicker';
+
+function describeResult({ inviteIds, skippedEmails }) {
+	const skippedSubject =
+		skippedEmails.length === 1 ? `${skippedEmails[0]} is` : `${skippedEmails.length} people are`;
+	return [
+		inviteIds.length > 0 && `Sending ${formatCount(inviteIds.length, 'invite')}`,
+		skippedEmails.length > 0 && `${skippedSubject} already in this group`,
+	]
+		.filter(Boolean)
+		.join('; ');
+}
+
+/** With `member`, the invite links an account to that member. */
+export default function InviteSheet({ member, onClose }) {
+	const creation = useCreateInvites();
+	const form = useSchemaForm(invitesSchema, {
+		emails: '',
+		role: 'view_only',
+		memberId: member?.id ?? null,
+		callSharePercent: FULL_SHARE_PERCENT,
+		isCovering: false,
+	});
+	const draft = useWatch({ control: form.control });
+	const addressCount = parseEmailList(draft.emails).length;
+
+	async function sendInvites(values) {
+		showToast(describeResult(await creation.mutateAsync(values)), 'info');
+	}
+
+	return (
+		<EditorSheet
+			title="Invite by e-mail"
+			subtitle={member?.displayName ?? (addressCount > 1 && `${addressCount} addresses`)}
+			submitLabel="Send"
+			form={form}
+			isFullHeight
+			onSubmit={sendInvites}
+			onClose={onClose}
+		>
+			<FormField
+				as={TextField}
+				form={form}
+				name="emails"
+				label={member ? 'E-mail address' : 'E-mail addresses'}
+				placeholder={member ? 'name@hospital.org' : 'Type one address, or paste several'}
+				hint="Use the address of their Microsoft organization account. The link works once, for 7 days."
+				className={!member && 'max-h-48 min-h-24'}
+				multiline={!member}
+				inputMode="email"
+				autoCapitalize="none"
+				autoCorrect={false}
+				autoFocus
+			/>
+			{!member && <FormField as={InvitedMemberPicker} form={form} name="memberId" />}
+			<Section title="Role">
+				<FormField as={RolePicker} form={form} name="role" />
+			</Section>
+			{!draft.memberId && (
+				<Section title="Call">
+					<RowGroup>
+						<FormField as={CallShareRows} form={form} name="callSharePercent" />
+						<FormField as={CoveringRow} form={form} name="isCovering" />
+					</RowGroup>
+				</Section>
+			)}
+		</EditorSheet>
+	);
+}

@@ -1,0 +1,16 @@
+import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
+import { useRevokeInvite } from '@/hooks/invites';
+
+export default function RevokeInviteAlert({ invite, onClose }) {
+	const revocation = useRevokeInvite();
+	return (
+		<ConfirmationAlert
+			title="Revoke this invite?"
+			message={`The link sent to ${invite.email} will stop working.`}
+			confirmLabel="Revoke"
+			isDestructive
+			onConfirm={() => revocation.mutateAsync(invite.id)}
+			onClose={onClose}
+		/>
+	);
+}
