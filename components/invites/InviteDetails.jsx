@@ -49,7 +49,9 @@ export default function InviteDetails({ token, invite }) {
 						</Text>
 					)}
 				</View>
-				<Section hint={invite.isExistingMember && 'Calls already scheduled under this name are yours.'}>
+				<Section
+					hint={invite.isExistingMember && 'Calls already scheduled under this name are yours.'}
+				>
 					<RowGroup>
 						<DetailRow title="Invited by" value={invite.inviterName} />
 						<DetailRow title="Your role" value={ROLE_LABELS[invite.role]} />

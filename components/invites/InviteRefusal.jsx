@@ -67,7 +67,11 @@ export default function InviteRefusal({ error }) {
 				{groupId ? (
 					<Button label="Open group" onPress={() => dismissToGroup(groupId)} />
 				) : (
-					<Button label="My groups" variant="secondary" onPress={() => router.dismissTo('/groups')} />
+					<Button
+						label="My groups"
+						variant="secondary"
+						onPress={() => router.dismissTo('/groups')}
+					/>
 				)}
 			</EmptyState>
 		</ScrollContent>

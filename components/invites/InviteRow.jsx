@@ -26,7 +26,9 @@ function findProblem(invite, now) {
 }
 
 const formatProgress = (invite, now) =>
-	isInviteSending(invite) ? 'Sending…' : `Expires in ${formatDistanceStrict(invite.expiresAt, now)}`;
+	isInviteSending(invite)
+		? 'Sending…'
+		: `Expires in ${formatDistanceStrict(invite.expiresAt, now)}`;
 
 /** `now` is a timestamp in milliseconds. */
 export default function InviteRow({ invite, now, openDialog }) {
@@ -41,7 +43,12 @@ export default function InviteRow({ invite, now, openDialog }) {
 	}
 
 	const menuActions = [
-		{ label: 'Resend', description: 'The old link stops working', icon: Send, onPress: resendInvite },
+		{
+			label: 'Resend',
+			description: 'The old link stops working',
+			icon: Send,
+			onPress: resendInvite,
+		},
 		{
 			label: 'Revoke invite',
 			icon: MailX,
@@ -56,10 +63,18 @@ export default function InviteRow({ invite, now, openDialog }) {
 			subtitle={!problem && joinParts(ROLE_LABELS[invite.role], formatProgress(invite, now))}
 			leading={
 				<View className="h-[38px] w-[38px] items-center justify-center rounded-full bg-background">
-					<Icon as={problem ? MailWarning : Mail} color={problem ? 'destructive' : 'muted'} size={18} />
+					<Icon
+						as={problem ? MailWarning : Mail}
+						color={problem ? 'destructive' : 'muted'}
+						size={18}
+					/>
 				</View>
 			}
-			onPress={problem ? () => openDialog(ActionMenu, { title: invite.email, actions: menuActions }) : undefined}
+			onPress={
+				problem
+					? () => openDialog(ActionMenu, { title: invite.email, actions: menuActions })
+					: undefined
+			}
 			action={
 				problem ? (
 					<Button
@@ -77,7 +92,9 @@ export default function InviteRow({ invite, now, openDialog }) {
 			}
 		>
 			{problem && <Text className="text-sm text-destructive">{problem}</Text>}
-			{invite.memberId && <Text variant="caption">For {getMember(invite.memberId).displayName}</Text>}
+			{invite.memberId && (
+				<Text variant="caption">For {getMember(invite.memberId).displayName}</Text>
+			)}
 		</ListRow>
 	);
 }

@@ -8,6 +8,7 @@ import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useCurrentMinute } from '@/hooks/clock';
 import { useInvites } from '@/hooks/invites';
 import { useToday } from '@/hooks/onCall';
 import { invalidateGroupData } from '@/hooks/queryKeys';
@@ -51,15 +52,21 @@ export default function MemberList({ actionsByMember, addActions, openDialog }) 
 	const queryClient = useQueryClient();
 	const { groupId, activeMembers, hasPermission } = useCurrentGroup();
 	const invitesQuery = useInvites();
+	const now = useCurrentMinute();
 	const today = useToday();
 	const canManage = hasPermission('manage_members');
 	const invites = (canManage && invitesQuery.data) || [];
 
 	function renderRow(item, section) {
 		return section.key === 'invites' ? (
-			<InviteRow invite={item} now={invitesQuery.dataUpdatedAt} openDialog={openDialog} />
+			<InviteRow invite={item} now={now} openDialog={openDialog} />
 		) : (
-			<MemberRow member={item} today={today} actions={actionsByMember[item.id] ?? []} openDialog={openDialog} />
+			<MemberRow
+				member={item}
+				today={today}
+				actions={actionsByMember[item.id] ?? []}
+				openDialog={openDialog}
+			/>
 		);
 	}
 

@@ -18,7 +18,7 @@ from evencall.models.member import CallShare, Member
 from evencall.models.notice import NoticeKind
 from evencall.models.position import Eligibility
 from evencall.models.schedule import Assignment
-from evencall.models.time_off import ApprovalStatus, TimeOff, WeekdayExclusion
+from evencall.models.time_off import TimeOff
 from evencall.notifications.outbox import queue_notice
 from evencall.permissions import Permission, Role
 from evencall.schedules.queries import find_complete_months, load_assignments_where
@@ -127,12 +127,10 @@ def _end_call_participation(context: GroupContext, member_id: str) -> None:
 
 
 def _end_time_off(context: GroupContext, member_id: str) -> None:
-    """Keep the days already taken, and leave no future out marker or undecided request."""
+    """Keep the days already taken, and leave no future out marker."""
     session, today = context.session, context.current_shift_date
-    is_members = (TimeOff.group_id == context.group.id) & (TimeOff.member_id == member_id)
-    is_pending = TimeOff.status == ApprovalStatus.PENDING
-    session.execute(delete(TimeOff).where(is_members, is_pending | (TimeOff.start_date > today)))
+    belongs_to_member = (TimeOff.group_id == context.group.id) & (TimeOff.member_id == member_id)
+    session.execute(delete(TimeOff).where(belongs_to_member, TimeOff.start_date > today))
     session.execute(
-        update(TimeOff).where(is_members, TimeOff.end_date > today).values(end_date=today)
+        update(TimeOff).where(belongs_to_member, TimeOff.end_date > today).values(end_date=today)
     )
-    session.execute(delete(WeekdayExclusion).where(WeekdayExclusion.member_id == member_id))

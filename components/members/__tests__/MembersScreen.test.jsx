@@ -1,0 +1,94 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { GROUP_PATH, buildViewOnlyGroup } from '@/dev/testing/groups';
+import { InMemoryApi } from '@/dev/testing/InMemoryApi';
+import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
+
+import MembersScreen from '../MembersScreen';
+
+const INVITES_PATH = `${GROUP_PATH}/invites`;
+const INVITE = {
+	id: 'first',
+	email: 'f.tran@example.org',
+	role: 'view_only',
+	memberId: null,
+	deliveryStatus: 'sent',
+	expiresAt: '2027-11-14T18:00:00Z',
+};
+
+const createApi = (invites = []) =>
+	new InMemoryApi()
+		.setResponse('GET', `${GROUP_PATH}/members`, [{ id: 'ben', actions: ['make_owner', 'remove'] }])
+		.setResponse('GET', INVITES_PATH, invites);
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+it('offers only the actions that the server allows', async () => {
+	await renderScreen(<MembersScreen />, { api: createApi() });
+
+	await pressButton('Actions for Ben Lindqvist');
+
+	expect(await screen.findByText('Make Owner')).toBeOnTheScreen();
+	expect(screen.queryByText('Change role')).toBeNull();
+});
+
+it('shows no add button to a View Only member', async () => {
+	await renderScreen(<MembersScreen />, { api: createApi(), group: buildViewOnlyGroup() });
+
+	expect(await screen.findByText('View Only · You')).toBeOnTheScreen();
+	expect(screen.queryByRole('button', { name: 'Add colleagues' })).toBeNull();
+});
+
+it('disables the add button offline', async () => {
+	await renderScreen(<MembersScreen />, { api: createApi() });
+	await screen.findByText('3 members');
+
+	await setIsOnline(false);
+
+	expect(screen.getByRole('button', { name: 'Add colleagues' })).toBeDisabled();
+});
+
+it('shows the day counts before a removal', async () => {
+	const api = createApi().setResponse('GET', `${GROUP_PATH}/members/ben/removal`, {
+		openedDates: ['2027-12-03', '2027-12-09'],
+		coverDates: ['2027-11-12'],
+		isOnCallNow: false,
+		hasCallInCompleteMonth: true,
+	});
+	await renderScreen(<MembersScreen />, { api });
+
+	await pressButton('Actions for Ben Lindqvist');
+	await pressButton('Remove from group');
+
+	expect(await screen.findByText('1 day will need cover')).toBeOnTheScreen();
+	expect(screen.getByText('2 draft days will be open')).toBeOnTheScreen();
+});
+
+it.each([
+	[{}, 'View Only · Expires in 5 days'],
+	[{ deliveryStatus: 'queued' }, 'View Only · Sending…'],
+	[{ deliveryStatus: 'failed' }, 'The e-mail could not be sent'],
+	[{ expiresAt: '2027-11-09T17:00:00Z' }, 'The invite has expired'],
+])('describes an invite with %j', async (fields, expected) => {
+	await renderScreen(<MembersScreen />, { api: createApi([{ ...INVITE, ...fields }]) });
+
+	expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('resends a failed invite', async () => {
+	const resendPath = `${INVITES_PATH}/first/resend`;
+	const api = createApi([{ ...INVITE, deliveryStatus: 'failed' }]);
+	await renderScreen(<MembersScreen />, { api: api.setResponse('POST', resendPath, null) });
+
+	await pressButton('Resend to f.tran@example.org');
+
+	await waitFor(() => expect(api.listRequests('POST', resendPath)).toHaveLength(1));
+});
+
+it('reports a failed load of the invites', async () => {
+	const api = createApi().setError('GET', INVITES_PATH, 503, 'service_unavailable');
+
+	await renderScreen(<MembersScreen />, { api });
+
+	expect(await screen.findByText('Pending invites didn’t load')).toBeOnTheScreen();
+});

@@ -1,0 +1,138 @@
+import { expect } from '@playwright/test';
+
+import { signInToSeededGroup } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { openApp, test } from '../support/app';
+import {
+	addMembers,
+	addSignedInMember,
+	createOwnerWithGroup,
+	selectRowAction,
+} from '../support/members';
+import { captureLoadStates, captureScreen } from '../support/screenshots';
+
+const NEXT_YEAR = new Date().getFullYear() + 1;
+const LONG_NAME = 'Maria-Guadalupe Featherstonehaugh-Wolfeschlegelstein, MD PhD';
+
+/** The development mailer never fails, so the response is changed to show a failed send. */
+async function markLastInviteFailed(route) {
+	const response = await route.fetch();
+	const invites = await response.json();
+	invites.at(-1).deliveryStatus = 'failed';
+	await route.fulfill({ response, json: invites });
+}
+
+/** Returns the Owner and Ben Lindqvist, who has calls in a complete and in a draft month. */
+async function createGroupWithCalls() {
+	const owner = await createOwnerWithGroup();
+	const { account, groupId, positionId } = owner;
+	const colleague = await addSignedInMember(account, groupId, 'Ben Lindqvist', 'schedule_editor');
+	for (const day of ['02-03', '02-11', '03-02', '03-09', '03-14', '03-21', '03-30']) {
+		const body = { positionId, date: `${NEXT_YEAR}-${day}`, memberId: colleague.memberId };
+		await account.sendRequest('PUT', `/groups/${groupId}/assignments`, body);
+	}
+	await account.sendRequest('POST', `/groups/${groupId}/months/${NEXT_YEAR}-02/complete`);
+	return { owner, colleague: { ...colleague, groupId } };
+}
+
+test('Members', async ({ page }) => {
+	const { account, groupId } = await createOwnerWithGroup();
+	await addSignedInMember(account, groupId, 'Ben Lindqvist', 'schedule_editor');
+	await addSignedInMember(account, groupId, 'Carmen Ruiz', 'member_manager');
+	await account.sendRequest('POST', `/groups/${groupId}/members`, {
+		members: [
+			{ displayName: 'Dev Mehta', callSharePercent: 50 },
+			{ displayName: 'Elena Petrov', isCovering: true },
+			{ displayName: 'Felix Tran', callStartDate: `${NEXT_YEAR}-07-01` },
+		],
+	});
+	await account.sendRequest('POST', `/groups/${groupId}/invites`, {
+		emails: ['f.tran@example.org', 'office@example.org'],
+	});
+	await page.route(`${API_URL}/groups/${groupId}/invites`, markLastInviteFailed);
+	await openApp(page, { account, groupId }, '/more/members');
+	await expect(page.getByText('Expires in 7 days')).toBeVisible();
+	await captureScreen(page, 'members');
+	await captureLoadStates(page, 'members', /\/members$/);
+});
+
+test('Members of a new group, and Add colleagues', async ({ page }) => {
+	await openApp(page, await createOwnerWithGroup(), '/more/members');
+	await expect(page.getByText('Who shares call with you?')).toBeVisible();
+	await captureScreen(page, 'members-empty');
+	await page.getByRole('button', { name: 'Add by name' }).tap();
+	await page.getByLabel('Names').fill('Ben Lindqvist\nCarmen Ruiz\nDev Mehta');
+	await captureScreen(page, 'add-members');
+});
+
+test('Members of a large department, and Invite', async ({ page }) => {
+	const owner = await createOwnerWithGroup();
+	const numberedNames = Array.from({ length: 36 }, (_, index) => `Resident ${index + 1}`);
+	const names = [LONG_NAME, 'Amos Olsen', 'Anya Oduya', ...numberedNames];
+	await addMembers(owner.account, owner.groupId, names);
+	await openApp(page, owner, '/more/members');
+	await expect(page.getByText('40 members')).toBeVisible();
+	await captureScreen(page, 'members-large');
+	await page.getByRole('button', { name: 'Add colleagues' }).tap();
+	await page.getByRole('button', { name: 'Invite by e-mail' }).tap();
+	await page.getByLabel('E-mail addresses').fill('f.tran@example.org, office@example.org');
+	await captureScreen(page, 'invite-sheet');
+});
+
+test('Member menu and sheets', async ({ page }) => {
+	await openApp(page, await signInToSeededGroup(), '/more/members');
+	for (const [label, name] of [
+		['Edit details', 'member-details'],
+		['Change role', 'member-role'],
+		['Make Owner', 'ownership-transfer'],
+	]) {
+		await selectRowAction(page, 'Ben Lindqvist', label);
+		await captureScreen(page, name);
+		await page.getByRole('button', { name: 'Close' }).tap();
+	}
+	await page.getByRole('button', { name: 'Actions for Ben Lindqvist' }).tap();
+	await captureScreen(page, 'member-menu');
+});
+
+test('Call shares', async ({ page }) => {
+	await openApp(page, await createOwnerWithGroup(), '/more/members');
+	await selectRowAction(page, 'Amara Okafor', 'Call share');
+	await page.getByRole('button', { name: 'Add a leave' }).tap();
+	for (const [name, day] of [
+		['First day', 3],
+		['Last day', 24],
+	]) {
+		await page.getByRole('button', { name }).tap();
+		await page.getByRole('checkbox', { name: new RegExp(` ${day},`) }).tap();
+	}
+	await captureScreen(page, 'call-share-leave');
+	await page.getByRole('button', { name: 'Save' }).tap();
+	await expect(page.getByText('First day')).toBeHidden();
+	await captureScreen(page, 'call-shares');
+	await page.getByRole('button', { name: /^Full call Through/ }).tap();
+	await captureScreen(page, 'call-share-editor');
+});
+
+test('Remove member', async ({ page }) => {
+	await openApp(page, (await createGroupWithCalls()).owner, '/more/members');
+	await selectRowAction(page, 'Ben Lindqvist', 'Remove from group');
+	await expect(page.getByText('2 days will need cover')).toBeVisible();
+	await captureScreen(page, 'remove-member');
+});
+
+test('Leave with call in a complete month', async ({ page }) => {
+	await openApp(page, (await createGroupWithCalls()).colleague, '/more/members');
+	await selectRowAction(page, 'Ben Lindqvist', 'Leave group');
+	await expect(page.getByText('You can’t leave yet')).toBeVisible();
+	await captureScreen(page, 'leave-blocked');
+});
+
+test('Data deletion', async ({ page }) => {
+	await openApp(page, (await createGroupWithCalls()).owner, '/more/settings');
+	await page.getByRole('button', { name: 'Request data deletion' }).tap();
+	await expect(page.getByText('Ben Lindqvist becomes the Owner.')).toBeVisible();
+	await captureScreen(page, 'deletion-confirmation');
+	await page.getByRole('button', { name: 'Request deletion' }).tap();
+	await page.getByRole('button', { name: 'Cancel deletion' }).scrollIntoViewIfNeeded();
+	await captureScreen(page, 'deletion-requested');
+});
