@@ -7,7 +7,7 @@ import numpy as np
 from evencall.domain.autofill.masks import Mask
 from evencall.domain.autofill.problem import Problem, SlotGroup
 from evencall.domain.slots import Assignments, Slot
-from evencall.model_service.program import Expression, Indices, Program, Vector
+from evencall.model_service.program import TOLERANCE, Expression, Indices, Program, Vector
 
 
 class Choices:
@@ -53,6 +53,16 @@ class Choices:
             group, member_id = self._choices[column]
             del self._columns_by_member[member_id][group]
         self.columns = self.columns[~is_zero]
+
+    def find_fractional_column(self, values: Vector) -> int | None:
+        """Return the column to round next: a block before a single slot, then the nearest to 1."""
+        is_fractional = np.abs(values[self.columns] - 0.5) < 0.5 - TOLERANCE
+        columns: list[int] = self.columns[is_fractional].tolist()
+        return max(
+            columns,
+            key=lambda column: (len(self._choices[column][0].slots), values[column]),
+            default=None,
+        )
 
     def encode_assignments(self, assignments: Assignments) -> Vector:
         values = np.zeros(len(self._program.upper_bounds))

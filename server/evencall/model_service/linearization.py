@@ -107,13 +107,13 @@ class MemberModel:
 
     def _add_count_indicators(self, mask: Mask) -> Expression:
         calls = self._count_calls(mask)
-        if len(calls) <= 1:
+        if len(calls) <= 1 or (max_count := self._find_max_count(mask)) < 2 * min(calls.values()):
             return calls
         # Bit n is set if some of the columns add up to n calls.
         sums = 1
         for size in calls.values():
             sums |= sums << size
-        call_counts = [total for total in range(1, sums.bit_length()) if sums >> total & 1]
+        call_counts = [total for total in range(1, max_count + 1) if sums >> total & 1]
         indicators = dict(
             zip(self._program.add_columns(len(call_counts)), call_counts, strict=True)
         )
@@ -121,11 +121,20 @@ class MemberModel:
         self._program.add_row(combine_expressions([calls], [indicators]), 0, is_equality=True)
         # Cuts: only the smaller columns can make up a count's remainder modulo the block size.
         block_size = max(calls.values())
-        for factor in range(1, block_size):
+        for factor in range(1, block_size if min(calls.values()) < block_size else 0):
             row = {column: factor * total % block_size for column, total in indicators.items()}
             row |= {column: -(factor * size % block_size) for column, size in calls.items()}
             self._program.add_row(row, 0)
         return indicators
+
+    def _find_max_count(self, mask: Mask) -> int:
+        """Return the most new calls in `mask` that the earlier stages allow."""
+        upper_bounds = self._program.upper_bounds
+        for outer_mask, indicators in self._count_indicators.items():
+            if mask & outer_mask == mask:
+                totals = (total for column, total in indicators.items() if upper_bounds[column])
+                return max(totals, default=0)
+        return mask.bit_count()
 
     def _add_links(self, day_masks: Sequence[Mask]) -> list[Expression]:
         for first_mask, second_mask in pairwise(day_masks):

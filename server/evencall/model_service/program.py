@@ -69,11 +69,18 @@ class Program:
         self._entry_columns = self._entry_columns[is_kept]
         self._coefficients = self._coefficients[is_kept]
 
-    def find_violated_rows(self, values: Vector) -> Indices:
+    def fix_columns(self, columns: Indices, values: Vector) -> None:
+        self.lower_bounds[columns] = self.upper_bounds[columns] = values
+
+    def list_binding_rows(self) -> Indices:
+        """Return the rows that the column bounds do not already imply."""
+        max_products = self._coefficients.clip(min=0) * self.upper_bounds[self._entry_columns]
+        return np.flatnonzero(self.is_equality | self._check_limits_exceeded(max_products))
+
+    def list_violated_rows(self, values: Vector) -> Indices:
         """Return the lazy rows that the column `values` violate."""
         products = self._coefficients * values[self._entry_columns]
-        activities = np.bincount(self._entry_rows, products, len(self.row_limits))
-        return np.flatnonzero(self.is_lazy & (activities > self.row_limits + TOLERANCE))
+        return np.flatnonzero(self.is_lazy & self._check_limits_exceeded(products))
 
     def extract_rows(self, rows: Indices) -> tuple[Indices, Indices, Vector]:
         """Return the starts, columns and coefficients of the ascending `rows`, in CSR format."""
@@ -82,6 +89,10 @@ class Program:
         entries = np.flatnonzero(is_selected[self._entry_rows])
         starts = np.searchsorted(self._entry_rows[entries], rows)
         return starts, self._entry_columns[entries], self._coefficients[entries]
+
+    def _check_limits_exceeded(self, entry_products: Vector) -> NDArray[np.bool_]:
+        row_sums = np.bincount(self._entry_rows, entry_products, len(self.row_limits))
+        return row_sums > self.row_limits + TOLERANCE
 
     def _append_new_rows(self) -> None:
         rows, limits, is_equality, is_lazy = zip(*self._new_rows, strict=True)
