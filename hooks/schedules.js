@@ -1,4 +1,4 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
 	completeMonth,
@@ -11,7 +11,7 @@ import {
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
 import { useGroupMutation } from './groupMutation';
-import { buildGroupKey, buildUserKey } from './queryKeys';
+import { buildGroupKey, buildUserKey, invalidateGroupData } from './queryKeys';
 
 const buildMonthQuery = (groupId, month) => ({
 	queryKey: buildGroupKey(groupId, 'month', month),
@@ -45,6 +45,13 @@ export function useMonths(months) {
 	});
 }
 
+/** Returns the pull-to-refresh handler, which refetches the members along with the months. */
+export function useGroupRefresh() {
+	const queryClient = useQueryClient();
+	const { groupId } = useCurrentGroup();
+	return () => invalidateGroupData(queryClient, groupId);
+}
+
 export function useCandidates(selection) {
 	const { groupId } = useCurrentGroup();
 	return useQuery({
@@ -52,6 +59,9 @@ export function useCandidates(selection) {
 		queryFn: () => fetchCandidates(groupId, selection),
 		// A cached list would show old conflicts, then reorder under the editor's finger.
 		gcTime: 0,
+		// Keeps the weekend block switch on screen while the list for its new value loads.
+		placeholderData: (previousData, previousQuery) =>
+			previousQuery?.queryKey.at(-1).positionId === selection.positionId ? previousData : undefined,
 	});
 }
 

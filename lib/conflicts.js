@@ -29,3 +29,6 @@ const FORMATTERS = {
 /** Returns the user's wording of a ConflictResponse. `isAssigned`: the member already has the call. */
 export const formatConflict = (conflict, positionsById, { isAssigned = false } = {}) =>
 	FORMATTERS[conflict.kind](conflict, { positionsById, isAssigned });
+
+export const formatAssignedConflicts = (conflicts, positionsById) =>
+	conflicts.map((conflict) => formatConflict(conflict, positionsById, { isAssigned: true }));

@@ -1,5 +1,5 @@
 // Each function reads a DayResponse or one of its assignments.
-import { formatConflict } from './conflicts';
+import { formatAssignedConflicts } from './conflicts';
 import { formatDate } from './dates';
 
 const MAX_CHIP_COUNT = 2;
@@ -33,7 +33,7 @@ export function describeDay(day, { getMember, positionsById }, { isToday }) {
 		const name = memberId ? getMember(memberId).displayName : 'Open';
 		return [
 			assignments.length > 1 ? `${positionsById[positionId]?.name}: ${name}` : name,
-			...conflicts.map((conflict) => formatConflict(conflict, positionsById, { isAssigned: true })),
+			...formatAssignedConflicts(conflicts, positionsById),
 		];
 	});
 	return [

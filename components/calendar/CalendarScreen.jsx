@@ -1,5 +1,62 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import GroupSwitcher from '@/components/groups/GroupSwitcher';
 import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { selectCalendarView, showCalendarWeek, useCalendarPeriod } from '@/hooks/calendarPeriod';
+import { useIsOnline } from '@/hooks/connectivity';
+import { useMonths, useMySchedule } from '@/hooks/schedules';
+import { showToast } from '@/lib/toasts';
+
+import DaySheet from './DaySheet';
+import MonthView from './MonthView';
+import WeekView from './WeekView';
+
+const VIEW_OPTIONS = [
+	{ value: 'month', label: 'Month' },
+	{ value: 'week', label: 'Week' },
+];
 
 export default function CalendarScreen() {
-	return <Screen title="Calendar" />;
+	const canEdit = useCurrentGroup().hasPermission('edit_schedule');
+	const isOnline = useIsOnline();
+	const period = useCalendarPeriod();
+	const query = useMonths(period.months);
+	const [editedDate, setEditedDate] = useState(null);
+	// Keeps the offline copy of My schedule current, also for a user who never opens that tab.
+	useMySchedule();
+
+	const openDay = useCallback(
+		(date, monthStatus) => {
+			if (!canEdit) {
+				showCalendarWeek(date);
+			} else if (monthStatus === 'complete') {
+				showToast('Month is locked', 'info');
+			} else if (!isOnline) {
+				showToast('You can edit again when you are back online.', 'info');
+			} else {
+				setEditedDate(date);
+			}
+		},
+		[canEdit, isOnline],
+	);
+
+	const PeriodView = period.view === 'month' ? MonthView : WeekView;
+	return (
+		<Screen query={query}>
+			<View className="flex-row items-center justify-between gap-3 px-4 py-1">
+				<GroupSwitcher />
+				<SegmentedControl
+					label="Calendar view"
+					options={VIEW_OPTIONS}
+					value={period.view}
+					onChange={selectCalendarView}
+				/>
+			</View>
+			<PeriodView period={period} query={query} onDayPress={openDay} />
+			{editedDate && <DaySheet date={editedDate} onClose={() => setEditedDate(null)} />}
+		</Screen>
+	);
 }

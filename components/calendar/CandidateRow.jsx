@@ -1,0 +1,54 @@
+import MemberAvatar from '@/components/members/MemberAvatar';
+import { InlineWarning } from '@/components/ui/callout';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { Text } from '@/components/ui/text';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { formatConflict } from '@/lib/conflicts';
+import { formatDate } from '@/lib/dates';
+import { formatCount, joinParts } from '@/lib/text';
+
+const formatHolidayHistory = ({ label, lastYear }) =>
+	lastYear ? `Last had ${label} in ${lastYear}` : `Never had ${label}`;
+
+/** `otherChosenPositionId` is set if the editor has picked this member for another position too. */
+export default function CandidateRow({
+	candidate,
+	date,
+	isSelected,
+	isAssigned,
+	otherChosenPositionId,
+	onPress,
+}) {
+	const { getMember, positionsById } = useCurrentGroup();
+	const { memberId, callCount, weekendCount, monthCallCount, holidays, conflicts } = candidate;
+	const member = getMember(memberId);
+	return (
+		<ChoiceRow
+			title={member.displayName}
+			subtitle={joinParts(
+				formatCount(callCount, 'call'),
+				formatCount(weekendCount, 'weekend day'),
+				`${monthCallCount} in ${formatDate(date, 'MMM')}`,
+			)}
+			leading={<MemberAvatar member={member} />}
+			isSelected={isSelected}
+			disabled={member.isRemoved}
+			onPress={onPress}
+		>
+			{holidays.map((holiday, index) => (
+				<Text key={index} variant="caption">
+					{formatHolidayHistory(holiday)}
+				</Text>
+			))}
+			{conflicts.map((conflict, index) => (
+				<InlineWarning
+					key={index}
+					message={formatConflict(conflict, positionsById, { isAssigned })}
+				/>
+			))}
+			{otherChosenPositionId && (
+				<InlineWarning message={`Chosen for ${positionsById[otherChosenPositionId]?.name}`} />
+			)}
+		</ChoiceRow>
+	);
+}

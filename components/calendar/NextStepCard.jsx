@@ -1,0 +1,48 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import AddMembersSheet from '@/components/members/AddMembersSheet';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+
+const ADD_MEMBERS_STEP = {
+	label: 'Step 1 of 2',
+	title: 'Who takes call?',
+	message: 'Names are enough.',
+};
+const AUTOFILL_STEP = {
+	label: 'Step 2 of 2',
+	title: 'Fill the schedule',
+	message: 'Auto-fill shares the month fairly.',
+};
+
+export default function NextStepCard({ needsMembers }) {
+	const { hasPermission } = useCurrentGroup();
+	const [isAddingMembers, setIsAddingMembers] = useState(false);
+	const { label, title, message } = needsMembers ? ADD_MEMBERS_STEP : AUTOFILL_STEP;
+	const addButtonProps = {
+		label: 'Add colleagues',
+		requiresNetwork: true,
+		onPress: () => setIsAddingMembers(true),
+	};
+	return (
+		<>
+			<Card className="min-h-[76px] flex-row items-center gap-3 py-2">
+				<View className="flex-1">
+					<Text className="font-semibold text-sm text-tint">{label}</Text>
+					<Text variant="header">{title}</Text>
+					<Text variant="caption">{message}</Text>
+				</View>
+				{needsMembers && <Button className="min-h-11 max-w-[50%] bg-brand" {...addButtonProps} />}
+				{!needsMembers && hasPermission('manage_members') && (
+					<IconButton icon={UserPlus} {...addButtonProps} />
+				)}
+			</Card>
+			{isAddingMembers && <AddMembersSheet onClose={() => setIsAddingMembers(false)} />}
+		</>
+	);
+}
