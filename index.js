@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import AppRoot from '@/components/navigation/AppRoot';
+import { defineNoticeTask } from '@/lib/noticeDelivery';
 import { phoneServices } from '@/services/phoneServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -9,4 +10,5 @@ if (!apiUrl?.startsWith('https://')) {
 }
 const services = { ...phoneServices, apiUrl };
 
+defineNoticeTask(services);
 registerRootComponent(() => <AppRoot services={services} />);

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import AppRoot from '@/components/navigation/AppRoot';
+import { defineNoticeTask } from '@/lib/noticeDelivery';
 
 // Some of the phone's modules throw when a browser evaluates them, so they are required lazily.
 const platformServices =
@@ -10,4 +11,5 @@ const platformServices =
 		: require('@/services/phoneServices').phoneServices;
 const services = { ...platformServices, apiUrl: process.env.EXPO_PUBLIC_API_URL };
 
+defineNoticeTask(services);
 registerRootComponent(() => <AppRoot services={services} />);

@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from dev_server import accounts
 from dev_server.identity_provider import build_account_claims
+from dev_server.seed_messages import seed_messages
 from evencall.auth.id_tokens import Identity
 from evencall.auth.service import upsert_user
 from evencall.contexts import MemberContext, UserContext
@@ -69,6 +70,7 @@ def _seed_cardiology(transaction: Transaction, history_range: DateRange) -> None
         if holiday.key == "thanksgiving"
     }
     _fill_history(context, members, history_range, excluded)
+    seed_messages(context, members)
 
 
 def _seed_heart_center(transaction: Transaction, history_range: DateRange) -> None:

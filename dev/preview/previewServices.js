@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { FakePushService } from '../FakePushService';
 import { fileService } from './fileService';
 import { imageService } from './imageService';
+import { pushService } from './pushService';
 import { spreadsheetPicker } from './spreadsheetPicker';
 
 /** Browser replacements for `phoneServices`. */
@@ -10,7 +10,7 @@ export const previewServices = {
 	createWebSocket: (url) => new WebSocket(url),
 	fileService,
 	imageService,
-	pushService: new FakePushService(),
+	pushService,
 	secretStore: AsyncStorage,
 	signInBrowser: {
 		getRedirectUri: () => `${window.location.origin}/sign-in`,
