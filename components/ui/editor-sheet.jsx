@@ -5,7 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { formatApiError } from '@/lib/errors';
 
 import { Callout } from './callout';
-import { ConfirmationAlert } from './confirmation-alert';
+import { DiscardAlert } from './discard-alert';
 import { IconButton } from './icon-button';
 import { ScrollContent } from './scroll-content';
 import { Sheet } from './sheet';
@@ -54,15 +54,7 @@ export function EditorSheet({ form, submitLabel, onSubmit, onClose, children, ..
 			)}
 			<ScrollContent>{children}</ScrollContent>
 			{isConfirmingDiscard && (
-				<ConfirmationAlert
-					title="Discard changes?"
-					message="What you entered here has not been saved."
-					confirmLabel="Discard"
-					cancelLabel="Keep editing"
-					isDestructive
-					onConfirm={onClose}
-					onClose={() => setIsConfirmingDiscard(false)}
-				/>
+				<DiscardAlert onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
 			)}
 		</Sheet>
 	);

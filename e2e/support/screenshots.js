@@ -10,7 +10,7 @@ const VIEWPORTS = [
 ];
 const LAYOUT_DELAY_MS = 350;
 
-async function listSeriousViolations(page) {
+export async function listSeriousViolations(page) {
 	const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
 	return violations
 		.filter(({ impact }) => ['serious', 'critical'].includes(impact))

@@ -14,7 +14,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from evencall.auth.login_sessions import decode_bearer_token, get_signed_in_user
 from evencall.contexts import MemberContext, UserContext, lock_group
@@ -25,6 +25,15 @@ from evencall.models.member import Member
 from evencall.permissions import Permission
 from evencall.runtime import Runtime, Transaction
 from evencall.schemas import Id
+
+# Built once: constructing a statement costs more CPU time than executing it.
+MEMBERSHIP_QUERY = (
+    select(Group, Member)
+    .join(Member, Member.group_id == Group.id)
+    .join(LoginSession, LoginSession.user_id == Member.user_id)
+    .where(Group.id == bindparam("group_id"), LoginSession.id == bindparam("login_session_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:
@@ -85,13 +94,8 @@ class GroupCaller:
             yield context
 
     def _authorize_member(self, transaction: Transaction) -> MemberContext:
-        row = transaction.session.execute(
-            select(Group, Member)
-            .join(Member, Member.group_id == Group.id)
-            .join(LoginSession, LoginSession.user_id == Member.user_id)
-            .where(Group.id == self.group_id, LoginSession.id == self.caller.login_session_id)
-            .execution_options(populate_existing=True)
-        ).one_or_none()
+        parameters = {"group_id": self.group_id, "login_session_id": self.caller.login_session_id}
+        row = transaction.session.execute(MEMBERSHIP_QUERY, parameters).one_or_none()
         if row is None:
             user = get_signed_in_user(transaction, self.caller.login_session_id)
             detail = f"user_id={user.id} has no group with group_id={self.group_id}"
