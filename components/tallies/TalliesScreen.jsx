@@ -1,5 +1,42 @@
+import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { YearPicker } from '@/components/ui/year-picker';
+import { useCurrentYear } from '@/hooks/currentYear';
+import { useTallies } from '@/hooks/tallies';
+
+import YearTallies from './YearTallies';
+
+const openExport = () => router.navigate('/more/export', { withAnchor: true });
 
 export default function TalliesScreen() {
-	return <Screen title="Tallies" />;
+	const [year, setYear] = useState(useCurrentYear());
+	const [positionId, setPositionId] = useState(null);
+	const talliesQuery = useTallies(year);
+
+	return (
+		<Screen
+			title="Tallies"
+			action={<IconButton icon={Share} label="Export tallies" onPress={openExport} />}
+			query={talliesQuery}
+		>
+			<View className="px-4">
+				<YearPicker value={year} onChange={setYear} />
+			</View>
+			<QueryView query={talliesQuery}>
+				{() => (
+					<YearTallies
+						query={talliesQuery}
+						positionId={positionId}
+						onPositionChange={setPositionId}
+					/>
+				)}
+			</QueryView>
+		</Screen>
+	);
 }

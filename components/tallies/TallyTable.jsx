@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { shortenNames } from '@/lib/tallies';
+
+import { NameCell, NameHeader, ValueCells, ValueHeaders } from './TallyCells';
+
+// A virtualized list cannot pin a column, so a large group is rendered in pages.
+const PAGE_ROW_COUNT = 50;
+const HOLIDAY_COLUMN_WIDTH = 96;
+
+const COUNT_COLUMNS = [
+	{
+		key: 'callCount',
+		label: 'Calls',
+		width: 54,
+		formatValue: (row) => (row.isAboveFairShare ? `${row.callCount} ↑` : row.callCount),
+	},
+	{ key: 'weekendCount', label: 'Weekend', width: 72, formatValue: (row) => row.weekendCount },
+	{ key: 'outDayCount', label: 'Out', width: 42, formatValue: (row) => row.outDayCount },
+];
+
+function buildColumns(holidays, fontScale) {
+	const holidayColumns = holidays.map(({ key, label }) => ({
+		key,
+		label,
+		width: HOLIDAY_COLUMN_WIDTH,
+		formatValue: (row) => row.holidays[key].lastYear ?? '–',
+	}));
+	const widthScale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
+	return [...COUNT_COLUMNS, ...holidayColumns].map((column) => ({
+		...column,
+		width: column.width * widthScale,
+	}));
+}
+
+export default function TallyTable({ rows, holidays, onMemberPress }) {
+	const { getMember } = useCurrentGroup();
+	const columns = buildColumns(holidays, useWindowDimensions().fontScale);
+	const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
+	const visibleRows = rows.slice(0, rowLimit);
+	const shortNames = shortenNames(rows.map((row) => getMember(row.memberId).displayName));
+
+	return (
+		<View>
+			<View className="-mr-4 flex-row">
+				<View className="w-32">
+					<NameHeader />
+					{visibleRows.map((row, index) => (
+						<NameCell
+							key={row.memberId}
+							row={row}
+							member={getMember(row.memberId)}
+							shortName={shortNames[index]}
+							onPress={() => onMemberPress(row.memberId)}
+						/>
+					))}
+				</View>
+				<ScrollView horizontal tabIndex={0}>
+					<View aria-hidden className="pr-4">
+						<ValueHeaders columns={columns} />
+						{visibleRows.map((row) => (
+							<ValueCells
+								key={row.memberId}
+								row={row}
+								columns={columns}
+								onPress={() => onMemberPress(row.memberId)}
+							/>
+						))}
+					</View>
+				</ScrollView>
+			</View>
+			{rows.length > rowLimit && (
+				<Button
+					label="Show more members"
+					variant="link"
+					onPress={() => setRowLimit(rowLimit + PAGE_ROW_COUNT)}
+				/>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,20 @@
+import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useDeleteTimeOff } from '@/hooks/timeOff';
+import { formatDateRange } from '@/lib/dates';
+
+export default function DeleteTimeOffAlert({ entry, onClose }) {
+	const member = useCurrentGroup().getMember(entry.memberId);
+	const deletion = useDeleteTimeOff();
+	const dates = formatDateRange(entry.startDate, entry.endDate);
+	return (
+		<ConfirmationAlert
+			title="Delete this time out?"
+			message={`It will no longer keep ${member.displayName} off call on ${dates}.`}
+			confirmLabel="Delete"
+			isDestructive
+			onConfirm={() => deletion.mutateAsync(entry.id)}
+			onClose={onClose}
+		/>
+	);
+}

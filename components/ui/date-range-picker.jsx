@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { mergeClassNames } from '@/lib/classNames';
+import { formatDate } from '@/lib/dates';
+import { playSelectionHaptic } from '@/lib/haptics';
+
+import { Card } from './card';
+import { DateGrid } from './date-picker';
+import { Section } from './section';
+import { Text } from './text';
+
+function Endpoint({ label, date, isActive }) {
+	return (
+		<Card
+			accessible
+			aria-live="polite"
+			className={mergeClassNames('flex-1 border border-card py-2', isActive && 'border-tint')}
+		>
+			<Text variant="caption">{label}</Text>
+			<Text className={date ? 'font-medium' : 'text-muted'}>
+				{date ? formatDate(date, 'MMM d, yyyy') : 'Tap a day'}
+			</Text>
+		</Card>
+	);
+}
+
+/**
+ * `value` is `{ startDate, endDate }` or null. One tap selects a single day, and a second tap on a
+ * later day extends the range to it.
+ */
+export function DateRangePicker({ errorMessage, value, onChange }) {
+	const [isChoosingEnd, setIsChoosingEnd] = useState(false);
+
+	function selectDate(date) {
+		const isEndDate = isChoosingEnd && date >= value.startDate;
+		playSelectionHaptic();
+		onChange({ startDate: isEndDate ? value.startDate : date, endDate: date });
+		setIsChoosingEnd(!isEndDate);
+	}
+
+	return (
+		<View className="gap-1">
+			<Section errorMessage={errorMessage}>
+				<View className="flex-row gap-2">
+					<Endpoint label="First day" date={value?.startDate} isActive={!value} />
+					<Endpoint label="Last day" date={value?.endDate} isActive={isChoosingEnd} />
+				</View>
+			</Section>
+			<DateGrid startDate={value?.startDate} endDate={value?.endDate} onDatePress={selectDate} />
+		</View>
+	);
+}

@@ -1,0 +1,34 @@
+import { expect } from '@playwright/test';
+
+import { createAccount, createGroup, signInToSeededGroup } from '../support/accounts';
+import { openApp, test } from '../support/app';
+import { addSignedInMember } from '../support/members';
+import { dragWeekday } from '../support/preferences';
+import { captureLoadStates, captureScreen } from '../support/screenshots';
+
+test('Preferences', async ({ page }) => {
+	const owner = await createAccount('Amara Okafor');
+	const { id: groupId } = await createGroup(owner);
+	const { account } = await addSignedInMember(owner, groupId, 'Dev Mehta');
+	await openApp(page, { account, groupId }, '/more/preferences');
+	await expect(page.getByText('No ranking')).toBeVisible();
+	await captureScreen(page, 'preferences-empty');
+
+	const releaseDrag = await dragWeekday(page, 'Thursday', 'Tuesday');
+	await releaseDrag();
+	await captureScreen(page, 'preferences');
+
+	await page.getByRole('checkbox', { name: 'Never on Friday' }).tap();
+	await page.getByRole('button', { name: 'Save' }).tap();
+	await page.getByText('Every Friday').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'preferences-excluded-weekday');
+	await captureLoadStates(page, 'preferences', /\/preferences$/);
+});
+
+test('Preferences of another member', async ({ page }) => {
+	await openApp(page, await signInToSeededGroup(), '/more/preferences');
+	await page.getByRole('button', { name: 'Amara Okafor' }).tap();
+	await page.getByRole('radio', { name: 'Dev Mehta' }).tap();
+	await expect(page.getByText('ranks their own days')).toBeVisible();
+	await captureScreen(page, 'preferences-other-member');
+});
