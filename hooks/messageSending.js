@@ -2,10 +2,11 @@ import { useSelector } from '@legendapp/state/react';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { sendMessage } from '@/api/resources/messages';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { showErrorToast } from '@/lib/toasts';
+import { formatApiError } from '@/lib/errors';
 import {
 	addUnsentMessage,
 	markSendFailed,
@@ -40,8 +41,8 @@ export function useSendMessage() {
 			removeUnsentMessage(message);
 		},
 		onError: (error, message) => {
-			markSendFailed(message);
-			showErrorToast(error);
+			markSendFailed(message, formatApiError(error));
+			AccessibilityInfo.announceForAccessibility('Message not sent');
 		},
 	});
 

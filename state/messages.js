@@ -7,7 +7,7 @@ import { session$ } from './session';
 /** The composer's text by group id. */
 export const drafts$ = observable({});
 
-/** `{ groupId, idempotencyKey, senderMemberId, body, sentAt, hasFailed }`, newest first. */
+/** `{ groupId, idempotencyKey, senderMemberId, body, sentAt, errorText }`, newest first. */
 export const unsentMessages$ = observable([]);
 
 /** The group whose thread the user is looking at, or null. */
@@ -30,10 +30,10 @@ export function removeUnsentMessage(message) {
 	unsentMessages$.set((messages) => excludeMessage(messages, message));
 }
 
-export function markSendFailed({ idempotencyKey }) {
+export function markSendFailed({ idempotencyKey }, errorText) {
 	unsentMessages$.set((messages) =>
 		messages.map((message) =>
-			message.idempotencyKey === idempotencyKey ? { ...message, hasFailed: true } : message,
+			message.idempotencyKey === idempotencyKey ? { ...message, errorText } : message,
 		),
 	);
 }

@@ -13,7 +13,10 @@ export default function FailedSendActions({ message }) {
 	const sendMessage = useSendMessage();
 	const [isDiscarding, setIsDiscarding] = useState(false);
 	return (
-		<View className="-mr-2 flex-row flex-wrap items-center justify-end">
+		<View className="-mr-2 ml-12 flex-row flex-wrap items-center justify-end">
+			<Text variant="caption" className="mt-1 w-full pr-3 text-right">
+				{message.errorText}
+			</Text>
 			<Icon as={CircleAlert} color="destructive" size={14} />
 			<Text className="ml-1 mr-2 text-sm text-destructive">Not sent</Text>
 			<Button label="Discard" variant="link" onPress={() => setIsDiscarding(true)} />

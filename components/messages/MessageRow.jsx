@@ -30,11 +30,11 @@ function OwnBubble({ message, isFirstOfRun }) {
 		<View
 			className={mergeClassNames(
 				'ml-12 self-end rounded-[20px] rounded-br-md px-3.5 py-2',
-				message.hasFailed ? 'bg-destructive-surface' : 'bg-brand',
+				message.errorText ? 'bg-destructive-surface' : 'bg-brand',
 				!isFirstOfRun && 'rounded-tr-md',
 			)}
 		>
-			<Text selectable className={message.hasFailed ? 'text-foreground' : 'text-white'}>
+			<Text selectable className={message.errorText ? 'text-foreground' : 'text-white'}>
 				{message.body}
 			</Text>
 		</View>
@@ -71,7 +71,7 @@ function MessageRow({ message, today, isFirstOfDay, isFirstOfRun, isLastOfRun })
 	const sender = getMember(message.senderMemberId);
 	const isOwn = sender.id === viewer.id;
 	const Bubble = isOwn ? OwnBubble : ReceivedBubble;
-	const unsentStatus = message.hasFailed ? 'Not sent' : 'Sending…';
+	const unsentStatus = message.errorText ? 'Not sent' : 'Sending…';
 	const status = message.id ? formatDate(message.sentAt, 'h:mm a') : unsentStatus;
 	return (
 		<View>
@@ -88,13 +88,13 @@ function MessageRow({ message, today, isFirstOfDay, isFirstOfRun, isLastOfRun })
 					isFirstOfRun={isFirstOfRun}
 					isLastOfRun={isLastOfRun}
 				/>
-				{isLastOfRun && !message.hasFailed && (
+				{isLastOfRun && !message.errorText && (
 					<Text className={['mt-1 text-xs text-muted', isOwn ? 'mr-1 self-end' : 'ml-11']}>
 						{status}
 					</Text>
 				)}
 			</View>
-			{message.hasFailed && <FailedSendActions message={message} />}
+			{Boolean(message.errorText) && <FailedSendActions message={message} />}
 		</View>
 	);
 }

@@ -58,7 +58,7 @@ export default function MessageThread({ messagesQuery }) {
 						<EmptyState
 							icon={MessagesSquare}
 							title="No messages yet"
-							message="Write the first one to arrange cover or a hand-off. Everyone in this group can read it."
+							message="Write to everyone in this group to arrange cover or a hand-off."
 						/>
 					</ScrollContent>
 				) : (

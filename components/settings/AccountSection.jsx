@@ -15,7 +15,7 @@ export default function AccountSection({ account }) {
 	const signOut = useSignOut();
 	const [isConfirming, setIsConfirming] = useState(false);
 	return (
-		<Section title="Account" hint="Your name and address come from your Microsoft account.">
+		<Section title="Account" hint="Details come from your Microsoft account.">
 			<RowGroup>
 				{account && (
 					<ListRow
