@@ -4,7 +4,7 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Plane from 'lucide-react-native/icons/plane';
 
 export const TIME_OFF_TYPES = {
-	vacation: { label: 'Vacation', icon: Plane, description: 'No call. Counts as out days.' },
+	vacation: { label: 'Vacation', icon: Plane, description: 'Counts as out days.' },
 	out: {
 		label: 'Out',
 		icon: DoorOpen,

@@ -20,22 +20,26 @@ export function formatAssignedDates(dates) {
 }
 
 /**
- * Returns the CardList sections of a TimeOffListResponse: pending requests, then one for each month.
- * A `memberId` other than null limits them to that member.
+ * Returns the CardList sections of a TimeOffListResponse: pending requests, one for each month, and
+ * weekday exclusions. A `memberId` other than null limits them to that member.
  */
-export function buildTimeOffSections({ entries, weekdayRequests }, memberId) {
-	const items = [...entries, ...weekdayRequests].filter(
-		(item) => memberId === null || item.memberId === memberId,
-	);
-	const pendingItems = items.filter((item) => item.status === 'pending');
-	const decidedEntries = items.filter((item) => item.status !== 'pending');
+export function buildTimeOffSections({ entries, weekdayExclusions }, memberId) {
+	const isInScope = (item) => memberId === null || item.memberId === memberId;
+	const isPending = (item) => isInScope(item) && item.status === 'pending';
+	const isDecided = (item) => isInScope(item) && item.status !== 'pending';
+	const decidedEntries = entries.filter(isDecided);
 	const months = new Set(decidedEntries.map((entry) => getMonthOfDate(entry.startDate)));
 	return [
-		{ key: 'pending', title: 'Waiting for approval', data: pendingItems },
+		{
+			key: 'pending',
+			title: 'Waiting for approval',
+			data: [...entries, ...weekdayExclusions].filter(isPending),
+		},
 		...Array.from(months, (month) => ({
 			key: month,
 			title: formatMonth(month),
 			data: decidedEntries.filter((entry) => getMonthOfDate(entry.startDate) === month),
 		})),
+		{ key: 'weekdays', title: 'Never on call', data: weekdayExclusions.filter(isDecided) },
 	];
 }

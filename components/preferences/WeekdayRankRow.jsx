@@ -11,7 +11,7 @@ const CAPTION_BY_RANK = { 1: 'First choice', 7: 'Last choice' };
 const MAX_EMPHASIZED_RANK = 2;
 
 /** `rank` is undefined while the member has no ranking. */
-export default function WeekdayRankRow({ name, rank, isDragged, isEditable, onPress }) {
+export default function WeekdayRankRow({ name, rank, isDragged, onPress }) {
 	const isEmphasized = rank <= MAX_EMPHASIZED_RANK;
 	return (
 		<View
@@ -22,11 +22,7 @@ export default function WeekdayRankRow({ name, rank, isDragged, isEditable, onPr
 				role="button"
 				aria-label={`${name}, ${rank ? `choice ${rank} of 7` : 'not ranked'}`}
 				accessibilityHint="Opens a menu to move this day"
-				disabled={!isEditable}
-				className={mergeClassNames(
-					'min-h-[60px] flex-1 flex-row items-center gap-3 px-3.5 active:opacity-60',
-					isEditable && 'pr-0',
-				)}
+				className="min-h-[60px] flex-1 flex-row items-center gap-3 pl-3.5 active:opacity-60"
 				onPress={onPress}
 			>
 				<View
@@ -51,16 +47,14 @@ export default function WeekdayRankRow({ name, rank, isDragged, isEditable, onPr
 					</Text>
 				)}
 			</Pressable>
-			{isEditable && (
-				<Sortable.Handle>
-					<View
-						testID={`drag-handle-${name}`}
-						className="min-h-[60px] w-12 grow items-center justify-center"
-					>
-						<Icon as={GripHorizontal} color="muted" />
-					</View>
-				</Sortable.Handle>
-			)}
+			<Sortable.Handle>
+				<View
+					testID={`drag-handle-${name}`}
+					className="min-h-[60px] w-12 grow items-center justify-center"
+				>
+					<Icon as={GripHorizontal} color="muted" />
+				</View>
+			</Sortable.Handle>
 		</View>
 	);
 }

@@ -40,7 +40,7 @@ function MoveMenu({ weekday, order, onOrderChange, onClose }) {
 }
 
 /** `value` holds the ranks of Monday to Sunday, or null for no ranking. */
-export default function WeekdayRanking({ value, onChange, isEditable }) {
+export default function WeekdayRanking({ value, onChange }) {
 	const order = useMemo(() => convertRankToOrder(value), [value]);
 	const [activeDrag, setActiveDrag] = useState(null);
 	const [menuWeekday, setMenuWeekday] = useState(null);
@@ -65,7 +65,7 @@ export default function WeekdayRanking({ value, onChange, isEditable }) {
 				name={name}
 				rank={activeDrag ? activeDrag.keyToIndex[name] + 1 : value?.[weekday]}
 				isDragged={activeDrag?.key === name}
-				isEditable={isEditable}
+
 				onPress={() => setMenuWeekday(weekday)}
 			/>
 		);
@@ -93,18 +93,14 @@ export default function WeekdayRanking({ value, onChange, isEditable }) {
 			/>
 			<View className="min-h-11 flex-row items-center">
 				<Text variant="caption" className="flex-1">
-					{value
-						? isEditable && 'You can also tap a day to move it.'
-						: 'No ranking: all days count the same.'}
+					{value ? 'You can also tap a day to move it.' : 'No ranking: all days count the same.'}
 				</Text>
-				{isEditable && (
-					<Button
-						label={value ? 'Clear ranking' : 'Use this order'}
-						variant="link"
-						className="-mr-3"
-						onPress={() => (value ? onChange(null) : applyOrder(order))}
-					/>
-				)}
+				<Button
+					label={value ? 'Clear ranking' : 'Use this order'}
+					variant="link"
+					className="-mr-3"
+					onPress={() => (value ? onChange(null) : applyOrder(order))}
+				/>
 			</View>
 			{menuWeekday !== null && (
 				<MoveMenu

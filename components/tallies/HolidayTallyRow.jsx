@@ -51,10 +51,12 @@ export default function HolidayTallyRow({ memberId, holiday, tally, isEditable }
 			<ListRow
 				title={holiday.label}
 				subtitle={joinParts(
-					tally.lastYear ? `Last in ${tally.lastYear}` : 'Never',
+					tally.lastYear ? `Last in ${tally.lastYear}` : 'Never worked',
 					tally.lastYear && tally.lastYear === tally.priorYear && 'before Evencall',
 				)}
-				trailing={<Text variant="description">{formatCount(tally.count, 'time')}</Text>}
+				trailing={
+					tally.count > 0 && <Text variant="description">{formatCount(tally.count, 'time')}</Text>
+				}
 				action={isEditable && editButton}
 			/>
 			{isEditing && (

@@ -60,7 +60,7 @@ export default function MemberTallySheet({ row, holidays, subtitle, query, onClo
 						title="Holidays, including earlier years"
 						hint={
 							isEditable &&
-							'Tap a pencil to enter the year last worked before the group used Evencall. Auto-fill rotates the holiday from there.'
+							'Tap a pencil to enter the year last worked before Evencall. Auto-fill uses it to rotate the holiday.'
 						}
 					>
 						<RowGroup>

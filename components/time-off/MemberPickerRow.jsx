@@ -2,7 +2,6 @@ import MemberAvatar from '@/components/members/MemberAvatar';
 import { OptionPickerRow } from '@/components/ui/option-picker';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
-
 /** Picks the id of one active member of the current group. */
 export default function MemberPickerRow({ value, onChange }) {
 	const { activeMembers, viewer } = useCurrentGroup();

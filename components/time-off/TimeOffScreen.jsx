@@ -17,7 +17,7 @@ import { buildTimeOffSections } from '@/lib/timeOff';
 import DeleteTimeOffAlert from './DeleteTimeOffAlert';
 import TimeOffRow from './TimeOffRow';
 import TimeOffSheet from './TimeOffSheet';
-import WeekdayRequestRow from './WeekdayRequestRow';
+import WeekdayExclusionRow from './WeekdayExclusionRow';
 
 const SCOPE_OPTIONS = [
 	{ value: 'viewer', label: 'Mine' },
@@ -48,7 +48,7 @@ export default function TimeOffScreen() {
 
 	function renderRow(item) {
 		return 'weekday' in item ? (
-			<WeekdayRequestRow request={item} showsMember={showsMember} />
+			<WeekdayExclusionRow exclusion={item} showsMember={showsMember} />
 		) : (
 			<TimeOffRow
 				entry={item}

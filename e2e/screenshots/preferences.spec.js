@@ -20,7 +20,7 @@ test('Preferences', async ({ page }) => {
 
 	await page.getByRole('checkbox', { name: 'Never on Friday' }).tap();
 	await page.getByRole('button', { name: 'Save' }).tap();
-	await page.getByText('Every Friday').scrollIntoViewIfNeeded();
+	await page.getByText('Every Friday').evaluate((element) => element.scrollIntoView());
 	await captureScreen(page, 'preferences-excluded-weekday');
 	await captureLoadStates(page, 'preferences', /\/preferences$/);
 });

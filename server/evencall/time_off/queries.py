@@ -1,4 +1,4 @@
-"""Time off lookups that several features share."""
+"""Time off lookups that the Time Out list and the tallies share."""
 
 from collections import defaultdict
 

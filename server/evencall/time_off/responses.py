@@ -16,21 +16,20 @@ from evencall.time_off.schemas import TimeOffListResponse, TimeOffResponse, Week
 
 
 def build_time_off_list(context: MemberContext, year: int | None) -> TimeOffListResponse:
-    weekday_requests = context.session.scalars(
-        select(WeekdayExclusion)
-        .where(
-            approval.build_active_member_filter(context, WeekdayExclusion),
-            WeekdayExclusion.status == ApprovalStatus.PENDING,
-        )
-        .order_by(WeekdayExclusion.start_date, WeekdayExclusion.member_id, WeekdayExclusion.weekday)
-    )
-    visible_requests = [
-        item for item in weekday_requests if approval.can_edit_availability(context, item.member_id)
-    ]
+    exclusions = _list_visible_exclusions(context) if year is None else []
     return TimeOffListResponse(
         entries=build_time_off_responses(context, _list_visible_entries(context, year)),
-        weekday_requests=build_exclusion_responses(context, visible_requests),
+        weekday_exclusions=build_exclusion_responses(context, exclusions),
     )
+
+
+def _list_visible_exclusions(context: MemberContext) -> list[WeekdayExclusion]:
+    exclusions = context.session.scalars(
+        select(WeekdayExclusion)
+        .where(approval.build_active_member_filter(context, WeekdayExclusion))
+        .order_by(WeekdayExclusion.member_id, WeekdayExclusion.weekday)
+    )
+    return [item for item in exclusions if approval.can_edit_availability(context, item.member_id)]
 
 
 def _list_visible_entries(context: MemberContext, year: int | None) -> list[TimeOff]:

@@ -65,8 +65,8 @@ class WeekdayExclusionResponse(ApprovalSubjectResponse):
 
 class TimeOffListResponse(ApiModel):
     entries: list[TimeOffResponse]
-    # The pending weekday exclusions that the caller requested or can decide.
-    weekday_requests: list[WeekdayExclusionResponse]
+    # Those that the caller may edit. Empty in the list of a year.
+    weekday_exclusions: list[WeekdayExclusionResponse]
 
 
 class PendingRequestCountResponse(ApiModel):

@@ -26,8 +26,8 @@ def send_decision(group, exclusion, status):
     return group.owner.send("POST", path, {"status": status})
 
 
-def list_weekday_requests(group, user):
-    return user.fetch_json("GET", f"{group.path}/time-off")["weekdayRequests"]
+def list_weekday_exclusions(group, user):
+    return user.fetch_json("GET", f"{group.path}/time-off")["weekdayExclusions"]
 
 
 def test_exclusion_by_non_editor_is_pending(tuesday_request):
@@ -87,13 +87,19 @@ def test_pending_exclusion_applies_from_request_date(group, physician):
 def test_request_lists_upcoming_calls_on_its_weekday(group, owner, physician):
     group.assign_days(dict.fromkeys(["2027-01-12", "2027-01-19", "2027-01-20"], physician.id))
 
-    assert list_weekday_requests(group, owner)[0]["assignedDates"] == ["2027-01-19"]
+    assert list_weekday_exclusions(group, owner)[0]["assignedDates"] == ["2027-01-19"]
 
 
 @pytest.mark.usefixtures("tuesday_request")
 def test_request_is_hidden_from_other_non_editors(group):
-    assert list_weekday_requests(group, group.add_signed_in_member().user) == []
+    assert list_weekday_exclusions(group, group.add_signed_in_member().user) == []
 
 
 def test_decision_returns_404_for_exclusion_of_another_group(owner, tuesday_request):
     assert send_decision(GroupFixture(owner), tuesday_request, "approved").status_code == 404
+
+
+def test_declined_exclusion_stays_visible_to_its_member(group, physician, tuesday_request):
+    send_decision(group, tuesday_request, "declined")
+
+    assert list_weekday_exclusions(group, physician.user)[0]["status"] == "declined"

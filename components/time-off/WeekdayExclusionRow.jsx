@@ -7,22 +7,22 @@ import { WEEKDAY_NAMES } from '@/lib/dates';
 import DecisionButtons from './DecisionButtons';
 import RequestSummary from './RequestSummary';
 
-export default function WeekdayRequestRow({ request, showsMember }) {
+export default function WeekdayExclusionRow({ exclusion, showsMember }) {
 	const member = useCurrentGroup().getMember(request.memberId);
 	const decision = useDecideWeekdayExclusion();
-	const period = `Every ${WEEKDAY_NAMES[request.weekday]}`;
+	const period = `Every ${WEEKDAY_NAMES[exclusion.weekday]}`;
 	return (
 		<>
 			<RequestSummary
-				request={request}
+				request={exclusion}
 				icon={CalendarOff}
 				period={period}
-				details="No call"
+				details="Set in Preferences"
 				showsMember={showsMember}
 			/>
 			<DecisionButtons
 				mutation={decision}
-				request={request}
+				request={exclusion}
 				description={`${member.displayName}, ${period}`}
 			/>
 		</>
