@@ -31,6 +31,7 @@ function combineMonthQueries(queries) {
 		dataUpdatedAt: Math.min(...queries.map((query) => query.dataUpdatedAt)),
 		isPaused: queries.some((query) => query.isPaused),
 		isError: queries.some((query) => query.isError),
+		error: queries.find((query) => query.isError)?.error ?? null,
 		isRefetchError: queries.some((query) => query.isRefetchError),
 		refetch: () => Promise.all(queries.map((query) => query.refetch())),
 	};
