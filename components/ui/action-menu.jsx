@@ -46,7 +46,7 @@ export function ActionMenu({ title, actions, onClose }) {
 					onPress={() => onClose()}
 				/>
 				<AlertDialog.Root open onOpenChange={() => onClose()}>
-					<AlertDialog.Content>
+					<AlertDialog.Content aria-modal>
 						<View
 							className="gap-3 rounded-t-3xl bg-background p-4"
 							style={{ paddingBottom: insets.bottom + 12 }}

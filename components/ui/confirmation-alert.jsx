@@ -35,7 +35,7 @@ export function ConfirmationAlert({
 		<Overlay>
 			<View className="absolute inset-0 justify-center bg-black/50 p-6">
 				<AlertDialog.Root open onOpenChange={() => onClose()}>
-					<AlertDialog.Content>
+					<AlertDialog.Content aria-modal>
 						<View className="gap-3 rounded-2xl border border-border bg-background p-5">
 							<AlertDialog.Title asChild>
 								<Text variant="header">{title}</Text>

@@ -41,14 +41,18 @@ def _connect_to_server(database_url: str) -> Iterator[psycopg.Connection]:
         yield connection
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it is absent, and migrate it to the latest revision."""
+def create_database(database_url: str) -> None:
+    """Do nothing if the database exists."""
     name = str(make_url(database_url).database)
     with _connect_to_server(database_url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(
                 SQL("CREATE DATABASE {} ENCODING UTF8 TEMPLATE template0").format(Identifier(name))
             )
+
+
+def prepare_database(database_url: str) -> None:
+    create_database(database_url)
     command.upgrade(build_alembic_config(database_url), "head")
 
 

@@ -45,11 +45,11 @@ class UserClient:
             self.bearer_token = issue_bearer_token(transaction, self.user_id)
             self._expires_at = transaction.now + LOGIN_SESSION_LIFETIME
 
-    def send(self, method, path, json=None, **options):
+    def send(self, method, url, json=None, **options):
         if self.runtime.adapters.get_current_time() >= self._expires_at:
             self._renew_token()
-        headers = {"Authorization": f"Bearer {self.bearer_token}"}
-        return self.client.request(method, path, json=json, headers=headers, **options)
+        headers = {"Authorization": f"Bearer {self.bearer_token}", **options.pop("headers", {})}
+        return self.client.request(method, url, json=json, headers=headers, **options)
 
     def fetch_json(self, method, path, json=None, **options):
         """Return the body of a request that is expected to succeed."""

@@ -1,0 +1,44 @@
+from sqlalchemy import event
+
+from tests.support.factories import UserClient
+from tests.support.group_routes import GROUP_ROUTES
+from tests.support.populated_group import create_populated_group
+
+USER_PATHS = ["/groups", "/me/deletion", "/me/notices", "/me/schedule", "/me/swap-counts"]
+
+
+def count_statements(user, request):
+    statements = []
+
+    def record_statement(connection, statement, *arguments):
+        statements.append(statement)
+
+    event.listen(user.runtime.engine, "before_execute", record_statement)
+    response = user.send(**request)
+    event.remove(user.runtime.engine, "before_execute", record_statement)
+    assert response.is_success, f"{request} returned {response.text}"
+    return len(statements)
+
+
+def count_statements_by_route(client, job_queue, size):
+    owner = UserClient(client)
+    group, ids = create_populated_group(owner, size)
+    public_url = owner.fetch_json("GET", f"{group.path}/public-link")["url"]
+    requests = {
+        "public page": {"method": "GET", "url": public_url},
+        **{path: {"method": "GET", "url": path} for path in USER_PATHS},
+        **{str(route): route.build_request(ids) for route in GROUP_ROUTES},
+    }
+    # A job runs outside the request in production.
+    job_queue.is_failing = True
+    counts = {name: count_statements(owner, request) for name, request in requests.items()}
+    job_queue.is_failing = False
+    return counts
+
+
+def test_statement_count_does_not_grow_with_members_or_days(client, job_queue):
+    small_counts = count_statements_by_route(client, job_queue, size=2)
+    large_counts = count_statements_by_route(client, job_queue, size=6)
+
+    assert min(small_counts.values()) > 0
+    assert large_counts == small_counts
