@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { GROUP_PATH, buildMember } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
@@ -24,10 +25,12 @@ it('names the invalid entry of a pasted list', async () => {
 });
 
 it('sends the id of the member whom the invite is for', async () => {
-	const api = await sendInvites('c@example.org', { member: buildMember('Carmen Ruiz') });
+	const member = buildMember('Carmen Ruiz', { id: randomUUID() });
+
+	const api = await sendInvites('c@example.org', { member });
 
 	await screen.findByText('Sending 1 invite');
-	expect(api.listRequests('POST', INVITES_PATH)[0].body.memberId).toBe('carmen');
+	expect(api.listRequests('POST', INVITES_PATH)[0].body.memberId).toBe(member.id);
 });
 
 it('refuses two addresses for one member', async () => {

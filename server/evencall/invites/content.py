@@ -4,12 +4,13 @@ from email.message import EmailMessage
 
 from fastapi.responses import HTMLResponse
 
+from evencall.emails import render_email
 from evencall.invites.acceptance import find_invite
 from evencall.invites.service import INVITE_LIFETIME
 from evencall.models.group import Group
 from evencall.models.invite import Invite, InviteStatus
 from evencall.models.member import Member
-from evencall.pages import render_message_page, render_page, templates
+from evencall.pages import render_message_page, render_page
 from evencall.permissions import Role
 from evencall.runtime import Transaction
 
@@ -27,13 +28,7 @@ def build_invite_email(transaction: Transaction, invite: Invite, token: str) -> 
         "lifetime_days": str(INVITE_LIFETIME.days),
     }
     subject = f"{values['inviter_name']} invited you to {values['group_name']} on Evencall"
-    message = EmailMessage()
-    message["To"] = invite.email
-    # A name can contain a Unicode line separator, which a header cannot.
-    message["Subject"] = " ".join(subject.split())
-    message.set_content(templates.get_template("invite_email.txt").render(values))
-    message.add_alternative(templates.get_template("invite_email.html").render(values), "html")
-    return message
+    return render_email("invite_email", invite.email, subject, values)
 
 
 def render_invite_page(transaction: Transaction, token: str) -> HTMLResponse:
