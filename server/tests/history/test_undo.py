@@ -1,0 +1,168 @@
+from datetime import date
+
+import pytest
+
+from evencall.positions.queries import get_position
+from tests.support.concurrency import run_concurrently
+from tests.support.factories import GroupFixture
+from tests.support.history import list_change_sets, write_change_set
+
+
+@pytest.fixture
+def member_id(group):
+    return group.add_member("Ben Lindqvist")
+
+
+def fill_days(group, *dates, kind="autofill"):
+    """Assign `dates` to the Owner; return the path of the undo route."""
+    return write_change_set(group, kind, dict.fromkeys(dates, group.owner_member_id)) + "/undo"
+
+
+def get_skip_counts(undo):
+    return {skip["reason"]: skip["slotCount"] for skip in undo["skips"]}
+
+
+@pytest.mark.parametrize("kind", ["autofill", "import"])
+def test_undo_restores_open_and_assigned_days(owner, group, member_id, kind):
+    group.assign_days({"2027-06-01": member_id})
+
+    owner.fetch_json("POST", fill_days(group, "2027-06-01", "2027-06-02", kind=kind))
+
+    assert group.get_assignees("2027-06") == {"2027-06-01": member_id}
+
+
+def test_undo_keeps_a_day_changed_since(owner, group, member_id):
+    undo_path = fill_days(group, "2027-06-01", "2027-06-02")
+    group.assign_days({"2027-06-02": member_id})
+
+    undo = owner.fetch_json("POST", undo_path)
+
+    assert group.get_assignees("2027-06") == {"2027-06-02": member_id}
+    assert get_skip_counts(undo) == {"changed_since": 1}
+
+
+def test_undo_keeps_a_day_changed_and_manually_changed_back(owner, group, member_id):
+    undo_path = fill_days(group, "2027-06-01", "2027-06-02")
+    group.assign_days({"2027-06-02": member_id})
+    group.assign_days({"2027-06-02": group.owner_member_id})
+
+    owner.fetch_json("POST", undo_path)
+
+    assert list(group.get_assignees("2027-06")) == ["2027-06-02"]
+
+
+def test_two_autofills_can_be_undone_in_reverse_order(owner, group, member_id):
+    first_path = write_change_set(group, "autofill", {"2027-06-01": member_id})
+    owner.fetch_json("POST", fill_days(group, "2027-06-01"))
+
+    owner.fetch_json("POST", f"{first_path}/undo")
+
+    assert group.get_assignees("2027-06") == {}
+
+
+def test_undo_keeps_complete_months(owner, group):
+    undo_path = fill_days(group, "2027-06-30", "2027-07-01")
+    group.mark_complete("2027-06")
+
+    undo = owner.fetch_json("POST", undo_path)
+
+    assert (len(group.get_assignees("2027-06")), len(group.get_assignees("2027-07"))) == (1, 0)
+    assert get_skip_counts(undo) == {"month_complete": 1}
+
+
+def test_undo_keeps_shifts_worked_since_the_change(owner, group, clock):
+    undo_path = fill_days(group, *(f"2027-01-{day}" for day in range(14, 19)))
+    clock.set_time("2027-01-17T07:00-06:00")
+
+    undo = owner.fetch_json("POST", undo_path)
+
+    assert list(group.get_assignees("2027-01")) == ["2027-01-15", "2027-01-16", "2027-01-17"]
+    assert get_skip_counts(undo) == {"shift_started": 3}
+
+
+def test_undo_before_the_next_hand_off_restores_the_current_shift(owner, group, clock):
+    undo_path = fill_days(group, "2027-01-15", "2027-01-16")
+    clock.set_time("2027-01-16T06:59-06:00")
+
+    undo = owner.fetch_json("POST", undo_path)
+
+    assert undo == {"restoredSlotCount": 2, "skips": [], "changesCurrentShift": True}
+
+
+def test_undo_restores_only_past_days_to_a_removed_member(owner, group, member_id):
+    group.assign_days({"2027-01-05": member_id, "2027-01-25": member_id})
+    undo_path = fill_days(group, "2027-01-05", "2027-01-25", kind="import")
+    owner.fetch_json("DELETE", f"{group.path}/members/{member_id}")
+
+    owner.fetch_json("POST", undo_path)
+
+    expected = {"2027-01-05": member_id, "2027-01-25": group.owner_member_id}
+    assert group.get_assignees("2027-01") == expected
+
+
+def test_undo_assigns_nobody_to_a_retired_position(owner, group, member_id):
+    group.assign_days({"2027-06-01": member_id})
+    path = write_change_set(group, "autofill", {"2027-06-01": None})
+    with group.open_context() as context:
+        get_position(context, group.position_id).end_date = date(2027, 5, 31)
+
+    assert get_skip_counts(owner.fetch_json("GET", f"{path}/undo")) == {"position_retired": 1}
+
+
+def test_preview_equals_the_result_of_the_undo(owner, group, member_id):
+    undo_path = fill_days(group, "2027-06-01", "2027-06-02", "2027-06-03")
+    group.assign_days({"2027-06-02": member_id})
+
+    preview = owner.fetch_json("GET", undo_path)
+
+    assert preview["restoredSlotCount"] == 2
+    assert owner.fetch_json("POST", undo_path) == preview
+
+
+def test_undo_is_recorded_in_the_history(owner, group):
+    owner.fetch_json("POST", fill_days(group, "2027-06-01"))
+
+    undo, autofill = list_change_sets(group)
+
+    assert (undo["kind"], undo["undoneKind"], undo["canUndo"]) == ("undo", "autofill", False)
+    assert (autofill["isUndone"], autofill["canUndo"]) == (True, False)
+
+
+def test_only_editors_are_offered_undo(group):
+    fill_days(group, "2027-06-01")
+
+    assert list_change_sets(group)[0]["canUndo"]
+    assert not list_change_sets(group, group.add_signed_in_member().user)[0]["canUndo"]
+
+
+def test_undo_returns_403_for_view_only(group):
+    response = group.add_signed_in_member().user.send("POST", fill_days(group, "2027-06-01"))
+
+    assert response.status_code == 403
+
+
+def test_exactly_one_of_two_concurrent_undos_succeeds(owner, group):
+    undo_path = fill_days(group, "2027-06-01")
+
+    responses = run_concurrently(*[lambda: owner.send("POST", undo_path)] * 2)
+
+    assert {response.json().get("code") for response in responses} == {None, "already_undone"}
+
+
+def test_undo_without_a_restorable_day_returns_409(owner, group):
+    undo_path = fill_days(group, "2027-06-01")
+    group.mark_complete("2027-06")
+
+    assert owner.send("POST", undo_path).json()["code"] == "nothing_to_undo"
+
+
+def test_undo_of_a_swap_returns_409(owner, group):
+    response = owner.send("POST", fill_days(group, "2027-06-01", kind="swap"))
+
+    assert response.json()["code"] == "change_not_undoable"
+
+
+def test_undo_in_another_group_returns_404(owner, group):
+    undo_path = fill_days(group, "2027-06-01").replace(group.id, GroupFixture(owner).id)
+
+    assert owner.send("POST", undo_path).status_code == 404
