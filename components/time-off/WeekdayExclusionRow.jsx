@@ -8,7 +8,7 @@ import DecisionButtons from './DecisionButtons';
 import RequestSummary from './RequestSummary';
 
 export default function WeekdayExclusionRow({ exclusion, showsMember }) {
-	const member = useCurrentGroup().getMember(request.memberId);
+	const member = useCurrentGroup().getMember(exclusion.memberId);
 	const decision = useDecideWeekdayExclusion();
 	const period = `Every ${WEEKDAY_NAMES[exclusion.weekday]}`;
 	return (
