@@ -6,7 +6,7 @@ from datetime import date
 from evencall.domain.availability import TimeOffPeriod, TimeOffType
 from evencall.domain.dates import DateRange
 
-OUT_DAY_TYPES = [item for item in TimeOffType if item is not TimeOffType.NO_CALL]
+OUT_DAY_TYPES = (TimeOffType.VACATION, TimeOffType.OUT, TimeOffType.CME)
 
 
 def count_out_days(

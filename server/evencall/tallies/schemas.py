@@ -1,5 +1,5 @@
 from evencall.domain.availability import TimeOffType
-from evencall.groups.schemas import HolidaySchema
+from evencall.groups.holidays import HolidaySchema
 from evencall.schemas import ApiModel, Year
 
 

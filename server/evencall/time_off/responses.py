@@ -33,6 +33,7 @@ def _list_visible_exclusions(context: MemberContext) -> list[WeekdayExclusion]:
 
 
 def _list_visible_entries(context: MemberContext, year: int | None) -> list[TimeOff]:
+    is_in_period: ColumnElement[bool]
     if year is None:
         is_pending = TimeOff.status == ApprovalStatus.PENDING
         is_in_period = is_pending | (TimeOff.end_date >= context.current_shift_date)
