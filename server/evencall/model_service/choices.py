@@ -4,7 +4,7 @@ from collections import defaultdict
 
 import numpy as np
 
-from evencall.domain.autofill.masks import Mask
+from evencall.domain.autofill.masks import Mask, merge_masks
 from evencall.domain.autofill.problem import Problem, SlotGroup
 from evencall.domain.slots import Assignments, Slot
 from evencall.model_service.program import TOLERANCE, Expression, Indices, Program, Vector
@@ -15,6 +15,7 @@ class Choices:
         self._program = program
         # Blocks come first, so that encode_assignments prefers a block to its single slots.
         self._groups = [*problem.block_groups, *problem.single_groups.values()]
+        self._block_mask = merge_masks(group.mask for group in problem.block_groups)
         self._overlaps: dict[Mask, list[tuple[SlotGroup, int]]] = {}
         self._choices: dict[int, tuple[SlotGroup, str]] = {}
         self._columns_by_member: dict[str, dict[SlotGroup, int]] = defaultdict(dict)
@@ -45,6 +46,15 @@ class Choices:
             for group, call_count in self._overlaps[mask]
             if group in columns
         }
+
+    def exclude_split_blocks(self) -> None:
+        """Fix at 0 the columns of the single slots that are part of a block."""
+        columns = [
+            column
+            for column, (group, _) in self._choices.items()
+            if len(group.slots) == 1 and group.mask & self._block_mask
+        ]
+        self._program.fix_columns(columns, 0)
 
     def remove_zero_columns(self) -> None:
         """Forget the columns fixed at 0, which makes the rows of later rules fewer and tighter."""

@@ -4,13 +4,17 @@ import highspy
 import numpy as np
 from numpy.typing import NDArray
 
-from evencall.model_service.program import Expression, Indices, Program, Vector
+from evencall.model_service.program import Indices, Program, Vector
 
 Options = dict[str, bool | int | float | str]
 
-LP_OPTIONS: Options = {"output_flag": False, "threads": 1, "presolve": "off"}
+COMMON_OPTIONS: Options = {"output_flag": False, "threads": 1}
+LP_OPTIONS: Options = {
+    "presolve": "off",
+    # LpRelaxation perturbs the costs itself, and by the same amounts in every solve.
+    "dual_simplex_cost_perturbation_multiplier": 0.0,
+}
 MIP_OPTIONS: Options = {
-    "presolve": "on",
     "mip_rel_gap": 0.0,
     # The search starts from a good schedule and a tight bound, so these cost more than they save.
     "mip_allow_cut_separation_at_nodes": False,
@@ -28,19 +32,21 @@ MIP_OPTIONS: Options = {
 class HighsModel:
     """Has the columns that are not fixed at 0. Arguments and results use the Program's indices."""
 
-    def __init__(self, program: Program, objective: Expression, rows: Indices) -> None:
+    def __init__(self, program: Program, costs: Vector, rows: Indices) -> None:
         self._program = program
         self._columns = columns = np.flatnonzero(program.upper_bounds)
         self._rows: Indices = np.zeros(0, np.intp)
         # The index in HiGHS of each of the Program's columns.
         self._indices: NDArray[np.int32] = np.cumsum(program.upper_bounds > 0, dtype=np.int32) - 1
         self._highs = highs = highspy.Highs()  # type: ignore[no-untyped-call]
-        self._set_options(LP_OPTIONS)
-        costs = np.zeros(len(program.upper_bounds))
-        costs[list(objective)] = list(objective.values())
+        self._set_options(COMMON_OPTIONS)
         highs.addVars(len(columns), program.lower_bounds[columns], program.upper_bounds[columns])
-        highs.changeColsCost(len(columns), self._indices[columns], costs[columns])
+        self.set_costs(costs)
         self.add_rows(rows)
+
+    def set_costs(self, costs: Vector) -> None:
+        columns = self._columns
+        self._highs.changeColsCost(len(columns), self._indices[columns], costs[columns])
 
     def add_rows(self, rows: Indices) -> None:
         starts, columns, coefficients = self._program.extract_rows(rows)
@@ -58,7 +64,8 @@ class HighsModel:
     def solve_lp(self, time_limit_seconds: float) -> bool:
         """Return whether an optimum was found. Starts from the basis of the previous call."""
         # HiGHS applies the limit to the total time of all calls.
-        return self._run_solver({"time_limit": self._highs.getRunTime() + time_limit_seconds})
+        time_limit = self._highs.getRunTime() + time_limit_seconds
+        return self._run_solver(LP_OPTIONS | {"time_limit": time_limit})
 
     def solve_mip(self, columns: Indices, start: Vector, time_limit_seconds: float) -> bool:
         """Return whether an optimum was proven. `start` has feasible values for `columns`."""
@@ -73,9 +80,6 @@ class HighsModel:
 
     def get_status_name(self) -> str:
         return self._highs.getModelStatus().name
-
-    def get_cost(self) -> float:
-        return self._highs.getObjectiveValue()
 
     def read_values(self) -> Vector:
         values = np.zeros(len(self._indices))

@@ -15,6 +15,7 @@ from evencall.domain.autofill.terms import (
     RunCountTerm,
     Term,
 )
+from evencall.model_service.count_indicators import CountIndicators
 from evencall.model_service.program import CONSTANT_COLUMN, Expression, Program, combine_expressions
 
 
@@ -27,8 +28,7 @@ class MemberModel:
         self._program = program
         self._fixed_calls = fixed_calls
         self._count_calls = count_calls
-        # By mask: the call count that each binary column stands for. At most one column is 1.
-        self._count_indicators: dict[Mask, Expression] = {}
+        self._count_indicators = CountIndicators(program, count_calls)
         # By the mask of two consecutive days: an expression that can be 1 only with calls on both.
         self._links: dict[Mask, Expression] = {}
 
@@ -61,13 +61,11 @@ class MemberModel:
         return cost
 
     def _add_deviation(self, term: DeviationTerm) -> Expression:
-        if term.mask not in self._count_indicators:
-            self._count_indicators[term.mask] = self._add_count_indicators(term.mask)
         fixed_count = (self._fixed_calls & term.mask).bit_count()
         fixed_cost = term.compute_count_cost(fixed_count)
         return {
             column: term.compute_count_cost(fixed_count + call_count) - fixed_cost
-            for column, call_count in self._count_indicators[term.mask].items()
+            for column, call_count in self._count_indicators.get_indicators(term.mask).items()
         }
 
     def _add_pattern(self, term: PatternTerm) -> Expression:
@@ -104,37 +102,6 @@ class MemberModel:
         [excess_column] = self._program.add_columns(1, max_excess)
         self._program.add_row(row | {excess_column: -1}, limit, is_lazy=True)
         return {excess_column: weight}
-
-    def _add_count_indicators(self, mask: Mask) -> Expression:
-        calls = self._count_calls(mask)
-        if len(calls) <= 1 or (max_count := self._find_max_count(mask)) < 2 * min(calls.values()):
-            return calls
-        # Bit n is set if some of the columns add up to n calls.
-        sums = 1
-        for size in calls.values():
-            sums |= sums << size
-        call_counts = [total for total in range(1, max_count + 1) if sums >> total & 1]
-        indicators = dict(
-            zip(self._program.add_columns(len(call_counts)), call_counts, strict=True)
-        )
-        self._program.add_row(dict.fromkeys(indicators, 1), 1)
-        self._program.add_row(combine_expressions([calls], [indicators]), 0, is_equality=True)
-        # Cuts: only the smaller columns can make up a count's remainder modulo the block size.
-        block_size = max(calls.values())
-        for factor in range(1, block_size if min(calls.values()) < block_size else 0):
-            row = {column: factor * total % block_size for column, total in indicators.items()}
-            row |= {column: -(factor * size % block_size) for column, size in calls.items()}
-            self._program.add_row(row, 0)
-        return indicators
-
-    def _find_max_count(self, mask: Mask) -> int:
-        """Return the most new calls in `mask` that the earlier stages allow."""
-        upper_bounds = self._program.upper_bounds
-        for outer_mask, indicators in self._count_indicators.items():
-            if mask & outer_mask == mask:
-                totals = (total for column, total in indicators.items() if upper_bounds[column])
-                return max(totals, default=0)
-        return mask.bit_count()
 
     def _add_links(self, day_masks: Sequence[Mask]) -> list[Expression]:
         for first_mask, second_mask in pairwise(day_masks):

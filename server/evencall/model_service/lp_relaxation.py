@@ -10,6 +10,8 @@ from evencall.model_service.program import TOLERANCE, Expression, Program
 
 # Beyond this, the branch and bound of HiGHS is faster than a longer dive.
 MAX_BACKTRACK_COUNT = 15
+# Most costs tie, which stalls the simplex method. Each gets a seeded perturbation up to this size.
+MAX_PERTURBATION = 0.01
 
 
 class UnsolvedLpError(Exception):
@@ -27,13 +29,19 @@ class LpRelaxation:
         self._objective = objective
         self._deadline = deadline
         self._backtrack_count = 0
+        self._costs = costs = program.build_vector(objective)
+        perturbations = np.random.default_rng(seed=0).uniform(0, MAX_PERTURBATION, len(costs))
         rows = program.list_binding_rows()
-        self._model = HighsModel(program, objective, rows[~program.is_lazy[rows]])
+        self._model = HighsModel(program, costs + perturbations, rows[~program.is_lazy[rows]])
+        self._solve_with_lazy_rows()
+        # The bound and the duals need the exact costs. From this basis that takes few iterations.
+        self._model.set_costs(costs)
         if not self._solve_with_lazy_rows():
             raise UnsolvedLpError(f"status={self._model.get_status_name()}; expected kOptimal")
-        self.lower_bound = self._model.get_cost()
+        self.lower_bound = self._compute_cost()
         self._optimal_values = self.values
         self._column_duals, self._row_duals = self._model.read_duals()
+        self._model.set_costs(costs + perturbations)
 
     def run_dive(self, choices: Choices, max_cost: int) -> bool:
         """Round `values` depth first. Return whether they became a schedule within `max_cost`."""
@@ -44,7 +52,7 @@ class LpRelaxation:
             self._model.set_bounds(column, value, value)
             if (
                 self._solve_with_lazy_rows()
-                and self._model.get_cost() <= max_cost + TOLERANCE
+                and self._compute_cost() <= max_cost + TOLERANCE
                 and self.run_dive(choices, max_cost)
             ):
                 return True
@@ -67,6 +75,9 @@ class LpRelaxation:
         program.is_equality |= np.abs(self._row_duals) > gap + TOLERANCE
         if gap > TOLERANCE:
             program.add_row(self._objective, max_cost)
+
+    def _compute_cost(self) -> float:
+        return float((self._costs * self.values).sum())
 
     def _solve_with_lazy_rows(self) -> bool:
         """Set `values`, loading lazy rows until none is violated. Return whether optimal."""

@@ -6,14 +6,12 @@ from fastapi.responses import JSONResponse
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from evencall.domain.autofill.contract import SolveRequest, SolveResponse
-from evencall.health.routes import router as health_router
 from evencall.model_service.solver import solve_model
 
 MAX_BODY_BYTES = 8 * 2**20
 
 app = FastAPI(title="Evencall model service")
 app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-app.include_router(health_router)
 
 
 @app.exception_handler(RequestValidationError)
@@ -22,6 +20,11 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
     first_error = error.errors()[0]
     detail = f"{'.'.join(map(str, first_error['loc']))}: {first_error['msg']}"
     return JSONResponse({"code": "invalid_input", "detail": detail}, 422)
+
+
+@app.get("/health")
+async def check_liveness() -> dict[str, str]:
+    return {"status": "ok"}
 
 
 @app.post("/solve")

@@ -69,7 +69,12 @@ class Program:
         self._entry_columns = self._entry_columns[is_kept]
         self._coefficients = self._coefficients[is_kept]
 
-    def fix_columns(self, columns: Indices, values: Vector) -> None:
+    def build_vector(self, expression: Expression) -> Vector:
+        vector = np.zeros(len(self.upper_bounds))
+        vector[list(expression)] = list(expression.values())
+        return vector
+
+    def fix_columns(self, columns: Indices | list[int], values: Vector | int) -> None:
         self.lower_bounds[columns] = self.upper_bounds[columns] = values
 
     def list_binding_rows(self) -> Indices:

@@ -6,8 +6,7 @@ from functools import partial
 from math import ceil
 from time import monotonic
 
-import numpy as np
-
+from evencall.domain.autofill.blocks import SPLIT_COST
 from evencall.domain.autofill.contract import SolveRequest, SolveResponse, build_response
 from evencall.domain.autofill.greedy import find_greedy_assignments
 from evencall.domain.autofill.problem import Problem
@@ -88,12 +87,14 @@ class _StagedSolver:
         if not objective:
             return
         if self._get_incumbent_cost(rule) == 0 and min(objective.values()) > 0:
-            self._program.fix_columns(np.fromiter(objective, np.intp), np.zeros(len(objective)))
+            self._program.fix_columns(list(objective), 0)
         else:
             relaxation = LpRelaxation(self._program, objective, self._deadline)
             if not self._reach_lower_bound(rule, relaxation):
                 self._run_branch_and_bound(objective)
             relaxation.restrict_program(self._get_incumbent_cost(rule))
+        if rule is Rule.SPLIT_BLOCK and self._incumbent_score[rule] < SPLIT_COST:
+            self._choices.exclude_split_blocks()
         self._choices.remove_zero_columns()
         if rule in RUN_OBJECTIVES:
             # With whole blocks or with link columns, the same constraint yields tighter rows.
@@ -111,7 +112,8 @@ class _StagedSolver:
 
     def _run_branch_and_bound(self, objective: Expression) -> None:
         self._run_greedy_once()
-        model = HighsModel(self._program, objective, self._program.list_binding_rows())
+        costs = self._program.build_vector(objective)
+        model = HighsModel(self._program, costs, self._program.list_binding_rows())
         self.is_optimal &= model.solve_mip(
             self._choices.columns,
             start=self._choices.encode_assignments(self.incumbent),

@@ -17,7 +17,7 @@ def list_violations(request: SolveRequest, response: SolveResponse) -> list[str]
     return (
         list(_find_row_violations(request, response))
         or list(_find_candidate_violations(problem, new_assignments))
-        or list(_find_constraint_violations(problem, new_assignments))
+        or list(find_constraint_violations(problem, new_assignments))
     )
 
 
@@ -52,7 +52,7 @@ def _find_candidate_violations(problem: Problem, new_assignments: Assignments) -
             yield f"{_format_slot(slot)} has memberId={member_id}; expected an available candidate"
 
 
-def _find_constraint_violations(problem: Problem, new_assignments: Assignments) -> Iterator[str]:
+def find_constraint_violations(problem: Problem, new_assignments: Assignments) -> Iterator[str]:
     calls_by_member = problem.encode_assignments(new_assignments)
     for member_id, slots in group_slots_by_member(new_assignments).items():
         calls, fixed_calls = calls_by_member[member_id], problem.members[member_id].fixed_calls
