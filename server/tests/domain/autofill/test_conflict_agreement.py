@@ -16,7 +16,7 @@ from evencall.domain.dates import DateRange
 from evencall.domain.rules import WeekendBlock
 from evencall.domain.slots import Slot
 from tests.support.solve_requests import build_request, parse_schedule
-from tests.support.solve_strategies import generate_requests
+from tests.support.solve_strategies import REMOVED_MEMBER_ID, generate_requests
 
 SOFT_KINDS = {ConflictKind.SHORT_REST, ConflictKind.SPLIT_BLOCK, ConflictKind.TIME_OFF_EVE}
 
@@ -42,7 +42,8 @@ def collect_conflict_kinds(request, response):
     snapshot = ScheduleSnapshot(
         request.rules,
         new_assignments | request.collect_fixed_assignments(),
-        {member.id: build_availability(request, member) for member in request.members},
+        {member.id: build_availability(request, member) for member in request.members}
+        | {REMOVED_MEMBER_ID: Availability()},
     )
     return {
         conflict.kind
