@@ -1,12 +1,12 @@
 """What a swap moves, and the conflicts that the move causes."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 from evencall.domain.conflicts import Conflict, ConflictKind, ScheduleSnapshot
 from evencall.domain.dates import DateRange
-from evencall.domain.rules import find_run
+from evencall.domain.rules import RULE_MARGIN_DAYS, find_run
 from evencall.domain.slots import AssignmentUpdates, Slot
 
 # These conflicts prevent a swap. Every other kind is a warning.
@@ -79,7 +79,7 @@ def list_transfer_conflicts(
     snapshot: ScheduleSnapshot, transfers: Sequence[Transfer]
 ) -> list[MemberConflict]:
     """Return the receivers' distinct conflicts in the schedule after all `transfers`."""
-    updated_snapshot = snapshot.apply_updates(build_updates(transfers))
+    updated_snapshot = _narrow_snapshot(snapshot, transfers).apply_updates(build_updates(transfers))
     conflicts = (
         MemberConflict(transfer.member_id, conflict)
         for transfer in transfers
@@ -87,6 +87,14 @@ def list_transfer_conflicts(
         for conflict in updated_snapshot.list_conflicts(transfer.member_id, slot)
     )
     return list(dict.fromkeys(conflicts))
+
+
+def _narrow_snapshot(snapshot: ScheduleSnapshot, transfers: Sequence[Transfer]) -> ScheduleSnapshot:
+    """Keep only the assignments that can conflict; a trade list evaluates hundreds of options."""
+    dates = {day for item in transfers for day in item.call.dates.add_margin(RULE_MARGIN_DAYS)}
+    assignments = snapshot.assignments
+    nearby_assignments = {slot: assignments[slot] for slot in assignments if slot.date in dates}
+    return replace(snapshot, assignments=nearby_assignments)
 
 
 def is_receiver_eligible(snapshot: ScheduleSnapshot, transfer: Transfer) -> bool:
