@@ -10,9 +10,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { openGroup } from '@/hooks/groups';
 import { useSwapCounts, useSwaps } from '@/hooks/swaps';
+import { joinParts } from '@/lib/text';
 
 import ClosedSwapRow from './ClosedSwapRow';
 import OpenSwapCard from './OpenSwapCard';
@@ -75,6 +77,14 @@ export default function SwapsScreen() {
 	const { group, viewer } = useCurrentGroup();
 	const swapsQuery = useSwaps();
 	const otherCounts = useSwapCounts().filter(({ groupId }) => groupId !== group.id);
+	const header = (
+		<>
+			<Text variant="caption" className="-mt-2 text-center">
+				{joinParts(group.name, group.site)}
+			</Text>
+			{otherCounts.length > 0 && <OtherGroupsSection swapCounts={otherCounts} />}
+		</>
+	);
 	return (
 		<Screen title="Swaps" backHref="/more" query={swapsQuery}>
 			<QueryView query={swapsQuery}>
@@ -82,7 +92,7 @@ export default function SwapsScreen() {
 					<CardList
 						sections={buildSections(swaps, viewer.id)}
 						renderRow={renderSwap}
-						header={otherCounts.length > 0 && <OtherGroupsSection swapCounts={otherCounts} />}
+						header={header}
 						empty={
 							<EmptyState
 								icon={ArrowLeftRight}

@@ -29,9 +29,14 @@ function TermsRow({ title, subtitle, conflicts, ...buttonProps }) {
 		</View>
 	);
 	return (
-		<ListRow title={title} subtitle={subtitle} action={sendButton}>
-			<SwapConflictList conflicts={conflicts} />
-		</ListRow>
+		<>
+			<ListRow title={title} subtitle={subtitle} action={sendButton} />
+			{conflicts.length > 0 && (
+				<View className="-mt-1 px-3.5 pb-3">
+					<SwapConflictList conflicts={conflicts} />
+				</View>
+			)}
+		</>
 	);
 }
 

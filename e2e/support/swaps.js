@@ -1,6 +1,6 @@
-import { addDaysToDate } from '../../lib/dates';
 import { createAccount, createGroup } from './accounts';
 import { addSignedInMember } from './members';
+import { addDaysToDate } from '../../lib/dates';
 
 /** Returns the date `dayCount` days from today in the time zone of the test groups. */
 export const getDateFromToday = (dayCount) =>
