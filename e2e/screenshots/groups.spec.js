@@ -1,8 +1,19 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, signInToSeededGroup } from '../support/accounts';
+import { createAccount, createGroup, signInToSeededGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
+import { addMembers } from '../support/members';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
+
+const LONG_NAME = 'Pediatric Interventional Cardiology and Electrophysiology II';
+
+const tapButton = (page, name) => page.getByRole('button', { name }).last().tap();
+
+async function captureDialog(page, buttonName, screenshotName, closeLabel = 'Close') {
+	await tapButton(page, buttonName);
+	await captureScreen(page, screenshotName);
+	await tapButton(page, closeLabel);
+}
 
 test('Group Picker', async ({ page }) => {
 	await openApp(page, await signInToSeededGroup('covering'), '/groups');
@@ -11,13 +22,58 @@ test('Group Picker', async ({ page }) => {
 	await captureLoadStates(page, 'group-picker', /^\/groups$/);
 });
 
+test('group switcher', async ({ page }) => {
+	const account = await createAccount('Ada Park');
+	await createGroup(account);
+	const group = await createGroup(account, { name: LONG_NAME, site: 'Riverside Medical Center' });
+	await openApp(page, { account, groupId: group.id });
+	await tapButton(page, 'switch group');
+	await expect(page.getByRole('radio', { name: LONG_NAME })).toBeChecked();
+	await captureScreen(page, 'group-switcher');
+});
+
 test('Create group', async ({ page }) => {
 	await openApp(page, { account: await createAccount('Ada Park') });
-	await page.getByRole('button', { name: 'Create group' }).tap();
+	await expect(page.getByText('Create or join a group')).toBeVisible();
+	await captureScreen(page, 'group-picker-empty');
+	await tapButton(page, 'Create group');
 	await page.getByLabel('Group name').fill('C');
-	await page.getByRole('button', { name: 'Save' }).tap();
+	await tapButton(page, 'Save');
 	await expect(page.getByText('Use at least 2 characters.')).toBeVisible();
 	await captureScreen(page, 'create-group-invalid');
-	await page.getByRole('button', { name: 'Close' }).tap();
-	await captureScreen(page, 'discard-changes');
+	await captureDialog(page, 'Close', 'discard-changes', 'Keep editing');
+	await captureDialog(page, 'Time zone', 'time-zone');
+	await captureDialog(page, 'Shift start', 'shift-start');
+	await tapButton(page, 'Holidays');
+	await captureScreen(page, 'holidays');
+	await tapButton(page, 'Add your own holiday');
+	await page.getByRole('radio', { name: 'A weekday' }).tap();
+	await captureScreen(page, 'custom-holiday');
+});
+
+test('Group settings', async ({ page }) => {
+	await openApp(page, await signInToSeededGroup(), '/more/group-settings');
+	await expect(page.getByText('Details and holidays')).toBeVisible();
+	await captureScreen(page, 'group-settings');
+	await captureDialog(page, 'Details and holidays', 'edit-group');
+	await captureDialog(page, 'Rules', 'group-rules');
+	await captureDialog(page, 'Add position', 'add-position');
+	await captureDialog(page, 'Delete group', 'delete-group', 'Cancel');
+});
+
+test('Group settings with six positions and 40 members', async ({ page }) => {
+	const account = await createAccount('Ada Park');
+	const { id: groupId } = await createGroup(account, { name: LONG_NAME });
+	const names = Array.from({ length: 38 }, (_, index) => `Alex Patel${index}`);
+	const memberIds = await addMembers(account, groupId, [LONG_NAME, ...names]);
+	for (const name of ['Backup', 'STEMI', 'Advanced heart failure B', 'Echo', 'Clinic']) {
+		const body = { name, isPublic: false, eligibleMemberIds: memberIds.slice(0, 3) };
+		await account.sendRequest('POST', `/groups/${groupId}/positions`, body);
+	}
+	await openApp(page, { account, groupId }, '/more/group-settings');
+	await expect(page.getByText('STEMI')).toBeVisible();
+	await captureScreen(page, 'group-settings-six-positions');
+	await captureDialog(page, /^Backup/, 'edit-position');
+	await tapButton(page, 'Actions for Backup');
+	await captureDialog(page, 'Retire', 'retire-position', 'Cancel');
 });

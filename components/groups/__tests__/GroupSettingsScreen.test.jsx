@@ -1,0 +1,40 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { GROUP_PATH, buildGroup, buildViewOnlyGroup } from '@/dev/testing/groups';
+import { InMemoryApi } from '@/dev/testing/InMemoryApi';
+import { renderScreen } from '@/dev/testing/rendering';
+
+import GroupSettingsScreen from '../GroupSettingsScreen';
+
+it('shows no setting to a member who cannot manage the group', async () => {
+	await renderScreen(<GroupSettingsScreen />, { group: buildViewOnlyGroup() });
+
+	expect(screen.getByText('Only the Owner can change these')).toBeOnTheScreen();
+	expect(screen.queryByRole('button', { name: 'Delete group' })).toBeNull();
+});
+
+it('sends the changed rule with the stored values of the others', async () => {
+	const group = buildGroup({ minDaysBetweenCalls: 3 });
+	const api = new InMemoryApi().setResponse('PUT', `${GROUP_PATH}/rules`, group);
+	await renderScreen(<GroupSettingsScreen />, { api, group });
+
+	fireEvent.press(screen.getByRole('button', { name: /^Rules/ }));
+	fireEvent.press(screen.getByRole('radio', { name: 'Fri – Sun' }));
+	fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+	await waitFor(() =>
+		expect(api.listRequests('PUT', `${GROUP_PATH}/rules`)).toMatchObject([
+			{ body: { weekendBlock: 'friday_to_sunday', minDaysBetweenCalls: 3 } },
+		]),
+	);
+});
+
+it('names what is lost before it deletes the group', async () => {
+	const api = new InMemoryApi();
+	await renderScreen(<GroupSettingsScreen />, { api });
+
+	fireEvent.press(screen.getByRole('button', { name: 'Delete group' }));
+
+	expect(await screen.findByText(/every past and future call.*3 members/)).toBeOnTheScreen();
+	expect(api.listRequests('DELETE', GROUP_PATH)).toEqual([]);
+});
