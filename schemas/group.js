@@ -24,7 +24,7 @@ export const groupSchema = z.object({
 		.optional(),
 });
 
-export const newGroupSchema = groupSchema.extend({ takesCall: z.boolean() });
+export const newGroupSchema = groupSchema.extend({ callSharePercent: z.number() });
 
 export const customHolidaySchema = z.object({
 	label: buildTextSchema(40).min(1, 'Enter a name.'),

@@ -1,12 +1,13 @@
 import { getCalendars } from 'expo-localization';
 
+import CallShareRows from '@/components/members/CallShareRows';
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
 import { Section } from '@/components/ui/section';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { useCreateGroup } from '@/hooks/groups';
 import { useSchemaForm } from '@/hooks/schemaForm';
+import { FULL_SHARE_PERCENT } from '@/lib/callShares';
 import { newGroupSchema } from '@/schemas/group';
 
 import GroupFields from './GroupFields';
@@ -21,7 +22,7 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 		shiftStart: '07:00',
 		maxConsecutive: 2,
 		holidays: undefined,
-		takesCall: true,
+		callSharePercent: FULL_SHARE_PERCENT,
 	});
 
 	// A phone can report a zone that is no IANA name, such as GMT+05:30.
@@ -31,9 +32,9 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 		}
 	}
 
-	async function submitGroup({ takesCall, ...values }) {
+	async function submitGroup(values) {
 		const group = await creation.mutateAsync(
-			{ ...values, callSharePercent: takesCall ? 100 : 0 },
+			values,
 			{ onError: markRejectedTimeZone },
 		);
 		onCreated(group.id);
@@ -50,13 +51,7 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 			<GroupFields form={form} autoFocus />
 			<Section title="You, the Owner">
 				<RowGroup>
-					<FormField
-						as={SwitchRow}
-						form={form}
-						name="takesCall"
-						title="Takes call?"
-						subtitle="Turn off if you only make the schedule"
-					/>
+					<FormField as={CallShareRows} form={form} name="callSharePercent" />
 				</RowGroup>
 			</Section>
 		</EditorSheet>

@@ -11,13 +11,13 @@ import { RowGroup } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { dismissToGroup, useGroups } from '@/hooks/groups';
 
 import CreateGroupSheet from './CreateGroupSheet';
-import GroupIcon from './GroupIcon';
 import GroupRow from './GroupRow';
 
 function MyScheduleLink() {
@@ -26,7 +26,7 @@ function MyScheduleLink() {
 			<ListRow
 				title="My schedule (all groups)"
 				subtitle="Your calls at every site"
-				leading={<GroupIcon icon={Stethoscope} />}
+				leading={<IconCircle icon={Stethoscope} />}
 				hasChevron
 				onPress={() => router.push('/groups/my-schedule')}
 			/>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Lock from 'lucide-react-native/icons/lock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
@@ -7,6 +8,7 @@ import PositionsSection from '@/components/positions/PositionsSection';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -18,7 +20,6 @@ import { formatCount, joinParts } from '@/lib/text';
 
 import DeleteGroupAlert from './DeleteGroupAlert';
 import EditGroupSheet from './EditGroupSheet';
-import GroupIcon from './GroupIcon';
 import RulesSheet from './RulesSheet';
 
 function OwnerSettings({ onRefresh }) {
@@ -37,14 +38,14 @@ function OwnerSettings({ onRefresh }) {
 								`At most ${formatCount(group.maxConsecutive, 'day')} in a row`,
 								formatCount(group.holidays.length, 'holiday'),
 							)}
-							leading={<GroupIcon />}
+							leading={<IconCircle icon={Hospital} />}
 							hasChevron
 							onPress={() => setOpenDialog('details')}
 						/>
 						<ListRow
 							title="Rules"
 							subtitle="Weekend blocks, rest between calls, holiday limit and swap approval"
-							leading={<GroupIcon icon={SlidersHorizontal} />}
+							leading={<IconCircle icon={SlidersHorizontal} />}
 							hasChevron
 							onPress={() => setOpenDialog('rules')}
 						/>

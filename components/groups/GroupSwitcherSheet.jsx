@@ -1,9 +1,11 @@
+import Hospital from 'lucide-react-native/icons/hospital';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { ChoiceRow } from '@/components/ui/choice-row';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { ListSkeleton } from '@/components/ui/skeleton';
@@ -14,7 +16,6 @@ import { joinParts } from '@/lib/text';
 import { selectGroup } from '@/state/choices';
 
 import CreateGroupSheet from './CreateGroupSheet';
-import GroupIcon from './GroupIcon';
 
 export default function GroupSwitcherSheet({ onClose }) {
 	const { groupId } = useCurrentGroup();
@@ -31,7 +32,7 @@ export default function GroupSwitcherSheet({ onClose }) {
 			<ChoiceRow
 				title={group.name}
 				subtitle={joinParts(group.site, ROLE_LABELS[group.role])}
-				leading={<GroupIcon />}
+				leading={<IconCircle icon={Hospital} />}
 				isSelected={group.id === groupId}
 				onPress={() => switchGroup(group.id)}
 			/>

@@ -1,6 +1,7 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
-import { GROUP_PATH, buildGroup, buildPosition } from '@/dev/testing/groups';
+import { GROUP_PATH, buildGroup, buildMember, buildPosition } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
 
@@ -8,9 +9,13 @@ import PositionsSection from '../PositionsSection';
 
 const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
-function renderPositions(names, api) {
-	const group = buildGroup({ positions: names.map((name) => buildPosition(name)) });
-	return renderScreen(<PositionsSection />, { api, group });
+async function renderPositions(names, api) {
+	const group = buildGroup({
+		members: ['Amara Okafor', 'Ben Lindqvist'].map((name) => buildMember(name, { id: randomUUID() })),
+		positions: names.map((name) => buildPosition(name, { id: randomUUID() })),
+	});
+	await renderScreen(<PositionsSection />, { api, group });
+	return group;
 }
 
 it('does not name the position of a group that has only one', async () => {
@@ -27,7 +32,7 @@ it('does not offer a seventh position', async () => {
 
 it('creates a position for the checked members', async () => {
 	const api = new InMemoryApi().setResponse('POST', `${GROUP_PATH}/positions`, buildGroup());
-	await renderPositions(['Primary'], api);
+	const { members } = await renderPositions(['Primary'], api);
 
 	await pressButton('Add position');
 	fireEvent.changeText(screen.getByLabelText('Position name'), 'Backup');
@@ -36,21 +41,22 @@ it('creates a position for the checked members', async () => {
 
 	await waitFor(() =>
 		expect(api.listRequests('POST', `${GROUP_PATH}/positions`)).toMatchObject([
-			{ body: { name: 'Backup', startDate: null, eligibleMemberIds: ['amara', 'carmen'] } },
+			{ body: { name: 'Backup', startDate: null, eligibleMemberIds: [members[0].id] } },
 		]),
 	);
 });
 
 it('sends the new order when a position moves up', async () => {
 	const api = new InMemoryApi().setResponse('PUT', `${GROUP_PATH}/position-order`);
-	await renderPositions(['Primary', 'Backup', 'Echo'], api);
+	const { positions } = await renderPositions(['Primary', 'Backup', 'Echo'], api);
+	const [primary, backup, echo] = positions;
 
 	await pressButton('Actions for Echo');
 	await pressButton('Move up');
 
 	await waitFor(() =>
 		expect(api.listRequests('PUT', `${GROUP_PATH}/position-order`)).toMatchObject([
-			{ body: { positionIds: ['primary', 'echo', 'backup'] } },
+			{ body: { positionIds: [primary.id, echo.id, backup.id] } },
 		]),
 	);
 });
