@@ -29,6 +29,7 @@ export function useGroup(groupId) {
 	return useQuery({
 		queryKey: buildGroupKey(groupId, 'details'),
 		queryFn: () => fetchGroup(groupId),
+		enabled: Boolean(groupId),
 		meta: { isPersisted: true },
 	});
 }

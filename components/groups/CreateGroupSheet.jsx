@@ -33,10 +33,7 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 	}
 
 	async function submitGroup(values) {
-		const group = await creation.mutateAsync(
-			values,
-			{ onError: markRejectedTimeZone },
-		);
+		const group = await creation.mutateAsync(values, { onError: markRejectedTimeZone });
 		onCreated(group.id);
 	}
 

@@ -6,7 +6,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { ROLE_LABELS } from '@/constants/roles';
 import { joinParts } from '@/lib/text';
 
-
 export default function GroupRow({ group, onPress }) {
 	return (
 		<ListRow

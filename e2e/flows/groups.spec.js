@@ -5,7 +5,8 @@ import { openApp, test } from '../support/app';
 import { addSignedInMember } from '../support/members';
 
 const tapButton = (page, name) => page.getByRole('button', { name }).last().tap();
-const getSwitcher = (page, groupName) => page.getByRole('button', { name: `${groupName}, switch group` });
+const getSwitcher = (page, groupName) =>
+	page.getByRole('button', { name: `${groupName}, switch group` });
 
 async function createOwnedGroup() {
 	const account = await createAccount('Ada Park');

@@ -12,7 +12,10 @@ test.beforeEach(async ({ page }) => {
 	await openApp(page, await createScheduledGroup(NAMES), '/more/public-share');
 });
 
-test('acceptance 8: the public link shows today and the next 14 days without a login', async ({ page, browser }) => {
+test('acceptance 8: the public link shows today and the next 14 days without a login', async ({
+	page,
+	browser,
+}) => {
 	const visitorPage = await browser.newPage();
 	const requestedUrls = [];
 	visitorPage.on('request', (request) => requestedUrls.push(request.url()));

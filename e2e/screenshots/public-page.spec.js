@@ -7,11 +7,20 @@ import { createScheduledGroup } from '../support/publicPage';
 import { captureLoadStates, captureScreen, listSeriousViolations } from '../support/screenshots';
 
 const WALL_DISPLAY = { width: 1920, height: 1080 };
-const NAMES = ['Carmen Ruiz', 'Ben Lindqvist', 'Elena Petrov', 'Felix Tran', 'Amara Okafor', 'Dev Mehta'];
+const NAMES = [
+	'Carmen Ruiz',
+	'Ben Lindqvist',
+	'Elena Petrov',
+	'Felix Tran',
+	'Amara Okafor',
+	'Dev Mehta',
+];
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz Ibarra';
 
 async function capturePublicPage(page, name, { account, groupId, publicUrl }) {
-	await account.sendRequest('PUT', `/groups/${groupId}/call-in-line`, { callInLine: '(555) 010-0142' });
+	await account.sendRequest('PUT', `/groups/${groupId}/call-in-line`, {
+		callInLine: '(555) 010-0142',
+	});
 	await page.goto(publicUrl);
 	await captureScreen(page, name);
 
@@ -45,7 +54,13 @@ test('public page with two positions and a 60-character name', async ({ page }) 
 });
 
 test('public page with six positions', async ({ page }) => {
-	const group = await createScheduledGroup(NAMES, ['Backup', 'STEMI', 'Electrophysiology', 'Echo', 'Heart failure']);
+	const group = await createScheduledGroup(NAMES, [
+		'Backup',
+		'STEMI',
+		'Electrophysiology',
+		'Echo',
+		'Heart failure',
+	]);
 	await capturePublicPage(page, 'public-page-six-positions', group);
 });
 

@@ -1,6 +1,6 @@
-import { addDaysToDate } from '../../lib/dates';
 import { createAccount, createGroup } from './accounts';
 import { addMembers } from './members';
+import { addDaysToDate } from '../../lib/dates';
 
 const HOUR_MS = 60 * 60 * 1000;
 const LISTED_DAY_COUNT = 15;
@@ -19,8 +19,12 @@ function findMiddayZone() {
 export async function createScheduledGroup(names, extraPositionNames = []) {
 	const { timeZone, today } = findMiddayZone();
 	const account = await createAccount('Ada Park');
-	const { id: groupId } = await createGroup(account, { timeZone, site: 'Riverside Medical Center' });
-	const sendGroupRequest = (method, path, body) => account.sendRequest(method, `/groups/${groupId}${path}`, body);
+	const { id: groupId } = await createGroup(account, {
+		timeZone,
+		site: 'Riverside Medical Center',
+	});
+	const sendGroupRequest = (method, path, body) =>
+		account.sendRequest(method, `/groups/${groupId}${path}`, body);
 	const memberIds = await addMembers(account, groupId, names);
 	for (const name of extraPositionNames) {
 		await sendGroupRequest('POST', '/positions', { name });

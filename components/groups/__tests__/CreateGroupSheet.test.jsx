@@ -9,17 +9,20 @@ import CreateGroupSheet from '../CreateGroupSheet';
 const CHRISTMAS = { key: 'christmas', label: 'Christmas', rule: '12-25' };
 const JUNETEENTH = { key: 'juneteenth', label: 'Juneteenth', rule: '06-19' };
 
-const pressByRole = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
+const pressByRole = async (role, name) =>
+	fireEventAsync.press(await screen.findByRole(role, { name }));
 
 const buildApi = () =>
-	new InMemoryApi().setResponse('POST', '/groups', buildGroup()).setResponse('GET', '/group-options', {
-		timeZones: [
-			{ name: 'America/Chicago', label: 'Central Time (Chicago)', country: 'United States' },
-			{ name: 'Europe/London', label: 'London', country: 'Britain (UK)' },
-		],
-		defaultHolidays: [CHRISTMAS],
-		optionalHolidays: [JUNETEENTH],
-	});
+	new InMemoryApi()
+		.setResponse('POST', '/groups', buildGroup())
+		.setResponse('GET', '/group-options', {
+			timeZones: [
+				{ name: 'America/Chicago', label: 'Central Time (Chicago)', country: 'United States' },
+				{ name: 'Europe/London', label: 'London', country: 'Britain (UK)' },
+			],
+			defaultHolidays: [CHRISTMAS],
+			optionalHolidays: [JUNETEENTH],
+		});
 
 async function renderSheet(api = buildApi()) {
 	await renderScreen(<CreateGroupSheet onCreated={jest.fn()} onClose={jest.fn()} />, { api });
@@ -62,7 +65,9 @@ it('sends nothing when the name is shorter than 2 characters', async () => {
 });
 
 it('shows a rejected time zone at its field', async () => {
-	await renderSheet(buildApi().setError('POST', '/groups', 422, 'invalid_input', { field: 'timeZone' }));
+	await renderSheet(
+		buildApi().setError('POST', '/groups', 422, 'invalid_input', { field: 'timeZone' }),
+	);
 
 	await pressByRole('button', 'Save');
 

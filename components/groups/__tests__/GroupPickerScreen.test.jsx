@@ -7,7 +7,9 @@ import { choices$ } from '@/state/choices';
 import GroupPickerScreen from '../GroupPickerScreen';
 import GroupSwitcher from '../GroupSwitcher';
 
-const GROUPS = [{ id: 'heart', name: 'Heart Center', site: 'Lakeside', role: 'view_only', isCovering: true }];
+const GROUPS = [
+	{ id: 'heart', name: 'Heart Center', site: 'Lakeside', role: 'view_only', isCovering: true },
+];
 
 const renderWithGroups = (element, groups) =>
 	renderScreen(element, { api: new InMemoryApi().setResponse('GET', '/groups', groups) });
@@ -22,7 +24,9 @@ it('offers Settings to a user without a group', async () => {
 it('shows the role of each group', async () => {
 	await renderWithGroups(<GroupPickerScreen />, GROUPS);
 
-	expect(await screen.findByRole('button', { name: /Heart Center/ })).toHaveTextContent(/View Only/);
+	expect(await screen.findByRole('button', { name: /Heart Center/ })).toHaveTextContent(
+		/View Only/,
+	);
 });
 
 it('selects the group that is pressed in the switcher', async () => {

@@ -7,11 +7,14 @@ import { renderScreen } from '@/dev/testing/rendering';
 
 import PositionsSection from '../PositionsSection';
 
-const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) =>
+	fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function renderPositions(names, api) {
 	const group = buildGroup({
-		members: ['Amara Okafor', 'Ben Lindqvist'].map((name) => buildMember(name, { id: randomUUID() })),
+		members: ['Amara Okafor', 'Ben Lindqvist'].map((name) =>
+			buildMember(name, { id: randomUUID() }),
+		),
 		positions: names.map((name) => buildPosition(name, { id: randomUUID() })),
 	});
 	await renderScreen(<PositionsSection />, { api, group });
@@ -63,11 +66,17 @@ it('sends the new order when a position moves up', async () => {
 
 it('states the kept and removed calls before a position is retired', async () => {
 	const preview = { endDate: '2027-11-30', keptCallCount: 21, removedCallCount: 31 };
-	const api = new InMemoryApi().setResponse('GET', `${GROUP_PATH}/positions/backup/retirement`, preview);
+	const api = new InMemoryApi().setResponse(
+		'GET',
+		`${GROUP_PATH}/positions/backup/retirement`,
+		preview,
+	);
 	await renderPositions(['Primary', 'Backup'], api);
 
 	await pressButton('Actions for Backup');
 	await pressButton('Retire');
 
-	expect(await screen.findByText(/Nov 30, 2027 and keeps 21 upcoming calls\. 31 later calls/)).toBeOnTheScreen();
+	expect(
+		await screen.findByText(/Nov 30, 2027 and keeps 21 upcoming calls\. 31 later calls/),
+	).toBeOnTheScreen();
 });

@@ -29,7 +29,9 @@ it('encodes the public link in the QR code', async () => {
 
 it('shows the regenerated code even if the refetch fails', async () => {
 	const api = await renderPublicShare();
-	api.setResponse('POST', `${LINK_PATH}/regenerate`, NEW_LINK).setError('GET', LINK_PATH, 500, 'http_500');
+	api
+		.setResponse('POST', `${LINK_PATH}/regenerate`, NEW_LINK)
+		.setError('GET', LINK_PATH, 500, 'http_500');
 
 	fireEvent.press(getButton('Regenerate'));
 	await screen.findByText('Regenerate the code?');

@@ -66,6 +66,9 @@ def _find_regional_name(name: str, year: int) -> str | None:
 @cache
 def format_time_zone(name: str, year: int) -> str:
     """Return "Central Time", or "London time" for a zone outside North America."""
+    if name.startswith("Etc/"):
+        # The sign in such a name is the opposite of its UTC offset.
+        return f"UTC{datetime(year, 1, 1, tzinfo=ZoneInfo(name)):%z}".removesuffix("00")
     return _find_regional_name(name, year) or f"{_get_city(name)} time"
 
 

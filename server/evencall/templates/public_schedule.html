@@ -1,14 +1,12 @@
 {% extends "base.html" %}
+{% set open_day_label %}<em>Not assigned</em>{% endset %}
 {% macro render_calls(calls) %}
 {% if position_count > 1 and calls %}
 {# The optional end tags of dt and dd are omitted, which keeps six positions under 15 KB. #}
-<dl>{% for call in calls %}<dt>{{ call.position_name }}<dd>{{ render_name(call.display_name) }}{% endfor %}</dl>
+<dl>{% for call in calls %}<dt>{{ call.position_name }}<dd>{{ call.display_name or open_day_label }}{% endfor %}</dl>
 {%- else %}
-<p class="name">{{ render_name(calls and calls[0].display_name) }}</p>
+<p class="name">{{ calls and calls[0].display_name or open_day_label }}</p>
 {%- endif %}
-{% endmacro %}
-{% macro render_name(display_name) %}
-{% if display_name %}{{ display_name }}{% else %}<em>Not assigned</em>{% endif %}
 {% endmacro %}
 {% block title %}{{ group_name }} · Who is on call{% endblock %}
 {% block style %}{% include "public_schedule.css.jinja" %}{% endblock %}

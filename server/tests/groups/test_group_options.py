@@ -25,6 +25,7 @@ def test_every_listed_time_zone_is_valid_input(options):
         ("US/Central", "Central Time"),
         ("America/Phoenix", "Mountain Standard Time"),
         ("America/Havana", "Havana time"),
+        ("Etc/GMT+6", "UTC-06"),
         ("Asia/Shanghai", "Shanghai time"),
     ],
 )
