@@ -33,6 +33,12 @@ def test_block_above_max_consecutive_has_no_adjacent_call(solve_schedule):
     assert solve_schedule(request) == "baaab"
 
 
+def test_block_does_not_extend_fixed_run_above_max_consecutive(solve_schedule):
+    fixed = dict.fromkeys([THURSDAY, FRIDAY, SATURDAY], "a")
+
+    assert solve_schedule(build_block_request("ab", SUNDAY, SUNDAY, fixed=fixed)) == "b"
+
+
 def test_block_continues_fixed_part_before_range(solve_schedule):
     request = build_block_request("ab", SATURDAY, SUNDAY, fixed={FRIDAY: "b"}, candidates=FAVORS_A)
 
