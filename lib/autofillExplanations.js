@@ -68,7 +68,7 @@ function explainCoverage({ days, spread }) {
 		},
 		spread?.kind === 'uneven' && {
 			tone: 'info',
-			text: 'Time out, assigned days or weekend blocks make this month uneven. The year’s other months count the difference.',
+			text: 'Uneven because of time out, assigned days or group rules; later months take it into account',
 		},
 	];
 }

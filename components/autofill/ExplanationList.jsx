@@ -22,9 +22,9 @@ const ICON_PROPS_BY_TONE = {
 function ExplanationText({ text, details = [] }) {
 	const [isExpanded, setIsExpanded] = useState(false);
 	const hiddenCount = details.length - COLLAPSED_DETAIL_COUNT;
-	if (isExpanded || hiddenCount <= 0) {
+	if (isExpanded || hiddenCount <= 1) {
 		const sentence = details.length > 0 ? `${text}: ${formatList(details)}` : text;
-		return <Text className="flex-1 text-sm">{sentence}</Text>;
+		return <Text className="min-w-0 flex-1 text-sm">{sentence}</Text>;
 	}
 	return (
 		<Pressable

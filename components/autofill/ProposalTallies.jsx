@@ -42,7 +42,7 @@ export function ProposalTallyRow({ tally: { memberId, kept, proposed } }) {
 			className="min-h-[33px] flex-row items-center border-t border-border px-1.5 py-1"
 		>
 			<MemberAvatar member={member} size={24} />
-			<Text numberOfLines={2} className="ml-2 flex-1 text-sm">
+			<Text numberOfLines={2} className="ml-2 min-w-0 flex-1 text-sm">
 				{member.displayName}
 			</Text>
 			{COLUMNS.map(({ field, widthClass }) => (

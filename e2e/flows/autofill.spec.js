@@ -1,0 +1,154 @@
+import { expect } from '@playwright/test';
+
+import { generateEmail } from '../support/accounts';
+import { test } from '../support/apiProcess';
+import {
+	NEXT_NOVEMBER,
+	createCallGroup,
+	selectMonthCount,
+	startAutofill,
+	waitForPreview,
+} from '../support/autofill';
+import { CURRENT_YEAR, NEXT_YEAR } from '../support/timeOff';
+
+const COLLEAGUE_NAMES = ['Ben Lindqvist', 'Carmen Ruiz', 'Dev Mehta'];
+const MEMBER_NAMES = ['Amara Okafor', ...COLLEAGUE_NAMES];
+const MAX_TAP_COUNT = 15;
+
+const tapButton = (page, name) => page.getByRole('button', { name }).tap();
+
+/** Waits until every day of the month grid in `scope` has a member, and returns their names. */
+async function readAssigneeNames(scope, monthName = 'November') {
+	const cells = scope.getByLabel(new RegExp(`^\\w+day, ${monthName} \\d+, `));
+	await expect(cells.first()).toBeAttached();
+	await expect(cells.and(scope.getByLabel(/, Open/))).toHaveCount(0);
+	const labels = await cells.evaluateAll((elements) => elements.map((cell) => cell.ariaLabel));
+	return labels.map((label) => MEMBER_NAMES.find((name) => label.includes(name)));
+}
+
+async function applyPreview(page) {
+	await tapButton(page, 'Apply');
+	await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Types without a tap, so the field must already have the focus. */
+async function typeIntoField(page, label, text) {
+	await expect(page.getByLabel(label, { exact: true })).toBeFocused();
+	await page.keyboard.insertText(text);
+}
+
+test.beforeEach(({ apiProcess }) => apiProcess.setIsModelFailing(false));
+
+test('a new user fills a month that survives a server restart', async ({ page, apiProcess }) => {
+	test.slow();
+	let tapCount = 0;
+	await page.exposeFunction('countTap', () => (tapCount += 1));
+	await page.addInitScript(() =>
+		window.addEventListener('pointerdown', () => window.countTap(), true),
+	);
+
+	await page.goto('/');
+	await tapButton(page, 'Continue with Microsoft organization account');
+	await page.getByLabel('Any other address').tap();
+	await page.keyboard.insertText(generateEmail('Amara Okafor'));
+	await tapButton(page, 'Sign in');
+	await tapButton(page, 'Create group');
+	await typeIntoField(page, 'Group name', 'Cardiology');
+	await tapButton(page, 'Save');
+	await tapButton(page, 'Add colleagues');
+	await typeIntoField(page, 'Names', COLLEAGUE_NAMES.join('\n'));
+	await tapButton(page, 'Save');
+	await tapButton(page, 'Auto-fill month');
+	await waitForPreview(page);
+	const sheet = page.getByRole('dialog');
+	const [monthName] = (await sheet.getByRole('heading').first().textContent()).split(' ');
+	const previewedNames = await readAssigneeNames(sheet, monthName);
+	await applyPreview(page);
+
+	await apiProcess.killServer();
+	await page.reload();
+	await expect(page.getByText(/offline/i).first()).toBeVisible();
+	await apiProcess.startServer();
+	await page.addInitScript(() => localStorage.removeItem('evencall.queries'));
+	await page.reload();
+
+	expect(await readAssigneeNames(page, monthName)).toEqual(previewedNames);
+	expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
+});
+
+for (const engineLabel of ['Optimized', 'Fallback']) {
+	test.describe(`engine ${engineLabel}`, () => {
+		test.beforeEach(({ apiProcess }) => apiProcess.setIsModelFailing(engineLabel === 'Fallback'));
+
+		async function fillNovember(page, group) {
+			await startAutofill(page, group);
+			await expect(page.getByText(`Preview · ${engineLabel}`)).toBeVisible();
+			await applyPreview(page);
+			return readAssigneeNames(page);
+		}
+
+		test('acceptance 2: auto-fill respects the limits', async ({ page }) => {
+			const names = await fillNovember(page, await createCallGroup(COLLEAGUE_NAMES));
+
+			const totals = MEMBER_NAMES.map((name) => names.filter((other) => other === name).length);
+			const isThirdInRun = (name, index) => name === names[index - 1] && name === names[index - 2];
+			expect(totals.sort()).toEqual([7, 7, 8, 8]);
+			expect(names.filter(isThirdInRun)).toEqual([]);
+		});
+
+		test('acceptance 3: time off excludes a member', async ({ page }) => {
+			const group = await createCallGroup(COLLEAGUE_NAMES);
+			await group.addVacation(group.memberIds[1], `${NEXT_NOVEMBER}-10`, `${NEXT_NOVEMBER}-14`);
+
+			const names = await fillNovember(page, group);
+
+			expect(names.slice(9, 14)).not.toContain('Ben Lindqvist');
+		});
+
+		test('acceptance 4: Thanksgiving goes to the member who never had it', async ({ page }) => {
+			const group = await createCallGroup(['Ben Lindqvist']);
+			const { days } = await group.sendRequest('GET', `/assignments?month=${CURRENT_YEAR}-11`);
+			const thanksgiving = days.find((day) => day.holidayLabels.includes('Thanksgiving'));
+			await group.assignDay(group.memberIds[0], thanksgiving.date);
+
+			await fillNovember(page, group);
+
+			await expect(page.getByLabel('Thanksgiving, Ben Lindqvist')).toBeVisible();
+		});
+	});
+}
+
+test('acceptance 11: a model failure shows a fallback preview', async ({ page, apiProcess }) => {
+	await apiProcess.setIsModelFailing(true);
+
+	await startAutofill(page, await createCallGroup(COLLEAGUE_NAMES));
+
+	await expect(page.getByText('Preview · Fallback')).toBeVisible();
+	await expect(page.getByText('All 30 days covered, 7 or 8 calls each')).toBeVisible();
+});
+
+test('an edit after the preview leads to a new preview that keeps it', async ({ page }) => {
+	const group = await createCallGroup(COLLEAGUE_NAMES);
+	await startAutofill(page, group);
+	await waitForPreview(page);
+	await group.assignDay(group.memberIds[3], `${NEXT_NOVEMBER}-10`);
+
+	await tapButton(page, 'Apply');
+
+	await expect(page.getByText('Something changed since the last preview')).toBeVisible();
+	await expect(page.getByLabel('November 10, Already assigned, Dev Mehta')).toBeVisible();
+});
+
+test('one Apply fills three months across a year end', async ({ page }) => {
+	await startAutofill(page, await createCallGroup(COLLEAGUE_NAMES));
+	await selectMonthCount(page, 3);
+	const sheet = page.getByRole('dialog');
+	await tapButton(sheet, 'Next month');
+	await tapButton(sheet, 'Next month');
+	const previewedNames = await readAssigneeNames(sheet, 'January');
+
+	await applyPreview(page);
+
+	await page.goto(`/?month=${NEXT_YEAR + 1}-01`);
+	expect(await readAssigneeNames(page, 'January')).toEqual(previewedNames);
+});
