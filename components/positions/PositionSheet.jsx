@@ -10,7 +10,7 @@ import { useCreatePosition, usePositionDefaults, useUpdatePosition } from '@/hoo
 import { useSchemaForm } from '@/hooks/schemaForm';
 import { positionSchema } from '@/schemas/group';
 
-import EligibleMembersField from './EligibleMembersField';
+import EligibleMembersRow from './EligibleMembersRow';
 
 /** Shows the server's default start date until the user picks another. */
 function NewStartDateRow({ value, placeholder, ...props }) {
@@ -62,6 +62,7 @@ export default function PositionSheet({ position, onClose }) {
 			/>
 			<Section hint="From its first day, a day without someone in this position shows as open.">
 				<RowGroup>
+					<FormField as={EligibleMembersRow} form={form} name="eligibleMemberIds" />
 					<FormField as={SwitchRow} form={form} name="isPublic" title="Show on the public page" />
 					<FormField
 						as={position ? DatePickerRow : NewStartDateRow}
@@ -72,7 +73,6 @@ export default function PositionSheet({ position, onClose }) {
 					/>
 				</RowGroup>
 			</Section>
-			<FormField as={EligibleMembersField} form={form} name="eligibleMemberIds" />
 		</EditorSheet>
 	);
 }

@@ -73,7 +73,10 @@ test('Group settings with six positions and 40 members', async ({ page }) => {
 	await openApp(page, { account, groupId }, '/more/group-settings');
 	await expect(page.getByText('STEMI')).toBeVisible();
 	await captureScreen(page, 'group-settings-six-positions');
-	await captureDialog(page, /^Backup/, 'edit-position');
+	await tapButton(page, /^Backup/);
+	await captureScreen(page, 'edit-position');
+	await captureDialog(page, 'Who takes it', 'eligible-members');
+	await tapButton(page, 'Close');
 	await tapButton(page, 'Actions for Backup');
 	await captureDialog(page, 'Retire', 'retire-position', 'Cancel');
 });

@@ -39,7 +39,9 @@ it('creates a position for the checked members', async () => {
 
 	await pressButton('Add position');
 	fireEvent.changeText(screen.getByLabelText('Position name'), 'Backup');
+	await pressButton(/Who takes it/);
 	fireEvent.press(screen.getByRole('checkbox', { name: /Ben Lindqvist/ }));
+	await pressButton('Done');
 	await pressButton('Save');
 
 	await waitFor(() =>

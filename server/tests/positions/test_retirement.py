@@ -67,3 +67,15 @@ def test_name_of_retired_position_can_be_reused(group, backup_id):
     response = group.owner.send("POST", f"{group.path}/positions", {"name": "Backup"})
 
     assert response.status_code == 201
+
+
+def test_autofill_accepts_retired_position_beside_six_active_ones(group, backup_id):
+    group.mark_complete("2027-02")
+    send_retirement(group, backup_id)
+    for name in "ABCDE":
+        group.add_position(name)
+
+    run = group.owner.fetch_json("POST", f"{group.path}/autofill", {"month": "2027-01"})
+
+    run = group.owner.fetch_json("GET", f"{group.path}/autofill/{run['id']}")
+    assert run["status"] == "proposed"
