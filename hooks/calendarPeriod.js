@@ -41,6 +41,7 @@ export function useCalendarPeriod() {
 		todayIndex,
 		maxIndex: getMaxIndex(period),
 		title: period.formatTitle(index, today),
+		shortTitle: period.formatShortTitle(index, today),
 		months: period.listMonths(index),
 		showIndex: (newIndex) =>
 			showCalendarDate(newIndex === todayIndex ? undefined : period.getFirstDate(newIndex)),

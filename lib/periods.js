@@ -8,6 +8,7 @@ import {
 	addDaysToDate,
 	addMonthsToMonth,
 	countDaysBetween,
+	formatDate,
 	formatDateRange,
 	formatMonth,
 	getMonthOfDate,
@@ -47,12 +48,14 @@ export const PERIODS = {
 		getFirstDate: (index) => `${getMonthByIndex(index)}-01`,
 		listMonths: (index) => [getMonthByIndex(index)],
 		formatTitle: (index) => formatMonth(getMonthByIndex(index)),
+		formatShortTitle: (index) => formatDate(getMonthByIndex(index), 'MMM yyyy'),
 	},
 	week: {
 		getIndex: getWeekIndex,
 		getFirstDate: (index) => listWeekDates(index)[0],
 		listMonths: (index) => listWeekDates(index).map(getMonthOfDate),
 		formatTitle: formatWeek,
+		formatShortTitle: formatWeek,
 	},
 };
 

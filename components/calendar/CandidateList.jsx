@@ -9,9 +9,21 @@ import { hasConflict } from '@/lib/days';
 import CandidateRow from './CandidateRow';
 import LatestChange from './LatestChange';
 
+// In a longer list, the assignee and "Leave this day open" move to the top, to stay in view.
+const MAX_SHORT_LIST_LENGTH = 8;
+
+const buildSections = (candidates) => [
+	{
+		key: 'available',
+		title: 'Available, best fit first',
+		data: candidates.filter((candidate) => !hasConflict(candidate)),
+	},
+	{ key: 'conflicting', title: 'Has a conflict', data: candidates.filter(hasConflict) },
+];
+
 /** The Day Sheet's list for one position. `choices` holds the unsaved member id by position id. */
 export default function CandidateList({
-	header,
+	blockSwitch,
 	date,
 	assignment,
 	candidates,
@@ -21,50 +33,56 @@ export default function CandidateList({
 	onChoose,
 }) {
 	const { [assignment.positionId]: selectedId = assignment.memberId, ...otherChoices } = choices;
-	const sections = [
-		{
-			key: 'available',
-			title: 'Available, best fit first',
-			data: candidates.filter((candidate) => !hasConflict(candidate)),
-		},
-		{ key: 'conflicting', title: 'Has a conflict', data: candidates.filter(hasConflict) },
-	];
+	const isLongList = candidates.length > MAX_SHORT_LIST_LENGTH;
+	const isPinned = ({ memberId }) => isLongList && memberId === assignment.memberId;
+
+	const renderCandidate = (candidate) => (
+		<CandidateRow
+			key={candidate.memberId}
+			candidate={candidate}
+			date={date}
+			isSelected={candidate.memberId === selectedId}
+			isAssigned={candidate.memberId === assignment.memberId}
+			otherChosenPositionId={Object.keys(otherChoices).find(
+				(positionId) => otherChoices[positionId] === candidate.memberId,
+			)}
+			onPress={() => onChoose(candidate.memberId)}
+		/>
+	);
+
+	const summary = (
+		<View className="gap-3">
+			<RowGroup>
+				{candidates.filter(isPinned).map(renderCandidate)}
+				<ChoiceRow
+					title={isBlock ? 'Leave these days open' : 'Leave this day open'}
+					titleClassName="text-destructive"
+					isSelected={selectedId === null}
+					onPress={() => onChoose(null)}
+				/>
+			</RowGroup>
+			{latestChange && <LatestChange change={latestChange} />}
+		</View>
+	);
+	const header = (blockSwitch || isLongList) && (
+		<>
+			{blockSwitch}
+			{isLongList && summary}
+		</>
+	);
 	return (
 		<CardList
-			sections={sections}
+			sections={buildSections(candidates.filter((candidate) => !isPinned(candidate)))}
 			keyExtractor={({ memberId }) => memberId}
 			header={header}
-			renderRow={(candidate) => (
-				<CandidateRow
-					candidate={candidate}
-					date={date}
-					isSelected={candidate.memberId === selectedId}
-					isAssigned={candidate.memberId === assignment.memberId}
-					otherChosenPositionId={Object.keys(otherChoices).find(
-						(positionId) => otherChoices[positionId] === candidate.memberId,
-					)}
-					onPress={() => onChoose(candidate.memberId)}
-				/>
-			)}
+			renderRow={renderCandidate}
 			empty={
 				<Callout
 					message="Nobody takes this call on this date. Check the call shares under Members."
 					className="mb-3"
 				/>
 			}
-			footer={
-				<View className="gap-3">
-					<RowGroup>
-						<ChoiceRow
-							title={isBlock ? 'Leave these days open' : 'Leave this day open'}
-							titleClassName="text-destructive"
-							isSelected={selectedId === null}
-							onPress={() => onChoose(null)}
-						/>
-					</RowGroup>
-					{latestChange && <LatestChange change={latestChange} />}
-				</View>
-			}
+			footer={isLongList ? null : summary}
 		/>
 	);
 }

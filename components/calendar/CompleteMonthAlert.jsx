@@ -26,7 +26,7 @@ export default function CompleteMonthAlert({ schedule, onClose }) {
 	return (
 		<ConfirmationAlert
 			title={`Mark ${monthName} complete?`}
-			message="This locks the month and tells the group that it is final. Only the Owner can unlock it."
+			message="This locks the month and notifies the group. Only the Owner can unlock it."
 			confirmLabel={openDayCount + conflictLines.length > 0 ? 'Complete anyway' : 'Mark complete'}
 			onConfirm={completeMonth}
 			onClose={onClose}

@@ -84,7 +84,7 @@ export default function DayCell({ date, marking, onPress }) {
 	if (!marking) {
 		return null;
 	}
-	const { day, rowHeight, isToday, isCompact, isUnscheduled, isPressable } = marking;
+	const { day, isToday, isCompact, isUnscheduled, isPressable } = marking;
 	const { viewer, getMember } = currentGroup;
 	const { visible, hidden } = splitChipAssignments(day.assignments, viewer.id);
 	const Container = isPressable ? Pressable : View;
@@ -93,8 +93,10 @@ export default function DayCell({ date, marking, onPress }) {
 			accessible
 			role={isPressable ? 'button' : 'img'}
 			aria-label={describeDay(day, currentGroup, { isToday })}
-			className={mergeClassNames('w-full px-[3px] pt-px', isPressable && 'active:opacity-60')}
-			style={{ height: rowHeight }}
+			className={mergeClassNames(
+				'w-full flex-1 px-[3px] pt-px',
+				isPressable && 'active:opacity-60',
+			)}
 			{...(isPressable && { onPress: () => onPress(date) })}
 		>
 			<View className="max-h-1 grow" />

@@ -77,7 +77,7 @@ function DayEditor({ day, onClose, ...sheetProps }) {
 			<QueryView query={query}>
 				{({ blockDates, candidates, latestChange }) => (
 					<CandidateList
-						header={
+						blockSwitch={
 							blockDates.length > 1 && (
 								<WeekendBlockSwitch
 									blockDates={blockDates}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
@@ -7,8 +8,13 @@ import { countWeeksInMonth } from '@/lib/periods';
 import DayCell from './DayCell';
 
 // Calendar reads its theme once, so everything that has a color is drawn by GridBackground.
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
+const CALENDAR_THEME = {
+	'stylesheet.calendar.main': {
+		container: {},
+		monthView: { flex: 1 },
+		week: { flex: 1, flexDirection: 'row' },
+	},
+};
 
 // Indexed by the most positions that a day has: one, two, and three or more.
 const MIN_ROW_HEIGHTS = [62, 68, 72];
@@ -20,8 +26,6 @@ function selectRowHeight(heights, days) {
 	const positionCount = Math.max(1, ...days.map((day) => day.assignments.length));
 	return heights[Math.min(positionCount, heights.length) - 1];
 }
-
-export const getMinRowHeight = (days) => selectRowHeight(MIN_ROW_HEIGHTS, days);
 
 function GridBackground({ weekCount }) {
 	return (
@@ -38,11 +42,12 @@ function GridBackground({ weekCount }) {
 }
 
 /**
- * A month of the current group. Each of `days` is
- * `{ date, assignments: [{ positionId, memberId, conflicts? }], holidayLabels?, outMemberIds?, marker? }`,
- * where `marker` is an `{ icon, label }` shown before the day number.
- * `isUnscheduled` draws open days as blanks. Calendar compares each day's marking by value, so a
- * change re-renders only its own cells, provided that `onDayPress({ dateString })` is stable.
+ * A month of the current group, whose weeks share the available height unless `isCompact`.
+ * Each of `days` has `date` and `assignments`, and optionally `holidayLabels`, `outMemberIds` and a
+ * `marker` (`{ icon, label }`). `isUnscheduled` draws open days as blanks.
+ *
+ * Calendar compares each day's marking by value, so a change re-renders only its own cells,
+ * provided that `onDayPress({ dateString })` is stable.
  */
 export default function MonthGrid({
 	month,
@@ -50,30 +55,40 @@ export default function MonthGrid({
 	today,
 	isCompact = false,
 	isUnscheduled = false,
-	rowHeight = selectRowHeight(isCompact ? COMPACT_ROW_HEIGHTS : MIN_ROW_HEIGHTS, days),
 	onDayPress,
 }) {
-	const options = { rowHeight, isCompact, isUnscheduled, isPressable: Boolean(onDayPress) };
+	const [measuredHeight, setMeasuredHeight] = useState(0);
+	const weekCount = countWeeksInMonth(month);
+	const rowHeights = isCompact ? COMPACT_ROW_HEIGHTS : MIN_ROW_HEIGHTS;
+	const minHeight = weekCount * selectRowHeight(rowHeights, days);
+	const options = { isCompact, isUnscheduled, isPressable: Boolean(onDayPress) };
 	const markedDates = Object.fromEntries(
 		days.map((day) => [day.date, { ...options, day, isToday: day.date === today }]),
 	);
 	return (
-		<View>
+		<View style={{ flexGrow: isCompact ? 0 : 1 }}>
 			<WeekdayHeader />
-			<View>
-				<GridBackground weekCount={countWeeksInMonth(month)} />
-				<Calendar
-					key={month}
-					current={`${month}-01`}
-					markedDates={markedDates}
-					hideExtraDays
-					disableMonthChange
-					theme={CALENDAR_THEME}
-					style={CALENDAR_STYLE}
-					customHeader={EmptyHeader}
-					dayComponent={DayCell}
-					onDayPress={onDayPress}
-				/>
+			<View
+				className="grow"
+				style={{ minHeight }}
+				onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
+			>
+				<GridBackground weekCount={weekCount} />
+				{/* Calendar's root view takes no style, so it is given the measured height. */}
+				<View className="absolute inset-0">
+					<Calendar
+						key={month}
+						current={`${month}-01`}
+						markedDates={markedDates}
+						hideExtraDays
+						disableMonthChange
+						theme={CALENDAR_THEME}
+						style={{ height: Math.max(measuredHeight, minHeight) }}
+						customHeader={EmptyHeader}
+						dayComponent={DayCell}
+						onDayPress={onDayPress}
+					/>
+				</View>
 			</View>
 		</View>
 	);

@@ -16,9 +16,9 @@ const ACTIVATION_DISTANCE = 12;
 const PROJECTION_SECONDS = 0.15;
 const TURN_FRACTION = 0.25;
 
-function Page({ pageIndex, position, width, isCurrent, children }) {
+function Page({ pageIndex, position, isCurrent, children }) {
 	const slideStyle = useAnimatedStyle(() => ({
-		transform: [{ translateX: (pageIndex - position.get()) * width }],
+		transform: [{ translateX: `${((pageIndex - position.get()) * 100).toFixed(2)}%` }],
 	}));
 	return (
 		<Animated.View
@@ -70,7 +70,6 @@ export default function Pager({ index, maxIndex, onIndexChange, renderPage }) {
 						key={pageIndex}
 						pageIndex={pageIndex}
 						position={position}
-						width={width}
 						isCurrent={pageIndex === index}
 					>
 						{renderPage(pageIndex, pageIndex === index)}

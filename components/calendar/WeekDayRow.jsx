@@ -59,6 +59,7 @@ export default memo(function WeekDayRow({ day, monthStatus, isToday, isInProgres
 		<Container
 			className={mergeClassNames(
 				'min-h-[76px] grow flex-row items-center gap-3 px-3.5 py-2.5',
+				day.assignments.length > 1 && 'items-start',
 				onPress && 'active:opacity-60',
 			)}
 			{...(onPress && { role: 'button', onPress: () => onPress(day.date, monthStatus) })}
@@ -83,7 +84,7 @@ export default memo(function WeekDayRow({ day, monthStatus, isToday, isInProgres
 					</>
 				)}
 			</View>
-			{isInProgress && <Badge label="Now" color="success" className="bg-background" />}
+			{isInProgress && <Badge label="Now" color="success" className="-ml-2 bg-background" />}
 		</Container>
 	);
 });

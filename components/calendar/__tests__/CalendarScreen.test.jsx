@@ -1,0 +1,171 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+	GROUP_PATH,
+	buildGroup,
+	buildMember,
+	buildPosition,
+	buildViewOnlyGroup,
+} from '@/dev/testing/groups';
+import { InMemoryApi } from '@/dev/testing/InMemoryApi';
+import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
+import {
+	ASSIGNMENTS_PATH,
+	buildAssignedDays,
+	buildAssignment,
+	buildConflict,
+	createCalendarApi,
+} from '@/dev/testing/schedules';
+import { selectCalendarView } from '@/hooks/calendarPeriod';
+
+import CalendarScreen from '../CalendarScreen';
+
+const EDITOR_GROUP = buildGroup({ permissions: ['participate', 'edit_schedule'] });
+const POSITIONS = ['Primary', 'Backup', 'Echo'].map((name) => buildPosition(name));
+const THREE_POSITION_DAYS = {
+	'2027-11-17': {
+		assignments: ['amara', 'carmen', 'ben'].map((memberId, index) =>
+			buildAssignment(memberId, { positionId: POSITIONS[index].id }),
+		),
+	},
+};
+
+async function renderCalendar({ status, days, ...options } = {}) {
+	const api = createCalendarApi({ status, days });
+	await renderScreen(<CalendarScreen />, { api, ...options });
+	return api;
+}
+
+beforeEach(() => {
+	selectCalendarView('month');
+});
+
+const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
+
+it('shows "Month is locked" and no sheet when an editor presses a day of a complete month', async () => {
+	await renderCalendar({ status: 'complete', group: EDITOR_GROUP });
+
+	await pressControl(/November 17/);
+
+	expect(await screen.findByText('Month is locked')).toBeOnTheScreen();
+	expect(screen.queryByLabelText('Save')).toBeNull();
+});
+
+it.each([
+	['View Only', 'draft', [], buildViewOnlyGroup()],
+	['Schedule Editor', 'draft', ['Auto-fill month', 'Mark complete'], EDITOR_GROUP],
+	['Schedule Editor', 'complete', [], EDITOR_GROUP],
+	['Owner', 'complete', ['Unlock'], buildGroup()],
+])('offers %s in a %s month the actions %j', async (role, status, expected, group) => {
+	await renderCalendar({ status, group });
+	await screen.findByLabelText(/November 17/);
+
+	const buttons = screen.queryAllByLabelText(/Auto-fill month|Mark complete|Unlock/);
+
+	expect(buttons.map((button) => button.props.accessibilityLabel)).toEqual(expected);
+});
+
+it('opens the week with every position when View Only presses a day', async () => {
+	const group = buildViewOnlyGroup({ positions: POSITIONS });
+	await renderCalendar({ group, days: THREE_POSITION_DAYS });
+
+	await pressControl(/November 17/);
+
+	expect(await screen.findByText('Nov 14 – 20')).toBeOnTheScreen();
+	expect(screen.getByText('Carmen Ruiz')).toBeOnTheScreen();
+});
+
+it('shows the first chip, the viewer’s chip and a count of the other positions', async () => {
+	const group = buildViewOnlyGroup({ positions: POSITIONS });
+	await renderCalendar({ group, days: THREE_POSITION_DAYS });
+
+	expect(await screen.findByLabelText(/November 17/)).toHaveTextContent('17AOBL+1');
+});
+
+it('shows an error with retry, and no days, when the month fails to load', async () => {
+	const api = new InMemoryApi().setError('GET', ASSIGNMENTS_PATH, 500, 'http_500');
+	await renderScreen(<CalendarScreen />, { api });
+
+	expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
+	expect(screen.queryByLabelText(/November 17/)).toBeNull();
+	expect(screen.queryByText('Not assigned')).toBeNull();
+});
+
+it.each([
+	['2028-03', 'March 2028'],
+	['2028-13', 'November 2027'],
+])('opens /?month=%s as %s', async (month, expectedTitle) => {
+	await renderCalendar({ url: `/?month=${month}` });
+
+	expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it('shows an adjacent month without the network', async () => {
+	const api = await renderCalendar();
+	await screen.findByLabelText(/October 17/, { includeHiddenElements: true });
+	api.isReachable = false;
+
+	await pressControl('Previous month');
+
+	expect(await screen.findByLabelText(/October 17/)).toBeOnTheScreen();
+});
+
+it('returns to the current month when Today is pressed', async () => {
+	await renderCalendar({ url: '/?month=2028-03' });
+
+	await pressControl('Today');
+
+	expect(await screen.findByText('November 2027')).toBeOnTheScreen();
+});
+
+it('opens no sheet while offline', async () => {
+	const api = await renderCalendar();
+	await screen.findByLabelText(/November 17/);
+	api.isReachable = false;
+	await setIsOnline(false);
+
+	await pressControl(/November 17/);
+
+	expect(screen.queryByLabelText('Save')).toBeNull();
+});
+
+it.each([
+	['Who takes call?', buildGroup({ members: [buildMember('Amara Okafor')] })],
+	['Fill the schedule', buildGroup()],
+])('shows the next step "%s" in a new group', async (title, group) => {
+	await renderCalendar({ group });
+
+	expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+describe('Mark complete', () => {
+	it('lists the open days', async () => {
+		await renderCalendar({ days: buildAssignedDays({ '2027-11-02': 'ben' }) });
+
+		await pressControl('Mark complete');
+
+		expect(await screen.findByText('Nov 1, Nov 3 – 30')).toBeOnTheScreen();
+	});
+
+	it('lists the conflicts', async () => {
+		const conflicts = [buildConflict('consecutive_limit', { dayCount: 3, limit: 2 })];
+		const assignments = [buildAssignment('ben', { conflicts })];
+		await renderCalendar({ days: { '2027-11-17': { assignments } } });
+
+		await pressControl('Mark complete');
+
+		const expected = 'Nov 17, Ben Lindqvist: 3 days in a row (limit 2)';
+		expect(await screen.findByText(expected)).toBeOnTheScreen();
+	});
+
+	it('completes the visible month after confirmation', async () => {
+		const path = `${GROUP_PATH}/months/2027-12/complete`;
+		const api = await renderCalendar({ url: '/?month=2027-12' });
+		api.setResponse('POST', path, null);
+
+		await pressControl('Mark complete');
+		await pressControl('Complete anyway');
+
+		expect(await screen.findByText(/December is final/)).toBeOnTheScreen();
+	});
+});

@@ -1,0 +1,94 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { GROUP_PATH, buildGroup, buildMember, buildPosition } from '@/dev/testing/groups';
+import { renderScreen } from '@/dev/testing/rendering';
+import { ASSIGNMENTS_PATH, buildConflict, createCalendarApi } from '@/dev/testing/schedules';
+
+import DaySheet from '../DaySheet';
+
+const DATE = '2027-11-27';
+const BEN = buildMember('Ben Lindqvist', { id: randomUUID() });
+const PRIMARY = buildPosition('Primary', { id: randomUUID() });
+const BACKUP = buildPosition('Backup', { id: randomUUID() });
+
+async function renderDaySheet({ positions = [PRIMARY], blockDates = [DATE], candidate } = {}) {
+	const tallies = { callCount: 55, weekendCount: 16, monthCallCount: 4 };
+	const candidates = [{ memberId: BEN.id, holidays: [], conflicts: [], ...tallies, ...candidate }];
+	const api = createCalendarApi({ positionIds: positions.map(({ id }) => id) })
+		.setResponse('GET', `${GROUP_PATH}/candidates`, { blockDates, latestChange: null, candidates })
+		.setResponse('PUT', ASSIGNMENTS_PATH, null);
+	const group = buildGroup({ members: [buildMember('Amara Okafor'), BEN], positions });
+	const onClose = jest.fn();
+	await renderScreen(<DaySheet date={DATE} onClose={onClose} />, { api, group });
+	return { api, onClose };
+}
+
+const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+
+async function saveAndListBodies({ api, onClose }) {
+	fireEvent.press(screen.getByLabelText('Save'));
+	await waitFor(() => expect(onClose).toHaveBeenCalled());
+	return api.listRequests('PUT', ASSIGNMENTS_PATH).map(({ body }) => body);
+}
+
+it('shows a candidate’s tallies and holiday history', async () => {
+	await renderDaySheet({ candidate: { holidays: [{ label: 'Thanksgiving', lastYear: null }] } });
+
+	expect(await screen.findByText('55 calls · 16 weekend days · 4 in Nov')).toBeOnTheScreen();
+	expect(screen.getByText('Never had Thanksgiving')).toBeOnTheScreen();
+});
+
+it('saves a candidate who has a conflict', async () => {
+	const timeOff = { timeOffType: 'vacation', startDate: '2027-11-24', endDate: '2027-11-28' };
+	const conflicts = [buildConflict('time_off', timeOff)];
+	const sheet = await renderDaySheet({ candidate: { conflicts } });
+
+	await pressText('On vacation Nov 24 – 28');
+
+	expect(await saveAndListBodies(sheet)).toMatchObject([{ date: DATE, memberId: BEN.id }]);
+});
+
+it('saves the choice of each position', async () => {
+	const sheet = await renderDaySheet({ positions: [PRIMARY, BACKUP] });
+
+	await pressText('Leave this day open');
+	await pressText('Backup');
+	await pressText('Ben Lindqvist');
+
+	expect(await saveAndListBodies(sheet)).toMatchObject([
+		{ positionId: PRIMARY.id, memberId: null },
+		{ positionId: BACKUP.id, memberId: BEN.id },
+	]);
+});
+
+it.each([true, false])('saves the weekend block switch as %s', async (includesWeekendBlock) => {
+	const sheet = await renderDaySheet({ blockDates: [DATE, '2027-11-28'] });
+	await pressText('Ben Lindqvist');
+
+	fireEvent(screen.getByLabelText('Whole weekend block'), 'valueChange', includesWeekendBlock);
+
+	expect(await saveAndListBodies(sheet)).toMatchObject([{ includesWeekendBlock }]);
+});
+
+it('keeps the choice and shows the error when the save fails', async () => {
+	const { api } = await renderDaySheet();
+	api.setError('PUT', ASSIGNMENTS_PATH, 403, 'month_locked');
+	await pressText('Ben Lindqvist');
+
+	fireEvent.press(screen.getByLabelText('Save'));
+
+	expect(await screen.findByText('Month is locked')).toBeOnTheScreen();
+	expect(screen.getByRole('radio', { name: /Ben Lindqvist/ })).toBeChecked();
+});
+
+it('closes with the overwrite toast when a later save won', async () => {
+	const sheet = await renderDaySheet();
+	const laterChange = { date: DATE, positionId: PRIMARY.id };
+	sheet.api.setError('PUT', ASSIGNMENTS_PATH, 409, 'later_save_won', laterChange);
+	await pressText('Ben Lindqvist');
+
+	await saveAndListBodies(sheet);
+
+	expect(screen.getByText(/left Sat, Nov 27 open after your save/)).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import { expect } from '@playwright/test';
+
+import { disconnectApi, openApp, test } from '../support/app';
+import { assignDay, createOwnedGroup, getDayCell } from '../support/calendar';
+import { addMembers, addSignedInMember } from '../support/members';
+
+async function saveDay(page, date, memberName) {
+	await getDayCell(page, date).tap();
+	await page.getByRole('radio', { name: memberName }).tap();
+	await page.getByRole('button', { name: 'Save' }).tap();
+}
+
+/** Restarts the app without a network at 06:30 on April 1, before Ben hands off to the viewer. */
+async function restartOfflineBeforeHandOff(page) {
+	const owner = await createOwnedGroup();
+	const [benId] = await addMembers(owner.account, owner.groupId, ['Ben Lindqvist']);
+	const year = new Date().getFullYear() + 1;
+	await assignDay(owner, `${year}-03-31`, benId);
+	await assignDay(owner, `${year}-04-01`, owner.group.viewerMemberId);
+	await page.clock.install({ time: `${year}-04-01T06:30:00-05:00` });
+	await openApp(page, owner);
+	const readCache = () => page.evaluate(() => localStorage.getItem('evencall.queries') ?? '');
+	for (const expectedText of [`"month":"${year}-03"`, `"month":"${year}-04"`, '"calls"']) {
+		await expect.poll(readCache).toContain(expectedText);
+	}
+	const reconnectApi = await disconnectApi(page);
+	await page.reload();
+	await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+	return { reconnectApi, today: `${year}-04-01` };
+}
+
+test('a second editor sees a save live, and overwriting it tells the first', async ({
+	page,
+	browser,
+}) => {
+	const owner = await createOwnedGroup();
+	const { account, groupId } = owner;
+	const editor = await addSignedInMember(account, groupId, 'Ben Lindqvist', 'schedule_editor');
+	const editorPage = await browser.newPage();
+	await openApp(editorPage, { account: editor.account, groupId }, '/?month=2027-03');
+	await expect(getDayCell(editorPage, '2027-03-10')).toBeVisible();
+	await openApp(page, owner, '/?month=2027-03');
+
+	await saveDay(page, '2027-03-10', 'Amara Okafor');
+	await expect(getDayCell(editorPage, '2027-03-10')).toHaveAccessibleName(/Amara Okafor/);
+	await saveDay(editorPage, '2027-03-10', 'Ben Lindqvist');
+
+	await expect(page.getByText('Ben Lindqvist changed Wed, Mar 10 to Ben Lindqvist')).toBeVisible();
+	await expect(getDayCell(page, '2027-03-10')).toHaveAccessibleName(/Ben Lindqvist/);
+	await editorPage.close();
+});
+
+test.describe('after an offline cold start', () => {
+	test('Calendar and My schedule show the last synced data', async ({ page }) => {
+		const { today } = await restartOfflineBeforeHandOff(page);
+		await expect(getDayCell(page, today)).toHaveAccessibleName(/Today, Amara Okafor/);
+
+		await page.getByRole('tab', { name: 'My schedule' }).tap();
+
+		await expect(page.getByText('Your next call · today')).toBeVisible();
+	});
+
+	test('on call now changes at the hand-off across a month end', async ({ page }) => {
+		await restartOfflineBeforeHandOff(page);
+		const onCallCard = page.getByRole('button', { name: 'On call now' });
+		await expect(onCallCard).toContainText('Ben Lindqvist');
+
+		await page.clock.fastForward('30:00');
+
+		await expect(onCallCard).toContainText('Amara Okafor');
+	});
+
+	test('edits are disabled until the network returns', async ({ page }) => {
+		const { reconnectApi } = await restartOfflineBeforeHandOff(page);
+		const autofillButton = page.getByRole('button', { name: 'Auto-fill month' });
+		await expect(autofillButton).toBeDisabled();
+
+		await reconnectApi();
+
+		await expect(autofillButton).toBeEnabled();
+	});
+});

@@ -1,0 +1,120 @@
+import { expect } from '@playwright/test';
+
+import { createAccount } from '../support/accounts';
+import { openApp, test } from '../support/app';
+import {
+	assignDay,
+	completeMonth,
+	createOwnedGroup,
+	getDayCell,
+	getRelativeMonth,
+	swipeHorizontally,
+} from '../support/calendar';
+import { addSignedInMember, joinGroup } from '../support/members';
+
+// The status bar and the home indicator, which the browser does not have.
+const SAFE_AREA_HEIGHT = 47 + 34;
+
+async function openAsRole(page, owner, role, path) {
+	const { account } = await addSignedInMember(owner.account, owner.groupId, 'Ben Lindqvist', role);
+	await openApp(page, { account, groupId: owner.groupId }, path);
+}
+
+test('acceptance 5: a day of a complete month opens no sheet', async ({ page }) => {
+	const owner = await createOwnedGroup();
+	await completeMonth(owner, '2027-03');
+	await openAsRole(page, owner, 'schedule_editor', '/?month=2027-03');
+
+	await getDayCell(page, '2027-03-10').tap();
+
+	await expect(page.getByText('Month is locked')).toBeVisible();
+	await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('acceptance 6: View Only has no auto-fill, edit or complete control', async ({ page }) => {
+	await openAsRole(page, await createOwnedGroup(), 'view_only', '/?month=2027-03');
+	await expect(getDayCell(page, '2027-03-10')).toBeVisible();
+	await expect(page.getByRole('button', { name: /Auto-fill|complete|Unlock/ })).toHaveCount(0);
+
+	await getDayCell(page, '2027-03-10').tap();
+
+	await expect(page.getByRole('heading', { name: 'Mar 7 – 13' })).toBeVisible();
+	await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('acceptance 12: My schedule lists the calls of both groups by site', async ({ page }) => {
+	const account = await createAccount('Elena Petrov');
+	const sitesByDay = { 10: 'Riverside Medical Center', 12: 'Lakeview Hospital' };
+	for (const [day, site] of Object.entries(sitesByDay)) {
+		const owner = await createOwnedGroup({ site });
+		const memberId = await joinGroup(owner.account, owner.groupId, account, { isCovering: true });
+		await assignDay(owner, `${getRelativeMonth(1)}-${day}`, memberId);
+	}
+	await openApp(page, { account });
+
+	await page.getByRole('button', { name: 'My schedule (all groups)' }).tap();
+
+	await expect(page.getByRole('button', { name: '10 Riverside Medical Center' })).toBeVisible();
+	await expect(page.getByRole('button', { name: '12 Lakeview Hospital' })).toBeVisible();
+});
+
+test('the Owner completes a month and unlocks it', async ({ page }) => {
+	await openApp(page, await createOwnedGroup());
+	await page.getByRole('button', { name: 'Mark complete' }).tap();
+	await page.getByRole('button', { name: 'Complete anyway' }).tap();
+	await expect(page.getByText('Final', { exact: true })).toBeVisible();
+
+	await page.getByRole('button', { name: 'Unlock' }).tap();
+	await page.getByRole('alertdialog').getByRole('button', { name: 'Unlock' }).tap();
+
+	await expect(page.getByText('Draft', { exact: true })).toBeVisible();
+});
+
+test('a swipe to the left shows the next month', async ({ page }) => {
+	await openApp(page, await createOwnedGroup(), '/?month=2027-12');
+	await expect(getDayCell(page, '2027-12-15')).toBeVisible();
+
+	await swipeHorizontally(page, 330, 80);
+
+	await expect(getDayCell(page, '2028-01-15')).toBeInViewport({ ratio: 1 });
+});
+
+test('a six-week month with three positions fits between the safe areas', async ({ page }) => {
+	const owner = await createOwnedGroup({ site: 'Riverside Medical Center' });
+	for (const name of ['Backup', 'Echo']) {
+		const position = { name, startDate: '2027-05-01' };
+		await owner.account.sendRequest('POST', `/groups/${owner.groupId}/positions`, position);
+	}
+	await page.setViewportSize({ width: 390, height: 844 - SAFE_AREA_HEIGHT });
+
+	await openApp(page, owner, '/?month=2027-05');
+
+	await expect(getDayCell(page, '2027-05-31')).toBeInViewport({ ratio: 0.99 });
+});
+
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
+	test.describe(`on a phone in ${timezoneId}`, () => {
+		test.use({ timezoneId });
+
+		test('a tap on March 28 saves and shows March 28', async ({ page }) => {
+			await openApp(page, await createOwnedGroup(), '/?month=2027-03');
+			await getDayCell(page, '2027-03-28').tap();
+			await page.getByRole('radio', { name: 'Amara Okafor' }).tap();
+			const saveRequest = page.waitForRequest((request) => request.method() === 'PUT');
+
+			await page.getByRole('button', { name: 'Save' }).tap();
+
+			expect((await saveRequest).postDataJSON().date).toBe('2027-03-28');
+			await expect(getDayCell(page, '2027-03-28')).toHaveText('28AO');
+		});
+
+		test('2027-12-01 is under Wednesday', async ({ page }) => {
+			await openApp(page, await createOwnedGroup(), '/?month=2027-12');
+
+			const { x, width } = await getDayCell(page, '2027-12-01').boundingBox();
+
+			// Wednesday is the middle column.
+			expect(x + width / 2).toBeCloseTo(page.viewportSize().width / 2, 0);
+		});
+	});
+}
