@@ -28,7 +28,7 @@ export default function CandidateRow({
 			subtitle={joinParts(
 				formatCount(callCount, 'call'),
 				formatCount(weekendCount, 'weekend day'),
-				`${monthCallCount} in ${formatDate(date, 'MMM')}`,
+				`${monthCallCount}\u00A0in\u00A0${formatDate(date, 'MMM')}`,
 			)}
 			leading={<MemberAvatar member={member} />}
 			isSelected={isSelected}

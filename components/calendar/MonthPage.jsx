@@ -34,7 +34,7 @@ export default memo(function MonthPage({ month, today, isCurrent, onDayPress }) 
 	return (
 		<QueryView query={query} skeleton={<MonthSkeleton month={month} />}>
 			{({ days }) => (
-				<View className="grow px-2">
+				<View className="grow px-2 pb-1">
 					<MonthGrid
 						month={month}
 						days={days}

@@ -45,7 +45,6 @@ export default function Pager({ index, maxIndex, onIndexChange, renderPage }) {
 	}, [index, position]);
 
 	const dragGesture = Gesture.Pan()
-		.withTestId('pager')
 		.activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
 		.failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
 		.onStart(() => scheduleOnRN(setIsDragging, true))

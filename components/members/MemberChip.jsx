@@ -7,6 +7,7 @@ import { mergeClassNames } from '@/lib/classNames';
 
 // 32 percent, as the alpha byte of a hex color.
 const DARK_SURFACE_ALPHA = '52';
+const MAX_FULL_SIZE_LABEL_LENGTH = 3;
 
 function getChipColors(member, isSolid, palette) {
 	if (!member) {
@@ -24,6 +25,8 @@ function getChipColors(member, isSolid, palette) {
 /** A day's assignee in a month grid, or "Open" if `member` is null. The viewer's own are solid. */
 export default function MemberChip({ member, isSolid = false, isCompact = false, className }) {
 	const { backgroundColor, textColor } = getChipColors(member, isSolid, usePalette());
+	const label = member?.initials ?? 'Open';
+	const hasSmallText = isCompact || label.length > MAX_FULL_SIZE_LABEL_LENGTH;
 	return (
 		<View
 			className={mergeClassNames(
@@ -37,10 +40,10 @@ export default function MemberChip({ member, isSolid = false, isCompact = false,
 			<Text
 				numberOfLines={1}
 				maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-				className={['font-semibold', isCompact || !member ? 'text-xs' : 'text-sm']}
+				className={['font-semibold', hasSmallText ? 'text-xs' : 'text-sm leading-4']}
 				style={{ color: textColor }}
 			>
-				{member?.initials ?? 'Open'}
+				{label}
 			</Text>
 		</View>
 	);
