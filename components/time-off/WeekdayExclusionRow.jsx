@@ -17,7 +17,7 @@ export default function WeekdayExclusionRow({ exclusion, showsMember }) {
 				request={exclusion}
 				icon={CalendarOff}
 				period={period}
-				details="Set in Preferences"
+				details="No call · Set in Preferences"
 				showsMember={showsMember}
 			/>
 			<DecisionButtons
