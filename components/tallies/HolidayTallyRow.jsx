@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { OptionPickerSheet } from '@/components/ui/option-picker';
 import { Text } from '@/components/ui/text';
-import { MIN_YEAR } from '@/components/ui/year-picker';
+import { MIN_YEAR } from '@/components/ui/year-stepper';
 import { useCurrentYear } from '@/hooks/currentYear';
 import { useSetPriorHoliday } from '@/hooks/tallies';
 import { formatCount, joinParts } from '@/lib/text';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { YearPicker } from '@/components/ui/year-picker';
+import { YearStepper } from '@/components/ui/year-stepper';
 import { useCurrentYear } from '@/hooks/currentYear';
 import { useTallies } from '@/hooks/tallies';
 
@@ -26,7 +26,7 @@ export default function TalliesScreen() {
 			query={talliesQuery}
 		>
 			<View className="px-4">
-				<YearPicker value={year} onChange={setYear} />
+				<YearStepper value={year} onChange={setYear} />
 			</View>
 			<QueryView query={talliesQuery}>
 				{() => (

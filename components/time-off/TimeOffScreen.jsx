@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { YearPicker } from '@/components/ui/year-picker';
+import { YearStepper } from '@/components/ui/year-stepper';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useCurrentYear } from '@/hooks/currentYear';
 import { useTimeOff } from '@/hooks/timeOff';
@@ -79,7 +79,7 @@ export default function TimeOffScreen() {
 						className="grow"
 					/>
 				</View>
-				{period === 'year' && <YearPicker value={year} onChange={setYear} />}
+				{period === 'year' && <YearStepper value={year} onChange={setYear} />}
 			</View>
 			<QueryView query={timeOffQuery}>
 				{(timeOff) => (

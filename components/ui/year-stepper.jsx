@@ -9,7 +9,7 @@ import { Text } from './text';
 export const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
 
-export function YearPicker({ value, onChange }) {
+export function YearStepper({ value, onChange }) {
 	return (
 		<View className="-mr-2.5 flex-row items-center">
 			<Text variant="title" role="heading" aria-live="polite" className="flex-1">
