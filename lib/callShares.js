@@ -55,7 +55,10 @@ export function formatCurrentShare({ callSharePercent, callShares }, today) {
 		return null;
 	}
 	const nextShare = callShares.find((share) => getSortKey(share) > today && share.percent > 0);
-	return callSharePercent === 0 && nextShare
-		? `Call from ${formatDate(nextShare.startDate, 'MMM d')}`
-		: formatSharePercent(callSharePercent);
+	if (callSharePercent > 0 || !nextShare) {
+		return formatSharePercent(callSharePercent);
+	}
+	const { startDate } = nextShare;
+	const isThisYear = formatDate(startDate, 'yyyy') === formatDate(today, 'yyyy');
+	return `Call from ${isThisYear ? formatDate(startDate, 'MMM d') : formatFullDate(startDate)}`;
 }

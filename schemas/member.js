@@ -33,10 +33,12 @@ function findNameProblem(names) {
 	return names.length === 0 ? 'Enter at least one name.' : null;
 }
 
+export const formatInvalidEmail = (email) => `“${email}” isn’t an e-mail address.`;
+
 function findEmailProblem(emails) {
 	const invalidEmail = emails.find((email) => !EMAIL_PATTERN.test(email));
 	if (invalidEmail) {
-		return `“${invalidEmail}” isn’t an e-mail address.`;
+		return formatInvalidEmail(invalidEmail);
 	}
 	return emails.length === 0 ? 'Enter an e-mail address.' : null;
 }

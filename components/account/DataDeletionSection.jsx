@@ -25,7 +25,7 @@ function ScheduledDeletion({ erasureAt }) {
 		<RowGroup>
 			<ListRow
 				title="Deletion requested"
-				subtitle={`Your account will be erased on ${formatDate(erasureAt, 'MMMM d, yyyy')}.`}
+				subtitle={`Your account will be erased on ${formatDate(erasureAt, 'MMMM d')}.`}
 				leading={<Icon as={CalendarClock} color="destructive" size={22} />}
 			/>
 			<Button

@@ -45,7 +45,7 @@ export default function InviteAcceptScreen() {
 	const { isSignedIn } = useSession();
 	return (
 		<Screen title="Invite" backHref={isSignedIn ? '/groups' : undefined} hasBottomInset>
-			{isSignedIn ? <InvitePreview token={token} /> : <SignInRedirect token={token} />}
+			{isSignedIn ? <InvitePreview key={token} token={token} /> : <SignInRedirect token={token} />}
 		</Screen>
 	);
 }

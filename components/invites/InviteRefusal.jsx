@@ -15,14 +15,12 @@ import { useSignOut } from '@/hooks/session';
 import { formatApiError } from '@/lib/errors';
 
 const NEW_INVITE_ADVICE = 'Ask the person who invited you to send a new one.';
+const NEWEST_LINK_ADVICE = 'Open the link in your newest invite e-mail, or ask for a new invite.';
 
 const REFUSALS = {
-	invite_not_found: {
-		icon: Link2Off,
-		advice: 'Open the link in your newest invite e-mail, or ask for a new invite.',
-	},
+	invite_not_found: { icon: Link2Off, advice: NEWEST_LINK_ADVICE },
 	invite_expired: { icon: ClockAlert, advice: `An invite lasts 7 days. ${NEW_INVITE_ADVICE}` },
-	invite_revoked: { icon: MailX, advice: NEW_INVITE_ADVICE },
+	invite_revoked: { icon: MailX, advice: NEWEST_LINK_ADVICE },
 	invite_used: { icon: MailCheck, advice: `A link works only once. ${NEW_INVITE_ADVICE}` },
 	already_member: { icon: UserCheck },
 	invite_address_mismatch: {

@@ -14,7 +14,7 @@ import { FULL_SHARE_PERCENT } from '@/lib/callShares';
 import { parseEmailList } from '@/lib/pastedLists';
 import { formatCount } from '@/lib/text';
 import { showToast } from '@/lib/toasts';
-import { invitesSchema } from '@/schemas/member';
+import { formatInvalidEmail, invitesSchema } from '@/schemas/member';
 
 import InvitedMemberPicker from './InvitedMemberPicker';
 
@@ -43,7 +43,18 @@ export default function InviteSheet({ member, onClose }) {
 	const addressCount = parseEmailList(draft.emails).length;
 
 	async function sendInvites(values) {
-		showToast(describeResult(await creation.mutateAsync(values)), 'info');
+		try {
+			showToast(describeResult(await creation.mutateAsync(values)), 'info');
+		} catch (error) {
+			// The server validates addresses more strictly than the form does.
+			const refusedEmail = values.emails.find(
+				(_, index) => error.parameters?.field === `emails.${index}`,
+			);
+			if (refusedEmail) {
+				form.setError('emails', { message: formatInvalidEmail(refusedEmail) });
+			}
+			throw error;
+		}
 	}
 
 	return (

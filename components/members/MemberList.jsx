@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
+import { useMemo } from 'react';
 
 import InviteRow from '@/components/invites/InviteRow';
 import { Button } from '@/components/ui/button';
@@ -15,6 +16,9 @@ import { invalidateGroupData } from '@/hooks/queryKeys';
 import { formatCount } from '@/lib/text';
 
 import MemberRow from './MemberRow';
+
+const sortByName = (members) =>
+	[...members].sort((first, second) => first.displayName.localeCompare(second.displayName));
 
 function InvitesError({ onRetry }) {
 	return (
@@ -54,6 +58,7 @@ export default function MemberList({ actionsByMember, addActions, openDialog }) 
 	const invitesQuery = useInvites();
 	const now = useCurrentMinute();
 	const today = useToday();
+	const sortedMembers = useMemo(() => sortByName(activeMembers), [activeMembers]);
 	const canManage = hasPermission('manage_members');
 	const invites = (canManage && invitesQuery.data) || [];
 
@@ -81,7 +86,7 @@ export default function MemberList({ actionsByMember, addActions, openDialog }) 
 	return (
 		<CardList
 			sections={[
-				{ key: 'members', title: formatCount(activeMembers.length, 'member'), data: activeMembers },
+				{ key: 'members', title: formatCount(activeMembers.length, 'member'), data: sortedMembers },
 				{ key: 'invites', title: 'Pending invites', data: invites },
 			]}
 			renderRow={renderRow}

@@ -9,12 +9,16 @@ import InviteSheet from '../InviteSheet';
 
 const INVITES_PATH = `${GROUP_PATH}/invites`;
 
+function submitAddresses(text) {
+	fireEvent.changeText(screen.getByLabelText(/^E-mail address/), text);
+	fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
 async function sendInvites(text, { member, skippedEmails = [] } = {}) {
 	const response = { inviteIds: ['first'], skippedEmails };
 	const api = new InMemoryApi().setResponse('POST', INVITES_PATH, response);
 	await renderScreen(<InviteSheet member={member} onClose={jest.fn()} />, { api });
-	fireEvent.changeText(screen.getByLabelText(/^E-mail address/), text);
-	fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+	submitAddresses(text);
 	return api;
 }
 
@@ -22,6 +26,17 @@ it('names the invalid entry of a pasted list', async () => {
 	await sendInvites('a@example.org, felix@example');
 
 	expect(await screen.findByText('“felix@example” isn’t an e-mail address.')).toBeOnTheScreen();
+});
+
+it('names the address that the server refuses', async () => {
+	const api = new InMemoryApi().setError('POST', INVITES_PATH, 422, 'invalid_input', {
+		field: 'emails.1',
+	});
+	await renderScreen(<InviteSheet onClose={jest.fn()} />, { api });
+
+	submitAddresses('a@example.org b@clinic.local');
+
+	expect(await screen.findByText('“b@clinic.local” isn’t an e-mail address.')).toBeOnTheScreen();
 });
 
 it('sends the id of the member whom the invite is for', async () => {

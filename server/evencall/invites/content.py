@@ -14,6 +14,8 @@ from evencall.pages import render_message_page, render_page
 from evencall.permissions import Role
 from evencall.runtime import Transaction
 
+NEW_INVITE_ADVICE = "Ask the person who invited you to send a new one."
+NEWEST_LINK_ADVICE = "Open the link in your newest invite e-mail, or ask for a new invite."
 ROLE_TEXTS = {
     Role.MEMBER_MANAGER: ("Member Manager", "You can invite members and change their roles."),
     Role.SCHEDULE_EDITOR: ("Schedule Editor", "You can fill, edit and finalize the schedule."),
@@ -35,17 +37,15 @@ def render_invite_page(transaction: Transaction, token: str) -> HTMLResponse:
     """Name the group only while the invite can be accepted."""
     invite = find_invite(transaction, token)
     if invite is None:
-        advice = "Open the link in your newest invite e-mail, or ask for a new invite."
-        return render_message_page(404, "Invite not found", advice)
-    app_link = f"{transaction.settings.app_url}invites/{token}"
+        return render_message_page(404, "Invite not found", NEWEST_LINK_ADVICE)
     if invite.status is InviteStatus.ACCEPTED:
         return render_page("invite_used.html", 410, app_link=transaction.settings.app_url)
-    advice = "Ask the person who invited you to send a new one."
     if invite.status is InviteStatus.REVOKED:
-        return render_message_page(410, "This invite was revoked", advice)
+        return render_message_page(410, "This invite was revoked", NEWEST_LINK_ADVICE)
     if invite.expires_at <= transaction.now:
-        return render_message_page(410, "This invite has expired", advice)
+        return render_message_page(410, "This invite has expired", NEW_INVITE_ADVICE)
     values = _load_template_values(transaction, invite)
+    app_link = f"{transaction.settings.app_url}invites/{token}"
     return render_page("invite.html", 200, app_link=app_link, **values)
 
 

@@ -71,6 +71,16 @@ def test_removal_before_hand_off_keeps_shift_in_progress(group, member, clock):
     assert group.get_assignees("2027-07") == {"2027-07-03": member.id}
 
 
+def test_public_page_omits_removed_member_who_was_on_call(client, group, owner, member):
+    group.assign_days({"2027-06-01": member.id})
+    url = owner.fetch_json("GET", f"{group.path}/public-link")["url"]
+    assert member.user.display_name in client.get(url).text
+
+    remove_member(group, member.id)
+
+    assert member.user.display_name not in client.get(url).text
+
+
 def test_removal_replaces_future_call_shares_with_zero(group, owner, member):
     shares = [{"startDate": None, "percent": 100}, {"startDate": "2027-06-02", "percent": 50}]
     owner.fetch_json("PUT", f"{group.path}/members/{member.id}/call-shares", {"callShares": shares})
