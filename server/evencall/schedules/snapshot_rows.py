@@ -98,7 +98,8 @@ def _aggregate_rows(query: SelectBase) -> ScalarSelect[object]:
 
 
 DOCUMENT_ENTRIES = [
-    (literal_column(f"'{name}'"), _aggregate_rows(query)) for name, query in QUERY_BY_FIELD.items()
+    (literal_column(f"'{name}'", Text), _aggregate_rows(query))
+    for name, query in QUERY_BY_FIELD.items()
 ]
 DOCUMENT_QUERY = select(func.json_build_object(*chain(*DOCUMENT_ENTRIES)).cast(Text))
 
