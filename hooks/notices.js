@@ -1,12 +1,13 @@
 import { useSelector } from '@legendapp/state/react';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { showErrorToast } from '@/lib/toasts';
 import { choices$ } from '@/state/choices';
 import { session$ } from '@/state/session';
 
-import { openGroup } from './groups';
+import { openGroup, useGroup } from './groups';
 
 // Android reports a permission that was never requested as denied, so the request is recorded here.
 const PERMISSION_REQUESTED_KEY = 'evencall.hasRequestedNoticePermission';
@@ -31,6 +32,27 @@ async function requestPermissionOnce(pushService) {
 	}
 }
 
+/** Waits for a tapped notice's group: the tabs ignore navigation until their group has loaded. */
+function useNoticeNavigation(pushService) {
+	const [notice, setNotice] = useState(null);
+	const handledNoticeRef = useRef(null);
+	const { data: group, error } = useGroup(notice?.groupId);
+
+	useEffect(() => pushService.subscribeToTaps((data) => setNotice({ ...data })), [pushService]);
+
+	useEffect(() => {
+		if (notice === handledNoticeRef.current || !(group || error)) {
+			return;
+		}
+		handledNoticeRef.current = notice;
+		if (group) {
+			openGroup(group.id, getNoticeHref(notice));
+		} else {
+			showErrorToast(error);
+		}
+	}, [error, group, notice]);
+}
+
 /** Handles the permission prompt, taps and the background task. `useLiveUpdates` fetches notices. */
 export function useNoticeDelivery() {
 	const { pushService } = useServices();
@@ -43,10 +65,7 @@ export function useNoticeDelivery() {
 		}
 	}, [hasOpenGroup, pushService]);
 
-	useEffect(
-		() => pushService.subscribeToTaps((notice) => openGroup(notice.groupId, getNoticeHref(notice))),
-		[pushService],
-	);
+	useNoticeNavigation(pushService);
 
 	useEffect(() => {
 		pushService.startBackgroundTask().catch(console.error);

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { FakePushService } from '@/dev/FakePushService';
+import { GROUP_PATH, buildGroup } from '@/dev/testing/groups';
+import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { buildNotice } from '@/dev/testing/notices';
 import { renderScreen } from '@/dev/testing/rendering';
 import { choices$, selectGroup } from '@/state/choices';
@@ -10,9 +12,11 @@ import { endSession, startSession } from '@/state/session';
 import { useNoticeDelivery } from '../notices';
 import { useSession } from '../session';
 
+let api;
 let pushService;
 
 beforeEach(() => {
+	api = new InMemoryApi().setResponse('GET', GROUP_PATH, buildGroup());
 	pushService = new FakePushService();
 });
 
@@ -24,7 +28,7 @@ function NoticeEffects() {
 const SignedInRoot = () => useSession().isSignedIn && <NoticeEffects />;
 
 const renderRoot = (options) =>
-	renderScreen(<SignedInRoot />, { services: { pushService }, ...options });
+	renderScreen(<SignedInRoot />, { api, services: { pushService }, ...options });
 
 it.each([
 	['month_completed', '/?month=2028-03'],
@@ -37,15 +41,25 @@ it.each([
 
 	await act(async () => pushService.tapNotice(buildNotice({ kind })));
 
-	expect(screen.getPathnameWithParams()).toContain(href);
+	await waitFor(() => expect(screen.getPathnameWithParams()).toContain(href));
 });
 
 it('selects the group of the notice that launched the app', async () => {
+	api.setResponse('GET', '/groups/heart-center', buildGroup({ id: 'heart-center' }));
 	pushService.tapNotice(buildNotice({ groupId: 'heart-center' }));
 
 	await renderRoot();
 
-	expect(choices$.selectedGroupId.get()).toBe('heart-center');
+	await waitFor(() => expect(choices$.selectedGroupId.get()).toBe('heart-center'));
+});
+
+it('shows an error for a tapped notice of a group that the user has left', async () => {
+	api.setError('GET', GROUP_PATH, 404, 'group_not_found');
+	await renderRoot();
+
+	await act(async () => pushService.tapNotice(buildNotice()));
+
+	expect(await screen.findByText(/no longer a member/)).toBeOnTheScreen();
 });
 
 it('does not request the permission before a group is open', async () => {
