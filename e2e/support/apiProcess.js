@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { PYTHON_PATH, ROOT_DIRECTORY, buildEnvironment, getPorts } from '../../dev/environment';
 import { E2E_PORT_OFFSET, PORTS } from './addresses';
 import { test as appTest } from './app';
+import { PYTHON_PATH, ROOT_DIRECTORY, buildEnvironment, getPorts } from '../../dev/environment';
 
 // The first offset at which neither the API port nor the SMTP port is taken by the shared servers.
 const FIRST_SPARE_PORT_OFFSET = E2E_PORT_OFFSET + 2;

@@ -13,7 +13,7 @@ from evencall.domain.dates import DateRange, format_month, get_month_range
 from evencall.domain.holidays import HolidayOccurrence
 from evencall.domain.slots import Assignments, Slot, apply_updates
 from evencall.domain.tallies import TallyInputs
-from evencall.members.queries import list_members
+from evencall.members.queries import list_active_members
 from evencall.models.position import Position
 from evencall.models.time_off import ApprovalStatus, WeekdayExclusion
 from evencall.positions.queries import list_positions
@@ -63,7 +63,7 @@ def load_autofill_inputs(context: GroupContext, options: AutofillOptions) -> Aut
     months = options.list_months()
     dates = DateRange(get_month_range(months[0]).start, get_month_range(months[-1]).end)
     complete_months = find_complete_months(context, months)
-    members = [member for member in list_members(context) if not member.removed_at]
+    members = list_active_members(context)
     inputs = AutofillInputs(
         options=options,
         draft_months=[month for month in months if month not in complete_months],

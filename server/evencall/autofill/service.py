@@ -28,8 +28,8 @@ def create_run(context: GroupContext, options: AutofillOptions) -> AutofillRun:
     return run
 
 
-def get_run(context: GroupContext, run_id: str) -> AutofillRun:
-    run = context.session.get(AutofillRun, run_id)
+def get_run(context: GroupContext, run_id: str, *, locks_row: bool = False) -> AutofillRun:
+    run = context.session.get(AutofillRun, run_id, with_for_update=locks_row)
     if run is None or run.group_id != context.group.id:
         raise NotFoundError("run_not_found", f"group has no run_id={run_id}")
     return run
@@ -37,7 +37,8 @@ def get_run(context: GroupContext, run_id: str) -> AutofillRun:
 
 def apply_run(context: GroupContext, run_id: str) -> AutofillRun:
     """Write the proposal. A repeated call writes nothing, so a client can retry a lost response."""
-    run = get_run(context, run_id)
+    # process_stale_runs deletes expired runs without the group's lock.
+    run = get_run(context, run_id, locks_row=True)
     if run.status is RunStatus.APPLIED:
         return run
     if run.status is not RunStatus.PROPOSED:
