@@ -24,8 +24,8 @@ from evencall.model_service.program import TOLERANCE, Expression, Program, combi
 
 logger = logging.getLogger(__name__)
 
-# Half of the API's timeout for POST /solve.
-TIME_LIMIT_SECONDS = 15.0
+# Keeps a month within 10 s, a third of the API's timeout for POST /solve.
+TIME_LIMIT_SECONDS = 9.0
 # One branch and bound gets this share of the remaining time. The rest is for later objectives.
 BRANCHING_TIME_SHARE = 1 / 3
 # The objectives that tie a member's consecutive days together.
