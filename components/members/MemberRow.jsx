@@ -25,7 +25,7 @@ import MemberRoleSheet from './MemberRoleSheet';
 import OwnershipTransferSheet from './OwnershipTransferSheet';
 import RemoveMemberAlert from './RemoveMemberAlert';
 
-const MENU_ITEMS = {
+const MENU_ENTRY_BY_ACTION = {
 	invite: { label: 'Invite by e-mail', icon: Mail, Dialog: InviteSheet },
 	edit_profile: { label: 'Edit details', icon: Pencil, Dialog: MemberProfileSheet },
 	edit_call_shares: {
@@ -57,7 +57,7 @@ export default function MemberRow({ member, actions, today, openDialog }) {
 	}
 
 	function buildMenuAction(action) {
-		const { Dialog, endsMembership, ...item } = MENU_ITEMS[action];
+		const { Dialog, endsMembership, ...item } = MENU_ENTRY_BY_ACTION[action];
 		return {
 			...item,
 			isDestructive: endsMembership,
