@@ -67,8 +67,9 @@ test('Members of a new group, and Add colleagues', async ({ page }) => {
 
 test('Members of a large department, and Invite', async ({ page }) => {
 	const owner = await createOwnerWithGroup();
-	const numberedNames = Array.from({ length: 36 }, (_, index) => `Resident ${index + 1}`);
-	const names = [LONG_NAME, 'Amos Olsen', 'Anya Oduya', ...numberedNames];
+	const numberedNames = Array.from({ length: 35 }, (_, index) => `Resident ${index + 1}`);
+	const clashingNames = ['Mara Wommack', 'Mark Wombwell', 'Max Womersley'];
+	const names = [LONG_NAME, ...clashingNames, ...numberedNames];
 	await addMembers(owner.account, owner.groupId, names);
 	await openApp(page, owner, '/more/members');
 	await expect(page.getByText('40 members')).toBeVisible();
