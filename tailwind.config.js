@@ -15,7 +15,14 @@ module.exports = {
 	// Each weight of Inter is its own font family, so `font-bold` selects a family.
 	corePlugins: { fontWeight: false },
 	theme: {
-		colors: { ...colors, white: '#FFFFFF', black: '#000000', transparent: 'transparent' },
+		colors: {
+			...colors,
+			white: '#FFFFFF',
+			black: '#000000',
+			transparent: 'transparent',
+			// Tailwind's base styles color placeholders with gray.400.
+			gray: { 400: colors.muted },
+		},
 		fontSize: {
 			xs: ['11px', '14px'],
 			sm: ['13px', '18px'],

@@ -10,8 +10,8 @@ const STORAGE_KEY = 'evencall.queries';
 // Increase when a persisted response changes shape; the stored copy is then fetched again.
 const FORMAT_VERSION = 1;
 const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
-// Android cannot read an AsyncStorage value above 2 MB. A month with six positions is about 25 KB.
-const MAX_PERSISTED_QUERY_COUNT = 50;
+// Android cannot read an AsyncStorage value above 2 MB. A month with six positions is up to 45 KB.
+const MAX_PERSISTED_QUERY_COUNT = 36;
 const STALE_TIME_MS = 30_000;
 
 /** A request that did not reach the server is retried when it is reachable again. */

@@ -17,5 +17,14 @@ export function SwitchRow({ title, subtitle, leading, value, onChange, disabled 
 			activeThumbColor={palette.primaryForeground}
 		/>
 	);
-	return <ListRow title={title} subtitle={subtitle} leading={leading} trailing={toggle} aria-disabled={disabled} className={disabled && 'opacity-40'} />;
+	return (
+		<ListRow
+			title={title}
+			subtitle={subtitle}
+			leading={leading}
+			trailing={toggle}
+			aria-disabled={disabled}
+			className={disabled && 'opacity-40'}
+		/>
+	);
 }

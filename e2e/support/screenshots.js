@@ -9,9 +9,14 @@ const VIEWPORTS = [
 	{ width: 390, height: 844 },
 ];
 const LAYOUT_DELAY_MS = 350;
+// react-native-web removes the dialog role from a Modal while another one covers it.
+const COVERED_SHEET_SELECTOR = '[aria-modal]:not([role])';
 
 export async function listSeriousViolations(page) {
-	const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+	const { violations } = await new AxeBuilder({ page })
+		.exclude(COVERED_SHEET_SELECTOR)
+		.setLegacyMode()
+		.analyze();
 	return violations
 		.filter(({ impact }) => ['serious', 'critical'].includes(impact))
 		.map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].html} ${nodes[0].failureSummary}`);

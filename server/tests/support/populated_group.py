@@ -43,7 +43,7 @@ def create_populated_group(owner, size=2):
         "group_id": group.id,
         "position_id": backup_id,
         "primary_id": group.position_id,
-        "member_id": member_ids[0],
+        "member_id": colleagues[0].id,
         "colleague_id": colleague.id,
         "invite_id": send_as_owner(group, "GET", "/invites")[0]["id"],
         "change_set_id": change_set_id,
