@@ -68,12 +68,9 @@ it('sends the new order when a position moves up', async () => {
 
 it('states the kept and removed calls before a position is retired', async () => {
 	const preview = { endDate: '2027-11-30', keptCallCount: 21, removedCallCount: 31 };
-	const api = new InMemoryApi().setResponse(
-		'GET',
-		`${GROUP_PATH}/positions/backup/retirement`,
-		preview,
-	);
-	await renderPositions(['Primary', 'Backup'], api);
+	const api = new InMemoryApi();
+	const { positions } = await renderPositions(['Primary', 'Backup'], api);
+	api.setResponse('GET', `${GROUP_PATH}/positions/${positions[1].id}/retirement`, preview);
 
 	await pressButton('Actions for Backup');
 	await pressButton('Retire');
