@@ -112,7 +112,7 @@ export default function ProposalView({ run, options, areOptionsDisabled, onOptio
 				keyExtractor={(tally) => tally.memberId}
 				renderItem={renderTally}
 				ListHeaderComponent={header}
-				contentContainerStyle={{ paddingHorizontal: 16 }}
+				contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
 			/>
 		</>
 	);
