@@ -1,5 +1,10 @@
+from sqlalchemy import delete
+
+from evencall.models.schedule_import import ImportUpload
 from evencall.runtime import Runtime
 
 
 def delete_expired_uploads(runtime: Runtime) -> None:
-    pass
+    with runtime.begin_transaction() as transaction:
+        is_expired = ImportUpload.expires_at <= transaction.now
+        transaction.session.execute(delete(ImportUpload).where(is_expired))

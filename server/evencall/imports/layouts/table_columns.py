@@ -1,0 +1,106 @@
+"""Decides what each column of a table holds, from its cells and its heading."""
+
+import re
+from collections import defaultdict
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass, field
+
+from evencall.imports.dates import parse_weekday, split_date
+from evencall.imports.layouts.entries import list_names
+from evencall.imports.sheets import Row
+
+# Every later column of an Evencall export is a position, whatever its name.
+EXPORT_HEADINGS = ["date", "day", "holiday"]
+IGNORED_HEADING_PATTERN = re.compile(
+    r"(.* )?(notes?|comments?|remarks?|phone|e ?mail|id|time|hours|number|count)"
+    r"|(last |date )?(created|modified|updated|exported)( .*)?"
+    r"|holidays?( name)?|pager|cell|week|month|year|start|end|total|status"
+)
+TASK_HEADING_PATTERN = re.compile(
+    r"(call )?(position|task|role|shift|assignment|service|duty|type)( name| type)?"
+)
+FIRST_NAME_HEADING_PATTERN = re.compile(r"(.* )?(first|given) ?name")
+LAST_NAME_HEADING_PATTERN = re.compile(r"(.* )?(last ?|family ?|sur)name")
+
+
+@dataclass
+class ColumnContents:
+    """The column indexes of a table's dated rows, by what their cells hold."""
+
+    dates: set[int] = field(default_factory=set)
+    weekdays: set[int] = field(default_factory=set)
+    names: set[int] = field(default_factory=set)
+    non_empty: set[int] = field(default_factory=set)
+
+
+@dataclass(frozen=True)
+class TableColumns:
+    # The position name of each column of names.
+    positions: dict[int, str | None]
+    date_indexes: set[int]
+    task_index: int | None
+    first_name_index: int | None
+
+
+def normalize_heading(text: str) -> str:
+    return " ".join(re.findall(r"[^\W_]+", text.lower()))
+
+
+def classify_contents(dated_rows: Sequence[Row]) -> ColumnContents:
+    cells_by_column = defaultdict(list)
+    for row in dated_rows:
+        for index, text in row.cells.items():
+            cells_by_column[index].append(text)
+    contents = ColumnContents(non_empty=set(cells_by_column))
+    for index, cells in cells_by_column.items():
+        # Each value counts once, so that a frequent surname such as Sun makes no weekday column.
+        values = set(cells)
+        if _is_majority(values, _is_whole_date):
+            contents.dates.add(index)
+        elif _is_majority(values, lambda text: parse_weekday(text) is not None):
+            contents.weekdays.add(index)
+        elif any(map(list_names, values)):
+            contents.names.add(index)
+    return contents
+
+
+def classify_columns(header: Row | None, contents: ColumnContents) -> TableColumns:
+    labels = (
+        {index: " ".join(text.split()) for index, text in header.cells.items()} if header else {}
+    )
+    headings = {index: normalize_heading(text) for index, text in labels.items()}
+    if list(headings.values())[: len(EXPORT_HEADINGS)] == EXPORT_HEADINGS:
+        headings = dict(list(headings.items())[: len(EXPORT_HEADINGS)])
+
+    def find_indexes(pattern: re.Pattern[str]) -> set[int]:
+        return {index for index, heading in headings.items() if pattern.fullmatch(heading)}
+
+    ignored_indexes = find_indexes(IGNORED_HEADING_PATTERN)
+    name_indexes = contents.names - ignored_indexes
+    task_index = first_name_index = None
+    task_indexes = find_indexes(TASK_HEADING_PATTERN)
+    if name_indexes - task_indexes:
+        task_index = min(task_indexes, default=None)
+        name_indexes -= task_indexes
+    if name_indexes & find_indexes(LAST_NAME_HEADING_PATTERN):
+        first_name_index = min(find_indexes(FIRST_NAME_HEADING_PATTERN), default=None)
+        name_indexes = {min(find_indexes(LAST_NAME_HEADING_PATTERN))}
+
+    positions: dict[int, str | None] = {
+        index: labels.get(index, f"Column {index + 1}") for index in name_indexes
+    }
+    # A position whose column is blank still distinguishes the other positions.
+    blank_indexes = labels.keys() - contents.non_empty - ignored_indexes - task_indexes
+    labeled_indexes = (name_indexes & labels.keys()) or name_indexes
+    if len(labeled_indexes) == 1 and not blank_indexes:
+        positions[min(labeled_indexes)] = None
+    return TableColumns(positions, contents.dates - ignored_indexes, task_index, first_name_index)
+
+
+def _is_whole_date(text: str) -> bool:
+    parts = split_date(text)
+    return bool(parts and parts.year)
+
+
+def _is_majority(values: set[str], predicate: Callable[[str], bool]) -> bool:
+    return 2 * sum(map(predicate, values)) > len(values)
