@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from datetime import date, timedelta
 
 from pydantic import BaseModel
+from sqlalchemy import delete
 
 from evencall.contexts import GroupContext
 from evencall.errors import NotFoundError
@@ -65,4 +66,10 @@ def get_upload(context: GroupContext, upload_id: str) -> ImportUpload:
 
 
 def delete_upload(context: GroupContext, upload_id: str) -> None:
-    context.session.delete(get_upload(context, upload_id))
+    """Succeed if Apply or an earlier request has already deleted the upload."""
+    if context.session.get(ImportUpload, upload_id):
+        context.session.delete(get_upload(context, upload_id))
+
+
+def delete_group_uploads(context: GroupContext) -> None:
+    context.session.execute(delete(ImportUpload).where(ImportUpload.group_id == context.group.id))

@@ -109,6 +109,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "switch", name=op.f("pk_disabled_notice_switches")),
     )
     op.create_table(
+        "import_uploads",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_import_uploads_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_uploads")),
+    )
+    op.create_index(
+        op.f("ix_import_uploads_expires_at"), "import_uploads", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_import_uploads_group_id"), "import_uploads", ["group_id"], unique=False
+    )
+    op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=False),
@@ -851,6 +868,47 @@ def upgrade() -> None:
         op.f("ix_autofill_runs_updated_at"), "autofill_runs", ["updated_at"], unique=False
     )
     op.create_table(
+        "imported_accruals",
+        sa.Column("change_set_id", sa.BigInteger(), nullable=False),
+        sa.Column("position_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("import_start_date", sa.Date(), nullable=False),
+        sa.Column("import_end_date", sa.Date(), nullable=False),
+        sa.Column("accrual_start_date", sa.Date(), nullable=False),
+        sa.Column("accrual_end_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["change_set_id"],
+            ["change_sets.id"],
+            name=op.f("fk_imported_accruals_change_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_imported_accruals_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id", "group_id"],
+            ["members.id", "members.group_id"],
+            name=op.f("fk_imported_accruals_member_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["position_id", "group_id"],
+            ["positions.id", "positions.group_id"],
+            name=op.f("fk_imported_accruals_position_id_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "change_set_id", "position_id", "member_id", name=op.f("pk_imported_accruals")
+        ),
+    )
+    op.create_index(
+        op.f("ix_imported_accruals_group_id"), "imported_accruals", ["group_id"], unique=False
+    )
+    op.create_table(
         "pending_notices",
         sa.Column("login_session_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("collapse_key", sa.Text(), nullable=False),
@@ -879,6 +937,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_pending_notices_notice_id"), table_name="pending_notices")
     op.drop_table("pending_notices")
+    op.drop_index(op.f("ix_imported_accruals_group_id"), table_name="imported_accruals")
+    op.drop_table("imported_accruals")
     op.drop_index(op.f("ix_autofill_runs_updated_at"), table_name="autofill_runs")
     op.drop_index(op.f("ix_autofill_runs_group_id"), table_name="autofill_runs")
     op.drop_index(op.f("ix_autofill_runs_change_set_id"), table_name="autofill_runs")
@@ -946,6 +1006,9 @@ def downgrade() -> None:
     op.drop_table("members")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")
+    op.drop_index(op.f("ix_import_uploads_group_id"), table_name="import_uploads")
+    op.drop_index(op.f("ix_import_uploads_expires_at"), table_name="import_uploads")
+    op.drop_table("import_uploads")
     op.drop_table("disabled_notice_switches")
     op.drop_table("users")
     op.drop_table("sign_in_attempts")

@@ -7,15 +7,14 @@ import re
 from collections.abc import Iterator
 
 from evencall.imports.dates import DateOrder, parse_date, split_date
-from evencall.imports.layouts.entries import ImportedAssignment, list_names
+from evencall.imports.layouts.entries import ImportedAssignment, is_footer, list_names
 from evencall.imports.sheets import Row, Sheet
 
 TASK_OFFSET = 3
 DATE_OFFSET = 6
-ID_OFFSETS = (1, 4)
-TIME_OFFSETS = (7, 8)
-# A spreadsheet saves 0700 as 700.
-TIME_PATTERN = re.compile(r"\d{1,4}|\d\d?:\d\d")
+# The first id of each pair and the two times. A spreadsheet saves 0700 as 700, 700.0 or 7:00.
+NUMBER_OFFSETS = (1, 4, 7, 8)
+NUMBER_PATTERN = re.compile(r"\d[\d.,:]*([eE]\+?\d+)?")
 
 
 def is_amion_report(sheet: Sheet) -> bool:
@@ -26,18 +25,20 @@ def read_amion_report(sheet: Sheet, order: DateOrder) -> Iterator[ImportedAssign
     name_index = min(next(filter(_is_report_row, sheet.rows)).cells)
     for row in sheet.rows:
         date_text = row.get_cell(name_index + DATE_OFFSET)
-        has_id = any(row.get_cell(name_index + offset).isdigit() for offset in ID_OFFSETS)
-        if has_id or date_text[:1].isdigit():
+        if (any(_match_numbers(row, name_index)) or split_date(date_text)) and not is_footer(row):
             task = row.get_cell(name_index + TASK_OFFSET) or None
             for name in list_names(row.get_cell(name_index)):
                 yield ImportedAssignment(parse_date(row, date_text, order), task, name)
 
 
+def _match_numbers(row: Row, name_index: int) -> Iterator[re.Match[str] | None]:
+    return (NUMBER_PATTERN.fullmatch(row.get_cell(name_index + item)) for item in NUMBER_OFFSETS)
+
+
 def _is_report_row(row: Row) -> bool:
     name_index = min(row.cells)
     return (
-        all(row.get_cell(name_index + offset).isdigit() for offset in ID_OFFSETS)
-        and all(TIME_PATTERN.fullmatch(row.get_cell(name_index + item)) for item in TIME_OFFSETS)
+        all(_match_numbers(row, name_index))
         and all(list_names(row.get_cell(name_index + offset)) for offset in (0, TASK_OFFSET))
         and split_date(row.get_cell(name_index + DATE_OFFSET)) is not None
     )

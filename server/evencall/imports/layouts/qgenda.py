@@ -16,7 +16,7 @@ def is_qgenda_export(weeks: Sequence[Week]) -> bool:
 
 def read_qgenda_export(weeks: Sequence[Week]) -> Iterator[ImportedAssignment]:
     for day, (name_cell, *other_cells) in _list_entries(weeks):
-        task = next(filter(None, other_cells), None)
+        task = ": ".join(dict.fromkeys(filter(None, other_cells))) or None
         for name in list_names(name_cell):
             yield ImportedAssignment(day, task, name)
 

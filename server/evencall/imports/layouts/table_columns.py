@@ -12,7 +12,8 @@ from evencall.imports.sheets import Row
 # Every later column of an Evencall export is a position, whatever its name.
 EXPORT_HEADINGS = ["date", "day", "holiday"]
 IGNORED_HEADING_PATTERN = re.compile(
-    r"(.* )?(notes?|comments?|remarks?|phone|e ?mail|id|time|hours|number|count)"
+    r"(.* )?(notes?|comments?|remarks?|e ?mail|id)"
+    r"|(cell |mobile |office |home |work )?phone( number)?|(start |end )?time"
     r"|(last |date )?(created|modified|updated|exported)( .*)?"
     r"|holidays?( name)?|pager|cell|week|month|year|start|end|total|status"
 )

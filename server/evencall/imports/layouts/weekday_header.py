@@ -5,6 +5,7 @@ from itertools import pairwise
 from typing import NamedTuple
 
 from evencall.imports.dates import WEEKDAY_NAMES, split_date
+from evencall.imports.errors import ScheduleFileError
 from evencall.imports.sheets import Row
 
 MIN_DAY_COUNT = 5
@@ -37,7 +38,14 @@ def parse_weekday_header(row: Row) -> list[DayColumns]:
         pairs = zip(weekdays, prefixes.values(), strict=True)
         if all(WEEKDAY_NAMES[weekday].startswith(prefix) for weekday, prefix in pairs):
             return list(map(DayColumns, _build_ranges(list(prefixes)), weekdays))
+    if len({text for text in prefixes.values() if len(text) > 2}) >= MIN_DAY_COUNT:
+        raise build_header_error(row)
     return []
+
+
+def build_header_error(row: Row) -> ScheduleFileError:
+    cause = "expected a weekday heading above each day, in the order of the week"
+    return row.build_error("import_weekday_header_invalid", cause)
 
 
 def parse_date_header(row: Row) -> list[DayColumns]:

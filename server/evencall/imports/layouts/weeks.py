@@ -1,7 +1,7 @@
 """Splits a calendar into weeks: a row of dates or day numbers, and the rows below it."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field, replace
 from datetime import date, timedelta
 from itertools import zip_longest
@@ -18,6 +18,7 @@ from evencall.imports.dates import (
 from evencall.imports.layouts.entries import is_footer
 from evencall.imports.layouts.weekday_header import (
     DayColumns,
+    build_header_error,
     parse_date_header,
     parse_weekday_header,
 )
@@ -35,6 +36,8 @@ class Week:
     # The column to the left of the days, which may name the task of each row.
     label_index: int
     rows: list[Row] = field(default_factory=list)
+    # False once another week follows without a title in between.
+    is_last: bool = True
 
 
 def split_weeks(sheet: Sheet, order: DateOrder) -> list[Week]:
@@ -45,9 +48,12 @@ def split_weeks(sheet: Sheet, order: DateOrder) -> list[Week]:
     rows = _drop_blank_columns(sheet.rows)
     for row, next_row in zip_longest(rows, rows[1:]):
         splitter.add_row(row, next_row)
-    if splitter.weeks:
-        _drop_trailer(splitter.weeks)
-    return splitter.weeks
+    weeks = splitter.weeks
+    max_row_count = max((len(week.rows) for week in weeks if not week.is_last), default=len(rows))
+    for week in weeks:
+        if week.is_last:
+            _drop_trailer(week.rows, max_row_count)
+    return weeks
 
 
 class WeekSplitter:
@@ -63,6 +69,8 @@ class WeekSplitter:
         elif month_start := self._parse_title(row, next_row):
             self._start_month(month_start)
         elif week := self._parse_dated_week(row) or self._parse_numbered_week(row):
+            if self._is_in_week:
+                self.weeks[-1].is_last = False
             self.weeks.append(week)
             self._is_in_week = True
         elif self._is_in_week:
@@ -104,6 +112,7 @@ class WeekSplitter:
         dates = {day: parse_date(row, text, self._order) for day, text in texts.items()}
         for day, value in dates.items():
             require_weekday(row, value, day.weekday)
+        self._require_no_adjacent_day(row, has_date_form)
         self._has_full_dates = True
         return self._build_week(dates)
 
@@ -124,6 +133,9 @@ class WeekSplitter:
             cause = "dates have no year; expected a title with a month and a year above this row"
             raise row.build_error("import_month_missing", cause)
         week_start = self._find_week_start(row, self._month_start, self._days[0].weekday, numbers)
+        adjacent_dates = (week_start + timedelta(offset) for offset in (-1, len(self._days)))
+        adjacent_numbers = {str(item.day) for item in adjacent_dates}
+        self._require_no_adjacent_day(row, lambda text: text in adjacent_numbers)
         self._last_week_start = week_start
         dates = {}
         for offset, day in enumerate(self._days):
@@ -133,6 +145,13 @@ class WeekSplitter:
         week = self._build_week(dates)
         week.rows.append(replace(row, cells=remaining_cells))
         return week
+
+    def _require_no_adjacent_day(self, row: Row, is_day: Callable[[str], bool]) -> None:
+        """A day whose weekday heading is missing or mistyped would otherwise be omitted."""
+        day_indexes = {index for day in self._days for index in day.indexes}
+        other_cells = (text for index, text in row.cells.items() if index not in day_indexes)
+        if len(self._days) < 7 and any(map(is_day, other_cells)):
+            raise build_header_error(row)
 
     def _is_month_finished(self) -> bool:
         next_week_start = self._last_week_start + timedelta(weeks=1)
@@ -163,10 +182,8 @@ def _drop_blank_columns(rows: list[Row]) -> list[Row]:
     ]
 
 
-def _drop_trailer(weeks: list[Week]) -> None:
-    """End the last week at a footer, or at a blank row once it is as high as any other week."""
-    rows = weeks[-1].rows
-    max_row_count = max((len(week.rows) for week in weeks[:-1]), default=len(rows))
+def _drop_trailer(rows: list[Row], max_row_count: int) -> None:
+    """End a calendar's last week at a footer, or at a blank row after `max_row_count` rows."""
     for index, row in enumerate(rows):
         follows_blank_row = index > 0 and row.number > rows[index - 1].number + 1
         if is_footer(row) or (follows_blank_row and index >= max_row_count):
