@@ -5,7 +5,7 @@ from collections import defaultdict
 import numpy as np
 
 from evencall.domain.autofill.masks import Mask, merge_masks
-from evencall.domain.autofill.problem import Problem, SlotGroup
+from evencall.domain.autofill.problem import Problem, SlotGroup, Solution
 from evencall.domain.slots import Assignments, Slot
 from evencall.model_service.program import TOLERANCE, Expression, Indices, Program, Vector
 
@@ -13,7 +13,6 @@ from evencall.model_service.program import TOLERANCE, Expression, Indices, Progr
 class Choices:
     def __init__(self, problem: Problem, program: Program) -> None:
         self._program = program
-        # Blocks come first, so that encode_assignments prefers a block to its single slots.
         self._groups = [*problem.block_groups, *problem.single_groups.values()]
         self._block_mask = merge_masks(group.mask for group in problem.block_groups)
         self._overlaps: dict[Mask, list[tuple[SlotGroup, int]]] = {}
@@ -74,16 +73,9 @@ class Choices:
             default=None,
         )
 
-    def encode_assignments(self, assignments: Assignments) -> Vector:
-        values = np.zeros(len(self._program.upper_bounds))
-        encoded_calls = 0
-        for column in self.columns.tolist():
-            group, member_id = self._choices[column]
-            is_held = all(assignments.get(slot) == member_id for slot in group.slots)
-            if is_held and not group.mask & encoded_calls:
-                values[column] = 1
-                encoded_calls |= group.mask
-        return values
+    def encode_solution(self, solution: Solution) -> Vector:
+        columns = [column for column, choice in self._choices.items() if choice in solution.items()]
+        return self._program.build_vector(dict.fromkeys(columns, 1))
 
     def decode_assignments(self, values: Vector) -> Assignments:
         chosen = [self._choices[column] for column in self.columns[values[self.columns] > 0.5]]

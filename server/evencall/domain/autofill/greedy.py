@@ -15,17 +15,26 @@ def solve_greedy(request: SolveRequest) -> SolveResponse:
 
 
 def find_greedy_assignments(problem: Problem) -> Assignments:
-    block_slots = {slot for group in problem.block_groups for slot in group.slots}
-    groups = problem.block_groups + [
-        group for slot, group in problem.single_groups.items() if slot not in block_slots
-    ]
-    groups.sort(key=lambda group: (group.slots[0].date, len(group.member_ids)))
-    assignments = _LocalSearch(problem).find_assignments(_sort_by_priority(problem, groups))
+    groups = _list_open_groups(problem, {})
+    assignments = _LocalSearch(problem, {}).find_assignments(_sort_by_priority(problem, groups))
     if len(assignments) == len(problem.single_groups):
         return assignments
     # With very few members, filling out of date order leaves days between two full runs.
-    date_order_assignments = _LocalSearch(problem).find_assignments(groups)
-    return min(assignments, date_order_assignments, key=problem.compute_score)
+    return min(assignments, improve_assignments(problem, {}), key=problem.compute_score)
+
+
+def improve_assignments(problem: Problem, assignments: Assignments) -> Assignments:
+    """Fill the open slots of the valid `assignments` in date order, then run the local search."""
+    search = _LocalSearch(problem, assignments)
+    return search.find_assignments(_list_open_groups(problem, assignments))
+
+
+def _list_open_groups(problem: Problem, assignments: Assignments) -> list[SlotGroup]:
+    """Return open blocks and the other open slots by date, those with fewest members first."""
+    groups = [group for group in problem.block_groups if assignments.keys().isdisjoint(group.slots)]
+    covered_slots = {slot for group in groups for slot in group.slots}.union(assignments)
+    groups += [group for slot, group in problem.single_groups.items() if slot not in covered_slots]
+    return sorted(groups, key=lambda group: (group.slots[0].date, len(group.member_ids)))
 
 
 def _sort_by_priority(problem: Problem, groups: list[SlotGroup]) -> list[SlotGroup]:
@@ -47,11 +56,11 @@ def _sort_by_priority(problem: Problem, groups: list[SlotGroup]) -> list[SlotGro
 
 
 class _LocalSearch:
-    def __init__(self, problem: Problem) -> None:
+    def __init__(self, problem: Problem, initial_assignments: Assignments) -> None:
         self._problem = problem
         self._marginal_costs = MarginalCosts(problem)
-        self._calls = problem.encode_assignments({})
-        self._solution: dict[SlotGroup, str] = {}
+        self._calls = problem.encode_assignments(initial_assignments)
+        self._solution = problem.group_assignments(initial_assignments)
 
     def find_assignments(self, groups: list[SlotGroup]) -> Assignments:
         open_groups = self._fill_groups(groups)

@@ -1,7 +1,7 @@
 """Compiles a request to the choices and terms that the scorer and both solvers work on."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import date
 from itertools import chain
@@ -26,7 +26,7 @@ class SlotGroup:
 
 
 # The member id of each assigned group. The groups do not overlap.
-Solution = Mapping[SlotGroup, str]
+Solution = dict[SlotGroup, str]
 
 
 @dataclass
@@ -79,6 +79,18 @@ class Problem:
             member_id: member.fixed_calls | self.layout.encode_calls(new_slots[member_id])
             for member_id, member in self.members.items()
         }
+
+    def group_assignments(self, new_assignments: Assignments) -> Solution:
+        """Return `new_assignments` by group, with a block's group wherever one member holds it."""
+        remaining = dict(new_assignments)
+        solution = {}
+        for group in chain(self.block_groups, self.single_groups.values()):
+            member_id = remaining.get(group.slots[0])
+            if member_id and all(remaining.get(slot) == member_id for slot in group.slots):
+                solution[group] = member_id
+                for slot in group.slots:
+                    del remaining[slot]
+        return solution
 
     def compute_score(self, new_assignments: Assignments) -> Score:
         costs = self.base_costs.copy()
