@@ -48,30 +48,44 @@ class LocalDeployment:
         # For arranging data and issuing bearer tokens from the calling process.
         self.runtime = Runtime(settings, build_production_adapters(settings))
         self.api_urls = [f"http://127.0.0.1:{port}" for port in api_ports]
-        self.smtp_capture = SmtpCapture(smtp_port, create_loopback_tls_context(certificate_path))
         self.processes: dict[str, ServiceProcess] = {}
         self._log_directory = log_directory
+        self._smtp_port = smtp_port
+        self._tls_context = create_loopback_tls_context(certificate_path)
         self._environment = {
             "PATH": os.environ["PATH"],
             "PYTHONPATH": str(Path(evencall.__file__).parents[1]),
             "SSL_CERT_FILE": str(certificate_path),
             **{name.upper(): value for name, value in values.items()},
         }
-        self._add_process("model", "uvicorn evencall.model_service.main:app", model_port)
-        self._add_process("worker", "celery --app evencall.worker worker --concurrency 2")
-        self._add_process("scheduler", "evencall.scheduler")
+        self.add_process("model", "uvicorn evencall.model_service.main:app", model_port)
+        self.add_process("worker", "celery --app evencall.worker worker --concurrency 2")
+        self.add_process("scheduler", "evencall.scheduler")
         for index, port in enumerate(api_ports):
-            self._add_process(f"api_{index}", "uvicorn evencall.main:app", port)
+            self.add_process(f"api_{index}", "uvicorn evencall.main:app --ws-max-size 4096", port)
 
-    def _add_process(self, name: str, module_command: str, port: int | None = None) -> None:
+    def add_process(
+        self, name: str, module_command: str, port: int | None = None
+    ) -> ServiceProcess:
+        """Register `python -m module_command`, which runs with the deployment's variables."""
         command = [sys.executable, "-m", *module_command.split()]
         if port:
             command.append(f"--port={port}")
         log_path = self._log_directory / f"{name}.log"
         self.processes[name] = ServiceProcess(command, self._environment, log_path, port)
+        return self.processes[name]
+
+    def start_smtp_capture(self) -> None:
+        """Replace `smtp_capture`, since a stopped one cannot start again."""
+        self.smtp_capture = SmtpCapture(self._smtp_port, self._tls_context)
+        self.smtp_capture.controller.start()
+
+    def stop_smtp_capture(self) -> None:
+        if not self.smtp_capture.controller.loop.is_closed():
+            self.smtp_capture.controller.stop()
 
     def __enter__(self) -> Self:
-        self.smtp_capture.controller.start()
+        self.start_smtp_capture()
         try:
             for process in self.processes.values():
                 process.start_process()
@@ -85,5 +99,5 @@ class LocalDeployment:
     def __exit__(self, *exception_info: object) -> None:
         for process in self.processes.values():
             process.kill_process()
-        self.smtp_capture.controller.stop(no_assert=True)
+        self.stop_smtp_capture()
         self.runtime.engine.dispose()

@@ -37,19 +37,31 @@ class ServiceProcess:
     environment: Mapping[str, str]
     log_path: Path
     port: int | None = None
+    user: str | None = None
+    kill_signal: signal.Signals = signal.SIGKILL
     _process: subprocess.Popen[bytes] | None = None
 
     def start_process(self) -> None:
         with self.log_path.open("ab") as log:
             self._process = subprocess.Popen(
-                self.command, env=self.environment, stdout=log, stderr=log, start_new_session=True
+                self.command,
+                env=self.environment,
+                user=self.user,
+                stdout=log,
+                stderr=log,
+                start_new_session=True,
             )
+
+    def send_signal(self, signal_number: signal.Signals) -> None:
+        """Signal the process and its children, if it is running."""
+        if self._process is not None:
+            with suppress(ProcessLookupError):
+                os.killpg(self._process.pid, signal_number)
 
     def kill_process(self) -> None:
         """End the process and its children without letting them clean up, as in a crash."""
         if self._process is not None:
-            with suppress(ProcessLookupError):
-                os.killpg(self._process.pid, signal.SIGKILL)
+            self.send_signal(self.kill_signal)
             self._process.wait()
             self._process = None
 
