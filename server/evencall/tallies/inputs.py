@@ -9,6 +9,7 @@ from evencall.contexts import GroupContext
 from evencall.domain.dates import DateRange
 from evencall.domain.holidays import HolidayOccurrence
 from evencall.domain.tallies import TallyInputs
+from evencall.imports.accrual import apply_imported_accruals
 from evencall.members.queries import load_call_shares
 from evencall.models.member import Member
 from evencall.models.prior_holiday import PriorHoliday
@@ -41,7 +42,7 @@ def load_tally_inputs(context: GroupContext, first_year: int, last_year: int) ->
         assignments=assignments,
         holidays=holidays,
         call_shares_by_member={member_id: call_shares[member_id] for member_id in member_ids},
-        accrual_periods=dict(accrual_periods),
+        accrual_periods=apply_imported_accruals(context, accrual_periods),
         prior_holiday_years={(row.member_id, row.holiday_key): row.year for row in prior_holidays},
     )
 

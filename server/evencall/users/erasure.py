@@ -5,6 +5,7 @@ from sqlalchemy import delete, select, update
 from evencall.contexts import GroupContext, lock_group
 from evencall.events.schemas import EventType
 from evencall.groups.service import delete_group
+from evencall.imports.uploads import delete_group_uploads
 from evencall.members.ownership import find_successor, replace_owner
 from evencall.members.removal import end_membership
 from evencall.models.invite import Invite
@@ -68,6 +69,7 @@ def _erase_member_data(context: GroupContext, member: Member) -> None:
     )
     is_party = (Invite.member_id == member.id) | (Invite.inviter_member_id == member.id)
     session.execute(delete(Invite).where(Invite.group_id == group_id, is_party))
+    delete_group_uploads(context)
     context.publish_change(EventType.GROUP_CHANGED)
 
 

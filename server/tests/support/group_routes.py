@@ -2,12 +2,19 @@
 
 from dataclasses import dataclass
 
+from tests.support.import_routes import IMPORT_ROUTES
+
 ALL_ROLES = ("view_only", "schedule_editor", "member_manager", "owner")
 EDITORS = ("schedule_editor", "owner")
 MANAGERS = ("member_manager", "owner")
 OWNER = ("owner",)
 
-CONSTANT_PARAMETERS = {"month": "2027-02", "holiday_key": "christmas", "action": "accept"}
+CONSTANT_PARAMETERS = {
+    "month": "2027-02",
+    "holiday_key": "christmas",
+    "action": "accept",
+    "plan_hash": "0",
+}
 
 
 def insert_ids(value, ids):
@@ -64,6 +71,7 @@ GROUP_ROUTES = [
     GroupRoute(ALL_ROLES, "GET", "/history/{change_set_id}/changes", query={"offset": 0}),
     GroupRoute(EDITORS, "GET", "/history/{change_set_id}/undo"),
     GroupRoute(EDITORS, "POST", "/history/{change_set_id}/undo"),
+    *(GroupRoute(EDITORS, **fields) for fields in IMPORT_ROUTES),
     GroupRoute(ALL_ROLES, "GET", "/swaps"),
     GroupRoute(ALL_ROLES, "GET", "/swap-options", query=SLOT),
     GroupRoute(ALL_ROLES, "GET", "/trade-options", query={**CALL, "memberId": "{colleague_id}"}),

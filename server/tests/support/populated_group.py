@@ -9,6 +9,7 @@ from sqlalchemy import func, select
 from evencall.models.history import ChangeSet
 from evencall.models.time_off import WeekdayExclusion
 from tests.support.factories import GroupFixture
+from tests.support.import_routes import create_pending_upload
 
 MEMBER_SURNAME = "Quintanilla"
 INVITED_EMAIL = "invited.colleague@clinic.example"
@@ -20,7 +21,8 @@ def create_populated_group(owner, size=2):
     """Return the group and the ids of its rows. Each kind of row grows with `size`, at most 6."""
     group = GroupFixture(owner)
     colleagues = [group.add_signed_in_member() for _ in range(size)]
-    member_ids = [group.add_member(f"Member{index} {MEMBER_SURNAME}") for index in range(size)]
+    member_names = [f"Member{index} {MEMBER_SURNAME}" for index in range(size)]
+    member_ids = [group.add_member(name) for name in member_names]
     backup_id = group.add_position("Backup")
     assignee_ids = [group.owner_member_id, *(member.id for member in colleagues), *member_ids]
     dates = [(date(2027, 2, 1) + timedelta(offset)).isoformat() for offset in range(4 * size + 2)]
@@ -51,6 +53,7 @@ def create_populated_group(owner, size=2):
         "transfer_id": transfer["id"],
         "run_id": send_as_owner(group, "POST", "/autofill", {"month": "2027-06"})["id"],
         **request_ids,
+        **create_pending_upload(group, member_names),
     }
 
 
