@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { disconnectApi, openApp, test } from '../support/app';
-import { assignDay, createOwnedGroup, getDayCell } from '../support/calendar';
-import { addMembers, addSignedInMember } from '../support/members';
+import { getDayCell } from '../support/calendar';
+import { NEXT_YEAR } from '../support/dates';
+import { createOwnedGroup } from '../support/groups';
 
 async function saveDay(page, date, memberName) {
 	await getDayCell(page, date).tap();
@@ -12,34 +13,35 @@ async function saveDay(page, date, memberName) {
 
 /** Restarts the app without a network at 06:30 on April 1, before Ben hands off to the viewer. */
 async function restartOfflineBeforeHandOff(page) {
-	const owner = await createOwnedGroup();
-	const [benId] = await addMembers(owner.account, owner.groupId, ['Ben Lindqvist']);
-	const year = new Date().getFullYear() + 1;
-	await assignDay(owner, `${year}-03-31`, benId);
-	await assignDay(owner, `${year}-04-01`, owner.group.viewerMemberId);
-	await page.clock.install({ time: `${year}-04-01T06:30:00-05:00` });
-	await openApp(page, owner);
+	const group = await createOwnedGroup({ colleagueNames: ['Ben Lindqvist'] });
+	await group.assignDay(`${NEXT_YEAR}-03-31`, group.colleagueIds[0]);
+	await group.assignDay(`${NEXT_YEAR}-04-01`, group.memberId);
+	await page.clock.install({ time: `${NEXT_YEAR}-04-01T06:30:00-05:00` });
+	await openApp(page, group);
 	const readCache = () => page.evaluate(() => localStorage.getItem('evencall.queries') ?? '');
-	for (const expectedText of [`"month":"${year}-03"`, `"month":"${year}-04"`, '"calls"']) {
+	for (const expectedText of [
+		`"month":"${NEXT_YEAR}-03"`,
+		`"month":"${NEXT_YEAR}-04"`,
+		'"calls"',
+	]) {
 		await expect.poll(readCache).toContain(expectedText);
 	}
 	const reconnectApi = await disconnectApi(page);
 	await page.reload();
 	await expect(page.getByText('Offline', { exact: true })).toBeVisible();
-	return { reconnectApi, today: `${year}-04-01` };
+	return { reconnectApi, today: `${NEXT_YEAR}-04-01` };
 }
 
 test('a second editor sees a save live, and overwriting it tells the first', async ({
 	page,
 	browser,
 }) => {
-	const owner = await createOwnedGroup();
-	const { account, groupId } = owner;
-	const editor = await addSignedInMember(account, groupId, 'Ben Lindqvist', 'schedule_editor');
+	const group = await createOwnedGroup();
+	const editor = await group.addSignedInMember('Ben Lindqvist', 'schedule_editor');
 	const editorPage = await browser.newPage();
-	await openApp(editorPage, { account: editor.account, groupId }, '/?month=2027-03');
+	await openApp(editorPage, editor, '/?month=2027-03');
 	await expect(getDayCell(editorPage, '2027-03-10')).toBeVisible();
-	await openApp(page, owner, '/?month=2027-03');
+	await openApp(page, group, '/?month=2027-03');
 
 	await saveDay(page, '2027-03-10', 'Amara Okafor');
 	await expect(getDayCell(editorPage, '2027-03-10')).toHaveAccessibleName(/Amara Okafor/);

@@ -2,28 +2,23 @@ import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import {
-	assignDay,
-	completeMonth,
-	createOwnedGroup,
-	getDayCell,
-	getRelativeMonth,
-	swipeHorizontally,
-} from '../support/calendar';
-import { addSignedInMember, joinGroup } from '../support/members';
+import { getDayCell } from '../support/calendar';
+import { getRelativeMonth } from '../support/dates';
+import { swipeHorizontally } from '../support/gestures';
+import { createOwnedGroup } from '../support/groups';
+import { joinGroup } from '../support/members';
 
 // The status bar and the home indicator, which the browser does not have.
 const SAFE_AREA_HEIGHT = 47 + 34;
 
-async function openAsRole(page, owner, role, path) {
-	const { account } = await addSignedInMember(owner.account, owner.groupId, 'Ben Lindqvist', role);
-	await openApp(page, { account, groupId: owner.groupId }, path);
+async function openAsRole(page, group, role, path) {
+	await openApp(page, await group.addSignedInMember('Ben Lindqvist', role), path);
 }
 
 test('acceptance 5: a day of a complete month opens no sheet', async ({ page }) => {
-	const owner = await createOwnedGroup();
-	await completeMonth(owner, '2027-03');
-	await openAsRole(page, owner, 'schedule_editor', '/?month=2027-03');
+	const group = await createOwnedGroup();
+	await group.completeMonth('2027-03');
+	await openAsRole(page, group, 'schedule_editor', '/?month=2027-03');
 
 	await getDayCell(page, '2027-03-10').tap();
 
@@ -46,9 +41,9 @@ test('acceptance 12: My schedule lists the calls of both groups by site', async 
 	const account = await createAccount('Elena Petrov');
 	const sitesByDay = { 10: 'Riverside Medical Center', 12: 'Lakeview Hospital' };
 	for (const [day, site] of Object.entries(sitesByDay)) {
-		const owner = await createOwnedGroup({ site });
-		const memberId = await joinGroup(owner.account, owner.groupId, account, { isCovering: true });
-		await assignDay(owner, `${getRelativeMonth(1)}-${day}`, memberId);
+		const group = await createOwnedGroup({ site });
+		const memberId = await joinGroup(group.account, group.groupId, account, { isCovering: true });
+		await group.assignDay(`${getRelativeMonth(1)}-${day}`, memberId);
 	}
 	await openApp(page, { account });
 
@@ -80,14 +75,11 @@ test('a swipe to the left shows the next month', async ({ page }) => {
 });
 
 test('a six-week month with three positions fits between the safe areas', async ({ page }) => {
-	const owner = await createOwnedGroup({ site: 'Riverside Medical Center' });
-	for (const name of ['Backup', 'Echo']) {
-		const position = { name, startDate: '2027-05-01' };
-		await owner.account.sendRequest('POST', `/groups/${owner.groupId}/positions`, position);
-	}
+	const group = await createOwnedGroup({ site: 'Riverside Medical Center' });
+	await group.addPositions(['Backup', 'Echo'], { startDate: '2027-05-01' });
 	await page.setViewportSize({ width: 390, height: 844 - SAFE_AREA_HEIGHT });
 
-	await openApp(page, owner, '/?month=2027-05');
+	await openApp(page, group, '/?month=2027-05');
 
 	await expect(getDayCell(page, '2027-05-31')).toBeInViewport({ ratio: 0.99 });
 });

@@ -2,16 +2,11 @@ import { expect } from '@playwright/test';
 
 import { createAccount, createGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { addSignedInMember } from '../support/members';
+import { tapButton } from '../support/controls';
+import { createOwnedGroup } from '../support/groups';
 
-const tapButton = (page, name) => page.getByRole('button', { name }).last().tap();
 const getSwitcher = (page, groupName) =>
 	page.getByRole('button', { name: `${groupName}, switch group` });
-
-async function createOwnedGroup() {
-	const account = await createAccount('Ada Park');
-	return { account, groupId: (await createGroup(account)).id };
-}
 
 test('acceptance 1: a new user creates a group and is listed as its Owner', async ({ page }) => {
 	await openApp(page, { account: await createAccount('Ada Park') });
@@ -43,9 +38,9 @@ test('the switcher creates a second group and returns to the first', async ({ pa
 });
 
 test('the picker opens the Calendar on each visit', async ({ page }) => {
-	const owner = await createOwnedGroup();
-	await createGroup(owner.account, { name: 'Neurology' });
-	await openApp(page, owner);
+	const group = await createOwnedGroup();
+	await createGroup(group.account, { name: 'Neurology' });
+	await openApp(page, group);
 
 	for (const groupName of ['Neurology', 'Cardiology', 'Cardiology']) {
 		await page.getByRole('tab', { name: 'More' }).tap();
@@ -103,12 +98,11 @@ test('deleting a group returns the Owner to the picker', async ({ page }) => {
 });
 
 test('deleting a group returns a member’s open app to the picker', async ({ page }) => {
-	const { account, groupId } = await createOwnedGroup();
-	const member = await addSignedInMember(account, groupId, 'Ben Lindqvist');
-	await openApp(page, { account: member.account, groupId });
+	const group = await createOwnedGroup();
+	await openApp(page, await group.addSignedInMember('Ben Lindqvist'));
 	await expect(getSwitcher(page, 'Cardiology')).toBeVisible();
 
-	await account.sendRequest('DELETE', `/groups/${groupId}`);
+	await group.sendRequest('DELETE', '');
 
 	await expect(page.getByText('Create or join a group')).toBeVisible();
 });

@@ -2,27 +2,17 @@ import { expect } from '@playwright/test';
 
 import { createAccount, generateEmail } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import {
-	createOwnerWithGroup,
-	selectRowAction,
-	sendInvite,
-	waitForInviteLink,
-} from '../support/members';
-
-const CONTINUE_BUTTON = { name: 'Continue with Microsoft organization account' };
-
-async function signInThroughApp(page, email) {
-	await page.getByRole('button', CONTINUE_BUTTON).tap();
-	await page.getByLabel('Any other address').fill(email);
-	await page.getByRole('button', { name: 'Sign in' }).tap();
-}
+import { selectRowAction } from '../support/controls';
+import { createOwnedGroup } from '../support/groups';
+import { sendInvite, waitForInviteLink } from '../support/members';
+import { getContinueButton, signInThroughApp } from '../support/signIn';
 
 test('acceptance 7: an invite creates the membership with its role, once', async ({
 	page,
 	browser,
 }) => {
 	const email = generateEmail('Felix Tran');
-	await openApp(page, await createOwnerWithGroup(), '/more/members');
+	await openApp(page, await createOwnedGroup(), '/more/members');
 	await page.getByRole('button', { name: 'Invite by e-mail' }).tap();
 	await page.getByLabel('E-mail addresses').fill(email);
 	await page.getByRole('radio', { name: 'Schedule Editor' }).tap();
@@ -46,10 +36,10 @@ test('acceptance 7: an invite creates the membership with its role, once', async
 });
 
 test('an invite opens after a restart during sign-in', async ({ page }) => {
-	const { account, groupId } = await createOwnerWithGroup();
+	const { account, groupId } = await createOwnedGroup();
 	const email = generateEmail('Felix Tran');
 	await page.goto(`/invites/${await sendInvite(account, groupId, email)}`);
-	await expect(page.getByRole('button', CONTINUE_BUTTON)).toBeVisible();
+	await expect(getContinueButton(page)).toBeVisible();
 
 	await page.goto('/');
 	await signInThroughApp(page, email);
@@ -58,7 +48,7 @@ test('an invite opens after a restart during sign-in', async ({ page }) => {
 });
 
 test('a user with another address switches account and returns to the invite', async ({ page }) => {
-	const { account, groupId } = await createOwnerWithGroup();
+	const { account, groupId } = await createOwnedGroup();
 	const email = generateEmail('Felix Tran');
 	const token = await sendInvite(account, groupId, email);
 	await openApp(page, { account: await createAccount('Ada Park') }, `/invites/${token}`);
@@ -71,10 +61,10 @@ test('a user with another address switches account and returns to the invite', a
 });
 
 test('the link of a revoked invite stops working', async ({ page }) => {
-	const owner = await createOwnerWithGroup();
+	const group = await createOwnedGroup();
 	const email = generateEmail('Felix Tran');
-	await sendInvite(owner.account, owner.groupId, email);
-	await openApp(page, owner, '/more/members');
+	await sendInvite(group.account, group.groupId, email);
+	await openApp(page, group, '/more/members');
 
 	await selectRowAction(page, email, 'Revoke invite');
 	await page.getByRole('button', { name: 'Revoke', exact: true }).tap();

@@ -1,16 +1,16 @@
 import { expect } from '@playwright/test';
 
 import { openApp, test } from '../support/app';
-import { addSignedInMember, createOwnerWithGroup, selectRowAction } from '../support/members';
+import { selectRowAction } from '../support/controls';
+import { createOwnedGroup } from '../support/groups';
 
 async function createGroupWithColleague() {
-	const owner = await createOwnerWithGroup();
-	const colleague = await addSignedInMember(owner.account, owner.groupId, 'Ben Lindqvist');
-	return { owner, colleague: { ...colleague, groupId: owner.groupId } };
+	const owner = await createOwnedGroup();
+	return { owner, colleague: await owner.addSignedInMember('Ben Lindqvist') };
 }
 
 test('the Owner adds a pasted list of colleagues', async ({ page }) => {
-	await openApp(page, await createOwnerWithGroup(), '/more/members');
+	await openApp(page, await createOwnedGroup(), '/more/members');
 
 	await page.getByRole('button', { name: 'Add by name' }).tap();
 	await page.getByLabel('Names').fill('Ben Lindqvist\nCarmen Ruiz\nDev Mehta');
@@ -31,7 +31,7 @@ test('the Owner changes a role', async ({ page }) => {
 });
 
 test('a new call share leaves earlier dates unchanged', async ({ page }) => {
-	await openApp(page, await createOwnerWithGroup(), '/more/members');
+	await openApp(page, await createOwnedGroup(), '/more/members');
 
 	await selectRowAction(page, 'Amara Okafor', 'Call share');
 	await page.getByRole('button', { name: 'Change share from a date' }).tap();
@@ -76,7 +76,7 @@ test('the Owner transfers the group in two steps', async ({ page }) => {
 });
 
 test('a deletion request can be cancelled after a restart', async ({ page }) => {
-	await openApp(page, await createOwnerWithGroup(), '/more/settings');
+	await openApp(page, await createOwnedGroup(), '/more/settings');
 	await page.getByRole('button', { name: 'Request data deletion' }).tap();
 	await page.getByRole('button', { name: 'Request deletion' }).tap();
 	await expect(page.getByText('Deletion requested')).toBeVisible();

@@ -1,24 +1,21 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { openApp, test } from '../support/app';
-import { addSignedInMember } from '../support/members';
+import { createOwnedGroup } from '../support/groups';
 import { postMessage, sendMessageFromApp } from '../support/messages';
 
 let owner;
-let groupId;
 
 test.beforeEach(async () => {
-	owner = await createAccount('Amara Okafor');
-	groupId = (await createGroup(owner)).id;
+	owner = await createOwnedGroup();
 });
 
 test('two members exchange messages live', async ({ browser, page }) => {
-	const { account } = await addSignedInMember(owner, groupId, 'Ben Lindqvist');
+	const colleague = await owner.addSignedInMember('Ben Lindqvist');
 	const colleaguePage = await browser.newPage();
-	await openApp(page, { account: owner, groupId }, '/messages');
-	await openApp(colleaguePage, { account, groupId }, '/messages');
+	await openApp(page, owner, '/messages');
+	await openApp(colleaguePage, colleague, '/messages');
 	await expect(colleaguePage.getByText('No messages yet')).toBeVisible();
 
 	await sendMessageFromApp(page, 'Who has Friday?');
@@ -30,21 +27,23 @@ test('two members exchange messages live', async ({ browser, page }) => {
 });
 
 test('the badge counts messages until the thread is opened', async ({ page }) => {
-	const { account } = await addSignedInMember(owner, groupId, 'Ben Lindqvist');
-	await openApp(page, { account, groupId }, '/more');
+	const colleague = await owner.addSignedInMember('Ben Lindqvist');
+	await openApp(page, colleague, '/more');
 	await expect(page.getByRole('tab', { name: 'Messages' })).toBeVisible();
-	await postMessage(owner, groupId, 'Who has Friday?');
+	await postMessage(owner, 'Who has Friday?');
 
 	await page.getByRole('tab', { name: 'Messages, 1 new' }).tap();
 
 	await expect
-		.poll(() => account.sendRequest('GET', `/groups/${groupId}/messages/unread-count`))
+		.poll(() =>
+			colleague.account.sendRequest('GET', `/groups/${owner.groupId}/messages/unread-count`),
+		)
 		.toEqual({ unreadCount: 0 });
 });
 
 test('a message whose response is lost appears once', async ({ page }) => {
-	await openApp(page, { account: owner, groupId }, '/messages');
-	await page.route(`${API_URL}/groups/${groupId}/messages`, async (route) => {
+	await openApp(page, owner, '/messages');
+	await page.route(`${API_URL}/groups/${owner.groupId}/messages`, async (route) => {
 		if (route.request().method() !== 'POST') {
 			return route.continue();
 		}
@@ -60,9 +59,9 @@ test('a message whose response is lost appears once', async ({ page }) => {
 
 test('scrolling back loads earlier messages', async ({ page }) => {
 	for (let index = 1; index <= 55; index += 1) {
-		await postMessage(owner, groupId, `Update ${index}`);
+		await postMessage(owner, `Update ${index}`);
 	}
-	await openApp(page, { account: owner, groupId }, '/messages');
+	await openApp(page, owner, '/messages');
 
 	await expect(async () => {
 		await page.getByRole('article').last().scrollIntoViewIfNeeded();

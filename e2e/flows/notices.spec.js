@@ -1,21 +1,20 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup } from '../support/accounts';
+import { createGroup } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { openApp, test } from '../support/app';
-import { addSignedInMember } from '../support/members';
+import { NEXT_YEAR } from '../support/dates';
+import { createOwnedGroup } from '../support/groups';
 import { postMessage } from '../support/messages';
-
-const NEXT_YEAR = new Date().getFullYear() + 1;
+import { getContinueButton } from '../support/signIn';
 
 let owner;
 let account;
 let groupId;
 
 test.beforeEach(async () => {
-	owner = await createAccount('Amara Okafor');
-	groupId = (await createGroup(owner)).id;
-	({ account } = await addSignedInMember(owner, groupId, 'Ben Lindqvist'));
+	owner = await createOwnedGroup();
+	({ account, groupId } = await owner.addSignedInMember('Ben Lindqvist'));
 });
 
 async function openRegisteredApp(page, selectedGroupId, path) {
@@ -27,8 +26,7 @@ async function openRegisteredApp(page, selectedGroupId, path) {
 const setLaunchNotice = (page, notice) =>
 	page.addInitScript((launchNotice) => Object.assign(window, { launchNotice }), notice);
 
-const completeMarch = () =>
-	owner.sendRequest('POST', `/groups/${groupId}/months/${NEXT_YEAR}-03/complete`);
+const completeMarch = () => owner.completeMonth(`${NEXT_YEAR}-03`);
 
 const listNoticeTexts = (page) =>
 	page.evaluate(() => window.pushService?.presentedNotices.map(({ title, body }) => [title, body]));
@@ -92,7 +90,7 @@ test('a switch in Settings stops its notices', async ({ page }) => {
 	await save;
 
 	await completeMarch();
-	await postMessage(owner, groupId, 'March is done.');
+	await postMessage(owner, 'March is done.');
 
 	await expect.poll(() => listNoticeTexts(page)).toEqual([['Cardiology', 'New message']]);
 });
@@ -103,6 +101,6 @@ test('Sign out revokes the bearer token', async ({ page }) => {
 	await page.getByRole('button', { name: 'Sign out' }).tap();
 	await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
 
-	await expect(page.getByRole('button', { name: /Continue with Microsoft/ })).toBeVisible();
+	await expect(getContinueButton(page)).toBeVisible();
 	await expect(account.sendRequest('GET', '/me/notices')).rejects.toThrow('status=401');
 });

@@ -1,19 +1,18 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { dragWeekday } from '../support/preferences';
+import { dragWeekday } from '../support/gestures';
+import { createOwnedGroup } from '../support/groups';
 
 async function openPreferences(page) {
-	const account = await createAccount('Amara Okafor');
-	const group = await createGroup(account);
-	await openApp(page, { account, groupId: group.id }, '/more');
+	const group = await createOwnedGroup();
+	await openApp(page, group, '/more');
 	await page.getByRole('button', { name: 'Preferences' }).tap();
-	return { account, group };
+	return group;
 }
 
 test('dragging a weekday to the top saves it as the first choice', async ({ page }) => {
-	const { account, group } = await openPreferences(page);
+	const group = await openPreferences(page);
 
 	const releaseDrag = await dragWeekday(page, 'Thursday', 'Monday');
 	await expect(page.getByRole('button', { name: 'Thursday, choice 1 of 7' })).toBeVisible();
@@ -21,7 +20,7 @@ test('dragging a weekday to the top saves it as the first choice', async ({ page
 	await page.getByRole('button', { name: 'Save' }).tap();
 
 	await expect(page.getByText('Preferences saved')).toBeVisible();
-	const { members } = await account.sendRequest('GET', `/groups/${group.id}`);
+	const { members } = await group.sendRequest('GET', '');
 	expect(members[0].weekdayRank).toEqual([2, 3, 4, 1, 5, 6, 7]);
 });
 

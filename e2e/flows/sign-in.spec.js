@@ -2,14 +2,11 @@ import { expect } from '@playwright/test';
 
 import { createAccount, generateEmail } from '../support/accounts';
 import { openApp, test } from '../support/app';
-
-const CONTINUE_BUTTON = { name: 'Continue with Microsoft organization account' };
+import { getContinueButton, signInThroughApp } from '../support/signIn';
 
 test('a new user stays signed in after the app restarts', async ({ page }) => {
 	await page.goto('/');
-	await page.getByRole('button', CONTINUE_BUTTON).tap();
-	await page.getByLabel('Any other address').fill(generateEmail('Ada Park'));
-	await page.getByRole('button', { name: 'Sign in' }).tap();
+	await signInThroughApp(page, generateEmail('Ada Park'));
 	await expect(page.getByText('Create or join a group')).toBeVisible();
 
 	await page.reload();
@@ -19,7 +16,7 @@ test('a new user stays signed in after the app restarts', async ({ page }) => {
 
 test('a failed sign-in shows its cause and a retry button', async ({ page }) => {
 	await page.goto('/');
-	await page.getByRole('button', CONTINUE_BUTTON).tap();
+	await getContinueButton(page).tap();
 	await page.getByRole('button', { name: 'Needs admin consent' }).tap();
 
 	await expect(page.getByText('Your IT department needs to approve Evencall')).toBeVisible();

@@ -1,22 +1,15 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { addMembers } from '../support/members';
-import { CURRENT_YEAR } from '../support/timeOff';
+import { CURRENT_YEAR } from '../support/dates';
+import { createOwnedGroup } from '../support/groups';
 
 test.beforeEach(async ({ page }) => {
-	const account = await createAccount('Amara Okafor');
-	const { id: groupId, positions } = await createGroup(account);
-	const [memberId] = await addMembers(account, groupId, ['Felix Tran']);
+	const group = await createOwnedGroup({ colleagueNames: ['Felix Tran'] });
 	for (const day of ['01', '08', '15']) {
-		await account.sendRequest('PUT', `/groups/${groupId}/assignments`, {
-			positionId: positions[0].id,
-			date: `${CURRENT_YEAR}-03-${day}`,
-			memberId,
-		});
+		await group.assignDay(`${CURRENT_YEAR}-03-${day}`, group.colleagueIds[0]);
 	}
-	await openApp(page, { account, groupId }, '/tallies');
+	await openApp(page, group, '/tallies');
 });
 
 test('a row above fair share opens the detail of its member', async ({ page }) => {

@@ -1,20 +1,19 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { addSignedInMember } from '../support/members';
-import { NEXT_YEAR, pickNextMonthDays } from '../support/timeOff';
+import { pickNextMonthDays, selectRowAction } from '../support/controls';
+import { NEXT_YEAR } from '../support/dates';
+import { createOwnedGroup } from '../support/groups';
 
 async function createGroupWithRequester() {
-	const owner = await createAccount('Amara Okafor');
-	const group = await createGroup(owner);
-	const requester = await addSignedInMember(owner, group.id, 'Dev Mehta');
-	return { owner, group, requester, path: `/groups/${group.id}/time-off` };
+	const group = await createOwnedGroup();
+	const requester = await group.addSignedInMember('Dev Mehta');
+	return { group, requester, path: `/groups/${group.groupId}/time-off` };
 }
 
 test('a View Only member requests time off through the date picker', async ({ page }) => {
-	const { owner, group, requester, path } = await createGroupWithRequester();
-	await openApp(page, { account: requester.account, groupId: group.id }, '/more/time-off');
+	const { group, requester } = await createGroupWithRequester();
+	await openApp(page, requester, '/more/time-off');
 
 	await page.getByRole('button', { name: 'Request time out' }).tap();
 	await page.getByRole('radio', { name: 'CME' }).tap();
@@ -23,7 +22,7 @@ test('a View Only member requests time off through the date picker', async ({ pa
 	await page.getByRole('button', { name: 'Save' }).tap();
 
 	await expect(page.getByText('Waiting for approval')).toBeVisible();
-	const { entries } = await owner.sendRequest('GET', path);
+	const { entries } = await group.sendRequest('GET', '/time-off');
 	expect(entries).toMatchObject([
 		{
 			startDate: expect.stringMatching(/-10$/),
@@ -36,18 +35,14 @@ test('a View Only member requests time off through the date picker', async ({ pa
 });
 
 test('an editor approves a request that covers a call', async ({ page }) => {
-	const { owner, group, requester, path } = await createGroupWithRequester();
-	await owner.sendRequest('PUT', `/groups/${group.id}/assignments`, {
-		positionId: group.positions[0].id,
-		date: `${NEXT_YEAR}-03-12`,
-		memberId: requester.memberId,
-	});
+	const { group, requester, path } = await createGroupWithRequester();
+	await group.assignDay(`${NEXT_YEAR}-03-12`, requester.memberId);
 	await requester.account.sendRequest('POST', path, {
 		startDate: `${NEXT_YEAR}-03-10`,
 		endDate: `${NEXT_YEAR}-03-14`,
 		type: 'vacation',
 	});
-	await openApp(page, { account: owner, groupId: group.id }, '/more');
+	await openApp(page, group, '/more');
 
 	await page.getByRole('button', { name: /Time Out\s*1 waiting/ }).tap();
 	await expect(page.getByText('Still on call Mar 12')).toBeVisible();
@@ -63,20 +58,17 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
 		test.use({ timezoneId });
 
 		test('editing an entry opens its month and saves the tapped date', async ({ page }) => {
-			const account = await createAccount('Amara Okafor');
-			const { id: groupId } = await createGroup(account);
-			const path = `/groups/${groupId}/time-off`;
+			const group = await createOwnedGroup();
 			const date = `${NEXT_YEAR}-03-01`;
-			await account.sendRequest('POST', path, { startDate: date, endDate: date, type: 'out' });
-			await openApp(page, { account, groupId }, '/more/time-off');
+			await group.sendRequest('POST', '/time-off', { startDate: date, endDate: date, type: 'out' });
+			await openApp(page, group, '/more/time-off');
 
-			await page.getByRole('button', { name: 'Actions for Amara Okafor' }).tap();
-			await page.getByRole('button', { name: 'Edit' }).tap();
+			await selectRowAction(page, 'Amara Okafor', 'Edit');
 			await page.getByRole('checkbox', { name: `March 28, ${NEXT_YEAR}` }).tap();
 			await page.getByRole('button', { name: 'Save' }).tap();
 
 			await expect(page.getByText(/^Mar 28.* · Out · 1 day/)).toBeVisible();
-			const { entries } = await account.sendRequest('GET', path);
+			const { entries } = await group.sendRequest('GET', '/time-off');
 			expect(entries).toMatchObject([{ startDate: `${NEXT_YEAR}-03-28` }]);
 		});
 	});

@@ -2,48 +2,34 @@ import { expect } from '@playwright/test';
 
 import { createAccount, signInToSeededGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { assignDay, createOwnedGroup, getDayCell } from '../support/calendar';
-import { addMembers } from '../support/members';
+import { getDayCell } from '../support/calendar';
+import { createOwnedGroup } from '../support/groups';
+import {
+	DEPARTMENT_NAMES,
+	LONG_GROUP_NAME,
+	POSITION_NAMES,
+	PRACTICE_NAMES,
+} from '../support/names';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
 // Has six weeks and Memorial Day.
 const MONTH = '2027-05';
-const PRACTICE_NAMES = ['Ben Lindqvist', 'Carmen Ruiz', 'Dev Mehta', 'Elena Petrov', 'Felix Tran'];
-const DEPARTMENT_NAMES = [
-	'Maximiliana Alexandrovna Wolfeschlegelsteinhausen-Montgomery',
-	'Maya Wolfe',
-	'Mark Womack',
-	...Array.from({ length: 36 }, (_, index) => `Resident Number${index + 1}`),
-];
-const DEPARTMENT_POSITIONS = [
-	'Backup',
-	'Interventional',
-	'Electrophysiology',
-	'Echo',
-	'Transplant',
-];
 
 /** Opens MONTH at noon on the 11th, filled in rotation with one open day and one vacation. */
-async function openFilledMonth(page, { names, positionNames = [], rules = {}, groupFields }) {
-	const owner = await createOwnedGroup({ site: 'Riverside Medical Center', ...groupFields });
-	const sendGroupRequest = (method, path, body) =>
-		owner.account.sendRequest(method, `/groups/${owner.groupId}${path}`, body);
-	await addMembers(owner.account, owner.groupId, names);
-	await sendGroupRequest('PUT', '/rules', rules);
-	for (const name of positionNames) {
-		await sendGroupRequest('POST', '/positions', { name, startDate: `${MONTH}-01` });
-	}
-	const { members, positions } = await sendGroupRequest('GET', '');
-	const { days } = await sendGroupRequest('GET', `/assignments?month=${MONTH}`);
+async function openFilledMonth(page, { positionNames = [], rules = {}, ...groupOptions }) {
+	const group = await createOwnedGroup({ site: 'Riverside Medical Center', ...groupOptions });
+	await group.sendRequest('PUT', '/rules', rules);
+	await group.addPositions(positionNames, { startDate: `${MONTH}-01` });
+	const { members, positions } = await group.sendRequest('GET', '');
+	const { days } = await group.sendRequest('GET', `/assignments?month=${MONTH}`);
 	for (const [dayIndex, { date }] of days.filter((day) => day.date !== `${MONTH}-18`).entries()) {
 		for (const [positionIndex, { id }] of positions.entries()) {
-			await assignDay(owner, date, members[(dayIndex + positionIndex * 3) % members.length].id, id);
+			await group.assignDay(date, members[(dayIndex + positionIndex * 3) % members.length].id, id);
 		}
 	}
-	const vacation = { startDate: `${MONTH}-12`, endDate: `${MONTH}-16`, type: 'vacation' };
-	await sendGroupRequest('POST', '/time-off', { memberId: members[1].id, ...vacation });
+	await group.addVacation(members[1].id, `${MONTH}-12`, `${MONTH}-16`);
 	await page.clock.install({ time: `${MONTH}-11T12:00:00-05:00` });
-	await openApp(page, owner);
+	await openApp(page, group);
 	await expect(getDayCell(page, `${MONTH}-31`)).toBeVisible();
 }
 
@@ -61,7 +47,7 @@ async function captureDaySheet(page, date, name) {
 }
 
 test('Calendar of a practice', async ({ page }) => {
-	await openFilledMonth(page, { names: PRACTICE_NAMES });
+	await openFilledMonth(page, { colleagueNames: PRACTICE_NAMES });
 	await captureScreen(page, 'calendar');
 	await captureDaySheet(page, `${MONTH}-13`, 'day-sheet');
 	await page.getByRole('button', { name: 'Mark complete' }).tap();
@@ -72,10 +58,10 @@ test('Calendar of a practice', async ({ page }) => {
 
 test('Calendar of a department', async ({ page }) => {
 	await openFilledMonth(page, {
-		names: DEPARTMENT_NAMES,
-		positionNames: DEPARTMENT_POSITIONS,
+		colleagueNames: DEPARTMENT_NAMES,
+		positionNames: POSITION_NAMES,
 		rules: { weekendBlock: 'saturday_to_sunday' },
-		groupFields: { name: 'Department of Cardiovascular Medicine and Thoracic Surgery' },
+		name: LONG_GROUP_NAME,
 	});
 	await captureScreen(page, 'calendar-department');
 	await captureDaySheet(page, `${MONTH}-22`, 'day-sheet-department');
@@ -83,7 +69,7 @@ test('Calendar of a department', async ({ page }) => {
 });
 
 test('Calendar with two positions', async ({ page }) => {
-	await openFilledMonth(page, { names: PRACTICE_NAMES, positionNames: ['Backup'] });
+	await openFilledMonth(page, { colleagueNames: PRACTICE_NAMES, positionNames: ['Backup'] });
 	await captureScreen(page, 'calendar-two-positions');
 });
 

@@ -2,12 +2,10 @@ import { expect } from '@playwright/test';
 
 import { createAccount, createGroup, signInToSeededGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { addMembers } from '../support/members';
+import { tapButton } from '../support/controls';
+import { createOwnedGroup } from '../support/groups';
+import { DEPARTMENT_NAMES, LONG_GROUP_NAME, POSITION_NAMES } from '../support/names';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
-
-const LONG_NAME = 'Pediatric Interventional Cardiology and Electrophysiology II';
-
-const tapButton = (page, name) => page.getByRole('button', { name }).last().tap();
 
 async function captureDialog(page, buttonName, screenshotName, closeLabel = 'Close') {
 	await tapButton(page, buttonName);
@@ -25,10 +23,13 @@ test('Group Picker', async ({ page }) => {
 test('group switcher', async ({ page }) => {
 	const account = await createAccount('Ada Park');
 	await createGroup(account);
-	const group = await createGroup(account, { name: LONG_NAME, site: 'Riverside Medical Center' });
+	const group = await createGroup(account, {
+		name: LONG_GROUP_NAME,
+		site: 'Riverside Medical Center',
+	});
 	await openApp(page, { account, groupId: group.id });
 	await tapButton(page, 'switch group');
-	await expect(page.getByRole('radio', { name: LONG_NAME })).toBeChecked();
+	await expect(page.getByRole('radio', { name: LONG_GROUP_NAME })).toBeChecked();
 	await captureScreen(page, 'group-switcher');
 });
 
@@ -62,16 +63,11 @@ test('Group settings', async ({ page }) => {
 });
 
 test('Group settings with six positions and 40 members', async ({ page }) => {
-	const account = await createAccount('Ada Park');
-	const { id: groupId } = await createGroup(account, { name: LONG_NAME });
-	const names = Array.from({ length: 38 }, (_, index) => `Alex Patel${index}`);
-	const memberIds = await addMembers(account, groupId, [LONG_NAME, ...names]);
-	for (const name of ['Backup', 'STEMI', 'Advanced heart failure B', 'Echo', 'Clinic']) {
-		const body = { name, isPublic: false, eligibleMemberIds: memberIds.slice(0, 3) };
-		await account.sendRequest('POST', `/groups/${groupId}/positions`, body);
-	}
-	await openApp(page, { account, groupId }, '/more/group-settings');
-	await expect(page.getByText('STEMI')).toBeVisible();
+	const group = await createOwnedGroup({ name: LONG_GROUP_NAME, colleagueNames: DEPARTMENT_NAMES });
+	const eligibleMemberIds = group.colleagueIds.slice(0, 3);
+	await group.addPositions(POSITION_NAMES, { isPublic: false, eligibleMemberIds });
+	await openApp(page, group, '/more/group-settings');
+	await expect(page.getByText('Transplant')).toBeVisible();
 	await captureScreen(page, 'group-settings-six-positions');
 	await tapButton(page, /^Backup/);
 	await captureScreen(page, 'edit-position');

@@ -1,25 +1,24 @@
 import { expect } from '@playwright/test';
 
-import { getMonthOfDate } from '../../lib/dates';
 import { openApp, test } from '../support/app';
-import { applyAutofill } from '../support/history';
+import { getRelativeMonth } from '../support/dates';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
-import { createSwapGroup, getDateFromToday } from '../support/swaps';
+import { createSwapGroup } from '../support/swaps';
 
 test('History', async ({ page }) => {
 	const group = await createSwapGroup();
-	const { groupId, owner, ben } = group;
-	const month = getMonthOfDate(getDateFromToday(40));
-	await openApp(page, { ...owner, groupId }, '/more/history');
+	const { ben } = group;
+	const month = getRelativeMonth(2);
+	await openApp(page, group, '/more/history');
 	await expect(page.getByText('No changes yet')).toBeVisible();
 	await captureScreen(page, 'history-empty');
 
-	await applyAutofill(group, month);
-	await group.assignDay(`${month}-10`, ben);
-	await group.assignDay(`${month}-20`, owner);
+	await group.applyAutofill(month);
+	await group.assignDay(`${month}-10`, ben.memberId);
+	await group.assignDay(`${month}-20`, group.memberId);
 	await group.sendOwnerRequest('POST', `/months/${month}/complete`);
-	const swap = await group.createSwap(ben, `${month}-10`, owner, `${month}-20`);
-	await group.decideSwap(owner, swap, 'accept');
+	const swap = await group.createSwap(ben, `${month}-10`, group.owner, `${month}-20`);
+	await group.decideSwap(group.owner, swap, 'accept');
 	await group.sendOwnerRequest('POST', `/months/${month}/unlock`);
 	await expect(page.getByText(/\d unlocked$/)).toBeVisible();
 	await captureScreen(page, 'history');

@@ -3,15 +3,18 @@ import { expect } from '@playwright/test';
 import { createAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { openApp, test } from '../support/app';
-import { addMembers, createOwnerWithGroup, sendInvite } from '../support/members';
+import { createOwnedGroup } from '../support/groups';
+import { sendInvite } from '../support/members';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
 async function createInvite() {
-	const owner = await createOwnerWithGroup({ site: 'Riverside Medical Center' });
+	const group = await createOwnedGroup({
+		site: 'Riverside Medical Center',
+		colleagueNames: ['Felix Tran'],
+	});
 	const account = await createAccount('Felix Tran');
-	const [memberId] = await addMembers(owner.account, owner.groupId, ['Felix Tran']);
-	const fields = { role: 'schedule_editor', memberId };
-	const token = await sendInvite(owner.account, owner.groupId, account.email, fields);
+	const fields = { role: 'schedule_editor', memberId: group.colleagueIds[0] };
+	const token = await sendInvite(group.account, group.groupId, account.email, fields);
 	return { account, path: `/invites/${token}` };
 }
 

@@ -3,16 +3,11 @@ import { expect } from '@playwright/test';
 import { signInToSeededGroup } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { openApp, test } from '../support/app';
-import {
-	addMembers,
-	addSignedInMember,
-	createOwnerWithGroup,
-	selectRowAction,
-} from '../support/members';
+import { selectRowAction } from '../support/controls';
+import { NEXT_YEAR } from '../support/dates';
+import { createOwnedGroup } from '../support/groups';
+import { DEPARTMENT_NAMES } from '../support/names';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
-
-const NEXT_YEAR = new Date().getFullYear() + 1;
-const LONG_NAME = 'Maria-Guadalupe Featherstonehaugh-Wolfeschlegelstein, MD PhD';
 
 /** The development mailer never fails, so the response is changed to show a failed send. */
 async function markLastInviteFailed(route) {
@@ -24,40 +19,38 @@ async function markLastInviteFailed(route) {
 
 /** Returns the Owner and Ben Lindqvist, who has calls in a complete and in a draft month. */
 async function createGroupWithCalls() {
-	const owner = await createOwnerWithGroup();
-	const { account, groupId, positionId } = owner;
-	const colleague = await addSignedInMember(account, groupId, 'Ben Lindqvist', 'schedule_editor');
+	const owner = await createOwnedGroup();
+	const colleague = await owner.addSignedInMember('Ben Lindqvist', 'schedule_editor');
 	for (const day of ['02-03', '02-11', '03-02', '03-09', '03-14', '03-21', '03-30']) {
-		const body = { positionId, date: `${NEXT_YEAR}-${day}`, memberId: colleague.memberId };
-		await account.sendRequest('PUT', `/groups/${groupId}/assignments`, body);
+		await owner.assignDay(`${NEXT_YEAR}-${day}`, colleague.memberId);
 	}
-	await account.sendRequest('POST', `/groups/${groupId}/months/${NEXT_YEAR}-02/complete`);
-	return { owner, colleague: { ...colleague, groupId } };
+	await owner.completeMonth(`${NEXT_YEAR}-02`);
+	return { owner, colleague };
 }
 
 test('Members', async ({ page }) => {
-	const { account, groupId } = await createOwnerWithGroup();
-	await addSignedInMember(account, groupId, 'Ben Lindqvist', 'schedule_editor');
-	await addSignedInMember(account, groupId, 'Carmen Ruiz', 'member_manager');
-	await account.sendRequest('POST', `/groups/${groupId}/members`, {
+	const group = await createOwnedGroup();
+	await group.addSignedInMember('Ben Lindqvist', 'schedule_editor');
+	await group.addSignedInMember('Carmen Ruiz', 'member_manager');
+	await group.sendRequest('POST', '/members', {
 		members: [
 			{ displayName: 'Dev Mehta', callSharePercent: 50 },
 			{ displayName: 'Elena Petrov', isCovering: true },
 			{ displayName: 'Felix Tran', callStartDate: `${NEXT_YEAR}-07-01` },
 		],
 	});
-	await account.sendRequest('POST', `/groups/${groupId}/invites`, {
+	await group.sendRequest('POST', '/invites', {
 		emails: ['f.tran@example.org', 'office@example.org'],
 	});
-	await page.route(`${API_URL}/groups/${groupId}/invites`, markLastInviteFailed);
-	await openApp(page, { account, groupId }, '/more/members');
+	await page.route(`${API_URL}/groups/${group.groupId}/invites`, markLastInviteFailed);
+	await openApp(page, group, '/more/members');
 	await expect(page.getByText('Expires in 7 days')).toBeVisible();
 	await captureScreen(page, 'members');
 	await captureLoadStates(page, 'members', /\/members$/);
 });
 
 test('Members of a new group, and Add colleagues', async ({ page }) => {
-	await openApp(page, await createOwnerWithGroup(), '/more/members');
+	await openApp(page, await createOwnedGroup(), '/more/members');
 	await expect(page.getByText('Who shares call with you?')).toBeVisible();
 	await captureScreen(page, 'members-empty');
 	await page.getByRole('button', { name: 'Add by name' }).tap();
@@ -66,12 +59,11 @@ test('Members of a new group, and Add colleagues', async ({ page }) => {
 });
 
 test('Members of a large department, and Invite', async ({ page }) => {
-	const owner = await createOwnerWithGroup();
-	const numberedNames = Array.from({ length: 35 }, (_, index) => `Resident ${index + 1}`);
-	const clashingNames = ['Mara Wommack', 'Mark Wombwell', 'Max Womersley'];
-	const names = [LONG_NAME, ...clashingNames, ...numberedNames];
-	await addMembers(owner.account, owner.groupId, names);
-	await openApp(page, owner, '/more/members');
+	await openApp(
+		page,
+		await createOwnedGroup({ colleagueNames: DEPARTMENT_NAMES }),
+		'/more/members',
+	);
 	await expect(page.getByText('40 members')).toBeVisible();
 	await captureScreen(page, 'members-large');
 	await page.getByRole('button', { name: 'Add colleagues' }).tap();
@@ -96,7 +88,7 @@ test('Member menu and sheets', async ({ page }) => {
 });
 
 test('Call shares', async ({ page }) => {
-	await openApp(page, await createOwnerWithGroup(), '/more/members');
+	await openApp(page, await createOwnedGroup(), '/more/members');
 	await selectRowAction(page, 'Amara Okafor', 'Call share');
 	await page.getByRole('button', { name: 'Add a leave' }).tap();
 	for (const [name, day] of [

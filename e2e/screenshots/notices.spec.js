@@ -1,13 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup, signInToSeededGroup } from '../support/accounts';
+import { createAccount, signInToSeededGroup } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { openApp, test } from '../support/app';
-import { addSignedInMember } from '../support/members';
+import { createOwnedGroup } from '../support/groups';
 import { postMessage, sendMessageFromApp } from '../support/messages';
+import { LONG_GROUP_NAME, LONG_NAME } from '../support/names';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
-
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen Featherstonehaugh Smyth';
 
 test('Messages', async ({ page }) => {
 	await openApp(page, await signInToSeededGroup(), '/messages');
@@ -17,21 +16,14 @@ test('Messages', async ({ page }) => {
 });
 
 test('Messages when empty, with long text and with a failed send', async ({ page }) => {
-	const account = await createAccount('Amara Okafor');
-	const { id: groupId } = await createGroup(account, {
-		name: 'Interventional Cardiology and Cardiac Electrophysiology West',
-	});
-	const colleague = await addSignedInMember(account, groupId, LONG_NAME);
-	await openApp(page, { account, groupId }, '/messages');
+	const group = await createOwnedGroup({ name: LONG_GROUP_NAME });
+	const colleague = await group.addSignedInMember(LONG_NAME);
+	await openApp(page, group, '/messages');
 	await expect(page.getByText('No messages yet')).toBeVisible();
 	await captureScreen(page, 'messages-empty');
 
-	await postMessage(
-		colleague.account,
-		groupId,
-		`https://intranet.example/${'directory'.repeat(9)}`,
-	);
-	await page.route(`${API_URL}/groups/${groupId}/messages`, (route) =>
+	await postMessage(colleague, `https://intranet.example/${'directory'.repeat(9)}`);
+	await page.route(`${API_URL}/groups/${group.groupId}/messages`, (route) =>
 		route.request().method() === 'POST' ? route.fulfill({ status: 500 }) : route.continue(),
 	);
 	await sendMessageFromApp(page, 'Thanks, I will look at it after rounds.');

@@ -1,16 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup, signInToSeededGroup } from '../support/accounts';
+import { signInToSeededGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { addSignedInMember } from '../support/members';
-import { dragWeekday } from '../support/preferences';
+import { dragWeekday } from '../support/gestures';
+import { createOwnedGroup } from '../support/groups';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
 test('Preferences', async ({ page }) => {
-	const owner = await createAccount('Amara Okafor');
-	const { id: groupId } = await createGroup(owner);
-	const { account } = await addSignedInMember(owner, groupId, 'Dev Mehta');
-	await openApp(page, { account, groupId }, '/more/preferences');
+	const group = await createOwnedGroup();
+	await openApp(page, await group.addSignedInMember('Dev Mehta'), '/more/preferences');
 	await expect(page.getByText('No ranking')).toBeVisible();
 	await captureScreen(page, 'preferences-empty');
 

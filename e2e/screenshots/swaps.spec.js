@@ -3,20 +3,20 @@ import { expect } from '@playwright/test';
 import { addDaysToDate, formatDate } from '../../lib/dates';
 import { createGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { addSignedInMember } from '../support/members';
+import { tapButton } from '../support/controls';
+import { getDateFromToday, getRelativeMonth } from '../support/dates';
+import { DEPARTMENT_NAMES, LONG_GROUP_NAME, LONG_NAME, POSITION_NAMES } from '../support/names';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
-import { createSwapGroup, getDateFromToday } from '../support/swaps';
-
-const LONG_NAME = 'Maximiliana Alexandrovna Featherstonehaugh Wolfeschlegelstei';
+import { createSwapGroup } from '../support/swaps';
 
 test('Swaps', async ({ page }) => {
 	const group = await createSwapGroup();
-	const { groupId, owner, ben, carmen, createSwap, decideSwap } = group;
-	const longNameMember = await addSignedInMember(owner.account, groupId, LONG_NAME);
+	const { owner, ben, carmen, createSwap, decideSwap } = group;
+	const longNameMember = await group.addSignedInMember(LONG_NAME);
 	const holders = [owner, owner, ben, longNameMember, carmen, ben, owner, owner, owner];
 	const dates = holders.map((_, index) => getDateFromToday(10 + index));
 	for (const [index, holder] of holders.entries()) {
-		await group.assignDay(dates[index], holder);
+		await group.assignDay(dates[index], holder.memberId);
 	}
 	await decideSwap(carmen, await createSwap(owner, dates[8]), 'accept');
 	await decideSwap(ben, await createSwap(owner, dates[7], ben, dates[5]), 'decline');
@@ -38,30 +38,26 @@ test('Swaps', async ({ page }) => {
 });
 
 test('Call sheet', async ({ page }) => {
-	const { groupId, owner, ben, carmen, assignDay, sendOwnerRequest } = await createSwapGroup();
-	const longNameMember = await addSignedInMember(owner.account, groupId, LONG_NAME);
+	const group = await createSwapGroup();
+	const { owner, ben, carmen } = group;
+	const longNameMember = await group.addSignedInMember(LONG_NAME);
 	const saturday = Array.from({ length: 7 }, (_, index) => getDateFromToday(3 + index)).find(
 		(date) => formatDate(date, 'EEE') === 'Sat',
 	);
-	await sendOwnerRequest('PUT', '/rules', { weekendBlock: 'saturday_to_sunday' });
-	await sendOwnerRequest('POST', '/positions', { name: 'Interventional backup' });
+	await group.sendRequest('PUT', '/rules', { weekendBlock: 'saturday_to_sunday' });
+	await group.addPositions(['Interventional backup']);
 	const holders = [ben, ben, carmen, owner, carmen, ben, ben, carmen, carmen];
 	for (const [index, holder] of holders.entries()) {
-		await assignDay(addDaysToDate(saturday, index), holder);
+		await group.assignDay(addDaysToDate(saturday, index), holder.memberId);
 	}
-	await sendOwnerRequest('POST', '/time-off', {
-		memberId: longNameMember.memberId,
-		startDate: saturday,
-		endDate: addDaysToDate(saturday, 4),
-		type: 'vacation',
-	});
+	await group.addVacation(longNameMember.memberId, saturday, addDaysToDate(saturday, 4));
 	const openSheet = () =>
 		page
 			.getByRole('button', { name: /Cardiology/ })
 			.first()
 			.tap();
 
-	await openApp(page, { ...ben, groupId }, '/my-schedule');
+	await openApp(page, ben, '/my-schedule');
 	await openSheet();
 	await expect(page.getByText('Available')).toBeVisible();
 	await captureScreen(page, 'call-sheet');
@@ -77,4 +73,43 @@ test('Call sheet', async ({ page }) => {
 	await expect(page.getByRole('button', { name: /^Withdraw/ })).toBeVisible();
 	await captureScreen(page, 'call-sheet-requested');
 	await captureLoadStates(page, 'call-sheet', /\/swap-options$/, openSheet);
+});
+
+test('Swaps, Call sheet and History of a department', async ({ page }) => {
+	const group = await createSwapGroup({ name: LONG_GROUP_NAME, colleagueNames: DEPARTMENT_NAMES });
+	const { owner, ben } = group;
+	const month = getRelativeMonth(2);
+	const colleagues = [];
+	for (const name of DEPARTMENT_NAMES.slice(0, 7)) {
+		colleagues.push(await group.addSignedInMember(name));
+	}
+	await group.addPositions(POSITION_NAMES);
+	const holdersByDay = { '01': owner, 10: owner, 15: colleagues[0], 20: ben };
+	for (const [day, holder] of Object.entries(holdersByDay)) {
+		await group.assignDay(`${month}-${day}`, holder.memberId);
+	}
+	await group.applyAutofill(month);
+	await group.createSwap(colleagues[0], `${month}-15`, owner, `${month}-10`);
+	await group.createSwap(ben, `${month}-20`);
+
+	await openApp(page, owner, '/more/swaps');
+	await expect(page.getByText('Asked of you')).toBeVisible();
+	await captureScreen(page, 'swaps-department');
+
+	await page.getByRole('tab', { name: 'My schedule' }).tap();
+	await tapButton(page, new RegExp(`^${formatDate(`${month}-01`, 'EEEE, MMMM d')} `));
+	await expect(page.getByText('Offer to everyone')).toBeVisible();
+	await captureScreen(page, 'call-sheet-department');
+
+	await page.goto('/more/history');
+	await expect(page.getByText('Auto-fill', { exact: true })).toBeVisible();
+	await captureScreen(page, 'history-department');
+	await tapButton(page, /^Auto-fill By/);
+	await expect(
+		page
+			.getByRole('dialog')
+			.getByText(/^Open →/)
+			.first(),
+	).toBeVisible();
+	await captureScreen(page, 'history-changes-department');
 });

@@ -1,49 +1,43 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { addMembers, addSignedInMember } from '../support/members';
+import { pickNextMonthDays } from '../support/controls';
+import { NEXT_YEAR } from '../support/dates';
+import { createOwnedGroup } from '../support/groups';
+import { LONG_NAME } from '../support/names';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
-import { NEXT_YEAR, pickNextMonthDays } from '../support/timeOff';
 
 async function createGroupWithTimeOff() {
-	const owner = await createAccount('Amara Okafor');
-	const { id: groupId, positions } = await createGroup(owner);
-	const groupPath = `/groups/${groupId}`;
-	const { account: requester, memberId } = await addSignedInMember(owner, groupId, 'Dev Mehta');
-	const [longNameId] = await addMembers(owner, groupId, [
-		'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh Smith',
-	]);
-	const addEntry = (account, start, end, fields) =>
+	const owner = await createOwnedGroup({ colleagueNames: [LONG_NAME] });
+	const requester = await owner.addSignedInMember('Dev Mehta');
+	const { memberId } = requester;
+	const groupPath = `/groups/${owner.groupId}`;
+	const addEntry = ({ account }, start, end, fields) =>
 		account.sendRequest('POST', `${groupPath}/time-off`, {
 			startDate: `${NEXT_YEAR}-${start}`,
 			endDate: `${NEXT_YEAR}-${end}`,
 			...fields,
 		});
 
-	await owner.sendRequest('PUT', `${groupPath}/assignments`, {
-		positionId: positions[0].id,
-		date: `${NEXT_YEAR}-03-12`,
-		memberId,
-	});
+	await owner.assignDay(`${NEXT_YEAR}-03-12`, memberId);
 	await addEntry(requester, '03-10', '03-14', { type: 'vacation', note: 'My sister’s wedding' });
-	await addEntry(owner, '02-26', '03-03', { type: 'cme', memberId: longNameId });
+	await addEntry(owner, '02-26', '03-03', { type: 'cme', memberId: owner.colleagueIds[0] });
 	await addEntry(owner, '02-02', '02-02', { type: 'no_call', memberId });
 	const { id, startDate, endDate } = await addEntry(requester, '04-05', '04-06', { type: 'out' });
-	await owner.sendRequest('POST', `${groupPath}/time-off/${id}/decision`, {
+	await owner.sendRequest('POST', `/time-off/${id}/decision`, {
 		status: 'declined',
 		startDate,
 		endDate,
 	});
-	await requester.sendRequest('PATCH', `${groupPath}/members/${memberId}/preferences`, {
+	await requester.account.sendRequest('PATCH', `${groupPath}/members/${memberId}/preferences`, {
 		excludedWeekdays: [1],
 	});
-	return { owner, requester, groupId };
+	return { owner, requester };
 }
 
 test('Time Out for an editor', async ({ page }) => {
-	const { owner, groupId } = await createGroupWithTimeOff();
-	await openApp(page, { account: owner, groupId }, '/more/time-off');
+	const { owner } = await createGroupWithTimeOff();
+	await openApp(page, owner, '/more/time-off');
 	await expect(page.getByText('Waiting for approval')).toBeVisible();
 	await captureScreen(page, 'time-off-editor');
 
@@ -56,8 +50,8 @@ test('Time Out for an editor', async ({ page }) => {
 });
 
 test('Time Out for a View Only member', async ({ page }) => {
-	const { requester, groupId } = await createGroupWithTimeOff();
-	await openApp(page, { account: requester, groupId }, '/more/time-off');
+	const { requester } = await createGroupWithTimeOff();
+	await openApp(page, requester, '/more/time-off');
 	await expect(page.getByText('Declined')).toBeVisible();
 	await captureScreen(page, 'time-off');
 

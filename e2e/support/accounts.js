@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { API_URL } from './addresses';
+import { TIME_ZONE } from './dates';
 
 /** The logins of the seed data. Tests that write create their own accounts and groups instead. */
 export const SEEDED_EMAILS = {
@@ -59,7 +60,7 @@ export const createAccount = (displayName) => signIn(generateEmail(displayName))
 export const createGroup = (account, fields) =>
 	account.sendRequest('POST', '/groups', {
 		name: 'Cardiology',
-		timeZone: 'America/Chicago',
+		timeZone: TIME_ZONE,
 		...fields,
 	});
 

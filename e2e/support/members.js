@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, createGroup } from './accounts';
+import { createAccount } from './accounts';
 import { API_URL } from './addresses';
 
 /** Adds members without accounts and returns their ids, in the order of `names`. */
@@ -41,20 +41,8 @@ export async function joinGroup(ownerAccount, groupId, account, fields) {
 	return memberId;
 }
 
+/** Creates an account and adds it to the group. The result can be passed to `openApp`. */
 export async function addSignedInMember(ownerAccount, groupId, displayName, role = 'view_only') {
 	const account = await createAccount(displayName);
-	return { account, memberId: await joinGroup(ownerAccount, groupId, account, { role }) };
-}
-
-/** Returns `{ account, groupId, positionId }` for Amara Okafor and her new Cardiology group. */
-export async function createOwnerWithGroup(fields) {
-	const account = await createAccount('Amara Okafor');
-	const group = await createGroup(account, fields);
-	return { account, groupId: group.id, positionId: group.positions[0].id };
-}
-
-/** Opens the menu of the row titled `rowTitle` and taps `actionLabel`. */
-export async function selectRowAction(page, rowTitle, actionLabel) {
-	await page.getByRole('button', { name: `Actions for ${rowTitle}` }).tap();
-	await page.getByRole('alertdialog').getByRole('button', { name: actionLabel }).tap();
+	return { account, groupId, memberId: await joinGroup(ownerAccount, groupId, account, { role }) };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export const postMessage = (account, groupId, body) =>
+export const postMessage = ({ account, groupId }, body) =>
 	account.sendRequest('POST', `/groups/${groupId}/messages`, {
 		body,
 		idempotencyKey: randomUUID(),

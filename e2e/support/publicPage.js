@@ -1,5 +1,4 @@
-import { createAccount, createGroup } from './accounts';
-import { addMembers } from './members';
+import { createOwnedGroup } from './groups';
 import { addDaysToDate } from '../../lib/dates';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -18,27 +17,15 @@ function findMiddayZone() {
 /** Creates a group in which `names` rotate through every listed day; the first is on call now. */
 export async function createScheduledGroup(names, extraPositionNames = []) {
 	const { timeZone, today } = findMiddayZone();
-	const account = await createAccount('Ada Park');
-	const { id: groupId } = await createGroup(account, {
-		timeZone,
-		site: 'Riverside Medical Center',
-	});
-	const sendGroupRequest = (method, path, body) =>
-		account.sendRequest(method, `/groups/${groupId}${path}`, body);
-	const memberIds = await addMembers(account, groupId, names);
-	for (const name of extraPositionNames) {
-		await sendGroupRequest('POST', '/positions', { name });
-	}
-	const { positions } = await sendGroupRequest('GET', '');
+	const group = await createOwnedGroup({ colleagueNames: names, timeZone });
+	await group.addPositions(extraPositionNames);
+	const { positions } = await group.sendRequest('GET', '');
 	for (const [positionIndex, position] of positions.entries()) {
-		for (let dayIndex = 0; dayIndex < LISTED_DAY_COUNT; dayIndex++) {
-			await sendGroupRequest('PUT', '/assignments', {
-				positionId: position.id,
-				date: addDaysToDate(today, dayIndex),
-				memberId: memberIds[(dayIndex + positionIndex) % memberIds.length],
-			});
+		for (let dayIndex = 0; dayIndex < LISTED_DAY_COUNT; dayIndex += 1) {
+			const memberId = group.colleagueIds[(dayIndex + positionIndex) % names.length];
+			await group.assignDay(addDaysToDate(today, dayIndex), memberId, position.id);
 		}
 	}
-	const { url } = await sendGroupRequest('GET', '/public-link');
-	return { account, groupId, publicUrl: url };
+	const { url } = await group.sendRequest('GET', '/public-link');
+	return { ...group, today, publicUrl: url };
 }
