@@ -19,6 +19,7 @@ from evencall.positions.queries import list_eligibilities
 
 # Keyed by (position_id, member_id).
 AccrualPeriods = Mapping[tuple[str, str], Sequence[DateRange]]
+EMPTY_PERIOD = DateRange(date.max, date.min)
 
 
 def record_imported_accruals(
@@ -60,7 +61,8 @@ def apply_imported_accruals(context: GroupContext, periods: AccrualPeriods) -> A
     for row in _list_effective_accruals(context):
         imported_ranges[row.position_id].add(DateRange(row.import_start_date, row.import_end_date))
         key = (row.position_id, row.member_id)
-        accrual = DateRange(row.accrual_start_date, row.accrual_end_date or date.max)
+        eligibility_end = max((item.end for item in periods.get(key, ())), default=date.min)
+        accrual = DateRange(row.accrual_start_date, row.accrual_end_date or eligibility_end)
         other = accruals.get(key, accrual)
         accruals[key] = DateRange(min(accrual.start, other.start), max(accrual.end, other.end))
 
@@ -72,7 +74,8 @@ def apply_imported_accruals(context: GroupContext, periods: AccrualPeriods) -> A
             member_periods = _subtract_range(member_periods, imported_range)
             if key in accruals and (overlap := accruals[key].compute_overlap(imported_range)):
                 member_periods.append(overlap)
-        result[key] = member_periods
+        # A member without any period would not accrue even in the months of their own calls.
+        result[key] = member_periods or [EMPTY_PERIOD]
     return result
 
 

@@ -11,7 +11,7 @@ from evencall.imports.dates import MONTH_NAME, DateOrder, split_date
 from evencall.imports.errors import ScheduleFileError, UnreadableFileError
 from evencall.imports.files.delimited import read_delimited_text
 from evencall.imports.files.workbook import read_workbook
-from evencall.imports.layouts.amion import is_amion_report, read_amion_report
+from evencall.imports.layouts.amion import find_amion_columns, read_amion_report
 from evencall.imports.layouts.entries import ImportedAssignment
 from evencall.imports.layouts.qgenda import is_qgenda_export, read_qgenda_export
 from evencall.imports.layouts.table import read_table
@@ -103,8 +103,8 @@ def _read_assignments(sheets: Sequence[Sheet], order: DateOrder) -> AssignmentsB
 
 
 def _read_sheet(sheet: Sheet, order: DateOrder) -> Iterator[ImportedAssignment]:
-    if is_amion_report(sheet):
-        return read_amion_report(sheet, order)
+    if amion_columns := find_amion_columns(sheet):
+        return read_amion_report(sheet, amion_columns, order)
     if weeks := split_weeks(sheet, order):
         return read_qgenda_export(weeks) if is_qgenda_export(weeks) else read_wall_calendar(weeks)
     return read_table(sheet, order)

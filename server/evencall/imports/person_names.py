@@ -17,12 +17,9 @@ Words = tuple[str, ...]
 
 def format_person_name(text: str) -> str:
     """Return `Jane Doe` for `Dr. Jane Doe`, `Doe, Jane, MD` or `JANE DOE`."""
-    while match := DEGREE_PATTERN.search(text):
-        text = text[: match.start()]
+    text = _remove_titles(text)
     generation = GENERATION_PATTERN.search(text)
-    parts = [
-        TITLE_PATTERN.sub("", part.strip()) for part in GENERATION_PATTERN.sub("", text).split(",")
-    ]
+    parts = list(map(_remove_titles, GENERATION_PATTERN.sub("", text).split(",")))
     name = " ".join(reversed(parts)).strip() if len(parts) == 2 else ", ".join(parts)
     if (name.isupper() or name.islower()) and len(name) > MAX_INITIAL_COUNT:
         name = name.title()
@@ -34,3 +31,10 @@ def split_words(text: str) -> Words:
     decomposed = unicodedata.normalize("NFKD", format_person_name(text).casefold())
     letters = "".join(item for item in decomposed if not unicodedata.combining(item))
     return tuple(re.findall(r"[^\s.\-–]+", re.sub("['’`]", "", letters)))
+
+
+def _remove_titles(text: str) -> str:
+    text = TITLE_PATTERN.sub("", text.strip())
+    while match := DEGREE_PATTERN.search(text):
+        text = text[: match.start()]
+    return text

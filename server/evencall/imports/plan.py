@@ -141,29 +141,27 @@ def _classify_slots(
         if member.removed_at:
             removal_dates[member.id] = context.group.compute_shift_date(member.removed_at)
 
-    def classify_slot(slot: Slot, member_ids: list[str]) -> ImportSkipReason | None:
+    def classify_slot(slot: Slot, member_ids: list[str]) -> None:
         if member_ids == [plan.stored.get(slot)]:
             plan.unchanged_count += 1
-            return None
-        if format_month(slot.date) in complete_months:
-            return ImportSkipReason.MONTH_COMPLETE
-        if slot.date > (plan.positions_by_id[slot.position_id].end_date or date.max):
-            return ImportSkipReason.POSITION_RETIRED
-        if not member_ids:
-            return ImportSkipReason.NAME_SKIPPED
-        if len(member_ids) > 1:
+        elif format_month(slot.date) in complete_months:
+            plan.skip_counts[ImportSkipReason.MONTH_COMPLETE] += 1
+        elif slot.date > (plan.positions_by_id[slot.position_id].end_date or date.max):
+            plan.skip_counts[ImportSkipReason.POSITION_RETIRED] += 1
+        elif not member_ids:
+            plan.skip_counts[ImportSkipReason.NAME_SKIPPED] += 1
+        elif len(member_ids) > 1:
             chosen_id = chosen_ids[slot] if chosen_ids.get(slot) in member_ids else None
             plan.duplicates[slot] = (member_ids, chosen_id)
-            return classify_slot(slot, [chosen_id]) if chosen_id else ImportSkipReason.DUPLICATE
-        if slot.date >= removal_dates.get(member_ids[0], date.max):
-            return ImportSkipReason.MEMBER_REMOVED
-        if slot in plan.stored:
-            plan.overwrites[slot] = member_ids[0]
-            if not choices.overwrites_assigned:
-                return ImportSkipReason.ALREADY_ASSIGNED
-        plan.writes[slot] = member_ids[0]
-        return None
+            if chosen_id:
+                classify_slot(slot, [chosen_id])
+        elif slot.date >= removal_dates.get(member_ids[0], date.max):
+            plan.skip_counts[ImportSkipReason.MEMBER_REMOVED] += 1
+        else:
+            if slot in plan.stored:
+                plan.overwrites[slot] = member_ids[0]
+            if slot not in plan.stored or choices.overwrites_assigned:
+                plan.writes[slot] = member_ids[0]
 
     for slot, member_ids in member_ids_by_slot.items():
-        if skip_reason := classify_slot(slot, member_ids):
-            plan.skip_counts[skip_reason] += 1
+        classify_slot(slot, member_ids)

@@ -27,9 +27,7 @@ class ImportSkipReason(StrEnum):
     MONTH_COMPLETE = "month_complete"
     POSITION_RETIRED = "position_retired"
     NAME_SKIPPED = "name_skipped"
-    DUPLICATE = "duplicate"
     MEMBER_REMOVED = "member_removed"
-    ALREADY_ASSIGNED = "already_assigned"
 
 
 class TaskChoice(ApiModel):
@@ -48,7 +46,8 @@ class NameChoice(ApiModel):
 class DuplicateChoice(ApiModel):
     position_id: Id
     date: CalendarDate
-    member_id: PersonId
+    # Null leaves the slot out.
+    member_id: PersonId | None
 
 
 class ImportChoices(ApiModel):

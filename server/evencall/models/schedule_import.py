@@ -37,5 +37,5 @@ class ImportedAccrual(Base):
     import_end_date: Mapped[date]
     # The start of the month of the member's first call.
     accrual_start_date: Mapped[date]
-    # The end of the month of their last call; null if they were still eligible at the import.
+    # The end of the month of their last call. Null means for as long as they are eligible.
     accrual_end_date: Mapped[date | None]

@@ -4,9 +4,12 @@ import csv
 import io
 import json
 from pathlib import Path
+from zipfile import ZIP_DEFLATED, ZipFile
 
+import pytest
 from openpyxl import Workbook
 
+from evencall.imports.errors import ScheduleFileError
 from evencall.imports.parser import parse_schedule_file
 
 SAMPLE_DIRECTORY = Path(__file__).parents[1] / "imports" / "samples"
@@ -73,3 +76,18 @@ def apply_import(group, upload_path, **choices):
     response = send_import(group, upload_path, preview, **choices)
     assert response.is_success, response.text
     return response.json()
+
+
+def capture_parse_error(content, filename="schedule"):
+    with pytest.raises(ScheduleFileError) as error_info:
+        parse_schedule_file(filename, content)
+    return error_info.value
+
+
+def rewrite_archive_entry(content, path, convert):
+    """Return a copy of a workbook in which `convert` has been applied to one entry's bytes."""
+    output = io.BytesIO()
+    with ZipFile(io.BytesIO(content)) as source, ZipFile(output, "w", ZIP_DEFLATED) as target:
+        for name in source.namelist():
+            target.writestr(name, convert(source.read(name)) if name == path else source.read(name))
+    return output.getvalue()

@@ -1,44 +1,52 @@
 """Amion's assignment report: a preamble, then rows without a header.
 
 The fields are a name, two staff ids, a task, two task ids, a date, a start time and an end time.
+The second id of each pair can be blank.
 """
 
 import re
 from collections.abc import Iterator
+from typing import NamedTuple
 
 from evencall.imports.dates import DateOrder, parse_date, split_date
 from evencall.imports.layouts.entries import ImportedAssignment, is_footer, list_names
-from evencall.imports.sheets import Row, Sheet
+from evencall.imports.sheets import Sheet
 
-TASK_OFFSET = 3
-DATE_OFFSET = 6
-# The first id of each pair and the two times. A spreadsheet saves 0700 as 700, 700.0 or 7:00.
-NUMBER_OFFSETS = (1, 4, 7, 8)
+MAX_PREAMBLE_ROW_COUNT = 100
+# A spreadsheet saves 0700 as 700, 700.0 or 7:00.
 NUMBER_PATTERN = re.compile(r"\d[\d.,:]*([eE]\+?\d+)?")
+# Matches the kinds of a row's non-empty cells, as `_classify_cell` gives them.
+REPORT_ROW_PATTERN = re.compile(r"(?P<name>T)N[NT]?(?P<task>T)N[NT]?(?P<date>D)NN")
 
 
-def is_amion_report(sheet: Sheet) -> bool:
-    return any(map(_is_report_row, sheet.rows))
+class AmionColumns(NamedTuple):
+    name_index: int
+    task_index: int
+    date_index: int
 
 
-def read_amion_report(sheet: Sheet, order: DateOrder) -> Iterator[ImportedAssignment]:
-    name_index = min(next(filter(_is_report_row, sheet.rows)).cells)
+def find_amion_columns(sheet: Sheet) -> AmionColumns | None:
+    """Return None if `sheet` is not an Amion report."""
+    for row in sheet.rows[:MAX_PREAMBLE_ROW_COUNT]:
+        if match := REPORT_ROW_PATTERN.match("".join(map(_classify_cell, row.cells.values()))):
+            indexes = list(row.cells)
+            return AmionColumns(*(indexes[match.start(name)] for name in ("name", "task", "date")))
+    return None
+
+
+def read_amion_report(
+    sheet: Sheet, columns: AmionColumns, order: DateOrder
+) -> Iterator[ImportedAssignment]:
     for row in sheet.rows:
-        date_text = row.get_cell(name_index + DATE_OFFSET)
-        if (any(_match_numbers(row, name_index)) or split_date(date_text)) and not is_footer(row):
-            task = row.get_cell(name_index + TASK_OFFSET) or None
-            for name in list_names(row.get_cell(name_index)):
-                yield ImportedAssignment(parse_date(row, date_text, order), task, name)
+        name_cell, task, date_text = map(row.get_cell, columns)
+        has_number = any(map(NUMBER_PATTERN.fullmatch, row.cells.values()))
+        if ((task and has_number) or split_date(date_text)) and not is_footer(row):
+            for name in list_names(name_cell):
+                yield ImportedAssignment(parse_date(row, date_text, order), task or None, name)
 
 
-def _match_numbers(row: Row, name_index: int) -> Iterator[re.Match[str] | None]:
-    return (NUMBER_PATTERN.fullmatch(row.get_cell(name_index + item)) for item in NUMBER_OFFSETS)
-
-
-def _is_report_row(row: Row) -> bool:
-    name_index = min(row.cells)
-    return (
-        all(_match_numbers(row, name_index))
-        and all(list_names(row.get_cell(name_index + offset)) for offset in (0, TASK_OFFSET))
-        and split_date(row.get_cell(name_index + DATE_OFFSET)) is not None
-    )
+def _classify_cell(text: str) -> str:
+    """Return D for a date, N for a number and T for other text."""
+    if split_date(text) and not text.endswith(".0"):
+        return "D"
+    return "N" if NUMBER_PATTERN.fullmatch(text) else "T"

@@ -23,9 +23,13 @@ class ImportedAssignment(NamedTuple):
     member_name: str
 
 
+def is_open_day_marker(text: str) -> bool:
+    return text.lower() in OPEN_DAY_MARKERS or not any(map(str.isalnum, text))
+
+
 def is_name(text: str) -> bool:
     has_letter = any(map(str.isalpha, text))
-    return has_letter and text.lower() not in OPEN_DAY_MARKERS and not split_date(text)
+    return has_letter and not is_open_day_marker(text) and not split_date(text)
 
 
 def list_names(cell: str) -> list[str]:

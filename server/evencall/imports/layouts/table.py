@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Iterator, Sequence
 from datetime import date
+from itertools import dropwhile
 
 from evencall.imports import limits
 from evencall.imports.dates import (
@@ -41,7 +42,7 @@ def read_table(sheet: Sheet, order: DateOrder) -> Iterator[ImportedAssignment]:
         return
     contents = classify_contents(dated_rows)
     # Each row is compared with every column.
-    limits.CELL_COUNT.check_value(len(rows) * len(contents.non_empty))
+    limits.CELL_COUNT.check_value(len(rows) * len(contents.non_blank))
     columns = classify_columns(header, contents)
     if header and WEEK_HEADING_PATTERN.fullmatch(normalize_heading(header.get_cell(date_index))):
         raise header.build_error("import_date_range", "rows cover weeks; expected one date per row")
@@ -93,7 +94,7 @@ def _split_header(rows: Sequence[Row], date_index: int) -> tuple[Row | None, Seq
         is_mistyped_date = row.get_cell(date_index)[:1].isdigit()
         if len(row.list_distinct_values()) > 1 and not is_mistyped_date and not is_footer(row):
             return row, rows[index + 1 :]
-    return None, rows
+    return None, list(dropwhile(lambda row: len(row.list_distinct_values()) == 1, rows))
 
 
 def _is_annotation(row: Row, date_index: int, *, is_below_data: bool) -> bool:

@@ -6,16 +6,17 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 
 from evencall.imports.dates import parse_weekday, split_date
-from evencall.imports.layouts.entries import list_names
+from evencall.imports.layouts.entries import is_open_day_marker, list_names
 from evencall.imports.sheets import Row
 
 # Every later column of an Evencall export is a position, whatever its name.
 EXPORT_HEADINGS = ["date", "day", "holiday"]
-IGNORED_HEADING_PATTERN = re.compile(
-    r"(.* )?(notes?|comments?|remarks?|e ?mail|id)"
-    r"|(cell |mobile |office |home |work )?phone( number)?|(start |end )?time"
-    r"|(last |date )?(created|modified|updated|exported)( .*)?"
-    r"|holidays?( name)?|pager|cell|week|month|year|start|end|total|status"
+ANNOTATION_HEADING_PATTERN = re.compile(
+    r"(.* )?(notes?|comments?|remarks?|id)|(last |date )?(created|modified|updated|exported)( .*)?"
+)
+NON_NAME_HEADING_PATTERN = re.compile(
+    r"(cell |mobile |office |home |work )?phone( number)?|pager( number)?|(.* )?e ?mail"
+    r"|(start |end )?time|start|end|holidays?( name)?|week(day)?|month|year|total|status"
 )
 TASK_HEADING_PATTERN = re.compile(
     r"(call )?(position|task|role|shift|assignment|service|duty|type)( name| type)?"
@@ -31,7 +32,8 @@ class ColumnContents:
     dates: set[int] = field(default_factory=set)
     weekdays: set[int] = field(default_factory=set)
     names: set[int] = field(default_factory=set)
-    non_empty: set[int] = field(default_factory=set)
+    # Excludes a column that holds only markers of open days.
+    non_blank: set[int] = field(default_factory=set)
 
 
 @dataclass(frozen=True)
@@ -52,10 +54,12 @@ def classify_contents(dated_rows: Sequence[Row]) -> ColumnContents:
     for row in dated_rows:
         for index, text in row.cells.items():
             cells_by_column[index].append(text)
-    contents = ColumnContents(non_empty=set(cells_by_column))
+    contents = ColumnContents()
     for index, cells in cells_by_column.items():
         # Each value counts once, so that a frequent surname such as Sun makes no weekday column.
         values = set(cells)
+        if not all(map(is_open_day_marker, values)):
+            contents.non_blank.add(index)
         if _is_majority(values, _is_whole_date):
             contents.dates.add(index)
         elif _is_majority(values, lambda text: parse_weekday(text) is not None):
@@ -76,7 +80,9 @@ def classify_columns(header: Row | None, contents: ColumnContents) -> TableColum
     def find_indexes(pattern: re.Pattern[str]) -> set[int]:
         return {index for index, heading in headings.items() if pattern.fullmatch(heading)}
 
-    ignored_indexes = find_indexes(IGNORED_HEADING_PATTERN)
+    ignored_indexes = find_indexes(ANNOTATION_HEADING_PATTERN) | find_indexes(
+        NON_NAME_HEADING_PATTERN
+    )
     name_indexes = contents.names - ignored_indexes
     task_index = first_name_index = None
     task_indexes = find_indexes(TASK_HEADING_PATTERN)
@@ -91,11 +97,12 @@ def classify_columns(header: Row | None, contents: ColumnContents) -> TableColum
         index: labels.get(index, f"Column {index + 1}") for index in name_indexes
     }
     # A position whose column is blank still distinguishes the other positions.
-    blank_indexes = labels.keys() - contents.non_empty - ignored_indexes - task_indexes
+    blank_indexes = labels.keys() - contents.non_blank - ignored_indexes - task_indexes
     labeled_indexes = (name_indexes & labels.keys()) or name_indexes
     if len(labeled_indexes) == 1 and not blank_indexes:
         positions[min(labeled_indexes)] = None
-    return TableColumns(positions, contents.dates - ignored_indexes, task_index, first_name_index)
+    date_indexes = contents.dates - find_indexes(ANNOTATION_HEADING_PATTERN)
+    return TableColumns(positions, date_indexes, task_index, first_name_index)
 
 
 def _is_whole_date(text: str) -> bool:

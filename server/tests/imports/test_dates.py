@@ -1,0 +1,69 @@
+import pytest
+
+from tests.support.imports import build_csv, capture_parse_error, parse_rows
+
+
+def build_list(*dates):
+    return build_csv([("Date", "Name"), *((text, "Doe") for text in dates)])
+
+
+def parse_dates(*dates):
+    return sorted(day for day, _, _ in parse_rows(build_list(*dates)))
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2026/11/3",
+        "20261103",
+        "11-03-26",
+        "11/3/2026 7:00 AM",
+        "2026-11-03T07:00:00Z",
+        "Tue 11/3/26",
+        "11/3/26 (Tues)",
+        "Tuesday, November 3rd, 2026",
+        "Nov. 3, 2026",
+        "3-Nov-26",
+        "46329",
+    ],
+)
+def test_date_spelling_is_parsed(text):
+    assert parse_dates(text) == ["2026-11-03"]
+
+
+def test_month_comes_first_where_both_orders_fit():
+    assert parse_dates("3/4/2026") == ["2026-03-04"]
+
+
+def test_one_day_first_date_decides_whole_file():
+    assert parse_dates("3/4/2026", "13/4/2026") == ["2026-04-03", "2026-04-13"]
+
+
+def test_weekday_column_decides_date_order():
+    assert parse_rows(b"Date,Day,Name\n3/4/2026,Fri,Doe") == {("2026-04-03", None, "Doe")}
+
+
+@pytest.mark.parametrize(
+    ("dates", "expected_code"),
+    [
+        (["4/13/2026", "4/14/2026", "15/4/2026"], "import_date_invalid"),
+        (["29/4/2026", "30/4/2026", "31/4/2026"], "import_date_invalid"),
+        (["2026-02-27", "2026-02-28", "2026-02-29"], "import_date_invalid"),
+        (["4/13/2026", "4/14/2026", "4/15/202"], "import_date_invalid"),
+        (["4/13/2026", "4/14/2026", "4/15"], "import_year_missing"),
+        (["4/13/2026", "4/14/2026", "15-Apr"], "import_year_missing"),
+        (["4/13/2026", "4/14/2026", ""], "import_date_missing"),
+        (["4/13/2026", "4/14/2026", "4/15/1926"], "import_date_out_of_range"),
+        (["4/13/2026", "4/14/2026", "Mon 4/15/2026"], "import_weekday_mismatch"),
+    ],
+)
+def test_invalid_date_is_refused_with_its_row(dates, expected_code):
+    error = capture_parse_error(build_list(*dates))
+
+    assert (error.code, error.parameters["row"]) == (expected_code, 4)
+
+
+def test_leading_two_digit_year_is_not_read_as_day():
+    content = build_list(*(f"26-11-{day:02}" for day in range(1, 31)))
+
+    assert capture_parse_error(content).code == "import_year_ambiguous"

@@ -1,0 +1,69 @@
+import pytest
+
+from evencall.imports import limits
+from tests.support.imports import (
+    build_workbook,
+    capture_parse_error,
+    parse_rows,
+    rewrite_archive_entry,
+)
+
+WORKBOOK = build_workbook({"Call": [("Date", "Name"), ("2026-11-03", "Doe")]})
+DATA_END = b"</sheetData>"
+
+
+def replace_sheet_xml(old, new):
+    path = "xl/worksheets/sheet1.xml"
+    return rewrite_archive_entry(WORKBOOK, path, lambda xml: xml.replace(old, new))
+
+
+@pytest.mark.parametrize(
+    ("unit", "limit"),
+    [(b"a", limits.FILE_SIZE), (b"\n", limits.ROW_COUNT), (b",", limits.CELL_COUNT)],
+)
+def test_text_beyond_limit_is_refused(unit, limit):
+    assert capture_parse_error(unit * (limit.maximum + 1)).parameters["name"] == limit.name
+
+
+@pytest.mark.parametrize(
+    ("xml", "repeat_count", "limit"),
+    [
+        (b" ", limits.UNPACKED_SIZE.maximum, limits.UNPACKED_SIZE),
+        (b"<c/>", limits.CELL_COUNT.maximum, limits.CELL_COUNT),
+        (b"<xf/>", limits.FORMAT_ELEMENT_COUNT.maximum, limits.FORMAT_ELEMENT_COUNT),
+        (b'<row r="999999999999"/>', 1, limits.ROW_COUNT),
+        (b'<row><c r="XFD1"/></row>', 1000, limits.CELL_COUNT),
+    ],
+)
+def test_workbook_beyond_limit_is_refused(xml, repeat_count, limit):
+    content = replace_sheet_xml(DATA_END, xml * repeat_count + DATA_END)
+
+    assert capture_parse_error(content).parameters["name"] == limit.name
+
+
+def test_merged_range_of_whole_sheet_is_refused():
+    merge = b'<mergeCells><mergeCell ref="A1:XFD1048576"/></mergeCells>'
+
+    error = capture_parse_error(replace_sheet_xml(DATA_END, DATA_END + merge))
+
+    assert error.parameters["name"] == "cell_count"
+
+
+@pytest.mark.parametrize("dimension", [b"A1:A1", b"A1:XFD1048576"])
+def test_declared_dimension_is_ignored(dimension):
+    assert parse_rows(replace_sheet_xml(b"A1:B2", dimension)) == {("2026-11-03", None, "Doe")}
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(WORKBOOK[:2000], id="truncated"),
+        pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(range(256)) * 4, id="xls"),
+        pytest.param(
+            replace_sheet_xml(b"<worksheet", b'<!DOCTYPE a [<!ENTITY b "c">]><worksheet'),
+            id="entity",
+        ),
+    ],
+)
+def test_unreadable_content_is_refused(content):
+    assert capture_parse_error(content).code == "import_file_unreadable"
