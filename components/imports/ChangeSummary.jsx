@@ -1,0 +1,119 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Replace from 'lucide-react-native/icons/replace';
+import Users from 'lucide-react-native/icons/users';
+
+import { RowGroup } from '@/components/ui/card';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { ListRow } from '@/components/ui/list-row';
+import { OptionPickerRow } from '@/components/ui/option-picker';
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { formatDate } from '@/lib/dates';
+import { formatChangedSlot, formatReassignment, formatSlotCount } from '@/lib/history';
+import { SKIP_REASON_LABELS, getSlotKey, includeNewMembers, mergeChoices } from '@/lib/imports';
+
+import ListSheetRow from './ListSheetRow';
+
+export default function ChangeSummary({ preview, choices, onChange }) {
+	const group = includeNewMembers(useCurrentGroup(), preview);
+	const { additionCount, overwriteCount, duplicateCount, unchangedCount } = preview;
+	if (preview.names.length === 0) {
+		return null;
+	}
+
+	const renderChange = (change) => (
+		<ListRow
+			accessible
+			title={formatChangedSlot(change, group)}
+			subtitle={formatReassignment(change, group)}
+		/>
+	);
+
+	const renderDuplicate = ({ memberIds, chosenMemberId, ...slot }) => (
+		<OptionPickerRow
+			title={formatChangedSlot(slot, group)}
+			options={[
+				...memberIds.map((id) => ({ value: id, label: group.getMember(id).displayName })),
+				{ value: null, label: 'Leave out' },
+			]}
+			value={chosenMemberId}
+			onChange={(memberId) =>
+				onChange(mergeChoices(choices, 'duplicates', [{ ...slot, memberId }]))
+			}
+		/>
+	);
+
+	return (
+		<Section title="What will change">
+			<RowGroup>
+				{additionCount > 0 && (
+					<ListSheetRow
+						leading={<IconCircle icon={CalendarPlus} color="success" />}
+						title={`${formatSlotCount(additionCount, group)} filled`}
+						subtitle="Check the dates and names"
+						items={preview.additions}
+						totalCount={additionCount}
+						keyExtractor={getSlotKey}
+						renderRow={renderChange}
+					/>
+				)}
+				{duplicateCount > 0 && (
+					<ListSheetRow
+						leading={<IconCircle icon={Users} color="warning" />}
+						title={`${formatSlotCount(duplicateCount, group)} with several names`}
+						subtitle="Left out unless you choose one"
+						items={preview.duplicates}
+						totalCount={duplicateCount}
+						keyExtractor={getSlotKey}
+						renderRow={renderDuplicate}
+					/>
+				)}
+				{overwriteCount > 0 && (
+					<ListSheetRow
+						leading={<IconCircle icon={Replace} color="warning" />}
+						title={`${formatSlotCount(overwriteCount, group)} already assigned`}
+						subtitle="The file names someone else"
+						items={preview.overwrites}
+						totalCount={overwriteCount}
+						keyExtractor={getSlotKey}
+						renderRow={renderChange}
+					/>
+				)}
+				{overwriteCount > 0 && (
+					<SwitchRow
+						title="Overwrite with the file’s names"
+						value={choices.overwritesAssigned}
+						onChange={(overwritesAssigned) => onChange({ ...choices, overwritesAssigned })}
+					/>
+				)}
+				{unchangedCount > 0 && (
+					<ListRow
+						leading={<IconCircle icon={CalendarCheck} color="muted" />}
+						title={`${formatSlotCount(unchangedCount, group)} unchanged`}
+						subtitle="The calendar already has the same name"
+					/>
+				)}
+				{preview.skips.map(({ reason, slotCount }) => (
+					<ListRow
+						key={reason}
+						leading={<IconCircle icon={CalendarX} color="muted" />}
+						title={`${formatSlotCount(slotCount, group)} left out`}
+						subtitle={SKIP_REASON_LABELS[reason]}
+					/>
+				))}
+				{preview.earlierPositionStarts.map(({ positionId, startDate }) => (
+					<ListRow
+						key={positionId}
+						leading={<IconCircle icon={CalendarClock} color="muted" />}
+						title={`${group.positionsById[positionId]?.name} starts earlier`}
+						subtitle={`Its first day becomes ${formatDate(startDate, 'MMM d, yyyy')}`}
+					/>
+				))}
+			</RowGroup>
+		</Section>
+	);
+}

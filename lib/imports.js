@@ -1,0 +1,49 @@
+// The editor's choices for an import, and the wording of its preview.
+import { formatDate } from './dates';
+import { formatCount } from './text';
+
+export const EMPTY_CHOICES = { tasks: [], names: [], duplicates: [], overwritesAssigned: false };
+
+export const SKIP_REASON_LABELS = {
+	month_complete: 'In a final month',
+	position_retired: 'After the position was retired',
+	name_skipped: 'You skipped the name',
+	member_removed: 'A past member can’t take call after leaving',
+};
+
+export const getSlotKey = ({ date, positionId }) => date + positionId;
+
+const CHOICE_KEY_GETTERS = {
+	tasks: (choice) => choice.taskIndex,
+	names: (choice) => choice.nameIndex,
+	duplicates: getSlotKey,
+};
+
+/** Returns `choices` with `newChoices` in the list `kind`, replacing those for the same items. */
+export function mergeChoices(choices, kind, newChoices) {
+	const getKey = CHOICE_KEY_GETTERS[kind];
+	const entries = [...choices[kind], ...newChoices].map((choice) => [getKey(choice), choice]);
+	return { ...choices, [kind]: [...new Map(entries).values()] };
+}
+
+/** Returns `currentGroup` with a `getMember` that also knows the members that `preview` adds. */
+export const includeNewMembers = (currentGroup, preview) => ({
+	...currentGroup,
+	getMember: (id) =>
+		preview.newMembers.find((member) => member.id === id) ?? currentGroup.getMember(id),
+});
+
+export const formatImportRange = ({ startDate, endDate }) =>
+	[...new Set([startDate, endDate])].map((date) => formatDate(date, 'MMM d, yyyy')).join(' – ');
+
+export const formatEntryCount = (count) => formatCount(count, 'entry', 'entries');
+
+/** Describes a member of the group or of `preview.newMembers`; empty for a current member. */
+export function formatMemberStatus({ isRemoved, isPast }) {
+	if (isRemoved || isPast) {
+		return 'Past member';
+	}
+	return isPast === false ? 'New member' : '';
+}
+
+export const listUndecidedNames = (preview) => preview.names.filter((name) => !name.action);
