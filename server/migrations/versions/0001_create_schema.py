@@ -109,6 +109,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "switch", name=op.f("pk_disabled_notice_switches")),
     )
     op.create_table(
+        "feeds",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=True),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_feeds_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_feeds_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feeds")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_feeds_token_hash")),
+        sa.UniqueConstraint(
+            "user_id",
+            "group_id",
+            name=op.f("uq_feeds_user_id_group_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(op.f("ix_feeds_group_id"), "feeds", ["group_id"], unique=False)
+    op.create_index(op.f("ix_feeds_user_id"), "feeds", ["user_id"], unique=False)
+    op.create_table(
         "import_uploads",
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("group_id", sa.Uuid(as_uuid=False), nullable=False),
@@ -1009,6 +1033,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_import_uploads_group_id"), table_name="import_uploads")
     op.drop_index(op.f("ix_import_uploads_expires_at"), table_name="import_uploads")
     op.drop_table("import_uploads")
+    op.drop_index(op.f("ix_feeds_user_id"), table_name="feeds")
+    op.drop_index(op.f("ix_feeds_group_id"), table_name="feeds")
+    op.drop_table("feeds")
     op.drop_table("disabled_notice_switches")
     op.drop_table("users")
     op.drop_table("sign_in_attempts")

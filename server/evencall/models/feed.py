@@ -1,0 +1,18 @@
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from evencall.encryption import EncryptedText
+from evencall.models.base import Entity, define_reference
+
+
+class Feed(Entity):
+    """One user's calendar subscription link. Revoking it deletes the row."""
+
+    __tablename__ = "feeds"
+    __table_args__ = (UniqueConstraint("user_id", "group_id", postgresql_nulls_not_distinct=True),)
+
+    user_id: Mapped[str] = define_reference("users")
+    # The group whose whole schedule is served. Null serves the user's own calls in every group.
+    group_id: Mapped[str | None] = define_reference("groups")
+    token: Mapped[str] = mapped_column(EncryptedText)
+    token_hash: Mapped[str] = mapped_column(unique=True)
