@@ -47,8 +47,14 @@ class GroupContext(Context):
         """The date of the shift in progress. Shifts on later dates have not begun."""
         return self.group.compute_shift_date(self.now)
 
-    def publish_change(self, event_type: EventType) -> None:
-        self.transaction.publish_event(Event(type=event_type, group_id=self.group.id))
+    @property
+    def actor_member_id(self) -> str | None:
+        return None
+
+    def publish_change(self, event_type: EventType, user_ids: list[str] | None = None) -> None:
+        """Address `user_ids`, or else the users who are members at delivery time."""
+        event = Event(type=event_type, group_id=self.group.id, recipient_user_ids=user_ids)
+        self.transaction.publish_event(event)
 
 
 @dataclass(frozen=True)
@@ -56,6 +62,10 @@ class MemberContext(GroupContext):
     """A group and the member who sent the request."""
 
     actor: Member
+
+    @property
+    def actor_member_id(self) -> str:
+        return self.actor.id
 
     def has_permission(self, permission: Permission) -> bool:
         return permission in PERMISSIONS_BY_ROLE[self.actor.role]

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from evencall.contexts import MemberContext
 from evencall.errors import NotFoundError
-from evencall.events.schemas import Event, EventType
+from evencall.events.schemas import EventType
 from evencall.members.queries import list_member_ids_with_permission
 from evencall.messages.schemas import MessageInput, MessagePageResponse, MessageResponse
 from evencall.models.message import Message, ReadMarker
@@ -82,6 +82,4 @@ def advance_read_marker(context: MemberContext, message_id: int) -> None:
         )
         .returning(ReadMarker.user_id)
     ).scalar_one()
-    context.transaction.publish_event(
-        Event(type=EventType.MESSAGES_READ, group_id=group_id, recipient_user_ids=[user_id])
-    )
+    context.publish_change(EventType.MESSAGES_READ, [user_id])

@@ -44,13 +44,15 @@ class Assignment(Base):
     position_id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
     date: Mapped[dt.date] = mapped_column(primary_key=True)
     group_id: Mapped[str] = mapped_column(ID_TYPE)
-    # Null for a day that was assigned and is open again.
+    # Null for an open day.
     member_id: Mapped[str | None] = mapped_column(ID_TYPE)
     source: Mapped[AssignmentSource]
-    # The latest change, which records who made it and how.
-    change_set_id: Mapped[int] = mapped_column(
+    # The latest change, which records who made it and how. Null if the slot never had a member.
+    change_set_id: Mapped[int | None] = mapped_column(
         BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), index=True
     )
     # Increases by 1 with each change.
     revision: Mapped[int]
+    # The latest write, which can be a manual save that changed nothing.
     updated_at: Mapped[dt.datetime]
+    updated_by_member_id: Mapped[str | None] = mapped_column(ID_TYPE)

@@ -19,14 +19,14 @@ from evencall.positions.queries import get_position
 from evencall.schedules.queries import require_draft_months
 from evencall.schedules.schemas import AssignmentInput
 from evencall.schedules.selection import list_block_slots
-from evencall.schedules.writer import write_assignments
+from evencall.schedules.writer import record_manual_save, write_assignments
 
 
 class _StoredAssignment(NamedTuple):
     date: date
     member_id: str | None
     updated_at: datetime
-    change_kind: ChangeKind
+    change_kind: ChangeKind | None
     actor_member_id: str | None
     actor_user_id: str | None
 
@@ -45,6 +45,7 @@ def update_assignment(context: MemberContext, body: AssignmentInput) -> None:
     replaced = _list_replaced_assignments(context, slots, body.member_id)
     _require_no_later_change(context, body, replaced)
     write_assignments(context, dict.fromkeys(slots, body.member_id), ChangeKind.MANUAL)
+    record_manual_save(context, slots)
     _notify_overwritten_editors(context, body, replaced)
 
 
@@ -58,11 +59,11 @@ def _list_replaced_assignments(
             Assignment.member_id,
             Assignment.updated_at,
             ChangeSet.kind,
-            ChangeSet.actor_member_id,
+            Assignment.updated_by_member_id,
             Member.user_id,
         )
-        .join(ChangeSet, ChangeSet.id == Assignment.change_set_id)
-        .outerjoin(Member, Member.id == ChangeSet.actor_member_id)
+        .outerjoin(ChangeSet, ChangeSet.id == Assignment.change_set_id)
+        .outerjoin(Member, Member.id == Assignment.updated_by_member_id)
         .where(
             Assignment.position_id == slots[0].position_id,
             Assignment.date.in_([slot.date for slot in slots]),

@@ -1,11 +1,13 @@
 """The one function that writes assignments, and the history that it records."""
 
-from sqlalchemy import insert
+from collections.abc import Sequence
+
+from sqlalchemy import func, insert
 from sqlalchemy.dialects import postgresql
 
-from evencall.contexts import GroupContext, MemberContext
+from evencall.contexts import GroupContext
 from evencall.domain.dates import DateRange
-from evencall.domain.slots import AssignmentUpdates
+from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.events.schemas import EventType
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 from evencall.models.schedule import Assignment, AssignmentSource
@@ -24,7 +26,7 @@ def record_change_set(
     change_set = ChangeSet(
         group_id=context.group.id,
         kind=kind,
-        actor_member_id=context.actor.id if isinstance(context, MemberContext) else None,
+        actor_member_id=context.actor_member_id,
         month=month,
         change_count=change_count,
         undone_change_set_id=undone_change_set_id,
@@ -74,6 +76,21 @@ def write_assignments(
     return change_set
 
 
+def record_manual_save(context: GroupContext, slots: Sequence[Slot]) -> None:
+    """Store the save's arrival time in `slots`, including those whose member it did not change."""
+    values = {"updated_at": context.now, "updated_by_member_id": context.actor_member_id}
+    statement = (
+        postgresql.insert(Assignment)
+        .values(group_id=context.group.id, source=AssignmentSource.MANUAL, revision=0, **values)
+        .on_conflict_do_update(
+            index_elements=[Assignment.position_id, Assignment.date],
+            set_=values,
+            where=Assignment.updated_at < context.now,
+        )
+    )
+    context.session.connection().execute(statement, [slot._asdict() for slot in slots])
+
+
 def _upsert_assignments(
     context: GroupContext, changes: AssignmentUpdates, change_set: ChangeSet
 ) -> None:
@@ -81,16 +98,17 @@ def _upsert_assignments(
     shared_values = {
         "source": AssignmentSource.AUTO if is_autofill else AssignmentSource.MANUAL,
         "change_set_id": change_set.id,
-        "updated_at": context.now,
+        "updated_by_member_id": context.actor_member_id,
     }
     statement = postgresql.insert(Assignment).values(
-        group_id=context.group.id, revision=1, **shared_values
+        group_id=context.group.id, revision=1, updated_at=context.now, **shared_values
     )
     statement = statement.on_conflict_do_update(
         index_elements=[Assignment.position_id, Assignment.date],
         set_={
             "member_id": statement.excluded.member_id,
             "revision": Assignment.revision + 1,
+            "updated_at": func.greatest(Assignment.updated_at, context.now),
             **shared_values,
         },
     )

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Iterable, Sequence
 
-from evencall.contexts import GroupContext, MemberContext
+from evencall.contexts import GroupContext
 from evencall.domain.dates import format_month
 from evencall.domain.slots import Slot
 from evencall.events.schemas import EventType
@@ -22,11 +22,11 @@ def publish_swap_change(
 
 def close_swaps(context: GroupContext, swaps: Sequence[SwapRequest], status: SwapStatus) -> None:
     """Resolve `swaps` without applying them, and notify every party but the actor."""
-    actor_ids = {context.actor.id} if isinstance(context, MemberContext) else set()
     for swap in swaps:
         swap.status = status
         swap.resolved_at = context.now
-        publish_swap_change(context, swap, NoticeKind.SWAP_CLOSED, swap.party_ids - actor_ids)
+        member_ids = swap.party_ids - {context.actor_member_id}
+        publish_swap_change(context, swap, NoticeKind.SWAP_CLOSED, member_ids)
 
 
 def close_swaps_for_slots(context: GroupContext, slots: Collection[Slot]) -> None:

@@ -105,6 +105,30 @@ def test_delayed_save_does_not_fill_a_day_that_was_opened_later(group, editor, b
     assert send_delayed_save(group, clock, editor.id, editor.user).status_code == 409
 
 
+def test_delayed_save_loses_to_a_later_save_that_changed_nothing(group, editor, ben_id, clock):
+    group.assign_days({DATE: ben_id})
+    clock.advance_time(minutes=1)
+    send_assignment(group, DATE, ben_id)
+
+    response = send_delayed_save(group, clock, editor.id, editor.user)
+
+    assert response.status_code == 409
+    assert response.json()["parameters"]["actorMemberId"] == group.owner_member_id
+
+
+def test_delayed_save_does_not_fill_a_day_that_was_left_open_later(group, editor, clock):
+    send_assignment(group, DATE, None)
+
+    assert send_delayed_save(group, clock, editor.id, editor.user).status_code == 409
+
+
+def test_delayed_save_of_the_same_member_keeps_the_later_save_time(group, editor, ben_id, clock):
+    send_assignment(group, DATE, ben_id)
+    send_delayed_save(group, clock, ben_id, editor.user)
+
+    assert send_assignment(group, DATE, editor.id, editor.user).status_code == 409
+
+
 def test_delayed_save_of_the_same_member_succeeds(group, editor, ben_id, clock):
     send_assignment(group, DATE, ben_id)
 
