@@ -25,7 +25,9 @@ class RateLimit(Enum):
 
 def enforce_rate_limit(runtime: Runtime, limit: RateLimit, key: str, cost: int = 1) -> None:
     def record_hit(storage: Storage) -> bool:
-        return FixedWindowRateLimiter(storage).hit(parse(limit.value), limit.name, key, cost=cost)
+        limiter, arguments = FixedWindowRateLimiter(storage), (parse(limit.value), limit.name, key)
+        # `hit` alone would also count the `cost` of a refused request.
+        return limiter.test(*arguments, cost=cost) and limiter.hit(*arguments, cost=cost)
 
     try:
         is_allowed = record_hit(runtime.adapters.rate_limit_storage)

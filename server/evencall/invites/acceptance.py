@@ -10,7 +10,7 @@ from evencall.invites.revocation import revoke_invites_for_member
 from evencall.invites.schemas import InvitePreviewResponse
 from evencall.members.creation import create_member
 from evencall.members.queries import list_active_members
-from evencall.members.service import normalize_display_name
+from evencall.members.service import build_unused_name, normalize_display_name
 from evencall.models.group import Group
 from evencall.models.invite import Invite, InviteStatus
 from evencall.models.member import Member
@@ -32,13 +32,15 @@ def preview_invite(context: UserContext, token: str) -> InvitePreviewResponse:
     """Raise the error that accepting would raise, and write nothing."""
     invite = _get_acceptable_invite(context, token)
     group = context.session.get_one(Group, invite.group_id)
-    member = _find_member_to_link(GroupContext(context.transaction, group), invite, context.user)
+    group_context, user = GroupContext(context.transaction, group), context.user
+    member = _find_member_to_link(group_context, invite, user)
+    name = member.display_name if member else build_unused_name(group_context, user.display_name)
     return InvitePreviewResponse(
         group_name=group.name,
         site=group.site,
         inviter_name=context.session.get_one(Member, invite.inviter_member_id).display_name,
         role=invite.role,
-        display_name=(member or context.user).display_name,
+        display_name=name,
         is_existing_member=member is not None,
     )
 
@@ -51,7 +53,9 @@ def accept_invite(context: UserContext, token: str) -> Member:
     # The invite is read again, since it may have changed during the wait for the lock.
     invite = _get_acceptable_invite(context, token)
     member = _find_member_to_link(group_context, invite, context.user) or create_member(
-        group_context, context.user.display_name, call_share_percent=invite.call_share_percent
+        group_context,
+        build_unused_name(group_context, context.user.display_name),
+        call_share_percent=invite.call_share_percent,
     )
     member.user_id = context.user.id
     member.role = invite.role

@@ -31,13 +31,14 @@ def list_pending_invites(context: MemberContext) -> Sequence[Invite]:
 
 def create_invites(context: MemberContext, body: InvitesInput) -> CreatedInvitesResponse:
     """A new invite replaces a pending one to the same address or for the same member."""
-    if body.member_id:
-        member = authorize_action(context, body.member_id, MemberAction.INVITE)
-        revoke_invites_for_member(context, member)
     settings = context.transaction.settings
     hash_by_email = {email: hash_email(settings, email) for email in body.emails}
     member_hashes = _load_member_address_hashes(context)
     skipped_emails = [email for email in hash_by_email if hash_by_email[email] in member_hashes]
+    if body.member_id:
+        member = authorize_action(context, body.member_id, MemberAction.INVITE)
+        if not skipped_emails:
+            revoke_invites_for_member(context, member)
     # Inviting an address again keeps the member whom its pending invite names.
     member_id_by_email = {item.email: item.member_id for item in list_pending_invites(context)}
     revoke_invites_where(context, Invite.email_hash.in_(hash_by_email.values()))
@@ -75,6 +76,7 @@ def revoke_invite(context: MemberContext, invite_id: str) -> None:
 
 def _queue_delivery(context: MemberContext, invite: Invite) -> None:
     invite.inviter_member_id = context.actor.id
+    invite.token_hash = None
     invite.delivery_status = InviteDeliveryStatus.QUEUED
     invite.queued_at = context.now
     invite.expires_at = context.now + INVITE_LIFETIME

@@ -17,6 +17,7 @@ from evencall.members.schemas import (
 )
 from evencall.models.member import CallShare, Member
 from evencall.permissions import Role
+from evencall.schemas import MAX_DISPLAY_NAME_LENGTH
 
 
 def list_member_actions(context: MemberContext) -> list[MemberActionsResponse]:
@@ -67,10 +68,24 @@ def normalize_display_name(display_name: str) -> str:
     return " ".join(unicodedata.normalize("NFKC", display_name).casefold().split())
 
 
+def build_unused_name(context: GroupContext, display_name: str) -> str:
+    """Return `display_name`, followed by a number if an active member already has it."""
+    used_keys = _load_used_name_keys(context)
+    name, number = display_name, 1
+    while normalize_display_name(name) in used_keys:
+        number += 1
+        suffix = f" ({number})"
+        name = display_name[: MAX_DISPLAY_NAME_LENGTH - len(suffix)] + suffix
+    return name
+
+
+def _load_used_name_keys(context: GroupContext) -> set[str]:
+    return {normalize_display_name(member.display_name) for member in list_active_members(context)}
+
+
 def _require_unused_names(context: GroupContext, display_names: Iterable[str]) -> None:
     """The public page shows only the name, so the name must identify one person."""
-    members = list_active_members(context)
-    used_keys = {normalize_display_name(member.display_name) for member in members}
+    used_keys = _load_used_name_keys(context)
     for index, display_name in enumerate(display_names):
         key = normalize_display_name(display_name)
         if key in used_keys:

@@ -81,6 +81,19 @@ def test_accept_does_not_link_member_who_has_account(client, group, invitee, tok
     assert accept_invite(invitee, token)["memberId"] != member.id
 
 
+@pytest.mark.parametrize(
+    ("name", "expected"), [("Felix Tran", "Felix Tran (2)"), ("F" * 60, "F" * 56 + " (2)")]
+)
+def test_accept_numbers_a_display_name_that_is_taken(group, invitee, token, name, expected):
+    group.add_member(name, user_id=UserClient(invitee.client).user_id)
+    set_user_columns(invitee, display_name=name)
+
+    preview = invitee.fetch_json("GET", f"/invites/{token}/preview")
+    member_id = accept_invite(invitee, token)["memberId"]
+
+    assert preview["displayName"] == fetch_members(group)[member_id]["displayName"] == expected
+
+
 def test_accept_ignores_letter_case(invitee, token):
     set_user_columns(invitee, verified_email="Felix.TRAN@Clinic.example", verified_upn=None)
 

@@ -113,6 +113,26 @@ def test_resend_invalidates_previous_token(client, owner, token, invite_path):
     assert client.get(f"/invites/{token}").status_code == 404
 
 
+def test_resend_does_not_renew_previous_token_while_job_is_queued(
+    client, owner, token, invite_path, clock, job_queue
+):
+    clock.advance_time(days=8)
+    job_queue.is_failing = True
+
+    owner.fetch_json("POST", f"{invite_path}/resend")
+
+    assert client.get(f"/invites/{token}").status_code == 404
+
+
+def test_skipped_address_keeps_pending_invite_of_named_member(group, owner):
+    member_id = group.add_member("Felix Tran")
+    post_invites(group, "f.tran@clinic.example", memberId=member_id)
+
+    post_invites(group, owner.email, memberId=member_id)
+
+    assert [invite["email"] for invite in list_invites(group)] == ["f.tran@clinic.example"]
+
+
 def test_resend_renews_expired_invite(owner, invitee, invite_path, mailer, clock):
     clock.advance_time(days=8)
 
@@ -182,6 +202,13 @@ def test_rate_limit_counts_addresses(group, owner):
     post_invites(group, *[owner.email] * 200)
 
     assert post_invites(group, "a@clinic.example").status_code == 429
+
+
+def test_refused_request_does_not_count_toward_rate_limit(group, owner):
+    post_invites(group, *[owner.email] * 300)
+    assert post_invites(group, *[owner.email] * 300).status_code == 429
+
+    assert post_invites(group, "a@clinic.example").status_code == 201
 
 
 def test_html_email_escapes_group_name(owner, mailer):
