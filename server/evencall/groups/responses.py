@@ -12,7 +12,7 @@ from evencall.groups.schemas import (
 )
 from evencall.members.queries import compute_initials, list_members, load_call_shares
 from evencall.permissions import PERMISSIONS_BY_ROLE
-from evencall.positions.queries import list_eligibilities, list_positions
+from evencall.positions.queries import list_current_eligibilities, list_positions
 
 
 def build_group_response(context: MemberContext) -> GroupResponse:
@@ -65,7 +65,7 @@ def _build_member_responses(context: GroupContext) -> list[MemberResponse]:
 
 
 def _build_position_responses(context: GroupContext) -> list[PositionResponse]:
-    eligibilities = [row for row in list_eligibilities(context) if row.accrual_end_date is None]
+    eligibilities = list_current_eligibilities(context)
     return [
         PositionResponse(
             id=position.id,

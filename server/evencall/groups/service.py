@@ -4,27 +4,31 @@ from sqlalchemy import delete, func, select
 
 from evencall.contexts import GroupContext, MemberContext, UserContext
 from evencall.errors import ConflictError
-from evencall.events.schemas import Event, EventType
+from evencall.events.schemas import EventType
 from evencall.groups.schemas import CreateGroupInput, GroupInput, GroupSummaryResponse, RulesInput
 from evencall.members.creation import create_member
+from evencall.members.queries import list_member_contexts
 from evencall.models.group import Group
 from evencall.models.member import Member
 from evencall.models.position import Position
-from evencall.models.user import User
 from evencall.permissions import Role
+from evencall.users.locking import lock_signed_in_user
 
 FIRST_POSITION_NAME = "Primary"
 MAX_OWNED_GROUP_COUNT = 50
 
 
 def list_groups(context: UserContext) -> list[GroupSummaryResponse]:
-    rows = context.session.execute(
-        select(Group.id, Group.name, Group.site, Member.role, Member.is_covering)
-        .join(Member, Member.group_id == Group.id)
-        .where(Member.user_id == context.user.id)
-        .order_by(func.lower(Group.name), Group.created_at)
-    )
-    return [GroupSummaryResponse.model_validate(row) for row in rows]
+    return [
+        GroupSummaryResponse(
+            id=membership.group.id,
+            name=membership.group.name,
+            site=membership.group.site,
+            role=membership.actor.role,
+            is_covering=membership.actor.is_covering,
+        )
+        for membership in list_member_contexts(context)
+    ]
 
 
 def create_group(context: UserContext, body: CreateGroupInput) -> MemberContext:
@@ -62,22 +66,14 @@ def delete_group(context: GroupContext) -> None:
     group_id = context.group.id
     user_ids = context.session.scalars(select(Member.user_id).where(Member.group_id == group_id))
     # No membership exists at delivery time, so the event names its recipients.
-    context.transaction.publish_event(
-        Event(
-            type=EventType.GROUP_CHANGED,
-            group_id=group_id,
-            recipient_user_ids=sorted(filter(None, user_ids)),
-        )
-    )
+    context.publish_change(EventType.GROUP_CHANGED, sorted(filter(None, user_ids)))
     context.session.execute(delete(Group).where(Group.id == group_id))
 
 
 def _enforce_group_limit(context: UserContext) -> None:
     user_id = context.user.id
     # The user's row lock keeps two concurrent requests from both passing the count.
-    context.session.execute(
-        select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    )
+    lock_signed_in_user(context)
     owned_count = context.session.execute(
         select(func.count()).where(Member.user_id == user_id, Member.role == Role.OWNER)
     ).scalar_one()

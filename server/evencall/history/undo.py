@@ -13,7 +13,7 @@ from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.errors import ConflictError
 from evencall.history.schemas import UndoResponse, UndoSkipReason, UndoSkipResponse
 from evencall.history.service import IS_UNDONE, UNDOABLE_KINDS, get_change_set
-from evencall.members.queries import list_members
+from evencall.members.queries import load_removal_dates
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 from evencall.positions.queries import list_positions
 from evencall.schedules.queries import find_complete_months
@@ -56,11 +56,7 @@ def _plan_undo(context: GroupContext, change_set_id: int) -> UndoPlan:
     changed_slots = _find_slots_changed_since(context, change_set, dates)
     complete_months = find_complete_months(context, map(format_month, dates))
     positions_by_id = {position.id: position for position in list_positions(context)}
-    removal_dates = {
-        member.id: context.group.compute_shift_date(member.removed_at)
-        for member in list_members(context)
-        if member.removed_at
-    }
+    removal_dates = load_removal_dates(context)
     change_date = context.group.compute_shift_date(change_set.created_at)
     today = context.current_shift_date
 
@@ -72,9 +68,9 @@ def _plan_undo(context: GroupContext, change_set_id: int) -> UndoPlan:
             plan.skip_counts[UndoSkipReason.SHIFT_STARTED] += 1
         elif format_month(slot.date) in complete_months:
             plan.skip_counts[UndoSkipReason.MONTH_COMPLETE] += 1
-        elif member_id and slot.date >= removal_dates.get(member_id, date.max):
+        elif member_id and slot.date >= removal_dates[member_id]:
             plan.skip_counts[UndoSkipReason.MEMBER_REMOVED] += 1
-        elif member_id and slot.date > (positions_by_id[slot.position_id].end_date or date.max):
+        elif member_id and not positions_by_id[slot.position_id].is_active_on(slot.date):
             plan.skip_counts[UndoSkipReason.POSITION_RETIRED] += 1
         else:
             plan.updates[slot] = member_id

@@ -1,17 +1,20 @@
 """Member lookups that several features share."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Select, func, select
 
-from evencall.contexts import GroupContext
+from evencall.contexts import GroupContext, MemberContext, UserContext
 from evencall.domain.call_shares import DatedShare
 from evencall.domain.initials import assign_initials
 from evencall.errors import NotFoundError
+from evencall.models.group import Group
 from evencall.models.member import CallShare, Member
 from evencall.permissions import PERMISSIONS_BY_ROLE, Permission
+
+CallShareRow = tuple[str, date | None, int]
 
 
 def list_members(context: GroupContext) -> Sequence[Member]:
@@ -32,6 +35,25 @@ def get_active_member(context: GroupContext, member_id: str) -> Member:
     return member
 
 
+def list_member_contexts(context: UserContext) -> list[MemberContext]:
+    """Return the user's context in each of their groups, ordered by group name."""
+    rows = context.session.execute(
+        select(Group, Member)
+        .join(Member, Member.group_id == Group.id)
+        .where(Member.user_id == context.user.id)
+        .order_by(func.lower(Group.name), Group.created_at)
+    )
+    return [MemberContext(context.transaction, group, member) for group, member in rows]
+
+
+def load_removal_dates(context: GroupContext) -> dict[str, date]:
+    """Return each member's removal date, which is date.max for an active member."""
+    return {
+        member.id: context.group.compute_removal_date(member.removed_at)
+        for member in list_members(context)
+    }
+
+
 def list_member_ids_with_permission(context: GroupContext, permission: Permission) -> set[str]:
     """Return the members who have access and whose role has `permission`."""
     roles = [role for role, granted in PERMISSIONS_BY_ROLE.items() if permission in granted]
@@ -43,11 +65,18 @@ def list_member_ids_with_permission(context: GroupContext, permission: Permissio
 
 def load_call_shares(context: GroupContext) -> defaultdict[str, list[DatedShare]]:
     """Return each member's call shares, ordered by start date."""
-    rows = context.session.execute(
+    return group_call_shares(context.session.execute(select_call_shares(context.group.id)))
+
+
+def select_call_shares(group_id: str | ColumnElement[str]) -> Select[*CallShareRow]:
+    return (
         select(CallShare.member_id, CallShare.start_date, CallShare.percent)
-        .where(CallShare.group_id == context.group.id)
+        .where(CallShare.group_id == group_id)
         .order_by(CallShare.start_date.nulls_first())
     )
+
+
+def group_call_shares(rows: Iterable[CallShareRow]) -> defaultdict[str, list[DatedShare]]:
     shares_by_member = defaultdict(list)
     for member_id, start_date, percent in rows:
         shares_by_member[member_id].append(DatedShare(start_date or date.min, percent))

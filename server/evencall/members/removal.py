@@ -9,18 +9,18 @@ from evencall.contexts import GroupContext, MemberContext
 from evencall.domain.dates import ONE_DAY, format_month
 from evencall.domain.slots import Slot
 from evencall.errors import ConflictError
-from evencall.events.schemas import Event, EventType
+from evencall.events.schemas import EventType
 from evencall.invites.revocation import revoke_invites_for_member
 from evencall.members.actions import MemberAction, authorize_action
 from evencall.members.queries import list_member_ids_with_permission
 from evencall.models.history import ChangeKind
 from evencall.models.member import CallShare, Member
 from evencall.models.notice import NoticeKind
-from evencall.models.position import Eligibility
 from evencall.models.schedule import Assignment
 from evencall.models.time_off import TimeOff
 from evencall.notifications.outbox import queue_notice
 from evencall.permissions import Permission, Role
+from evencall.positions.eligibility import end_member_eligibility
 from evencall.schedules.queries import find_complete_months, load_assignments_where
 from evencall.schedules.writer import write_assignments
 from evencall.swaps.closing import close_swaps_for_member
@@ -84,7 +84,8 @@ def end_membership(context: GroupContext, member: Member) -> None:
     impact = compute_removal_impact(context, member.id)
     revoke_invites_for_member(context, member)
     _revoke_access(context, member)
-    _end_call_participation(context, member.id)
+    _end_call_share(context, member.id)
+    end_member_eligibility(context, member.id)
     _end_time_off(context, member.id)
     close_swaps_for_member(context, member.id)
     write_assignments(context, dict.fromkeys(impact.opened_slots), ChangeKind.REMOVAL)
@@ -97,19 +98,13 @@ def end_membership(context: GroupContext, member: Member) -> None:
 def _revoke_access(context: GroupContext, member: Member) -> None:
     if member.user_id:
         # An event for the group's members no longer reaches this user.
-        context.transaction.publish_event(
-            Event(
-                type=EventType.GROUP_CHANGED,
-                group_id=context.group.id,
-                recipient_user_ids=[member.user_id],
-            )
-        )
+        context.publish_change(EventType.GROUP_CHANGED, [member.user_id])
     member.former_user_id, member.user_id = member.user_id, None
     member.role = Role.VIEW_ONLY
     member.removed_at = context.now
 
 
-def _end_call_participation(context: GroupContext, member_id: str) -> None:
+def _end_call_share(context: GroupContext, member_id: str) -> None:
     session, today = context.session, context.current_shift_date
     session.execute(
         delete(CallShare).where(CallShare.member_id == member_id, CallShare.start_date > today)
@@ -118,11 +113,6 @@ def _end_call_participation(context: GroupContext, member_id: str) -> None:
         CallShare(
             group_id=context.group.id, member_id=member_id, start_date=today + ONE_DAY, percent=0
         )
-    )
-    session.execute(
-        update(Eligibility)
-        .where(Eligibility.member_id == member_id, Eligibility.accrual_end_date.is_(None))
-        .values(accrual_end_date=today)
     )
 
 

@@ -58,6 +58,10 @@ class Group(Entity):
     def compute_shift_date(self, instant: datetime) -> date:
         return shifts.compute_shift_date(instant, self.shift_start, self.zone)
 
+    def compute_removal_date(self, removed_at: datetime | None) -> date:
+        """Return the first date whose shift a removed member does not cover; else date.max."""
+        return self.compute_shift_date(removed_at) if removed_at else date.max
+
     def compute_shift_interval(self, shift_date: date) -> tuple[datetime, datetime]:
         return shifts.compute_shift_interval(shift_date, self.shift_start, self.zone)
 

@@ -6,32 +6,32 @@ from datetime import date
 from sqlalchemy import func, select
 
 from evencall.contexts import GroupContext
-from evencall.domain.dates import ONE_DAY
+from evencall.domain.dates import ONE_DAY, DateRange
 from evencall.errors import NotFoundError
 from evencall.members.queries import list_members
 from evencall.models.position import Eligibility
 from evencall.models.schedule import Assignment
-from evencall.positions.queries import list_eligibilities
+from evencall.positions.queries import list_current_eligibilities
 
 
-def load_last_assigned_dates(
+def load_assigned_ranges(
     context: GroupContext, position_ids: Collection[str]
-) -> dict[str, date]:
-    """Return the last assigned date of each of `position_ids` that has one."""
+) -> dict[str, DateRange]:
+    """Return the first to the last assigned date of each of `position_ids` that has any."""
     rows = context.session.execute(
-        select(Assignment.position_id, func.max(Assignment.date))
+        select(Assignment.position_id, func.min(Assignment.date), func.max(Assignment.date))
         .where(Assignment.position_id.in_(position_ids), Assignment.member_id.is_not(None))
         .group_by(Assignment.position_id)
     )
-    return dict(rows.all())
+    return {position_id: DateRange(start, end) for position_id, start, end in rows}
 
 
 def grant_eligibility(
     context: GroupContext, position_ids: Collection[str], member_ids: Collection[str]
 ) -> None:
     """Make each member eligible for each position, owing nothing for days already assigned."""
-    last_dates = load_last_assigned_dates(context, position_ids)
-    start_dates = {position_id: day + ONE_DAY for position_id, day in last_dates.items()}
+    ranges = load_assigned_ranges(context, position_ids)
+    start_dates = {position_id: dates.end + ONE_DAY for position_id, dates in ranges.items()}
     context.session.add_all(
         Eligibility(
             group_id=context.group.id,
@@ -54,20 +54,30 @@ def set_eligible_members(
     active_ids = {member.id for member in members if not member.removed_at}
     period_by_member = {
         row.member_id: row
-        for row in list_eligibilities(context)
-        if row.position_id == position_id and row.accrual_end_date is None
+        for row in list_current_eligibilities(context)
+        if row.position_id == position_id
     }
     granted_ids = active_ids.intersection(member_ids).difference(period_by_member)
     revoked_ids = active_ids.intersection(period_by_member).difference(member_ids)
     grant_eligibility(context, [position_id], granted_ids)
-    _end_periods(context, position_id, [period_by_member[key] for key in revoked_ids])
+    _end_periods(context, [period_by_member[key] for key in revoked_ids])
 
 
-def _end_periods(context: GroupContext, position_id: str, periods: list[Eligibility]) -> None:
-    """After the end date, a member accrues only in the months in which they still hold a call."""
-    last_assigned_date = load_last_assigned_dates(context, [position_id]).get(position_id)
+def end_member_eligibility(context: GroupContext, member_id: str) -> None:
+    periods = [row for row in list_current_eligibilities(context) if row.member_id == member_id]
+    _end_periods(context, periods)
+
+
+def _end_periods(context: GroupContext, periods: list[Eligibility]) -> None:
+    """Limit each period to the dates scheduled so far, and to the current shift.
+
+    The member can get none of the days that are filled later, so they accrue no share of them.
+    They still accrue in the months in which they hold a call.
+    """
+    ranges = load_assigned_ranges(context, {period.position_id for period in periods})
     for period in periods:
-        if last_assigned_date is None:
-            context.session.delete(period)
+        if dates := ranges.get(period.position_id):
+            period.accrual_start_date = max(dates.start, period.accrual_start_date or date.min)
+            period.accrual_end_date = min(dates.end, context.current_shift_date)
         else:
-            period.accrual_end_date = min(last_assigned_date, context.current_shift_date)
+            context.session.delete(period)

@@ -39,3 +39,7 @@ def list_eligibilities(context: GroupContext) -> Sequence[Eligibility]:
     return context.session.scalars(
         select(Eligibility).where(Eligibility.group_id == context.group.id)
     ).all()
+
+
+def list_current_eligibilities(context: GroupContext) -> list[Eligibility]:
+    return [row for row in list_eligibilities(context) if row.accrual_end_date is None]

@@ -1,16 +1,13 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import func, select
-
 from evencall.contexts import GroupContext
 from evencall.domain.dates import ONE_DAY
 from evencall.errors import ConflictError
 from evencall.events.schemas import EventType
 from evencall.members.queries import list_members
 from evencall.models.position import Position
-from evencall.models.schedule import Assignment
-from evencall.positions.eligibility import load_last_assigned_dates, set_eligible_members
+from evencall.positions.eligibility import load_assigned_ranges, set_eligible_members
 from evencall.positions.queries import get_active_position, list_active_positions, list_positions
 from evencall.positions.schemas import MAX_ACTIVE_POSITION_COUNT, PositionInput
 
@@ -24,10 +21,10 @@ def compute_default_start_date(context: GroupContext) -> date | None:
     A group without assignments has no such day, so its positions need no start date.
     """
     position_ids = [position.id for position in list_positions(context)]
-    last_dates = load_last_assigned_dates(context, position_ids)
+    last_dates = [dates.end for dates in load_assigned_ranges(context, position_ids).values()]
     if not last_dates:
         return None
-    return max(max(last_dates.values()) + ONE_DAY, context.current_shift_date)
+    return max(max(last_dates) + ONE_DAY, context.current_shift_date)
 
 
 def create_position(context: GroupContext, body: PositionInput) -> Position:
@@ -92,11 +89,7 @@ def _require_unique_name(context: GroupContext, position_id: str, name: str) -> 
 
 
 def _require_no_call_before(context: GroupContext, position_id: str, start_date: date) -> None:
-    first_date = context.session.scalar(
-        select(func.min(Assignment.date)).where(
-            Assignment.position_id == position_id, Assignment.member_id.is_not(None)
-        )
-    )
-    if first_date and first_date < start_date:
-        detail = f"start_date={start_date} is after the first assigned date={first_date}"
-        raise ConflictError("position_start_too_late", detail, {"date": first_date.isoformat()})
+    dates = load_assigned_ranges(context, [position_id]).get(position_id)
+    if dates and dates.start < start_date:
+        detail = f"start_date={start_date} is after the first assigned date={dates.start}"
+        raise ConflictError("position_start_too_late", detail, {"date": dates.start.isoformat()})

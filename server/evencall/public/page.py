@@ -1,4 +1,4 @@
-"""Renders the public page and its two error pages. No cache may store any of them."""
+"""Renders the public page and its two error pages."""
 
 import logging
 from datetime import date, datetime
@@ -25,11 +25,8 @@ def render_public_page(runtime: Runtime, token: str) -> HTMLResponse:
             schedule = load_public_schedule(transaction, token)
     except DATABASE_UNAVAILABLE_ERRORS as error:
         logger.error("database is unavailable for the public page: %s", error)
-        response = _render_unavailable_page()
-    else:
-        response = _render_schedule_page(schedule) if schedule else _render_not_found_page()
-    response.headers["Cache-Control"] = "no-store"
-    return response
+        return _render_unavailable_page()
+    return _render_schedule_page(schedule) if schedule else _render_not_found_page()
 
 
 def _render_schedule_page(schedule: PublicSchedule) -> HTMLResponse:

@@ -91,7 +91,7 @@ def _load_names(transaction: Transaction, group: Group, dates: DateRange) -> dic
     rows = transaction.session.connection().execute(CALLS_QUERY, parameters)
     name_by_slot = {}
     for display_name, removed_at, position_ids, call_dates in rows:
-        removal_date = group.compute_shift_date(removed_at) if removed_at else date.max
+        removal_date = group.compute_removal_date(removed_at)
         for slot in map(Slot, position_ids, call_dates):
             if slot.date < removal_date:
                 name_by_slot[slot] = display_name

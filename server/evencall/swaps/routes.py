@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from evencall.access import ParticipateAccess, UserAccess
+from evencall.access import ParticipateAccess, RuntimeDependency, UserAccess
 from evencall.domain.slots import Slot
 from evencall.rate_limits import RateLimit, enforce_rate_limit
 from evencall.schemas import Id
@@ -34,9 +34,11 @@ def list_swaps(access: ParticipateAccess) -> list[SwapResponse]:
 
 
 @router.post("/groups/{group_id}/swaps", status_code=201)
-def create_swap(access: ParticipateAccess, body: SwapInput) -> SwapResponse:
+def create_swap(
+    access: ParticipateAccess, runtime: RuntimeDependency, body: SwapInput
+) -> SwapResponse:
     with access.open_context() as context:
-        enforce_rate_limit(access.caller.runtime, RateLimit.SWAPS_PER_MEMBER, context.actor.id)
+        enforce_rate_limit(runtime, RateLimit.SWAPS_PER_MEMBER, context.actor.id)
         swap = creation.create_swap(context, body)
         return responses.build_swap_responses(context, [swap])[0]
 

@@ -38,7 +38,8 @@ def _list_visible_entries(context: MemberContext, year: int | None) -> list[Time
         is_pending = TimeOff.status == ApprovalStatus.PENDING
         is_in_period = is_pending | (TimeOff.end_date >= context.current_shift_date)
     else:
-        is_in_period = build_overlap_filter(get_year_range(year))
+        dates = get_year_range(year)
+        is_in_period = build_overlap_filter(dates.start, dates.end)
     entries = context.session.scalars(
         select(TimeOff)
         .where(approval.build_active_member_filter(context, TimeOff), is_in_period)

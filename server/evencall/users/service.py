@@ -2,13 +2,10 @@
 
 from datetime import timedelta
 
-from sqlalchemy import func, select
-
-from evencall.contexts import GroupContext, UserContext
+from evencall.contexts import MemberContext, UserContext
 from evencall.members.ownership import find_successor
+from evencall.members.queries import list_member_contexts
 from evencall.members.removal import compute_removal_impact
-from evencall.models.group import Group
-from evencall.models.member import Member
 from evencall.permissions import Role
 from evencall.users.locking import lock_signed_in_user
 from evencall.users.schemas import DeletionImpactResponse, DeletionOutcome, DeletionResponse
@@ -28,26 +25,17 @@ def cancel_deletion(context: UserContext) -> None:
 
 
 def describe_deletion(context: UserContext) -> DeletionResponse:
-    memberships = context.session.execute(
-        select(Group, Member)
-        .join(Member, Member.group_id == Group.id)
-        .where(Member.user_id == context.user.id)
-        .order_by(func.lower(Group.name), Group.created_at)
-    )
     requested_at = context.user.deletion_requested_at
     return DeletionResponse(
         erasure_at=(requested_at or context.now) + DELETION_GRACE_PERIOD,
         is_requested=requested_at is not None,
-        impacts=[
-            _describe_impact(GroupContext(context.transaction, group), member)
-            for group, member in memberships
-        ],
+        impacts=list(map(_describe_impact, list_member_contexts(context))),
     )
 
 
-def _describe_impact(context: GroupContext, member: Member) -> DeletionImpactResponse:
+def _describe_impact(context: MemberContext) -> DeletionImpactResponse:
     successor = None
-    if member.role is not Role.OWNER:
+    if context.actor.role is not Role.OWNER:
         outcome = DeletionOutcome.MEMBERSHIP_ENDS
     elif successor := find_successor(context):
         outcome = DeletionOutcome.OWNERSHIP_PASSES
@@ -58,5 +46,5 @@ def _describe_impact(context: GroupContext, member: Member) -> DeletionImpactRes
         group_name=context.group.name,
         outcome=outcome,
         successor_name=successor.display_name if successor else None,
-        upcoming_call_count=len(compute_removal_impact(context, member.id).affected_dates),
+        upcoming_call_count=len(compute_removal_impact(context, context.actor.id).affected_dates),
     )

@@ -796,9 +796,10 @@ def upgrade() -> None:
             sa.Enum("auto", "manual", name="assignmentsource", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("change_set_id", sa.BigInteger(), nullable=False),
+        sa.Column("change_set_id", sa.BigInteger(), nullable=True),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by_member_id", sa.Uuid(as_uuid=False), nullable=True),
         sa.ForeignKeyConstraint(
             ["change_set_id"],
             ["change_sets.id"],

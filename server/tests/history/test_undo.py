@@ -109,6 +109,15 @@ def test_undo_assigns_nobody_to_a_retired_position(owner, group, member_id):
     assert get_skip_counts(owner.fetch_json("GET", f"{path}/undo")) == {"position_retired": 1}
 
 
+def test_undo_assigns_nobody_before_the_start_of_a_position(owner, group, member_id):
+    group.assign_days({"2027-06-01": member_id})
+    path = write_change_set(group, "autofill", {"2027-06-01": None})
+    body = {"name": "Primary", "startDate": "2027-06-02"}
+    owner.fetch_json("PUT", f"{group.path}/positions/{group.position_id}", body)
+
+    assert owner.fetch_json("GET", f"{path}/undo")["restoredSlotCount"] == 0
+
+
 def test_preview_equals_the_result_of_the_undo(owner, group, member_id):
     undo_path = fill_days(group, "2027-06-01", "2027-06-02", "2027-06-03")
     group.assign_days({"2027-06-02": member_id})

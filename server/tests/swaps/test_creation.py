@@ -1,5 +1,6 @@
 import pytest
 
+from evencall.rate_limits import RateLimit, enforce_rate_limit
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import GroupFixture
 from tests.support.swaps import add_swap_client, read_error
@@ -125,3 +126,10 @@ def test_date_range_other_than_a_weekend_block_returns_422(group, requester, end
     group.assign_days({"2027-06-13": requester.id})
 
     assert requester.send_swap(("2027-06-12", end_date)).status_code == 422
+
+
+def test_request_121_within_an_hour_returns_429(runtime, requester):
+    enforce_rate_limit(runtime, RateLimit.SWAPS_PER_MEMBER, requester.id, cost=119)
+    requester.send_action(requester.create_swap("2027-06-12"), "withdraw")
+
+    assert read_error(requester.send_swap("2027-06-12")) == (429, "rate_limited")

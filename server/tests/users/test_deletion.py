@@ -2,6 +2,11 @@ from uuid import uuid4
 
 import pytest
 
+from evencall.contexts import UserContext
+from evencall.errors import UnauthorizedError
+from evencall.groups.schemas import CreateGroupInput
+from evencall.groups.service import create_group
+from evencall.models.user import User
 from evencall.users.jobs import erase_due_accounts
 from tests.support.concurrency import run_concurrently
 from tests.support.database import read_all_rows
@@ -167,3 +172,15 @@ def test_account_survives_exactly_if_concurrent_cancellation_succeeds(
     )
 
     assert member.user.send("GET", "/me").status_code == cancellation.status_code
+
+
+def test_group_creation_is_unauthorized_if_account_is_erased_during_request(
+    runtime, owner, erase_accounts
+):
+    with runtime.begin_transaction() as transaction:
+        user = transaction.session.get_one(User, owner.user_id)
+        context = UserContext(transaction, user, login_session_id="")
+        erase_accounts(owner)
+
+        with pytest.raises(UnauthorizedError):
+            create_group(context, CreateGroupInput(name="Cardiology", time_zone="UTC"))

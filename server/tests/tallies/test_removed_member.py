@@ -1,0 +1,30 @@
+import pytest
+
+from tests.support.members import remove_member
+
+PAST_DATES = ["2027-01-04", "2027-01-06", "2027-01-08", "2027-01-10"]
+
+
+@pytest.fixture
+def fetch_owner_fair_share(group, fetch_tables):
+    return lambda: fetch_tables()[group.position_id][group.owner_member_id]["fairShare"]
+
+
+def test_removed_member_keeps_fair_share_of_past_days(group, member_id, fetch_owner_fair_share):
+    group.assign_days(dict.fromkeys(PAST_DATES, group.owner_member_id))
+
+    remove_member(group, member_id)
+
+    assert fetch_owner_fair_share() == 2
+
+
+@pytest.mark.parametrize("future_dates", [[], ["2027-02-01"]])
+def test_member_removed_before_past_days_are_filled_has_no_share_of_them(
+    group, member_id, fetch_owner_fair_share, future_dates
+):
+    group.assign_days(dict.fromkeys(future_dates, group.owner_member_id))
+    remove_member(group, member_id)
+
+    group.assign_days(dict.fromkeys(PAST_DATES, group.owner_member_id))
+
+    assert fetch_owner_fair_share() == len(PAST_DATES + future_dates)
