@@ -1,0 +1,14 @@
+import { sendRequest } from '../client';
+
+/** @typedef {import('../schema').components['schemas']} Schemas */
+
+/** Without `groupId`, the feed is that of the user's own calls. */
+const getFeedPath = (groupId) => (groupId ? `/groups/${groupId}/feed` : '/me/feed');
+
+/** @returns {Promise<Schemas['FeedResponse']>} */
+export const fetchFeed = (groupId) => sendRequest('GET', getFeedPath(groupId));
+
+/** @returns {Promise<Schemas['FeedResponse']>} */
+export const createFeed = (groupId) => sendRequest('PUT', getFeedPath(groupId));
+
+export const revokeFeed = (groupId) => sendRequest('DELETE', getFeedPath(groupId));

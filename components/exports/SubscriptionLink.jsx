@@ -1,0 +1,72 @@
+import { openURL } from 'expo-linking';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
+import { Section } from '@/components/ui/section';
+import { POLLING_DELAY_MESSAGE } from '@/constants/feeds';
+import { useRevokeFeed } from '@/hooks/feeds';
+import { copyLink } from '@/lib/clipboard';
+import { showToast } from '@/lib/toasts';
+
+// Most Android phones have no handler for webcal: URLs.
+const openCalendarApp = (webcalUrl) =>
+	openURL(webcalUrl).catch(() =>
+		showToast('No app on this phone opens calendar links. Use Copy link instead.', 'info'),
+	);
+
+export default function SubscriptionLink({ groupId, link }) {
+	const revocation = useRevokeFeed(groupId);
+	const [isConfirming, setIsConfirming] = useState(false);
+
+	async function revokeLink() {
+		await revocation.mutateAsync();
+		showToast('The link is turned off');
+	}
+
+	return (
+		<>
+			<Section title="Apple Calendar">
+				<Button
+					label="Subscribe on this phone"
+					icon={CalendarPlus}
+					requiresNetwork
+					onPress={() => openCalendarApp(link.webcalUrl)}
+				/>
+			</Section>
+			<Section
+				title="Google Calendar or Outlook"
+				hint={
+					'Paste the link on your calendar’s website.\nGoogle: Other calendars, then From URL.\nOutlook: Add calendar, then Subscribe from web.'
+				}
+			>
+				<Button
+					label="Copy link"
+					icon={Copy}
+					variant="secondary"
+					onPress={() => copyLink(link.httpsUrl)}
+				/>
+			</Section>
+			<Callout variant="warning" message={POLLING_DELAY_MESSAGE} />
+			<Button
+				label="Turn off this link"
+				variant="destructive"
+				requiresNetwork
+				onPress={() => setIsConfirming(true)}
+			/>
+			{isConfirming && (
+				<ConfirmationAlert
+					title="Turn off this link?"
+					message="Calendars that use it stop updating but may keep showing old days, so remove it from them too. You can create a new link afterward."
+					confirmLabel="Turn off"
+					isDestructive
+					onConfirm={revokeLink}
+					onClose={() => setIsConfirming(false)}
+				/>
+			)}
+		</>
+	);
+}
