@@ -39,6 +39,7 @@ class TallyInputs:
     holidays: Sequence[HolidayOccurrence]
     # Has an entry for every member, removed ones included, in the group's member order.
     call_shares_by_member: Mapping[str, Sequence[DatedShare]]
+    removed_member_ids: Collection[str]
     # Keyed by (position_id, member_id).
     accrual_periods: Mapping[tuple[str, str], Sequence[DateRange]]
     # Keyed by (member_id, holiday_key). Applies to every position.
@@ -57,7 +58,11 @@ def group_call_dates(inputs: TallyInputs, position_id: str, year: int) -> dict[s
 def build_participations(
     inputs: TallyInputs, position_id: str, dates_by_member: Mapping[str, Collection[date]]
 ) -> dict[str, Participation]:
-    """Return the participation of each member who is or was eligible for `position_id`."""
+    """Return the participation of each member who is or was eligible for `position_id`.
+
+    A removed member without a call is left out. The tallies do not list them, so their share
+    would put everyone else above fair share with no visible cause.
+    """
     return {
         member_id: Participation(
             call_shares=inputs.call_shares_by_member[member_id],
@@ -66,6 +71,7 @@ def build_participations(
         )
         for member_id, call_dates in dates_by_member.items()
         if (periods := inputs.accrual_periods.get((position_id, member_id)))
+        and (call_dates or member_id not in inputs.removed_member_ids)
     }
 
 

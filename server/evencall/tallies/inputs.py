@@ -27,9 +27,11 @@ def load_tally_inputs(context: GroupContext, first_year: int, last_year: int) ->
     assignments = load_assignments(context, date_range)
     assignments.update(load_assignments_where(context, is_other_holiday))
 
-    member_ids = session.scalars(
-        select(Member.id).where(Member.group_id == group.id).order_by(Member.sort_order)
-    )
+    members = session.execute(
+        select(Member.id, Member.removed_at)
+        .filter_by(group_id=group.id)
+        .order_by(Member.sort_order)
+    ).all()
     call_shares = load_call_shares(context)
     accrual_periods = defaultdict(list)
     for row in list_eligibilities(context):
@@ -41,7 +43,8 @@ def load_tally_inputs(context: GroupContext, first_year: int, last_year: int) ->
         rules=group.call_rules,
         assignments=assignments,
         holidays=holidays,
-        call_shares_by_member={member_id: call_shares[member_id] for member_id in member_ids},
+        call_shares_by_member={member.id: call_shares[member.id] for member in members},
+        removed_member_ids={member.id for member in members if member.removed_at},
         accrual_periods=apply_imported_accruals(context, accrual_periods),
         prior_holiday_years={(row.member_id, row.holiday_key): row.year for row in prior_holidays},
     )

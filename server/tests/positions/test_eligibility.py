@@ -60,3 +60,12 @@ def test_member_accrues_nothing_between_two_eligibility_periods(group, ben_id):
     assign_owner(group, "2027-03-01")
 
     assert compute_fair_share(group, ben_id) == 1
+
+
+def test_ineligible_member_has_no_share_of_past_days_that_are_filled_later(group, ben_id):
+    assign_owner(group, "2027-02-01")
+    set_eligible_colleagues(group, [])
+
+    assign_owner(group, "2027-01-04")
+
+    assert compute_fair_share(group, ben_id) == 0

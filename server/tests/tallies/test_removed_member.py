@@ -11,11 +11,19 @@ def fetch_owner_fair_share(group, fetch_tables):
 
 
 def test_removed_member_keeps_fair_share_of_past_days(group, member_id, fetch_owner_fair_share):
-    group.assign_days(dict.fromkeys(PAST_DATES, group.owner_member_id))
+    group.assign_days(dict.fromkeys(PAST_DATES, member_id))
 
     remove_member(group, member_id)
 
     assert fetch_owner_fair_share() == 2
+
+
+def test_removed_member_without_a_call_has_no_fair_share(group, member_id, fetch_owner_fair_share):
+    group.assign_days(dict.fromkeys(PAST_DATES, group.owner_member_id))
+
+    remove_member(group, member_id)
+
+    assert fetch_owner_fair_share() == len(PAST_DATES)
 
 
 @pytest.mark.parametrize("future_dates", [[], ["2027-02-01"]])
