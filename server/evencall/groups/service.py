@@ -52,6 +52,7 @@ def create_group(context: UserContext, body: CreateGroupInput) -> MemberContext:
 
 def update_group(context: MemberContext, body: GroupInput) -> None:
     _copy_input(body, context.group)
+    context.group.revision += 1
     context.publish_change(EventType.GROUP_CHANGED)
 
 

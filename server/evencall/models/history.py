@@ -1,7 +1,7 @@
 import datetime as dt
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evencall.models.base import ID_TYPE, Base, define_serial_id, require_same_group
@@ -25,6 +25,7 @@ class ChangeSet(Base):
     __table_args__ = (
         require_same_group("actor_member_id", "members"),
         Index(None, "group_id", "id"),
+        Index(None, "group_id", "month", postgresql_where=text("month IS NOT NULL")),
     )
 
     id: Mapped[int] = define_serial_id()

@@ -1,12 +1,13 @@
 """Renders the public page and its two error pages."""
 
 import logging
-from datetime import date, datetime
+from datetime import date
 from math import ceil
 
 from fastapi.responses import HTMLResponse
 
 from evencall.database import DATABASE_UNAVAILABLE_ERRORS
+from evencall.domain.formatting import format_time
 from evencall.groups.time_zones import format_time_zone
 from evencall.pages import render_message_page, render_page
 from evencall.public.call_in_line import build_phone_uri
@@ -38,8 +39,8 @@ def _render_schedule_page(schedule: PublicSchedule) -> HTMLResponse:
         group_name=group.name,
         date_label=f"{today:%A, %B} {today.day}",
         time_zone_label=format_time_zone(group.time_zone, today.year),
-        render_time=_format_time(schedule.now.astimezone(group.zone)),
-        hand_off_time=_format_time(local_shift_end),
+        render_time=format_time(schedule.now.astimezone(group.zone)),
+        hand_off_time=format_time(local_shift_end),
         is_hand_off_today=local_shift_end.date() == today,
         call_in_line=group.call_in_line,
         phone_uri=group.call_in_line and build_phone_uri(group.call_in_line),
@@ -69,7 +70,3 @@ def _render_unavailable_page() -> HTMLResponse:
 
 def _format_date(day: date) -> str:
     return f"{day:%a, %b} {day.day}"
-
-
-def _format_time(local_time: datetime) -> str:
-    return f"{local_time:%I:%M %p}".removeprefix("0")

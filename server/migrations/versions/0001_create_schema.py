@@ -49,6 +49,7 @@ def upgrade() -> None:
         sa.Column("call_in_line", sa.Text(), nullable=False),
         sa.Column("public_token", sa.Text(), nullable=False),
         sa.Column("public_token_hash", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "max_consecutive BETWEEN 1 AND 7", name=op.f("ck_groups_max_consecutive")
@@ -373,6 +374,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_change_sets_group_id_id"), "change_sets", ["group_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_change_sets_group_id_month"),
+        "change_sets",
+        ["group_id", "month"],
+        unique=False,
+        postgresql_where=sa.text("month IS NOT NULL"),
     )
     op.create_table(
         "device_tokens",
@@ -1010,6 +1018,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_installation_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_index(
+        op.f("ix_change_sets_group_id_month"),
+        table_name="change_sets",
+        postgresql_where=sa.text("month IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_change_sets_group_id_id"), table_name="change_sets")
     op.drop_table("change_sets")
     op.drop_index(op.f("ix_call_shares_group_id"), table_name="call_shares")

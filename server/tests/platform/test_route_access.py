@@ -12,6 +12,7 @@ ROUTES = GROUP_ROUTES + DEPARTURE_ROUTES
 ROUTES_WITHOUT_TOKEN = {
     "POST /auth/microsoft",
     "POST /auth/session",
+    "GET /feeds/{token}.ics",
     "GET /health",
     "GET /health/ready",
     "GET /invites/{token}",
