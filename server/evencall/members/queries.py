@@ -5,6 +5,7 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 
 from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.orm import Session
 
 from evencall.contexts import GroupContext, MemberContext, UserContext
 from evencall.domain.call_shares import DatedShare
@@ -55,12 +56,24 @@ def load_removal_dates(context: GroupContext) -> dict[str, date]:
 
 
 def list_member_ids_with_permission(context: GroupContext, permission: Permission) -> set[str]:
-    """Return the members who have access and whose role has `permission`."""
-    roles = [role for role, granted in PERMISSIONS_BY_ROLE.items() if permission in granted]
-    query = select(Member.id).where(
-        Member.group_id == context.group.id, Member.user_id.is_not(None), Member.role.in_(roles)
+    group_id = context.group.id
+    return load_permitted_member_ids(context.session, [group_id])[group_id, permission]
+
+
+def load_permitted_member_ids(
+    session: Session, group_ids: Sequence[str]
+) -> defaultdict[tuple[str, Permission], set[str]]:
+    """Return the members who have access, keyed by group id and each permission of their role."""
+    rows = session.execute(
+        select(Member.group_id, Member.id, Member.role).where(
+            Member.group_id.in_(group_ids), Member.user_id.is_not(None)
+        )
     )
-    return set(context.session.scalars(query))
+    member_ids = defaultdict(set)
+    for group_id, member_id, role in rows:
+        for permission in PERMISSIONS_BY_ROLE[role]:
+            member_ids[group_id, permission].add(member_id)
+    return member_ids
 
 
 def load_call_shares(context: GroupContext) -> defaultdict[str, list[DatedShare]]:

@@ -1,9 +1,8 @@
 """Starts and ends a member's eligibility for a position."""
 
 from collections.abc import Collection
-from datetime import date
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select, update
 
 from evencall.contexts import GroupContext
 from evencall.domain.dates import ONE_DAY, DateRange
@@ -75,9 +74,16 @@ def _end_periods(context: GroupContext, periods: list[Eligibility]) -> None:
     They still accrue in the months in which they hold a call.
     """
     ranges = load_assigned_ranges(context, {period.position_id for period in periods})
-    for period in periods:
-        if dates := ranges.get(period.position_id):
-            period.accrual_start_date = max(dates.start, period.accrual_start_date or date.min)
-            period.accrual_end_date = min(dates.end, context.current_shift_date)
-        else:
-            context.session.delete(period)
+    is_ending = Eligibility.id.in_([period.id for period in periods])
+    context.session.execute(
+        delete(Eligibility).where(is_ending, Eligibility.position_id.not_in(ranges))
+    )
+    for position_id, dates in ranges.items():
+        context.session.execute(
+            update(Eligibility)
+            .where(is_ending, Eligibility.position_id == position_id)
+            .values(
+                accrual_start_date=func.greatest(Eligibility.accrual_start_date, dates.start),
+                accrual_end_date=min(dates.end, context.current_shift_date),
+            )
+        )

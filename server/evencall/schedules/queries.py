@@ -1,8 +1,10 @@
 """Schedule lookups that several features share."""
 
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
 
 from evencall.contexts import GroupContext
 from evencall.domain.dates import DateRange
@@ -26,12 +28,22 @@ def load_assignments(context: GroupContext, date_range: DateRange) -> Assignment
 
 
 def find_complete_months(context: GroupContext, months: Iterable[str]) -> set[str]:
-    query = select(MonthSchedule.month).where(
-        MonthSchedule.group_id == context.group.id,
+    group_id = context.group.id
+    return find_complete_months_by_group(context.session, [group_id], months)[group_id]
+
+
+def find_complete_months_by_group(
+    session: Session, group_ids: Sequence[str], months: Iterable[str]
+) -> defaultdict[str, set[str]]:
+    query = select(MonthSchedule.group_id, MonthSchedule.month).where(
+        MonthSchedule.group_id.in_(group_ids),
         MonthSchedule.month.in_(set(months)),
         MonthSchedule.status == MonthStatus.COMPLETE,
     )
-    return set(context.session.scalars(query))
+    months_by_group = defaultdict(set)
+    for group_id, month in session.execute(query):
+        months_by_group[group_id].add(month)
+    return months_by_group
 
 
 def require_draft_months(context: GroupContext, months: Iterable[str]) -> None:
