@@ -73,6 +73,6 @@ def normalize_cells(values: Sequence[str]) -> dict[int, str]:
 
 def _normalize_text(value: str) -> str:
     """Collapse spaces but keep line breaks, which separate the entries of one cell."""
-    text = unicodedata.normalize("NFKC", INVISIBLE_PATTERN.sub("", value[:MAX_CELL_LENGTH]))
+    text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", value[:MAX_CELL_LENGTH]))
     lines = (" ".join(line.split()) for line in text.splitlines())
     return "\n".join(filter(None, lines))
