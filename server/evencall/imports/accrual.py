@@ -15,7 +15,7 @@ from evencall.domain.dates import ONE_DAY, DateRange, format_month, get_month_ra
 from evencall.models.history import ChangeSet
 from evencall.models.schedule import Assignment
 from evencall.models.schedule_import import ImportedAccrual
-from evencall.positions.queries import list_eligibilities
+from evencall.positions.queries import list_current_eligibilities
 
 # Keyed by (position_id, member_id).
 AccrualPeriods = Mapping[tuple[str, str], Sequence[DateRange]]
@@ -27,9 +27,7 @@ def record_imported_accruals(
 ) -> None:
     """Call after the assignments are written. Calls from before the import count too."""
     eligible_keys = {
-        (row.position_id, row.member_id)
-        for row in list_eligibilities(context)
-        if row.accrual_end_date is None
+        (row.position_id, row.member_id) for row in list_current_eligibilities(context)
     }
     key_columns = (Assignment.position_id, Assignment.member_id)
     call_ranges = context.session.execute(

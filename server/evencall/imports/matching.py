@@ -4,13 +4,13 @@ from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
 from typing import NamedTuple
 
-from evencall.imports.layouts.table_columns import normalize_heading
-from evencall.imports.person_names import (
+from evencall.domain.person_names import (
     MAX_INITIAL_COUNT,
     Words,
     format_person_name,
     split_words,
 )
+from evencall.imports.layouts.table_columns import normalize_heading
 from evencall.members.service import normalize_display_name
 from evencall.models.position import Position
 

@@ -2,9 +2,9 @@
 
 from collections.abc import Mapping, Sequence
 
+from evencall.domain.person_names import format_person_name
 from evencall.errors import NotFoundError
 from evencall.imports.matching import NameIndex
-from evencall.imports.person_names import format_person_name
 from evencall.imports.schemas import (
     ImportNameResponse,
     ImportNewMemberResponse,

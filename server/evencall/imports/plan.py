@@ -21,8 +21,7 @@ from evencall.imports.schemas import (
     NameAction,
 )
 from evencall.imports.uploads import UploadContent
-from evencall.members.queries import list_members
-from evencall.models.member import Member
+from evencall.members.queries import list_members, load_removal_dates
 from evencall.models.position import Position
 from evencall.models.schedule_import import ImportUpload
 from evencall.permissions import Permission
@@ -77,18 +76,14 @@ def build_plan(context: MemberContext, upload: ImportUpload, choices: ImportChoi
     if any(choice.action is NameAction.ADD_MEMBER for choice in choices.names):
         context.require_permission(Permission.MANAGE_MEMBERS)
     content = UploadContent.model_validate_json(upload.content)
-    members, positions = list_members(context), list_positions(context)
+    positions = list_positions(context)
     tasks = _resolve_tasks(content, positions, choices)
-    name_indexes_by_slot = defaultdict(list)
-    for day, task_index, name_index in content.rows:
-        if position_id := tasks[task_index].position_id:
-            name_indexes_by_slot[Slot(position_id, day)].append(name_index)
-
+    name_indexes_by_slot = _group_names_by_slot(content, tasks, positions)
     row_counts = Counter(index for indexes in name_indexes_by_slot.values() for index in indexes)
     name_choices = {
         item.name_index: item for item in choices.names if item.name_index in row_counts
     }
-    resolver = NameResolver(content.names, members, name_choices)
+    resolver = NameResolver(content.names, list_members(context), name_choices)
     names = {index: resolver.resolve_name(index, row_counts) for index in row_counts}
     plan = ImportPlan(
         positions_by_id={position.id: position for position in positions},
@@ -102,7 +97,7 @@ def build_plan(context: MemberContext, upload: ImportUpload, choices: ImportChoi
         for slot, indexes in name_indexes_by_slot.items()
         if all(names[index].action for index in indexes)
     }
-    _classify_slots(context, plan, member_ids_by_slot, members, choices)
+    _classify_slots(context, plan, member_ids_by_slot, choices)
     return plan
 
 
@@ -124,22 +119,37 @@ def _resolve_tasks(
     ]
 
 
+def _group_names_by_slot(
+    content: UploadContent, tasks: Sequence[ImportTaskResponse], positions: Sequence[Position]
+) -> dict[Slot, list[int]]:
+    """On a date when a task's position is inactive, an active one of the same name takes it."""
+    candidates_by_id = {
+        position.id: [position]
+        + [other for other in positions if other.name.casefold() == position.name.casefold()]
+        for position in positions
+    }
+    name_indexes_by_slot = defaultdict(list)
+    for day, task_index, name_index in content.rows:
+        if position_id := tasks[task_index].position_id:
+            active_ids = (
+                item.id for item in candidates_by_id[position_id] if item.is_active_on(day)
+            )
+            name_indexes_by_slot[Slot(next(active_ids, position_id), day)].append(name_index)
+    return name_indexes_by_slot
+
+
 def _classify_slots(
     context: MemberContext,
     plan: ImportPlan,
     member_ids_by_slot: Mapping[Slot, list[str]],
-    members: Sequence[Member],
     choices: ImportChoices,
 ) -> None:
     months = {format_month(slot.date) for slot in member_ids_by_slot}
     complete_months = find_complete_months(context, months)
     chosen_ids = {Slot(item.position_id, item.date): item.member_id for item in choices.duplicates}
-    removal_dates = {
-        item.id: context.current_shift_date for item in plan.new_members if item.is_past
-    }
-    for member in members:
-        if member.removed_at:
-            removal_dates[member.id] = context.group.compute_shift_date(member.removed_at)
+    past_member_ids = [member.id for member in plan.new_members if member.is_past]
+    removal_dates = load_removal_dates(context)
+    removal_dates.update(dict.fromkeys(past_member_ids, context.current_shift_date))
 
     def classify_slot(slot: Slot, member_ids: list[str]) -> None:
         if member_ids == [plan.stored.get(slot)]:
