@@ -8,7 +8,7 @@ import { choices$ } from '@/state/choices';
 import { useToday } from './onCall';
 
 /** Shows the month or week of `date`. Without a date, the calendar follows today. */
-function showCalendarDate(date) {
+export function showCalendarDate(date) {
 	router.setParams({ date, month: date && getMonthOfDate(date) });
 }
 

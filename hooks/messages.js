@@ -3,6 +3,7 @@ import {
 	focusManager,
 	useInfiniteQuery,
 	useMutation,
+	useQueries,
 	useQuery,
 	useQueryClient,
 } from '@tanstack/react-query';
@@ -13,6 +14,7 @@ import { advanceReadMarker, fetchMessages, fetchUnreadCount } from '@/api/resour
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { visibleThreadGroupId$ } from '@/state/messages';
 
+import { useGroups } from './groups';
 import { buildGroupKey } from './queryKeys';
 
 export const buildMessagesKey = (groupId) => buildGroupKey(groupId, 'messages');
@@ -36,12 +38,21 @@ export function useMessages() {
 	});
 }
 
-function useServerUnreadCount(groupId) {
-	const { data } = useQuery({
-		queryKey: buildUnreadCountKey(groupId),
-		queryFn: () => fetchUnreadCount(groupId),
-	});
-	return data?.unreadCount ?? 0;
+const buildUnreadCountQuery = (groupId) => ({
+	queryKey: buildUnreadCountKey(groupId),
+	queryFn: () => fetchUnreadCount(groupId),
+});
+
+const getUnreadCount = (query) => query.data?.unreadCount ?? 0;
+
+const useServerUnreadCount = (groupId) => getUnreadCount(useQuery(buildUnreadCountQuery(groupId)));
+
+/** Returns the unread message count, by group id, of each group except the current one. */
+export function useOtherGroupUnreadCounts() {
+	const { groupId } = useCurrentGroup();
+	const groupIds = (useGroups().data ?? []).map(({ id }) => id).filter((id) => id !== groupId);
+	const queries = useQueries({ queries: groupIds.map(buildUnreadCountQuery) });
+	return Object.fromEntries(groupIds.map((id, index) => [id, getUnreadCount(queries[index])]));
 }
 
 export function useUnreadMessageCount() {

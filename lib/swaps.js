@@ -3,7 +3,7 @@ import { formatConflict } from './conflicts';
 import { formatDate, formatDateRange } from './dates';
 import { joinParts } from './text';
 
-const APPROVER_NAMES = { owner: 'the Owner', editor: 'an editor' };
+const APPROVER_NAMES = { owner: 'the Owner', editor: 'a scheduler' };
 
 export const isWeekendBlock = (call) => call.startDate !== call.endDate;
 

@@ -1,22 +1,15 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { CardList } from './card-list';
 import { ChoiceRow } from './choice-row';
-import { EmptyState } from './empty-state';
 import { PickerRow } from './picker-row';
+import { MIN_SEARCHABLE_COUNT, NoMatchesState, SearchField, matchesSearch } from './search-field';
 import { Sheet } from './sheet';
-import { TextField } from './text-field';
 
-const MIN_SEARCHABLE_COUNT = 13;
-
-function filterOptions(options, searchText) {
-	const searchTerm = searchText.trim().toLowerCase();
-	return options.filter(({ label, description = '' }) =>
-		`${label} ${description}`.toLowerCase().includes(searchTerm),
+const filterOptions = (options, searchText) =>
+	options.filter(({ label, description = '' }) =>
+		matchesSearch(`${label} ${description}`, searchText),
 	);
-}
 
 /** Picks one of `options` (`{ value, label, description, leading }`). A long list has a search field. */
 export function OptionPickerSheet({ title, options, value, onChange, onClose }) {
@@ -40,22 +33,13 @@ export function OptionPickerSheet({ title, options, value, onChange, onClose }) 
 
 	return (
 		<Sheet title={title} isFullHeight={isSearchable} onClose={onClose}>
-			{isSearchable && (
-				<View className="px-4 pb-1">
-					<TextField
-						aria-label="Search"
-						placeholder="Search"
-						autoCorrect={false}
-						value={searchText}
-						onChange={setSearchText}
-					/>
-				</View>
-			)}
+			{/* Uncontrolled: an Overlay passes on `value` one render late, which resets the typed text. */}
+			{isSearchable && <SearchField onChange={setSearchText} />}
 			<CardList
 				sections={[{ data: filterOptions(options, searchText) }]}
 				keyExtractor={(option) => String(option.value)}
 				renderRow={renderOption}
-				empty={<EmptyState icon={SearchX} title="No matches" message="Try another spelling." />}
+				empty={<NoMatchesState />}
 			/>
 		</Sheet>
 	);

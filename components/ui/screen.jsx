@@ -7,7 +7,7 @@ import { IconButton } from './icon-button';
 import { SyncBanner } from './sync-banner';
 import { Text } from './text';
 
-function ScreenHeader({ title, backHref, action }) {
+function ScreenHeader({ title, subtitle, backHref, action }) {
 	return (
 		<View className="min-h-12 flex-row items-center px-1">
 			<View className="min-w-16 items-start">
@@ -21,9 +21,16 @@ function ScreenHeader({ title, backHref, action }) {
 					/>
 				)}
 			</View>
-			<Text variant="header" role="heading" numberOfLines={1} className="flex-1 text-center">
-				{title}
-			</Text>
+			<View className="flex-1">
+				<Text variant="header" role="heading" numberOfLines={1} className="text-center">
+					{title}
+				</Text>
+				{Boolean(subtitle) && (
+					<Text variant="caption" numberOfLines={1} className="text-center">
+						{subtitle}
+					</Text>
+				)}
+			</View>
 			<View className="min-w-16 items-end">{action}</View>
 		</View>
 	);
@@ -34,14 +41,24 @@ function ScreenHeader({ title, backHref, action }) {
  * `query` is the screen's main query. `backHref` adds a Back button to that parent route.
  * `hasBottomInset` is for screens without the tab bar.
  */
-export function Screen({ title, backHref, action, query, hasBottomInset = false, children }) {
+export function Screen({
+	title,
+	subtitle,
+	backHref,
+	action,
+	query,
+	hasBottomInset = false,
+	children,
+}) {
 	const insets = useSafeAreaInsets();
 	return (
 		<View
 			className="flex-1 bg-background"
 			style={{ paddingTop: insets.top, paddingBottom: hasBottomInset ? insets.bottom : 0 }}
 		>
-			{Boolean(title) && <ScreenHeader title={title} backHref={backHref} action={action} />}
+			{Boolean(title) && (
+				<ScreenHeader title={title} subtitle={subtitle} backHref={backHref} action={action} />
+			)}
 			<SyncBanner query={query} />
 			<View className="flex-1">{children}</View>
 		</View>
