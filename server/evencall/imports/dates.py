@@ -50,6 +50,7 @@ DATE_PATTERNS = (
     re.compile(rf"(?P<year>\d{{4}}){SEPARATOR}{MONTH_NAME}{SEPARATOR}{DAY}"),
     re.compile(r"(?P<year>20\d\d)(?P<month>[01]\d)(?P<day>[0-3]\d)"),
 )
+DECIMAL_PATTERN = re.compile(r"-?\d+[.,]\d+")
 SERIAL_DATE_PATTERN = re.compile(r"(\d{5})(?:[.,]\d+)?")
 MONTH_TITLE_PATTERNS = (
     re.compile(rf"(?<!\d[- ])\b{MONTH_NAME}(?:{SEPARATOR})?(?P<year>20\d\d)\b"),
@@ -77,6 +78,8 @@ class DateParts(NamedTuple):
 def split_date(text: str) -> DateParts | None:
     """Return the parts of text that has the form of a date, whether or not that date exists."""
     if len(text) > MAX_DATE_LENGTH or not any(map(str.isdigit, text)):
+        return None
+    if DECIMAL_PATTERN.fullmatch(text):
         return None
     text = WEEKDAY_PATTERN.sub("", text.lower().replace("\n", " "))
     text = TIME_PATTERN.sub("", text.strip(" ,.-'"))

@@ -51,6 +51,12 @@ def test_merged_name_applies_to_each_row():
     assert len(parse_rows(build_workbook({"Call": rows}, ["B2:B3"]))) == 2
 
 
+def test_sheet_of_decimal_totals_is_skipped():
+    sheets = {"Call": [("2026-11-07", "Doe")], "Totals": [("Doe", 11.3, -1.5)]}
+
+    assert parse_rows(build_workbook(sheets)) == {("2026-11-07", None, "Doe")}
+
+
 def test_sheets_not_named_for_periods_are_separate_tasks():
     rows = [("Date", "Name"), ("2026-11-07", "Doe")]
     content = build_workbook({"Call": rows, "Vacation": rows})

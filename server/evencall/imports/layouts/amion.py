@@ -47,6 +47,6 @@ def read_amion_report(
 
 def _classify_cell(text: str) -> str:
     """Return D for a date, N for a number and T for other text."""
-    if split_date(text) and not text.endswith(".0"):
+    if split_date(text):
         return "D"
     return "N" if NUMBER_PATTERN.fullmatch(text) else "T"

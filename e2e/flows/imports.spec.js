@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+
+import { openApp, test } from '../support/app';
+import { tapButton } from '../support/controls';
+import { createOwnedGroup } from '../support/groups';
+import { buildTabSeparatedFile, chooseFile } from '../support/imports';
+
+async function listAssigneeIds(group, month) {
+	const { days } = await group.sendRequest('GET', `/assignments?month=${month}`);
+	return days.flatMap((day) => day.assignments).flatMap(({ memberId }) => memberId ?? []);
+}
+
+test('a QGenda export is imported with a new position and new members, then undone', async ({
+	page,
+}) => {
+	const group = await createOwnedGroup();
+	await openApp(page, group, '/more/import');
+
+	await chooseFile(page, 'server/tests/imports/samples/qgenda.xlsx');
+	await tapButton(page, 'Add a position');
+	await page.getByLabel('Position name').fill('Backup');
+	await tapButton(page, 'Save');
+	await tapButton(page, 'All new');
+	await tapButton(page, 'Import 122 calls');
+	await expect(page.getByText('122 calls imported')).toBeVisible();
+	expect(await listAssigneeIds(group, '2026-11')).toHaveLength(60);
+
+	await tapButton(page, 'Undo import');
+	await tapButton(page, /^Undo$/);
+	await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
+	expect(await listAssigneeIds(group, '2026-11')).toEqual([]);
+});
+
+test('the editor decides an ambiguous name and date order, and overwrites a day', async ({
+	page,
+}) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe', 'John Doe'] });
+	await group.assignDay('2025-04-03', group.memberId);
+	await openApp(page, group, '/more/import');
+
+	await chooseFile(page, buildTabSeparatedFile([['3/4/2025', 'Dr. Doe']]));
+	await tapButton(page, /^Dr. Doe/);
+	await page.getByRole('radio', { name: /^John Doe/ }).tap();
+	await page.getByRole('switch', { name: 'Day comes first' }).tap();
+	await page.getByRole('switch', { name: /^Overwrite/ }).tap();
+	await tapButton(page, 'Import 1 day');
+
+	await expect(page.getByText('1 day imported')).toBeVisible();
+	expect(await listAssigneeIds(group, '2025-04')).toEqual([group.colleagueIds[1]]);
+});

@@ -1,0 +1,60 @@
+import { expect } from '@playwright/test';
+
+import { addDaysToDate } from '../../lib/dates';
+import { openApp, test } from '../support/app';
+import { tapButton } from '../support/controls';
+import { createOwnedGroup } from '../support/groups';
+import { buildTabSeparatedFile, chooseFile } from '../support/imports';
+import { DEPARTMENT_NAMES, LONG_NAME, POSITION_NAMES } from '../support/names';
+import { captureLoadStates, captureScreen } from '../support/screenshots';
+
+const FILE_NAMES = [LONG_NAME, 'Okafor', 'Doe, Jane', 'Roe, Richard', ...DEPARTMENT_NAMES];
+const DEPARTMENT_FILE = buildTabSeparatedFile([
+	['Date', 'Primary call', POSITION_NAMES[2], 'Clinic'],
+	['2025-01-03', 'C. Ruiz'],
+	...FILE_NAMES.map((name, index) => [addDaysToDate('2025-01-01', index), name, 'Dr. Tran', 'EP']),
+]);
+
+test('Import', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: DEPARTMENT_NAMES });
+	await group.addPositions(POSITION_NAMES);
+	await group.assignDay('2025-01-01', group.memberId);
+	await group.assignDay('2025-02-01', group.memberId);
+	await group.completeMonth('2025-02');
+	await openApp(page, group, '/more/import');
+	await expect(page.getByText('Bring your schedule in')).toBeVisible();
+	await captureScreen(page, 'import');
+
+	await chooseFile(page, DEPARTMENT_FILE);
+	await expect(page.getByText('3 names to decide')).toBeVisible();
+	await captureScreen(page, 'import-undecided');
+	await tapButton(page, /^Okafor/);
+	await captureScreen(page, 'import-name');
+	await page.getByRole('radio', { name: /^Ada Okafor/ }).tap();
+	await tapButton(page, 'All past');
+	await page.getByText('What will change').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'import-preview');
+
+	await tapButton(page, /already assigned/);
+	await captureScreen(page, 'import-overwrites');
+	await tapButton(page, 'Close');
+	await tapButton(page, /several names/);
+	await captureScreen(page, 'import-duplicates');
+	await tapButton(page, 'Close');
+
+	await tapButton(page, /^Import \d+ calls/);
+	await expect(page.getByText(/calls imported/)).toBeVisible();
+	await captureScreen(page, 'import-result');
+});
+
+test('Import states', async ({ page }) => {
+	const openPreview = () => chooseFile(page, buildTabSeparatedFile([['3/4/2025', 'Okafor']]));
+	await openApp(page, await createOwnedGroup(), '/more/import');
+	await chooseFile(page, 'server/tests/imports/samples/error-invalid-date.csv');
+	await expect(page.getByText('Row 3: “11/31/2026” is not a date.')).toBeVisible();
+	await captureScreen(page, 'import-refused');
+
+	await openPreview();
+	await expect(page.getByText('Import 1 day')).toBeVisible();
+	await captureLoadStates(page, 'import-preview', /\/preview$/, openPreview);
+});
