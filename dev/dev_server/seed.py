@@ -9,6 +9,7 @@ from sqlalchemy import select
 from dev_server import accounts
 from dev_server.identity_provider import build_account_claims
 from dev_server.seed_messages import seed_messages
+from dev_server.seed_requests import seed_swap_offer, seed_time_off_request
 from evencall.auth.id_tokens import Identity
 from evencall.auth.service import upsert_user
 from evencall.contexts import MemberContext, UserContext
@@ -28,6 +29,7 @@ from evencall.positions.queries import list_positions
 from evencall.runtime import Transaction
 from evencall.schedules.snapshot import load_snapshot
 from evencall.schedules.writer import write_assignments
+from evencall.tallies.prior_holidays import set_prior_holiday_year
 
 TIME_OFF_INTERVAL_DAYS = 12
 TIME_OFF_DURATION_DAYS = 4
@@ -57,20 +59,27 @@ def _seed_cardiology(transaction: Transaction, history_range: DateRange) -> None
     members = [
         context.actor,
         _add_account(context, accounts.SCHEDULE_EDITOR_EMAIL, Role.SCHEDULE_EDITOR),
-        _add_account(context, accounts.MEMBER_MANAGER_EMAIL, Role.MEMBER_MANAGER),
-        _add_account(context, accounts.VIEW_ONLY_EMAIL, Role.VIEW_ONLY),
+        manager := _add_account(context, accounts.MEMBER_MANAGER_EMAIL, Role.MEMBER_MANAGER),
+        viewer := _add_account(context, accounts.VIEW_ONLY_EMAIL, Role.VIEW_ONLY),
         _add_account(context, accounts.COVERING_EMAIL, Role.VIEW_ONLY),
         member_without_thanksgiving := create_member(context, "Felix Tran"),
         create_member(context, "Grace Whitfield"),
     ]
-    _add_time_off(context, members, history_range.add_margin(90))
+    time_off_range = history_range.add_margin(90)
     excluded = {
         (member_without_thanksgiving.id, holiday.date)
-        for holiday in context.group.list_holiday_occurrences(history_range)
+        for holiday in context.group.list_holiday_occurrences(time_off_range)
         if holiday.key == "thanksgiving"
     }
+    _add_time_off(context, members, time_off_range, excluded)
     _fill_history(context, members, history_range, excluded)
+    for year_count, member in enumerate(members, 1):
+        if member is not member_without_thanksgiving:
+            year = history_range.start.year - year_count
+            set_prior_holiday_year(context, member.id, "thanksgiving", year)
     seed_messages(context, members)
+    seed_time_off_request(MemberContext(transaction, context.group, manager))
+    seed_swap_offer(MemberContext(transaction, context.group, viewer), context)
 
 
 def _seed_heart_center(transaction: Transaction, history_range: DateRange) -> None:
@@ -101,14 +110,23 @@ def _add_account(context: MemberContext, email: str, role: Role) -> Member:
     )
 
 
-def _add_time_off(context: MemberContext, members: Sequence[Member], date_range: DateRange) -> None:
+def _add_time_off(
+    context: MemberContext,
+    members: Sequence[Member],
+    date_range: DateRange,
+    excluded: set[tuple[str, date]],
+) -> None:
     for index, start_date in enumerate(list(date_range)[::TIME_OFF_INTERVAL_DAYS]):
+        member_id = members[index % len(members)].id
+        dates = DateRange(start_date, start_date + (TIME_OFF_DURATION_DAYS - 1) * ONE_DAY)
+        if any((member_id, day) in excluded for day in dates):
+            continue
         context.session.add(
             TimeOff(
                 group_id=context.group.id,
-                member_id=members[index % len(members)].id,
-                start_date=start_date,
-                end_date=start_date + (TIME_OFF_DURATION_DAYS - 1) * ONE_DAY,
+                member_id=member_id,
+                start_date=dates.start,
+                end_date=dates.end,
                 type=TimeOffType.VACATION if index % 3 else TimeOffType.CME,
                 note="",
                 status=ApprovalStatus.APPROVED,
