@@ -32,10 +32,6 @@ class ConflictError(ApiError):
     status_code = 409
 
 
-class PayloadTooLargeError(ApiError):
-    status_code = 413
-
-
 class InvalidInputError(ApiError):
     status_code = 422
 

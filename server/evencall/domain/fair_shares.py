@@ -10,7 +10,7 @@ from evencall.domain.call_shares import DatedShare, get_share_percent
 from evencall.domain.dates import ONE_DAY, DateRange, format_month
 
 # Enough digits to keep any real difference, and few enough to drop floating-point error.
-FAIR_SHARE_DECIMAL_PLACES = 6
+FAIR_SHARE_DECIMAL_COUNT = 6
 TOLERATED_EXCESS_CALL_COUNT = 1
 
 
@@ -65,7 +65,7 @@ def compute_fair_shares(
 
 def compute_excess(call_count: int, fair_share: float) -> float:
     """Return the calls above `fair_share`; negative for a member below it."""
-    return round(call_count - fair_share, FAIR_SHARE_DECIMAL_PLACES)
+    return round(call_count - fair_share, FAIR_SHARE_DECIMAL_COUNT)
 
 
 def is_above_fair_share(call_count: int, fair_share: float) -> bool:

@@ -5,15 +5,11 @@ from email.message import EmailMessage
 from evencall.emails import render_email
 from evencall.models.notice import Notice
 from evencall.models.notice_switch import NoticeSwitch
-from evencall.models.user import User
 from evencall.notifications.content import NOTICE_DEFINITIONS
 from evencall.notifications.schemas import PushMessage
 from evencall.notifications.switches import load_recipients
 from evencall.runtime import Transaction
-
-
-def get_verified_address(user: User) -> str | None:
-    return user.verified_email or user.verified_upn
+from evencall.users.addresses import get_verified_address
 
 
 def load_unsent_addresses(transaction: Transaction, notice: Notice) -> dict[str, str]:

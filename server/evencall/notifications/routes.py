@@ -3,7 +3,6 @@ from fastapi import APIRouter
 from evencall.access import RuntimeDependency, UserAccess
 from evencall.models.notice_switch import NoticeSwitch
 from evencall.notifications import stored_push_service, switches
-from evencall.notifications.emails import get_verified_address
 from evencall.notifications.schemas import (
     DeviceInput,
     NoticeSettingsResponse,
@@ -11,6 +10,7 @@ from evencall.notifications.schemas import (
     PendingNoticesResponse,
 )
 from evencall.schemas import Id
+from evencall.users.addresses import get_verified_address
 
 router = APIRouter(tags=["notifications"])
 

@@ -61,9 +61,8 @@ def _rank_members(inputs: AutofillInputs, month: str, slots: Sequence[Slot]) -> 
         costs = [0] * len(Rule)
         for term in problem.iterate_terms(member_id):
             if term.mask & added_calls:
-                costs[term.rule] += term.compute_cost(calls | added_calls) - term.compute_cost(
-                    calls
-                )
+                new_cost = term.compute_cost(calls | added_calls)
+                costs[term.rule] += new_cost - term.compute_cost(calls)
         return tuple(costs)
 
     member_ids = [

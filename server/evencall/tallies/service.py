@@ -7,7 +7,7 @@ from evencall.contexts import GroupContext
 from evencall.domain.availability import TimeOffType
 from evencall.domain.dates import get_year_range
 from evencall.domain.fair_shares import (
-    FAIR_SHARE_DECIMAL_PLACES,
+    FAIR_SHARE_DECIMAL_COUNT,
     compute_excess,
     is_above_fair_share,
 )
@@ -87,11 +87,11 @@ def _build_row(
     return TallyRowResponse(
         member_id=member_id,
         call_count=tally.call_count,
-        fair_share=round(tally.fair_share, FAIR_SHARE_DECIMAL_PLACES),
+        fair_share=round(tally.fair_share, FAIR_SHARE_DECIMAL_COUNT),
         excess=compute_excess(tally.call_count, tally.fair_share),
         is_above_fair_share=is_above_fair_share(tally.call_count, tally.fair_share),
         weekend_count=tally.weekend_count,
-        weekend_fair_share=round(tally.weekend_fair_share, FAIR_SHARE_DECIMAL_PLACES),
+        weekend_fair_share=round(tally.weekend_fair_share, FAIR_SHARE_DECIMAL_COUNT),
         holiday_count=tally.holiday_count,
         weekday_counts=[weekday_counts[weekday] for weekday in range(7)],
         holidays=holidays,
