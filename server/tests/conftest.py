@@ -130,3 +130,9 @@ def owner(client):
 def group(owner):
     """Cardiology, in America/Chicago, whose only member is `owner`."""
     return GroupFixture(owner)
+
+
+@pytest.fixture
+def ben_id(group):
+    """A member of `group` without an account."""
+    return group.add_member("Ben Lindqvist")

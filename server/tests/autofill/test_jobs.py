@@ -107,11 +107,18 @@ def test_run_fails_if_its_second_job_is_also_lost(group, runtime, clock, job_que
     assert (run["status"], run["error"]) == ("failed", "autofill_timed_out")
 
 
-def test_expired_run_is_deleted_and_its_assignments_remain(group, runtime, clock, member_ids):
+@pytest.fixture
+def expired_run(group, runtime, clock, member_ids):
     run = apply_autofill(group, "2027-03")
     clock.advance_time(hours=25)
-
     process_stale_runs(runtime)
+    return run
 
-    assert group.owner.send("GET", f"{group.path}/autofill/{run['id']}").status_code == 404
+
+def test_expired_run_is_deleted(group, expired_run):
+    assert group.owner.send("GET", f"{group.path}/autofill/{expired_run['id']}").status_code == 404
+
+
+@pytest.mark.usefixtures("expired_run")
+def test_assignments_of_expired_run_remain(group):
     assert len(group.get_assignees("2027-03")) == 31

@@ -19,6 +19,11 @@ def test_create_group_applies_defaults(owner):
     group = owner.fetch_json("POST", "/groups", MINIMAL_BODY)
 
     assert (group["maxConsecutive"], group["shiftStart"]) == (2, "07:00")
+
+
+def test_create_group_preselects_six_holidays(owner):
+    group = owner.fetch_json("POST", "/groups", MINIMAL_BODY)
+
     assert [holiday["key"] for holiday in group["holidays"]] == [
         "new_years_day",
         "memorial_day",

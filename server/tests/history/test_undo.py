@@ -8,11 +8,6 @@ from tests.support.factories import GroupFixture
 from tests.support.history import list_change_sets, write_change_set
 
 
-@pytest.fixture
-def member_id(group):
-    return group.add_member("Ben Lindqvist")
-
-
 def fill_days(group, *dates, kind="autofill"):
     """Assign `dates` to the Owner; return the path of the undo route."""
     return write_change_set(group, kind, dict.fromkeys(dates, group.owner_member_id)) + "/undo"
@@ -23,27 +18,27 @@ def get_skip_counts(undo):
 
 
 @pytest.mark.parametrize("kind", ["autofill", "import"])
-def test_undo_restores_open_and_assigned_days(owner, group, member_id, kind):
-    group.assign_days({"2027-06-01": member_id})
+def test_undo_restores_open_and_assigned_days(owner, group, ben_id, kind):
+    group.assign_days({"2027-06-01": ben_id})
 
     owner.fetch_json("POST", fill_days(group, "2027-06-01", "2027-06-02", kind=kind))
 
-    assert group.get_assignees("2027-06") == {"2027-06-01": member_id}
+    assert group.get_assignees("2027-06") == {"2027-06-01": ben_id}
 
 
-def test_undo_keeps_a_day_changed_since(owner, group, member_id):
+def test_undo_keeps_a_day_changed_since(owner, group, ben_id):
     undo_path = fill_days(group, "2027-06-01", "2027-06-02")
-    group.assign_days({"2027-06-02": member_id})
+    group.assign_days({"2027-06-02": ben_id})
 
     undo = owner.fetch_json("POST", undo_path)
 
-    assert group.get_assignees("2027-06") == {"2027-06-02": member_id}
+    assert group.get_assignees("2027-06") == {"2027-06-02": ben_id}
     assert get_skip_counts(undo) == {"changed_since": 1}
 
 
-def test_undo_keeps_a_day_changed_and_manually_changed_back(owner, group, member_id):
+def test_undo_keeps_a_day_changed_and_manually_changed_back(owner, group, ben_id):
     undo_path = fill_days(group, "2027-06-01", "2027-06-02")
-    group.assign_days({"2027-06-02": member_id})
+    group.assign_days({"2027-06-02": ben_id})
     group.assign_days({"2027-06-02": group.owner_member_id})
 
     owner.fetch_json("POST", undo_path)
@@ -51,8 +46,8 @@ def test_undo_keeps_a_day_changed_and_manually_changed_back(owner, group, member
     assert list(group.get_assignees("2027-06")) == ["2027-06-02"]
 
 
-def test_two_autofills_can_be_undone_in_reverse_order(owner, group, member_id):
-    first_path = write_change_set(group, "autofill", {"2027-06-01": member_id})
+def test_two_autofills_can_be_undone_in_reverse_order(owner, group, ben_id):
+    first_path = write_change_set(group, "autofill", {"2027-06-01": ben_id})
     owner.fetch_json("POST", fill_days(group, "2027-06-01"))
 
     owner.fetch_json("POST", f"{first_path}/undo")
@@ -89,19 +84,19 @@ def test_undo_before_the_next_hand_off_restores_the_current_shift(owner, group, 
     assert undo == {"restoredSlotCount": 2, "skips": [], "changesCurrentShift": True}
 
 
-def test_undo_restores_only_past_days_to_a_removed_member(owner, group, member_id):
-    group.assign_days({"2027-01-05": member_id, "2027-01-25": member_id})
+def test_undo_restores_only_past_days_to_a_removed_member(owner, group, ben_id):
+    group.assign_days({"2027-01-05": ben_id, "2027-01-25": ben_id})
     undo_path = fill_days(group, "2027-01-05", "2027-01-25", kind="import")
-    owner.fetch_json("DELETE", f"{group.path}/members/{member_id}")
+    owner.fetch_json("DELETE", f"{group.path}/members/{ben_id}")
 
     owner.fetch_json("POST", undo_path)
 
-    expected = {"2027-01-05": member_id, "2027-01-25": group.owner_member_id}
+    expected = {"2027-01-05": ben_id, "2027-01-25": group.owner_member_id}
     assert group.get_assignees("2027-01") == expected
 
 
-def test_undo_assigns_nobody_to_a_retired_position(owner, group, member_id):
-    group.assign_days({"2027-06-01": member_id})
+def test_undo_assigns_nobody_to_a_retired_position(owner, group, ben_id):
+    group.assign_days({"2027-06-01": ben_id})
     path = write_change_set(group, "autofill", {"2027-06-01": None})
     with group.open_context() as context:
         get_position(context, group.position_id).end_date = date(2027, 5, 31)
@@ -109,8 +104,8 @@ def test_undo_assigns_nobody_to_a_retired_position(owner, group, member_id):
     assert get_skip_counts(owner.fetch_json("GET", f"{path}/undo")) == {"position_retired": 1}
 
 
-def test_undo_assigns_nobody_before_the_start_of_a_position(owner, group, member_id):
-    group.assign_days({"2027-06-01": member_id})
+def test_undo_assigns_nobody_before_the_start_of_a_position(owner, group, ben_id):
+    group.assign_days({"2027-06-01": ben_id})
     path = write_change_set(group, "autofill", {"2027-06-01": None})
     body = {"name": "Primary", "startDate": "2027-06-02"}
     owner.fetch_json("PUT", f"{group.path}/positions/{group.position_id}", body)
@@ -118,9 +113,9 @@ def test_undo_assigns_nobody_before_the_start_of_a_position(owner, group, member
     assert owner.fetch_json("GET", f"{path}/undo")["restoredSlotCount"] == 0
 
 
-def test_preview_equals_the_result_of_the_undo(owner, group, member_id):
+def test_preview_equals_the_result_of_the_undo(owner, group, ben_id):
     undo_path = fill_days(group, "2027-06-01", "2027-06-02", "2027-06-03")
-    group.assign_days({"2027-06-02": member_id})
+    group.assign_days({"2027-06-02": ben_id})
 
     preview = owner.fetch_json("GET", undo_path)
 

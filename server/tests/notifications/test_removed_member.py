@@ -1,15 +1,12 @@
 from evencall.notifications.jobs import process_stale_notices
+from tests.support.members import remove_member
 from tests.support.notices import list_pending_notices, notify_members
 from tests.support.sockets import open_event_socket, receive_events
 
 
-def remove_member(group, member):
-    group.owner.fetch_json("DELETE", f"{group.path}/members/{member.id}")
-
-
 def test_open_socket_receives_no_event_after_removal(group, owner, member):
     with open_event_socket(member.user) as socket:
-        remove_member(group, member)
+        remove_member(group, member.id)
         receive_events(member.user, socket)
 
         owner.fetch_json("POST", f"{group.path}/months/2027-06/complete")
@@ -22,7 +19,7 @@ def test_notice_queued_before_removal_is_not_sent(
 ):
     job_queue.is_failing = True
     notify_members(group, member)
-    remove_member(group, member)
+    remove_member(group, member.id)
 
     job_queue.is_failing = False
     process_stale_notices(runtime)
@@ -34,6 +31,6 @@ def test_notice_queued_before_removal_is_not_sent(
 def test_notice_stored_before_removal_is_not_returned(group, member):
     notify_members(group, member)
 
-    remove_member(group, member)
+    remove_member(group, member.id)
 
     assert list_pending_notices(member.user) == []

@@ -5,6 +5,7 @@ from evencall.database import create_database_engine
 from evencall.key_rotation import BATCH_ROW_COUNT, rotate_encrypted_columns
 from evencall.models.user import User
 from tests.support.database import read_all_rows
+from tests.support.populated_group import create_populated_group
 
 
 def create_engine_with_keys(settings, *keys):
@@ -13,7 +14,8 @@ def create_engine_with_keys(settings, *keys):
     )
 
 
-def test_rotated_data_is_readable_with_new_key_alone(group, runtime, settings):
+def test_rotated_data_is_readable_with_new_key_alone(owner, runtime, settings):
+    create_populated_group(owner)
     with runtime.begin_transaction() as transaction:
         transaction.session.add_all(
             User(auth_subject=str(index), display_name="Ada", email="", created_at=transaction.now)

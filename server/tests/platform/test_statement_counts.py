@@ -24,7 +24,9 @@ def count_statements_by_route(client, job_queue, size):
     owner = UserClient(client)
     group, ids = create_populated_group(owner, size)
     public_url = owner.fetch_json("GET", f"{group.path}/public-link")["url"]
+    feed_url = owner.fetch_json("GET", f"{group.path}/feed")["link"]["httpsUrl"]
     requests = {
+        "feed": {"method": "GET", "url": feed_url},
         "public page": {"method": "GET", "url": public_url},
         **{path: {"method": "GET", "url": path} for path in USER_PATHS},
         **{str(route): route.build_request(ids) for route in GROUP_ROUTES},

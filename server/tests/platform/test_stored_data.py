@@ -50,6 +50,14 @@ def test_migrations_match_models(runtime):
     assert differences == []
 
 
+def test_populated_group_has_rows_in_every_table_but_those_of_sign_in(owner, runtime):
+    populated_group.create_populated_group(owner)
+
+    empty_table_names = {name for name, rows in read_all_rows(runtime.engine).items() if not rows}
+
+    assert empty_table_names == {"sign_in_attempts", "sign_in_codes"}
+
+
 def test_restored_backup_has_every_row(restored_engine, runtime):
     assert read_all_rows(restored_engine) == read_all_rows(runtime.engine)
 
@@ -67,6 +75,7 @@ def test_populated_database_migrates_down_and_up(restored_engine, empty_database
 def test_dump_contains_no_personal_text_or_token(owner, database_url):
     group, _ = populated_group.create_populated_group(owner)
     public_token = owner.fetch_json("GET", f"{group.path}/public-link")["url"].rpartition("/")[2]
+    feed_url = owner.fetch_json("GET", f"{group.path}/feed")["link"]["httpsUrl"]
     private_texts = [
         "Okafor",
         "clinic.example",
@@ -74,6 +83,7 @@ def test_dump_contains_no_personal_text_or_token(owner, database_url):
         populated_group.MESSAGE_BODY,
         populated_group.TIME_OFF_NOTE,
         public_token,
+        feed_url.rpartition("/")[2].removesuffix(".ics"),
     ]
 
     dump = subprocess.check_output(["pg_dump", database_url], text=True)

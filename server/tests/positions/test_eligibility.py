@@ -1,21 +1,11 @@
-import pytest
-
 from evencall.domain.tallies import compute_tallies
 from evencall.tallies.inputs import load_tally_inputs
-
-
-@pytest.fixture
-def ben_id(group):
-    return group.add_member("Ben Lindqvist")
+from tests.support.schedules import assign_owner
 
 
 def set_eligible_colleagues(group, member_ids):
     body = {"name": "Primary", "eligibleMemberIds": [group.owner_member_id, *member_ids]}
     group.owner.fetch_json("PUT", f"{group.path}/positions/{group.position_id}", body)
-
-
-def assign_owner(group, *dates):
-    group.assign_days(dict.fromkeys(dates, group.owner_member_id))
 
 
 def compute_fair_share(group, member_id):

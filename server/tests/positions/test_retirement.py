@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.autofill import preview_autofill
 from tests.support.public_page import PublicPage
 
 CALL_DATES = ["2027-01-10", "2027-01-15", "2027-01-16", "2027-02-10", "2027-03-10"]
@@ -75,7 +76,4 @@ def test_autofill_accepts_retired_position_beside_six_active_ones(group, backup_
     for name in "ABCDE":
         group.add_position(name)
 
-    run = group.owner.fetch_json("POST", f"{group.path}/autofill", {"month": "2027-01"})
-
-    run = group.owner.fetch_json("GET", f"{group.path}/autofill/{run['id']}")
-    assert run["status"] == "proposed"
+    assert preview_autofill(group, "2027-01")["status"] == "proposed"

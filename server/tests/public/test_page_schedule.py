@@ -3,11 +3,6 @@ import pytest
 from tests.support.public_page import PublicPage
 
 
-@pytest.fixture
-def ben_id(group):
-    return group.add_member("Ben Lindqvist")
-
-
 @pytest.mark.parametrize(
     ("local_time", "expected_text"),
     [

@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-def ben_id(group):
-    return group.add_member("Ben Lindqvist")
-
-
-@pytest.fixture
 def editor(group):
     return group.add_signed_in_member("schedule_editor")
 

@@ -2,16 +2,12 @@ import pytest
 
 from evencall.models.member import Member
 from tests.support.factories import GroupFixture
-from tests.support.schedules import update_row
+from tests.support.schedules import assign_owner, update_row
 
 
 def fetch_values(user, field_name):
     """Return one field of each call in the user's schedule."""
     return [call[field_name] for call in user.fetch_json("GET", "/me/schedule")["calls"]]
-
-
-def assign_owner(group, *dates, position_id=None):
-    group.assign_days(dict.fromkeys(dates, group.owner_member_id), position_id)
 
 
 def test_user_without_groups_has_no_calls(owner):

@@ -10,6 +10,8 @@ from evencall.models.history import ChangeSet
 from evencall.models.time_off import WeekdayExclusion
 from tests.support.factories import GroupFixture
 from tests.support.import_routes import create_pending_upload
+from tests.support.imports import apply_import, upload_rows
+from tests.support.notices import register_device
 
 MEMBER_SURNAME = "Quintanilla"
 INVITED_EMAIL = "invited.colleague@clinic.example"
@@ -33,6 +35,7 @@ def create_populated_group(owner, size=2):
     for index, colleague in enumerate(colleagues):
         request_ids = _create_requests(group, colleague, dates[index + 1])
         send_as_owner(group, "POST", "/invites", {"emails": [f"{index}.{INVITED_EMAIL}"]})
+    _create_owner_rows(group, request_ids["message_id"])
     applied_run_id = send_as_owner(group, "POST", "/autofill", {"month": "2027-04"})["id"]
     send_as_owner(group, "POST", f"/autofill/{applied_run_id}/apply")
     with group.open_context() as context:
@@ -59,6 +62,20 @@ def create_populated_group(owner, size=2):
 
 def send_as_owner(group, method, path, body=None):
     return group.owner.fetch_json(method, group.path + path, body)
+
+
+def _create_owner_rows(group, message_id):
+    register_device(group.owner)
+    group.owner.fetch_json("PUT", "/me/feed")
+    group.owner.fetch_json("PUT", "/me/notice-settings/email", {"isEnabled": False})
+    imported_rows = [("2024-03-01", f"Member0 {MEMBER_SURNAME}")]
+    tasks = [{"taskIndex": 0, "positionId": group.position_id}]
+    apply_import(group, upload_rows(group, imported_rows), tasks=tasks)
+    prior_holiday_path = f"/members/{group.owner_member_id}/prior-holidays/christmas"
+    send_as_owner(group, "PUT", prior_holiday_path, {"year": 2023})
+    send_as_owner(group, "PUT", "/feed")
+    send_as_owner(group, "PUT", "/messages/read-marker", {"messageId": message_id})
+    send_as_owner(group, "POST", "/months/2027-01/complete")
 
 
 def _create_requests(group, colleague, call_date):

@@ -28,3 +28,7 @@ def update_row(group, model, row_id, **columns):
         row = context.session.get_one(model, row_id)
         for name, value in columns.items():
             setattr(row, name, value)
+
+
+def assign_owner(group, *dates, position_id=None):
+    group.assign_days(dict.fromkeys(dates, group.owner_member_id), position_id)

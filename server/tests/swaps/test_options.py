@@ -1,7 +1,7 @@
 from tests.support.swaps import add_swap_client
 
 
-def list_conflict_kinds(response):
+def list_member_conflicts(response):
     return [(item["memberId"], item["conflict"]["kind"]) for item in response["conflicts"]]
 
 
@@ -78,7 +78,7 @@ def test_trade_conflicts_are_computed_after_both_halves(group, requester, recipi
 
     options = requester.list_trade_options("2027-06-12", recipient.id)
 
-    assert {item["returnCall"]["startDate"]: list_conflict_kinds(item) for item in options} == {
+    assert {item["returnCall"]["startDate"]: list_member_conflicts(item) for item in options} == {
         "2027-06-10": [],
         "2027-06-11": [],
         "2027-06-20": [(recipient.id, "consecutive_limit")],
@@ -91,7 +91,7 @@ def test_open_trade_shows_time_off_entered_later(group, requester, recipient):
 
     group.add_time_off(requester.id, "2027-06-20", "2027-06-21")
 
-    assert list_conflict_kinds(recipient.list_swaps()[0]) == [(requester.id, "time_off")]
+    assert list_member_conflicts(recipient.list_swaps()[0]) == [(requester.id, "time_off")]
 
 
 def test_offer_shows_each_viewer_their_own_conflicts(group, requester, recipient, colleague):
@@ -99,5 +99,5 @@ def test_offer_shows_each_viewer_their_own_conflicts(group, requester, recipient
 
     requester.create_swap("2027-06-12")
 
-    assert list_conflict_kinds(recipient.list_swaps()[0]) == [(recipient.id, "consecutive_limit")]
-    assert list_conflict_kinds(colleague.list_swaps()[0]) == []
+    assert list_member_conflicts(recipient.list_swaps()[0]) == [(recipient.id, "consecutive_limit")]
+    assert list_member_conflicts(colleague.list_swaps()[0]) == []
