@@ -6,15 +6,22 @@ from collections import Counter
 from collections.abc import Iterator, Sequence
 from itertools import count
 
-TITLES = {"dr", "doctor", "prof"}
+from evencall.domain.person_names import format_person_name
+
 MAX_SURNAME_LETTER_COUNT = 3
+
+
+def _list_name_words(display_name: str) -> list[str]:
+    """Text after a comma is a given name if one word precedes it, and otherwise a credential."""
+    words = format_person_name(display_name.partition(",")[0]).split()
+    if len(words) == 1:
+        words = format_person_name(display_name).split()
+    return list(filter(None, (re.sub(r"[\W_]", "", word) for word in words)))
 
 
 def _generate_options(display_name: str) -> Iterator[str]:
     """Yield initials for "Dr. Amara Okafor, MD", shortest first: AO, AOk, AmO, AOka, AO2, AO3."""
-    name = unicodedata.normalize("NFC", display_name).split(",")[0]
-    words = [re.sub(r"[\W_]", "", word) for word in name.split()]
-    words = [word for word in words if word and word.lower() not in TITLES] or ["?"]
+    words = _list_name_words(unicodedata.normalize("NFC", display_name)) or ["?"]
     first, last = (words[0], words[-1]) if len(words) > 1 else (words[0][0], words[0][1:])
     shortest = (first[0] + last[:1]).upper()
     yield shortest

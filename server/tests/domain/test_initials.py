@@ -7,7 +7,16 @@ from evencall.domain.initials import assign_initials
 
 @pytest.mark.parametrize(
     ("display_name", "expected"),
-    [("Amara Okafor", "AO"), ("Dr. Amara N. Okafor, MD", "AO"), ("Cher", "CH"), ("élise Ö", "ÉÖ")],
+    [
+        ("Amara Okafor", "AO"),
+        ("Dr. Amara N. Okafor, MD", "AO"),
+        ("Ruiz, Carmen", "CR"),
+        ("Ruiz, Carmen, MD", "CR"),
+        ("Dev Mehta, Locum", "DM"),
+        ("Mehta, MD", "ME"),
+        ("Cher", "CH"),
+        ("élise Ö", "ÉÖ"),
+    ],
 )
 def test_initials_come_from_first_and_last_name(display_name, expected):
     assert assign_initials([display_name]) == [expected]
