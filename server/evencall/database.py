@@ -7,7 +7,15 @@ from evencall.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 15
-STATEMENT_TIMEOUT_SECONDS = 30
+
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    "statement_timeout": "30s",
+    # Releases the group lock of a process that stopped in the middle of a transaction.
+    "idle_in_transaction_session_timeout": "2min",
+}
+# An unreachable server cannot enforce statement_timeout, and TCP's defaults wait for hours.
+TCP_OPTIONS = {"keepalives_idle": 5, "keepalives_interval": 2, "tcp_user_timeout": 10_000}
 DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
@@ -25,7 +33,8 @@ def create_database_engine(settings: Settings) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": f"-c timezone=UTC -c statement_timeout={STATEMENT_TIMEOUT_SECONDS}s",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
+            **TCP_OPTIONS,
         },
     )
     register_cipher(engine, settings)
