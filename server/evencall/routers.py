@@ -21,7 +21,10 @@ from evencall.tallies.routes import router as tallies_router
 from evencall.time_off.routes import router as time_off_router
 from evencall.users.routes import router as users_router
 
+# A request is matched against the routes in order, so the two busiest routers come first.
 ROUTERS = [
+    schedules_router,
+    public_router,
     auth_router,
     autofill_router,
     events_router,
@@ -36,8 +39,6 @@ ROUTERS = [
     notifications_router,
     positions_router,
     preferences_router,
-    public_router,
-    schedules_router,
     swaps_router,
     tallies_router,
     time_off_router,

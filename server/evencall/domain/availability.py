@@ -43,7 +43,10 @@ class Availability:
     removal_date: date | None = None
 
     def find_time_off(self, day: date) -> TimeOffPeriod | None:
-        return next((period for period in self.time_off if day in period.dates), None)
+        for period in self.time_off:
+            if day in period.dates:
+                return period
+        return None
 
     def is_out(self, day: date) -> bool:
         return any(day in period.dates and period.is_absence for period in self.time_off)

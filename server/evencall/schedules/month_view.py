@@ -14,27 +14,48 @@ from evencall.models.position import Position
 from evencall.models.schedule import MonthSchedule, MonthStatus
 from evencall.schedules.schemas import DayAssignmentResponse, DayResponse, MonthResponse
 from evencall.schedules.shift_schema import build_shift_response
-from evencall.schedules.snapshot import load_snapshot
+from evencall.schedules.snapshot import build_snapshot
+from evencall.schedules.snapshot_rows import (
+    GROUP_ID,
+    QUERY_BY_FIELD,
+    SnapshotRows,
+    build_document_query,
+    build_snapshot_parameters,
+)
 
-# Every group has a position, so the month's status can share their statement.
-POSITIONS_WITH_STATUS_QUERY = (
-    select(Position, MonthSchedule.status)
-    .outerjoin(
-        MonthSchedule,
-        (MonthSchedule.group_id == Position.group_id) & (MonthSchedule.month == bindparam("month")),
-    )
-    .where(Position.group_id == bindparam("group_id"))
-    .order_by(Position.sort_order)
+
+class MonthRows(SnapshotRows):
+    positions: list[tuple[str, date | None, date | None]]
+    # Empty for a month that was never completed.
+    statuses: list[tuple[MonthStatus]]
+
+
+MONTH_QUERY = build_document_query(
+    {
+        **QUERY_BY_FIELD,
+        "positions": (
+            select(Position.id, Position.start_date, Position.end_date)
+            .where(Position.group_id == GROUP_ID)
+            .order_by(Position.sort_order)
+        ),
+        "statuses": select(MonthSchedule.status).where(
+            MonthSchedule.group_id == GROUP_ID, MonthSchedule.month == bindparam("month")
+        ),
+    }
 )
 
 
 def build_month_response(context: GroupContext, month: str) -> MonthResponse:
     group = context.group
     dates = get_month_range(month)
-    snapshot = load_snapshot(context, dates)
-    parameters = {"group_id": group.id, "month": month}
-    rows = context.session.execute(POSITIONS_WITH_STATUS_QUERY, parameters).all()
-    positions = [row.Position for row in rows]
+    parameters = {**build_snapshot_parameters(group.id, dates), "month": month}
+    document = context.session.execute(MONTH_QUERY, parameters).scalar_one()
+    rows = MonthRows.model_validate_json(document)
+    snapshot = build_snapshot(group, rows)
+    active_dates_by_position = {
+        position_id: DateRange(start_date or date.min, end_date or date.max)
+        for position_id, start_date, end_date in rows.positions
+    }
     holiday_labels = group_holiday_labels(group, dates)
     out_member_ids = _group_out_member_ids(snapshot, dates)
     current_shift_date = context.current_shift_date
@@ -46,14 +67,14 @@ def build_month_response(context: GroupContext, month: str) -> MonthResponse:
             out_member_ids=out_member_ids[day],
             assignments=[
                 _build_assignment(snapshot, slot, has_ended=day < current_shift_date)
-                for position in positions
-                if (slot := Slot(position.id, day)) in snapshot.assignments
-                or position.is_active_on(day)
+                for position_id, active_dates in active_dates_by_position.items()
+                if (slot := Slot(position_id, day)) in snapshot.assignments or day in active_dates
             ],
         )
         for day in dates
     ]
-    return MonthResponse(month=month, status=rows[0].status or MonthStatus.DRAFT, days=days)
+    status = rows.statuses[0][0] if rows.statuses else MonthStatus.DRAFT
+    return MonthResponse(month=month, status=status, days=days)
 
 
 def group_holiday_labels(group: Group, dates: DateRange) -> defaultdict[date, list[str]]:

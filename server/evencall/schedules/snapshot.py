@@ -8,21 +8,31 @@ from evencall.domain.availability import Availability, TimeOffPeriod
 from evencall.domain.call_shares import DatedShare
 from evencall.domain.conflicts import ScheduleSnapshot
 from evencall.domain.dates import DateRange
-from evencall.domain.rules import RULE_MARGIN_DAYS
 from evencall.domain.shifts import compute_shift_interval
 from evencall.domain.slots import Slot
 from evencall.models.group import Group
 from evencall.models.time_off import ApprovalStatus
-from evencall.schedules.snapshot_rows import SnapshotRows, load_snapshot_rows
+from evencall.schedules.snapshot_rows import (
+    QUERY_BY_FIELD,
+    SnapshotRows,
+    build_document_query,
+    build_snapshot_parameters,
+)
+
+SNAPSHOT_QUERY = build_document_query(QUERY_BY_FIELD)
 
 
 def load_snapshot(context: GroupContext, date_range: DateRange) -> ScheduleSnapshot:
-    rows = load_snapshot_rows(context, date_range.add_margin(RULE_MARGIN_DAYS))
+    parameters = build_snapshot_parameters(context.group.id, date_range)
+    document = context.session.execute(SNAPSHOT_QUERY, parameters).scalar_one()
+    return build_snapshot(context.group, SnapshotRows.model_validate_json(document))
+
+
+def build_snapshot(group: Group, rows: SnapshotRows) -> ScheduleSnapshot:
     assignments = {
         Slot(position_id, day): member_id for member_id, position_id, day in rows.assignments
     }
-    availabilities = _build_availabilities(context.group, rows)
-    return ScheduleSnapshot(context.group.call_rules, assignments, availabilities)
+    return ScheduleSnapshot(group.call_rules, assignments, _build_availabilities(group, rows))
 
 
 def _build_availabilities(group: Group, rows: SnapshotRows) -> dict[str, Availability]:

@@ -3,16 +3,26 @@
 Every calendar read loads a snapshot, and a statement costs the client more than all of its rows.
 """
 
+from collections.abc import Mapping
 from datetime import date, datetime, time
 from itertools import chain
 
 from pydantic import BaseModel
-from sqlalchemy import ScalarSelect, SelectBase, Text, bindparam, func, literal_column, select
+from sqlalchemy import (
+    ScalarSelect,
+    Select,
+    SelectBase,
+    Text,
+    bindparam,
+    func,
+    literal_column,
+    select,
+)
 from sqlalchemy.orm import aliased
 
-from evencall.contexts import GroupContext
 from evencall.domain.availability import TimeOffType
 from evencall.domain.dates import DateRange
+from evencall.domain.rules import RULE_MARGIN_DAYS
 from evencall.models.group import Group
 from evencall.models.member import CallShare, Member
 from evencall.models.position import Eligibility
@@ -58,7 +68,9 @@ QUERY_BY_FIELD: dict[str, SelectBase] = {
         )
         .where(
             TimeOff.group_id == GROUP_ID,
-            TimeOff.end_date >= bindparam("start"),
+            # Without an upper bound PostgreSQL expects a third of the group's history to match,
+            # rejects the prepared plan, and plans the whole statement on every execution.
+            TimeOff.end_date.between(bindparam("start"), date.max),
             TimeOff.start_date <= bindparam("end"),
             TimeOff.status != ApprovalStatus.DECLINED,
         )
@@ -97,21 +109,21 @@ def _aggregate_rows(query: SelectBase) -> ScalarSelect[object]:
     return select(func.coalesce(rows, func.json_build_array())).scalar_subquery()
 
 
-DOCUMENT_ENTRIES = [
-    (literal_column(f"'{name}'", Text), _aggregate_rows(query))
-    for name, query in QUERY_BY_FIELD.items()
-]
-DOCUMENT_QUERY = select(func.json_build_object(*chain(*DOCUMENT_ENTRIES)).cast(Text))
+def build_document_query(query_by_field: Mapping[str, SelectBase]) -> Select[str]:
+    entries = [
+        (literal_column(f"'{name}'", Text), _aggregate_rows(query))
+        for name, query in query_by_field.items()
+    ]
+    return select(func.json_build_object(*chain(*entries)).cast(Text))
 
 
-def load_snapshot_rows(context: GroupContext, dates: DateRange) -> SnapshotRows:
+def build_snapshot_parameters(group_id: str, date_range: DateRange) -> dict[str, object]:
+    dates = date_range.add_margin(RULE_MARGIN_DAYS)
     external_dates = dates.add_margin(MAX_DATE_OFFSET_DAYS)
-    parameters = {
-        "group_id": context.group.id,
+    return {
+        "group_id": group_id,
         "start": dates.start,
         "end": dates.end,
         "external_start": external_dates.start,
         "external_end": external_dates.end,
     }
-    document = context.session.execute(DOCUMENT_QUERY, parameters).scalar_one()
-    return SnapshotRows.model_validate_json(document)
