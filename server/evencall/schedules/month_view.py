@@ -19,8 +19,8 @@ from evencall.schedules.snapshot_rows import (
     GROUP_ID,
     QUERY_BY_FIELD,
     SnapshotRows,
-    build_document_query,
-    build_snapshot_parameters,
+    build_date_parameters,
+    select_documents,
 )
 
 
@@ -30,7 +30,7 @@ class MonthRows(SnapshotRows):
     statuses: list[tuple[MonthStatus]]
 
 
-MONTH_QUERY = build_document_query(
+MONTH_QUERY = select_documents(
     {
         **QUERY_BY_FIELD,
         "positions": (
@@ -42,14 +42,14 @@ MONTH_QUERY = build_document_query(
             MonthSchedule.group_id == GROUP_ID, MonthSchedule.month == bindparam("month")
         ),
     }
-)
+).where(bindparam("group_id") == GROUP_ID)
 
 
 def build_month_response(context: GroupContext, month: str) -> MonthResponse:
     group = context.group
     dates = get_month_range(month)
-    parameters = {**build_snapshot_parameters(group.id, dates), "month": month}
-    document = context.session.execute(MONTH_QUERY, parameters).scalar_one()
+    parameters = {"group_id": group.id, "month": month, **build_date_parameters(dates)}
+    _, document = context.session.execute(MONTH_QUERY, parameters).one()
     rows = MonthRows.model_validate_json(document)
     snapshot = build_snapshot(group, rows)
     active_dates_by_position = {

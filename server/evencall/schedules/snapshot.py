@@ -1,31 +1,46 @@
 """Loads everything that the scheduling rules read."""
 
-from datetime import date, datetime, timedelta
+from collections.abc import Sequence
+from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import bindparam
+from sqlalchemy.orm import Session
+
 from evencall.contexts import GroupContext
-from evencall.domain.availability import Availability, TimeOffPeriod
-from evencall.domain.call_shares import DatedShare
+from evencall.domain.availability import Availability
 from evencall.domain.conflicts import ScheduleSnapshot
 from evencall.domain.dates import DateRange
 from evencall.domain.shifts import compute_shift_interval
 from evencall.domain.slots import Slot
+from evencall.members.queries import group_call_shares
 from evencall.models.group import Group
-from evencall.models.time_off import ApprovalStatus
 from evencall.schedules.snapshot_rows import (
+    GROUP_ID,
     QUERY_BY_FIELD,
     SnapshotRows,
-    build_document_query,
-    build_snapshot_parameters,
+    build_date_parameters,
+    select_documents,
 )
+from evencall.time_off.queries import group_time_off_periods
 
-SNAPSHOT_QUERY = build_document_query(QUERY_BY_FIELD)
+SNAPSHOTS_QUERY = select_documents(QUERY_BY_FIELD).where(GROUP_ID.in_(bindparam("group_ids")))
 
 
 def load_snapshot(context: GroupContext, date_range: DateRange) -> ScheduleSnapshot:
-    parameters = build_snapshot_parameters(context.group.id, date_range)
-    document = context.session.execute(SNAPSHOT_QUERY, parameters).scalar_one()
-    return build_snapshot(context.group, SnapshotRows.model_validate_json(document))
+    return load_snapshots(context.session, [context.group], date_range)[context.group.id]
+
+
+def load_snapshots(
+    session: Session, groups: Sequence[Group], date_range: DateRange
+) -> dict[str, ScheduleSnapshot]:
+    """Return the snapshots by group id, using one SQL statement."""
+    parameters = {"group_ids": [group.id for group in groups], **build_date_parameters(date_range)}
+    rows_by_group = {
+        group_id: SnapshotRows.model_validate_json(document)
+        for group_id, document in session.execute(SNAPSHOTS_QUERY, parameters)
+    }
+    return {group.id: build_snapshot(group, rows_by_group[group.id]) for group in groups}
 
 
 def build_snapshot(group: Group, rows: SnapshotRows) -> ScheduleSnapshot:
@@ -36,18 +51,18 @@ def build_snapshot(group: Group, rows: SnapshotRows) -> ScheduleSnapshot:
 
 
 def _build_availabilities(group: Group, rows: SnapshotRows) -> dict[str, Availability]:
+    call_shares = group_call_shares(rows.call_shares)
+    time_off = group_time_off_periods(rows.time_off)
     availabilities = {}
     for member_id, removed_at in rows.members:
         removal_date = group.compute_shift_date(removed_at) if removed_at else None
-        availabilities[member_id] = Availability(removal_date=removal_date)
-    for member_id, start_date, percent in rows.call_shares:
-        availabilities[member_id].call_shares.append(DatedShare(start_date or date.min, percent))
+        availabilities[member_id] = Availability(
+            call_shares=call_shares[member_id],
+            time_off=time_off[member_id],
+            removal_date=removal_date,
+        )
     for member_id, position_id in rows.eligibilities:
         availabilities[member_id].position_ids.add(position_id)
-    for member_id, start_date, end_date, time_off_type, status in rows.time_off:
-        is_pending = status is ApprovalStatus.PENDING
-        period = TimeOffPeriod(DateRange(start_date, end_date), time_off_type, is_pending)
-        availabilities[member_id].time_off.append(period)
     for member_id, weekday, start_date in rows.weekday_exclusions:
         availabilities[member_id].exclusion_start_by_weekday[weekday] = start_date
     for member_id, day, shift_start, time_zone in rows.external_calls:

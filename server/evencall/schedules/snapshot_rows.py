@@ -20,19 +20,22 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased
 
-from evencall.domain.availability import TimeOffType
 from evencall.domain.dates import DateRange
 from evencall.domain.rules import RULE_MARGIN_DAYS
+from evencall.members.queries import CallShareRow, select_call_shares
 from evencall.models.group import Group
-from evencall.models.member import CallShare, Member
+from evencall.models.member import Member
 from evencall.models.position import Eligibility
 from evencall.models.schedule import Assignment
-from evencall.models.time_off import ApprovalStatus, TimeOff, WeekdayExclusion
+from evencall.models.time_off import ApprovalStatus, WeekdayExclusion
+from evencall.time_off.queries import TimeOffRow, select_time_off_periods
 
 # Time zones and shift starts move another group's date by at most this much.
 MAX_DATE_OFFSET_DAYS = 3
 
-GROUP_ID = bindparam("group_id", type_=Group.id.type)
+RequestedGroup = aliased(Group, name="requested_group")
+# Literal SQL, because SQLAlchemy would add RequestedGroup to each subquery's own FROM clause.
+GROUP_ID = literal_column("requested_group.id", Group.id.type)
 OtherMember = aliased(Member)
 
 
@@ -40,9 +43,9 @@ class SnapshotRows(BaseModel):
     """Each field holds the rows of the query of the same name in QUERY_BY_FIELD."""
 
     members: list[tuple[str, datetime | None]]
-    call_shares: list[tuple[str, date | None, int]]
+    call_shares: list[CallShareRow]
     eligibilities: list[tuple[str, str]]
-    time_off: list[tuple[str, date, date, TimeOffType, ApprovalStatus]]
+    time_off: list[TimeOffRow]
     weekday_exclusions: list[tuple[str, int, date]]
     external_calls: list[tuple[str, date, time, str]]
     assignments: list[tuple[str, str, date]]
@@ -54,28 +57,11 @@ QUERY_BY_FIELD: dict[str, SelectBase] = {
         .where(Member.group_id == GROUP_ID)
         .order_by(Member.sort_order)
     ),
-    "call_shares": (
-        select(CallShare.member_id, CallShare.start_date, CallShare.percent)
-        .where(CallShare.group_id == GROUP_ID)
-        .order_by(CallShare.start_date.nulls_first())
-    ),
+    "call_shares": select_call_shares(GROUP_ID),
     "eligibilities": select(Eligibility.member_id, Eligibility.position_id).where(
         Eligibility.group_id == GROUP_ID, Eligibility.accrual_end_date.is_(None)
     ),
-    "time_off": (
-        select(
-            TimeOff.member_id, TimeOff.start_date, TimeOff.end_date, TimeOff.type, TimeOff.status
-        )
-        .where(
-            TimeOff.group_id == GROUP_ID,
-            # Without an upper bound PostgreSQL expects a third of the group's history to match,
-            # rejects the prepared plan, and plans the whole statement on every execution.
-            TimeOff.end_date.between(bindparam("start"), date.max),
-            TimeOff.start_date <= bindparam("end"),
-            TimeOff.status != ApprovalStatus.DECLINED,
-        )
-        .order_by(TimeOff.start_date, TimeOff.id)
-    ),
+    "time_off": select_time_off_periods(GROUP_ID, bindparam("start"), bindparam("end")),
     "weekday_exclusions": select(
         WeekdayExclusion.member_id, WeekdayExclusion.weekday, WeekdayExclusion.start_date
     ).where(
@@ -109,19 +95,20 @@ def _aggregate_rows(query: SelectBase) -> ScalarSelect[object]:
     return select(func.coalesce(rows, func.json_build_array())).scalar_subquery()
 
 
-def build_document_query(query_by_field: Mapping[str, SelectBase]) -> Select[str]:
+def select_documents(query_by_field: Mapping[str, SelectBase]) -> Select[str, str]:
+    """Select the id and the document of each group. The caller filters on GROUP_ID."""
     entries = [
         (literal_column(f"'{name}'", Text), _aggregate_rows(query))
         for name, query in query_by_field.items()
     ]
-    return select(func.json_build_object(*chain(*entries)).cast(Text))
+    document = func.json_build_object(*chain(*entries)).cast(Text)
+    return select(GROUP_ID, document).select_from(RequestedGroup)
 
 
-def build_snapshot_parameters(group_id: str, date_range: DateRange) -> dict[str, object]:
+def build_date_parameters(date_range: DateRange) -> dict[str, date]:
     dates = date_range.add_margin(RULE_MARGIN_DAYS)
     external_dates = dates.add_margin(MAX_DATE_OFFSET_DAYS)
     return {
-        "group_id": group_id,
         "start": dates.start,
         "end": dates.end,
         "external_start": external_dates.start,
