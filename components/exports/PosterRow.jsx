@@ -18,7 +18,7 @@ export default function PosterRow() {
 	return (
 		<ListRow
 			title="QR code poster"
-			subtitle="Shows anyone who is on call now"
+			subtitle="Scan it to see who is on call now"
 			leading={<IconCircle icon={QrCode} />}
 			trailing={
 				sharing.isPending ? (

@@ -32,6 +32,7 @@ export default function SpreadsheetSheet({ onClose }) {
 	return (
 		<Sheet
 			title="Spreadsheet"
+			isFullHeight
 			footer={
 				<ShareScheduleButton
 					label={`Share ${format.label} file`}

@@ -7,8 +7,7 @@ from datetime import date, datetime
 from evencall.contexts import GroupContext
 from evencall.domain.dates import DateRange, format_month
 from evencall.domain.slots import Assignments, Slot
-from evencall.exports.removal_date import compute_removal_date
-from evencall.members.queries import list_members
+from evencall.members.queries import list_members, load_removal_dates
 from evencall.models.group import Group
 from evencall.models.member import Member
 from evencall.models.position import Position
@@ -46,9 +45,7 @@ class ScheduleTable:
 def load_schedule_table(context: GroupContext, dates: DateRange) -> ScheduleTable:
     group, members = context.group, list_members(context)
     position_by_id = {position.id: position for position in list_positions(context)}
-    removal_dates = {
-        member.id: compute_removal_date(group, member.removed_at) for member in members
-    }
+    removal_dates = load_removal_dates(context)
     return ScheduleTable(
         group=group,
         dates=dates,

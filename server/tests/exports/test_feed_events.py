@@ -114,6 +114,15 @@ def test_reassignment_increases_sequence_of_same_uid(client, group, group_url):
     assert (after["UID"], after["SEQUENCE"]) == (before["UID"], before["SEQUENCE"] + 1)
 
 
+def test_new_shift_start_increases_sequence(client, owner, group, own_url):
+    assign_owner(group, "2027-02-01")
+    details = {"name": "Cardiology", "timeZone": "America/Chicago", "shiftStart": "08:00"}
+
+    owner.fetch_json("PUT", group.path, details)
+
+    assert list_event_values(client, own_url, "SEQUENCE") == [2]
+
+
 def test_given_day_moves_to_recipient_in_every_feed(client, group, group_url):
     group.set_columns(swap_approval="not_required")
     requester, recipient = add_swap_client(group), add_swap_client(group)
@@ -156,7 +165,9 @@ def test_calendar_without_events_has_a_component(client, own_url):
     assert [component.name for component in components] == ["VTIMEZONE"]
 
 
-@pytest.mark.parametrize("name", ["Ruiz, Carmen; MD \\ PhD", "李" * 60, "A\u2028END:VEVENT"])
+@pytest.mark.parametrize(
+    "name", ["Ruiz, Carmen; MD \\ PhD", "A\\Ng", "李" * 60, "A\u2028END:VEVENT"]
+)
 def test_name_survives_escaping_and_folding(client, group, group_url, name):
     group.assign_days({"2027-02-01": group.add_member(name)})
 

@@ -9,7 +9,6 @@ from evencall.domain.dates import DateRange, format_month
 from evencall.encryption import hash_token
 from evencall.errors import NotFoundError
 from evencall.exports.feeds.serialization import Calendar, CalendarEvent
-from evencall.exports.removal_date import compute_removal_date
 from evencall.models.feed import Feed
 from evencall.models.group import Group
 from evencall.models.history import ChangeSet
@@ -103,7 +102,7 @@ def _load_events(
             status_change_counts.get((call.group_id, format_month(call.date)), 0),
         )
         for call in calls.all()
-        if call.date < compute_removal_date(group_by_id[call.group_id], call.removed_at)
+        if call.date < group_by_id[call.group_id].compute_removal_date(call.removed_at)
     ]
 
 
@@ -120,7 +119,7 @@ def _build_event(
     notes = [DRAFT_NOTE, DELAY_NOTE] if is_draft else [DELAY_NOTE]
     return CalendarEvent(
         uid=f"{call.position_id}-{call.date}@evencall",
-        sequence=call.revision + status_change_count,
+        sequence=call.revision + status_change_count + group.revision,
         starts_at=starts_at,
         ends_at=ends_at,
         # Not every calendar shows STATUS:TENTATIVE.

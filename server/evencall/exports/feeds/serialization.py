@@ -1,6 +1,6 @@
 """Writes an iCalendar (RFC 5545) object.
 
-The icalendar package escapes and folds the lines. Its component classes are not used, because
+The icalendar package folds the long lines. Its component classes are not used, because
 they take about 0.3 ms an event, and a group's feed has up to 5,000.
 """
 
@@ -9,10 +9,11 @@ from datetime import datetime
 from functools import cache
 from typing import NamedTuple
 
-from icalendar import vText
 from icalendar.parser import Contentline
 
 MAX_LINE_OCTET_COUNT = 75
+# icalendar.vText would turn a typed backslash and "N" into a line break.
+TEXT_ESCAPES = str.maketrans({"\\": r"\\", ";": r"\;", ",": r"\,", "\n": r"\n"})
 HEADER_LINES = [
     "BEGIN:VCALENDAR",
     "VERSION:2.0",
@@ -84,7 +85,7 @@ def serialize_calendar(calendar: Calendar) -> bytes:
 
 
 def _format_text_line(property_name: str, text: str) -> str:
-    return _fold_line(f"{property_name}:{vText(text).to_ical().decode()}")
+    return _fold_line(f"{property_name}:{text.translate(TEXT_ESCAPES)}")
 
 
 def _format_instant(utc_instant: datetime) -> str:
@@ -94,5 +95,5 @@ def _format_instant(utc_instant: datetime) -> str:
 def _fold_line(line: str) -> str:
     if len(line.encode()) <= MAX_LINE_OCTET_COUNT:
         return line
-    folded_line: bytes = Contentline(line).to_ical()
+    folded_line: bytes = Contentline(line).to_ical()  # type: ignore[no-untyped-call]
     return folded_line.decode()

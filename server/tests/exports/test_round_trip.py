@@ -1,0 +1,32 @@
+from datetime import date
+from itertools import cycle
+
+import pytest
+
+from evencall.domain.dates import DateRange
+from evencall.imports.parser import parse_schedule_file
+from tests.support.exports import fetch_export
+
+DATES = DateRange(date(2026, 12, 20), date(2027, 1, 10))
+NAMES = [
+    *("=1+1", "+Ben", "-Ben", "@Ben", "'=Ben", "'t Hooft", "#N/A", "007"),
+    *("Ruiz, Carmen", 'Robert "Bob" Lee', "Lund; MD", "Park/Kim", "Dr. May", "Sunday"),
+    *("Nguyễn Thị Hồng", "李明", "A" * 60),
+]
+
+
+@pytest.mark.parametrize("file_name", ["schedule.csv", "schedule.xlsx"])
+@pytest.mark.parametrize("added_position_names", [[], ["=Backup", "Name"]])
+def test_export_parses_to_same_assignments(group, file_name, added_position_names):
+    members = cycle([(group.add_member(name), name) for name in NAMES])
+    position_ids = {name: group.add_position(name) for name in added_position_names}
+    expected = set()
+    for position_name, position_id in {"Primary": group.position_id, **position_ids}.items():
+        calls = list(zip(DATES, members, strict=False))
+        group.assign_days({str(day): member_id for day, (member_id, _) in calls}, position_id)
+        expected |= {(day, position_name, name) for day, (_, name) in calls}
+    content = fetch_export(group, file_name, startDate="2026-12-01", endDate="2027-01-31")
+
+    parsed = parse_schedule_file(file_name, content)
+
+    assert {(item.date, item.position_name, item.member_name) for item in parsed} == expected
