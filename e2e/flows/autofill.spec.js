@@ -4,18 +4,19 @@ import { generateEmail } from '../support/accounts';
 import { test } from '../support/apiProcess';
 import {
 	NEXT_NOVEMBER,
-	createCallGroup,
 	selectMonthCount,
 	startAutofill,
 	waitForPreview,
 } from '../support/autofill';
-import { CURRENT_YEAR, NEXT_YEAR } from '../support/timeOff';
+import { tapButton } from '../support/controls';
+import { CURRENT_YEAR, NEXT_YEAR } from '../support/dates';
+import { createOwnedGroup } from '../support/groups';
 
 const COLLEAGUE_NAMES = ['Ben Lindqvist', 'Carmen Ruiz', 'Dev Mehta'];
 const MEMBER_NAMES = ['Amara Okafor', ...COLLEAGUE_NAMES];
 const MAX_TAP_COUNT = 15;
 
-const tapButton = (page, name) => page.getByRole('button', { name }).tap();
+const createFourMemberGroup = () => createOwnedGroup({ colleagueNames: COLLEAGUE_NAMES });
 
 /** Waits until every day of the month grid in `scope` has a member, and returns their names. */
 async function readAssigneeNames(scope, monthName = 'November') {
@@ -88,7 +89,7 @@ for (const engineLabel of ['Optimized', 'Fallback']) {
 		}
 
 		test('acceptance 2: auto-fill respects the limits', async ({ page }) => {
-			const names = await fillNovember(page, await createCallGroup(COLLEAGUE_NAMES));
+			const names = await fillNovember(page, await createFourMemberGroup());
 
 			const totals = MEMBER_NAMES.map((name) => names.filter((other) => other === name).length);
 			const isThirdInRun = (name, index) => name === names[index - 1] && name === names[index - 2];
@@ -97,8 +98,8 @@ for (const engineLabel of ['Optimized', 'Fallback']) {
 		});
 
 		test('acceptance 3: time off excludes a member', async ({ page }) => {
-			const group = await createCallGroup(COLLEAGUE_NAMES);
-			await group.addVacation(group.memberIds[1], `${NEXT_NOVEMBER}-10`, `${NEXT_NOVEMBER}-14`);
+			const group = await createFourMemberGroup();
+			await group.addVacation(group.colleagueIds[0], `${NEXT_NOVEMBER}-10`, `${NEXT_NOVEMBER}-14`);
 
 			const names = await fillNovember(page, group);
 
@@ -106,10 +107,10 @@ for (const engineLabel of ['Optimized', 'Fallback']) {
 		});
 
 		test('acceptance 4: Thanksgiving goes to the member who never had it', async ({ page }) => {
-			const group = await createCallGroup(['Ben Lindqvist']);
+			const group = await createOwnedGroup({ colleagueNames: ['Ben Lindqvist'] });
 			const { days } = await group.sendRequest('GET', `/assignments?month=${CURRENT_YEAR}-11`);
 			const thanksgiving = days.find((day) => day.holidayLabels.includes('Thanksgiving'));
-			await group.assignDay(group.memberIds[0], thanksgiving.date);
+			await group.assignDay(thanksgiving.date, group.memberId);
 
 			await fillNovember(page, group);
 
@@ -121,17 +122,17 @@ for (const engineLabel of ['Optimized', 'Fallback']) {
 test('acceptance 11: a model failure shows a fallback preview', async ({ page, apiProcess }) => {
 	await apiProcess.setIsModelFailing(true);
 
-	await startAutofill(page, await createCallGroup(COLLEAGUE_NAMES));
+	await startAutofill(page, await createFourMemberGroup());
 
 	await expect(page.getByText('Preview · Fallback')).toBeVisible();
 	await expect(page.getByText('All 30 days covered, 7 or 8 calls each')).toBeVisible();
 });
 
 test('an edit after the preview leads to a new preview that keeps it', async ({ page }) => {
-	const group = await createCallGroup(COLLEAGUE_NAMES);
+	const group = await createFourMemberGroup();
 	await startAutofill(page, group);
 	await waitForPreview(page);
-	await group.assignDay(group.memberIds[3], `${NEXT_NOVEMBER}-10`);
+	await group.assignDay(`${NEXT_NOVEMBER}-10`, group.colleagueIds[2]);
 
 	await tapButton(page, 'Apply');
 
@@ -140,7 +141,7 @@ test('an edit after the preview leads to a new preview that keeps it', async ({ 
 });
 
 test('one Apply fills three months across a year end', async ({ page }) => {
-	await startAutofill(page, await createCallGroup(COLLEAGUE_NAMES));
+	await startAutofill(page, await createFourMemberGroup());
 	await selectMonthCount(page, 3);
 	const sheet = page.getByRole('dialog');
 	await tapButton(sheet, 'Next month');

@@ -10,16 +10,19 @@ import { PYTHON_PATH, ROOT_DIRECTORY, buildEnvironment, getPorts } from '../../d
 const FIRST_SPARE_PORT_OFFSET = E2E_PORT_OFFSET + 2;
 const STARTUP_TIMEOUT_MS = 90_000;
 
-/** An API process on its own port. It uses the shared database and model service. */
+/** An API process on its own port. It uses the shared model service. */
 class ApiProcess {
 	#env;
 	#child;
 	#exitEvent;
 
-	constructor(portOffset) {
+	constructor(portOffset, databaseSuffix) {
 		const { api, smtp } = getPorts(portOffset);
 		this.port = api;
-		this.#env = { ...buildEnvironment({ ...PORTS, api, smtp }), DEV_DATABASE_SUFFIX: '_e2e' };
+		this.#env = {
+			...buildEnvironment({ ...PORTS, api, smtp }),
+			DEV_DATABASE_SUFFIX: databaseSuffix,
+		};
 	}
 
 	async startServer() {
@@ -51,11 +54,10 @@ class ApiProcess {
  * model failure affects no other test.
  */
 export const test = appTest.extend({
+	databaseSuffix: ['_e2e', { scope: 'worker', option: true }],
 	apiProcess: [
-		// Playwright reads a fixture's dependencies from this pattern.
-		// eslint-disable-next-line no-empty-pattern
-		async ({}, runTests, { parallelIndex }) => {
-			const apiProcess = new ApiProcess(FIRST_SPARE_PORT_OFFSET + parallelIndex);
+		async ({ databaseSuffix }, runTests, { parallelIndex }) => {
+			const apiProcess = new ApiProcess(FIRST_SPARE_PORT_OFFSET + parallelIndex, databaseSuffix);
 			try {
 				await apiProcess.startServer();
 				await runTests(apiProcess);

@@ -1,1 +1,0 @@
-export { CURRENT_YEAR, NEXT_YEAR } from './dates';
