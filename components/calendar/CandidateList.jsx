@@ -1,9 +1,17 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
 import { ChoiceRow } from '@/components/ui/choice-row';
+import {
+	MIN_SEARCHABLE_COUNT,
+	NoMatchesState,
+	SearchField,
+	matchesSearch,
+} from '@/components/ui/search-field';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { hasConflict } from '@/lib/days';
 
 import CandidateRow from './CandidateRow';
@@ -11,6 +19,8 @@ import LatestChange from './LatestChange';
 
 // In a longer list, the assignee and "Leave this day open" move to the top, to stay in view.
 const MAX_SHORT_LIST_LENGTH = 8;
+const NO_CANDIDATES_MESSAGE =
+	'Nobody takes this call on this date. Check the call shares under Members.';
 
 const buildSections = (candidates) => [
 	{
@@ -32,6 +42,8 @@ export default function CandidateList({
 	isBlock,
 	onChoose,
 }) {
+	const { getMember } = useCurrentGroup();
+	const [searchText, setSearchText] = useState('');
 	const { [assignment.positionId]: selectedId = assignment.memberId, ...otherChoices } = choices;
 	const isLongList = candidates.length > MAX_SHORT_LIST_LENGTH;
 	const isPinned = ({ memberId }) => isLongList && memberId === assignment.memberId;
@@ -70,19 +82,32 @@ export default function CandidateList({
 			{isLongList && summary}
 		</>
 	);
+	const fullListProps = {
+		sections: buildSections(candidates.filter((candidate) => !isPinned(candidate))),
+		header,
+		empty: <Callout message={NO_CANDIDATES_MESSAGE} className="mb-3" />,
+		footer: isLongList ? null : summary,
+	};
+	const searchResultProps = {
+		sections: buildSections(
+			candidates.filter(({ memberId }) =>
+				matchesSearch(getMember(memberId).displayName, searchText),
+			),
+		),
+		header: blockSwitch,
+		empty: <NoMatchesState />,
+	};
+
 	return (
-		<CardList
-			sections={buildSections(candidates.filter((candidate) => !isPinned(candidate)))}
-			keyExtractor={({ memberId }) => memberId}
-			header={header}
-			renderRow={renderCandidate}
-			empty={
-				<Callout
-					message="Nobody takes this call on this date. Check the call shares under Members."
-					className="mb-3"
-				/>
-			}
-			footer={isLongList ? null : summary}
-		/>
+		<>
+			{candidates.length >= MIN_SEARCHABLE_COUNT && (
+				<SearchField value={searchText} onChange={setSearchText} />
+			)}
+			<CardList
+				keyExtractor={({ memberId }) => memberId}
+				renderRow={renderCandidate}
+				{...(searchText ? searchResultProps : fullListProps)}
+			/>
+		</>
 	);
 }

@@ -13,6 +13,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { showOverwriteToast } from '@/hooks/overwriteToast';
 import { useCandidates, useMonth, useUpdateAssignments } from '@/hooks/schedules';
 import { formatDate, getMonthOfDate } from '@/lib/dates';
+import { hasConflict, isOpen } from '@/lib/days';
 import { formatApiError } from '@/lib/errors';
 import { formatShiftInterval } from '@/lib/shifts';
 import { joinParts } from '@/lib/text';
@@ -25,7 +26,9 @@ function DayEditor({ day, onClose, ...sheetProps }) {
 	const { groupId, positionsById } = useCurrentGroup();
 	const queryClient = useQueryClient();
 	const update = useUpdateAssignments();
-	const [positionId, setPositionId] = useState(assignments[0].positionId);
+	const [positionId, setPositionId] = useState(
+		(assignments.find(isOpen) ?? assignments.find(hasConflict) ?? assignments[0]).positionId,
+	);
 	const [includesWeekendBlock, setIncludesWeekendBlock] = useState(true);
 	// The unsaved member id of each position that the editor has touched; null leaves it open.
 	const [choices, setChoices] = useState({});
@@ -77,6 +80,7 @@ function DayEditor({ day, onClose, ...sheetProps }) {
 			<QueryView query={query}>
 				{({ blockDates, candidates, latestChange }) => (
 					<CandidateList
+						key={positionId}
 						blockSwitch={
 							blockDates.length > 1 && (
 								<WeekendBlockSwitch

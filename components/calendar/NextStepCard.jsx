@@ -10,12 +10,12 @@ import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
 const ADD_MEMBERS_STEP = {
-	label: 'Step 1 of 2',
+	label: 'First step',
 	title: 'Who takes call?',
 	message: 'Names are enough.',
 };
 const AUTOFILL_STEP = {
-	label: 'Step 2 of 2',
+	label: 'Nobody is on call now',
 	title: 'Fill the schedule',
 	message: 'Auto-fill shares the month fairly.',
 };
@@ -33,7 +33,11 @@ export default function NextStepCard({ needsMembers }) {
 		<>
 			<Card className="min-h-[76px] flex-row items-center gap-3 py-2">
 				<View className="flex-1">
-					<Text className="font-semibold text-sm text-tint">{label}</Text>
+					<Text
+						className={['font-semibold text-sm', needsMembers ? 'text-tint' : 'text-destructive']}
+					>
+						{label}
+					</Text>
 					<Text variant="header">{title}</Text>
 					<Text variant="caption">{message}</Text>
 				</View>

@@ -13,12 +13,17 @@ import AssigneeAvatar from './AssigneeAvatar';
 
 const CARD_CLASSES = 'min-h-[76px] flex-row items-center gap-3 py-2';
 
-const formatName = (member) => member?.displayName ?? 'Not assigned';
-
-function formatOtherCalls(calls) {
+function OtherCallsText({ calls }) {
+	const openCalls = calls.filter((call) => !call.member);
+	if (openCalls.length > 0) {
+		const subject =
+			openCalls.length > 1 ? `${openCalls.length} positions` : openCalls[0].positionName;
+		return <Text className="font-medium text-sm text-destructive">{subject} not assigned</Text>;
+	}
+	const [{ positionName, member }] = calls;
 	return calls.length > 1
 		? `${calls.length} more positions`
-		: calls.map(({ positionName, member }) => `${positionName} ${formatName(member)}`).join('');
+		: `${positionName} ${member.displayName}`;
 }
 
 function UnknownOnCallCard({ query }) {
@@ -75,12 +80,15 @@ export default function OnCallCard({ day, query }) {
 						</Text>
 					</View>
 					<Text variant="header" numberOfLines={2} className={!member && 'text-destructive'}>
-						{formatName(member)}
+						{member?.displayName ?? 'Not assigned'}
 					</Text>
 					<Text variant="caption" numberOfLines={2}>
-						{joinParts(
-							`Until ${formatShiftEnd(day, group.timeZone)}`,
-							formatOtherCalls(otherCalls),
+						Until {formatShiftEnd(day, group.timeZone)}
+						{otherCalls.length > 0 && (
+							<>
+								{' · '}
+								<OtherCallsText calls={otherCalls} />
+							</>
 						)}
 					</Text>
 				</View>

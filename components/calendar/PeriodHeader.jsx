@@ -1,15 +1,22 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
-import { View, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { Pressable, View, useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { getMonthOfDate } from '@/lib/dates';
 
-// Below this, "September 2027", its badge, Today and both arrows do not fit on one line.
-const FULL_TITLE_MIN_WIDTH = 385;
+import MonthPickerSheet from './MonthPickerSheet';
+
+// The title is abbreviated if it would not fit on one line with its badge, Today and both arrows.
+const TITLE_CHARACTER_WIDTH = 13.2;
+const CONTROLS_WIDTH = 224;
 
 /** A week can lie in two `months` with different statuses. */
 function StatusBadge({ months }) {
@@ -23,14 +30,25 @@ function StatusBadge({ months }) {
 /** `period` comes from useCalendarPeriod; `months` is absent until they have loaded. */
 export default function PeriodHeader({ period, months }) {
 	const { view, title, shortTitle, index, todayIndex, maxIndex, showIndex } = period;
-	const isNarrow = useWindowDimensions().width < FULL_TITLE_MIN_WIDTH;
+	const [isPickerOpen, setIsPickerOpen] = useState(false);
+	const isNarrow =
+		useWindowDimensions().width < title.length * TITLE_CHARACTER_WIDTH + CONTROLS_WIDTH;
 	const hasTodayButton = index !== todayIndex;
 	return (
 		<View className="min-h-12 flex-row items-center pl-4">
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1.5">
-				<Text variant="title" role="heading" aria-live="polite">
-					{isNarrow && hasTodayButton ? shortTitle : title}
-				</Text>
+				<Pressable
+					role="button"
+					accessibilityHint="Opens a list of months"
+					hitSlop={8}
+					className="shrink flex-row items-center gap-0.5 active:opacity-60"
+					onPress={() => setIsPickerOpen(true)}
+				>
+					<Text variant="title" role="heading" aria-live="polite" className="shrink">
+						{isNarrow && hasTodayButton ? shortTitle : title}
+					</Text>
+					<Icon as={ChevronDown} color="muted" size={16} />
+				</Pressable>
 				{months && <StatusBadge months={months} />}
 			</View>
 			{hasTodayButton && (
@@ -54,6 +72,12 @@ export default function PeriodHeader({ period, months }) {
 				disabled={index === maxIndex}
 				onPress={() => showIndex(index + 1)}
 			/>
+			{isPickerOpen && (
+				<MonthPickerSheet
+					visibleMonth={getMonthOfDate(period.focusedDate)}
+					onClose={() => setIsPickerOpen(false)}
+				/>
+			)}
 		</View>
 	);
 }

@@ -15,7 +15,7 @@ export default function UnlockMonthAlert({ month, onClose }) {
 	return (
 		<ConfirmationAlert
 			title={`Unlock ${monthName}?`}
-			message="The month becomes a draft that editors can change, and the group is notified. Every call stays as it is."
+			message="The month becomes a draft that schedulers can change, and the group is notified. Every call stays as it is."
 			confirmLabel="Unlock"
 			onConfirm={unlockMonth}
 			onClose={onClose}

@@ -58,7 +58,7 @@ export default memo(function WeekDayRow({ day, monthStatus, isToday, isInProgres
 	return (
 		<Container
 			className={mergeClassNames(
-				'min-h-[76px] grow flex-row items-center gap-3 px-3.5 py-2.5',
+				'min-h-[76px] flex-1 flex-row items-center gap-3 px-3.5 py-2.5',
 				day.assignments.length > 1 && 'items-start',
 				onPress && 'active:opacity-60',
 			)}

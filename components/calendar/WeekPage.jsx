@@ -11,6 +11,7 @@ import { getMonthOfDate } from '@/lib/dates';
 import { listWeekDates } from '@/lib/periods';
 import { isShiftInProgress } from '@/lib/shifts';
 
+import SwapButton from './SwapButton';
 import WeekDayRow from './WeekDayRow';
 
 function WeekList({ dates, months, today, focusedDate, isCurrent, onDayPress }) {
@@ -44,13 +45,16 @@ function WeekList({ dates, months, today, focusedDate, isCurrent, onDayPress }) 
 						onLayout={day.date === focusedDate ? scrollToRowOnce : undefined}
 					>
 						{index > 0 && <Divider />}
-						<WeekDayRow
-							day={day}
-							monthStatus={status}
-							isToday={day.date === today}
-							isInProgress={isShiftInProgress(day.shift, now)}
-							onPress={onDayPress}
-						/>
+						<View className="grow flex-row">
+							<WeekDayRow
+								day={day}
+								monthStatus={status}
+								isToday={day.date === today}
+								isInProgress={isShiftInProgress(day.shift, now)}
+								onPress={onDayPress}
+							/>
+							<SwapButton day={day} now={now} />
+						</View>
 					</View>
 				))}
 			</View>

@@ -118,6 +118,34 @@ it('returns to the current month when Today is pressed', async () => {
 	expect(await screen.findByText('November 2027')).toBeOnTheScreen();
 });
 
+it('shows the month that is picked from the title', async () => {
+	await renderCalendar();
+
+	fireEvent.press(await screen.findByText('November 2027'));
+	await pressControl('Next year');
+	fireEvent.press(screen.getByRole('radio', { name: 'Jul' }));
+
+	expect(await screen.findByText('July 2028')).toBeOnTheScreen();
+});
+
+it('offers Swap in the week only for the viewer’s calls that have not begun', async () => {
+	selectCalendarView('week');
+	const days = buildAssignedDays({
+		'2027-11-09': 'ben',
+		'2027-11-10': 'amara',
+		'2027-11-12': 'ben',
+	});
+	await renderCalendar({ days, group: buildViewOnlyGroup() });
+
+	expect(await screen.findByLabelText(/^Swap/)).toHaveAccessibleName('Swap Fri, Nov 12');
+});
+
+it('warns an editor that nobody is on call while the month has no calls', async () => {
+	await renderCalendar();
+
+	expect(await screen.findByText('Nobody is on call now')).toBeOnTheScreen();
+});
+
 it('opens no sheet while offline', async () => {
 	const api = await renderCalendar();
 	await screen.findByLabelText(/November 17/);

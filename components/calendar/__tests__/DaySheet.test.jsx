@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 
 import { GROUP_PATH, buildGroup, buildMember, buildPosition } from '@/dev/testing/groups';
 import { renderScreen } from '@/dev/testing/rendering';
-import { ASSIGNMENTS_PATH, buildConflict, createCalendarApi } from '@/dev/testing/schedules';
+import {
+	ASSIGNMENTS_PATH,
+	buildAssignment,
+	buildConflict,
+	createCalendarApi,
+} from '@/dev/testing/schedules';
 
 import DaySheet from '../DaySheet';
 
@@ -12,13 +17,25 @@ const BEN = buildMember('Ben Lindqvist', { id: randomUUID() });
 const PRIMARY = buildPosition('Primary', { id: randomUUID() });
 const BACKUP = buildPosition('Backup', { id: randomUUID() });
 
-async function renderDaySheet({ positions = [PRIMARY], blockDates = [DATE], candidate } = {}) {
+async function renderDaySheet({
+	positions = [PRIMARY],
+	blockDates = [DATE],
+	members = [BEN],
+	candidate,
+	days,
+} = {}) {
 	const tallies = { callCount: 55, weekendCount: 16, monthCallCount: 4 };
-	const candidates = [{ memberId: BEN.id, holidays: [], conflicts: [], ...tallies, ...candidate }];
-	const api = createCalendarApi({ positionIds: positions.map(({ id }) => id) })
+	const candidates = members.map(({ id }) => ({
+		memberId: id,
+		holidays: [],
+		conflicts: [],
+		...tallies,
+		...candidate,
+	}));
+	const api = createCalendarApi({ days, positionIds: positions.map(({ id }) => id) })
 		.setResponse('GET', `${GROUP_PATH}/candidates`, { blockDates, latestChange: null, candidates })
 		.setResponse('PUT', ASSIGNMENTS_PATH, null);
-	const group = buildGroup({ members: [buildMember('Amara Okafor'), BEN], positions });
+	const group = buildGroup({ members: [buildMember('Amara Okafor'), ...members], positions });
 	const onClose = jest.fn();
 	await renderScreen(<DaySheet date={DATE} onClose={onClose} />, { api, group });
 	return { api, onClose };
@@ -60,6 +77,26 @@ it('saves the choice of each position', async () => {
 		{ positionId: PRIMARY.id, memberId: null },
 		{ positionId: BACKUP.id, memberId: BEN.id },
 	]);
+});
+
+it('starts with the first open position', async () => {
+	const assignments = [
+		buildAssignment(BEN.id, { positionId: PRIMARY.id }),
+		buildAssignment(null, { positionId: BACKUP.id }),
+	];
+
+	await renderDaySheet({ positions: [PRIMARY, BACKUP], days: { [DATE]: { assignments } } });
+
+	expect(await screen.findByRole('radio', { name: 'Backup' })).toBeChecked();
+});
+
+it('filters a long list of candidates by the search text', async () => {
+	const residents = Array.from({ length: 20 }, (_, index) => buildMember(`Resident${index}`));
+	await renderDaySheet({ members: [...residents, BEN] });
+
+	fireEvent.changeText(await screen.findByLabelText('Search'), 'lind');
+
+	expect(screen.getByRole('radio')).toHaveTextContent(/Ben Lindqvist/);
 });
 
 it.each([true, false])('saves the weekend block switch as %s', async (includesWeekendBlock) => {

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { Text } from '@/components/ui/text';
-import { buildGroup, buildMember } from '@/dev/testing/groups';
+import { buildGroup, buildMember, buildPosition } from '@/dev/testing/groups';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
-import { buildAssignedDays, createCalendarApi } from '@/dev/testing/schedules';
+import { buildAssignedDays, buildAssignment, createCalendarApi } from '@/dev/testing/schedules';
 import { useToday } from '@/hooks/onCall';
 
 import SummaryCard from '../SummaryCard';
@@ -51,6 +51,18 @@ it('shows "Not assigned" for a removed member', async () => {
 	await renderOfflineCard('2027-03-01T12:00:00-06:00', buildGroup({ members }));
 
 	expect(screen.getByText('Not assigned')).toBeOnTheScreen();
+});
+
+it('names a later position that has nobody on call', async () => {
+	const positions = ['Primary', 'Backup', 'Echo'].map((name) => buildPosition(name));
+	const assignments = ['amara', 'ben', null].map((memberId, index) =>
+		buildAssignment(memberId, { positionId: positions[index].id }),
+	);
+	const api = createCalendarApi({ days: { '2027-11-09': { assignments } } });
+
+	await renderScreen(<SummaryCard />, { api, group: buildGroup({ positions }) });
+
+	expect(await screen.findByText('Echo not assigned')).toBeOnTheScreen();
 });
 
 it.each([
