@@ -29,7 +29,8 @@ function formatMonthRange({ month, monthCount }) {
 		return formatMonth(month);
 	}
 	const lastMonth = addMonthsToMonth(month, monthCount - 1);
-	return `${formatDate(month, 'MMM yyyy')} – ${formatDate(lastMonth, 'MMM yyyy')}`;
+	const isSameYear = formatDate(month, 'yyyy') === formatDate(lastMonth, 'yyyy');
+	return `${formatDate(month, isSameYear ? 'MMM' : 'MMM yyyy')} – ${formatDate(lastMonth, 'MMM yyyy')}`;
 }
 
 function RunFailure({ error, onRetry }) {

@@ -9,10 +9,12 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/roles';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useGroups } from '@/hooks/groups';
-import { joinParts } from '@/lib/text';
+import { useOtherGroupUnreadCounts } from '@/hooks/messages';
+import { formatCount, joinParts } from '@/lib/text';
 import { selectGroup } from '@/state/choices';
 
 import CreateGroupSheet from './CreateGroupSheet';
@@ -20,6 +22,7 @@ import CreateGroupSheet from './CreateGroupSheet';
 export default function GroupSwitcherSheet({ onClose }) {
 	const { groupId } = useCurrentGroup();
 	const groupsQuery = useGroups();
+	const unreadCounts = useOtherGroupUnreadCounts();
 	const [isCreating, setIsCreating] = useState(false);
 
 	function switchGroup(newGroupId) {
@@ -35,7 +38,13 @@ export default function GroupSwitcherSheet({ onClose }) {
 				leading={<IconCircle icon={Hospital} />}
 				isSelected={group.id === groupId}
 				onPress={() => switchGroup(group.id)}
-			/>
+			>
+				{unreadCounts[group.id] > 0 && (
+					<Text className="font-medium text-sm text-tint">
+						{formatCount(unreadCounts[group.id], 'new message')}
+					</Text>
+				)}
+			</ChoiceRow>
 		);
 	}
 

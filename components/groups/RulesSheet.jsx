@@ -21,11 +21,11 @@ const SWAP_APPROVAL_OPTIONS = [
 	{
 		value: 'by_month_status',
 		label: 'Owner once final',
-		description: 'Any editor in a draft month, only the Owner in a final month',
+		description: 'Any scheduler in a draft month, only the Owner in a final month',
 	},
 	{
 		value: 'any_editor',
-		label: 'Any editor',
+		label: 'Any scheduler',
 		description: 'A Schedule Editor or the Owner, in any month',
 	},
 	{

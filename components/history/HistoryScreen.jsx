@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 
+import GroupScreen from '@/components/groups/GroupScreen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen } from '@/components/ui/screen';
 import { useHistory } from '@/hooks/history';
 import { formatDate } from '@/lib/dates';
 import { groupIntoSections } from '@/lib/sections';
@@ -20,7 +20,7 @@ export default function HistoryScreen() {
 	const historyQuery = useHistory();
 	const [openChangeSet, setOpenChangeSet] = useState(null);
 	return (
-		<Screen title="History" backHref="/more" query={historyQuery}>
+		<GroupScreen title="History" backHref="/more" query={historyQuery}>
 			<QueryView query={historyQuery}>
 				{(changeSets) => (
 					<PagedCardList
@@ -45,6 +45,6 @@ export default function HistoryScreen() {
 			{openChangeSet && (
 				<ChangeSetSheet changeSet={openChangeSet} onClose={() => setOpenChangeSet(null)} />
 			)}
-		</Screen>
+		</GroupScreen>
 	);
 }

@@ -3,11 +3,10 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
-import { View } from 'react-native';
 
 import { ActionMenu, OverflowMenu } from '@/components/ui/action-menu';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/roles';
@@ -62,13 +61,7 @@ export default function InviteRow({ invite, now, openDialog }) {
 			title={invite.email}
 			subtitle={!problem && joinParts(ROLE_LABELS[invite.role], formatProgress(invite, now))}
 			leading={
-				<View className="h-[38px] w-[38px] items-center justify-center rounded-full bg-background">
-					<Icon
-						as={problem ? MailWarning : Mail}
-						color={problem ? 'destructive' : 'muted'}
-						size={18}
-					/>
-				</View>
+				<IconCircle icon={problem ? MailWarning : Mail} color={problem ? 'destructive' : 'muted'} />
 			}
 			onPress={
 				problem

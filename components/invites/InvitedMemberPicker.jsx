@@ -3,11 +3,12 @@ import { RowGroup } from '@/components/ui/card';
 import { OptionPickerRow } from '@/components/ui/option-picker';
 import { Section } from '@/components/ui/section';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { sortMembersByName } from '@/lib/memberOrder';
 
 /** Picks the member without an account whom an invite is for. Absent if there is none. */
 export default function InvitedMemberPicker({ value, onChange }) {
-	const memberOptions = useCurrentGroup()
-		.activeMembers.filter((member) => !member.hasAccount)
+	const memberOptions = sortMembersByName(useCurrentGroup().activeMembers)
+		.filter((member) => !member.hasAccount)
 		.map((member) => ({
 			value: member.id,
 			label: member.displayName,

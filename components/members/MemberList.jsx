@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import InviteRow from '@/components/invites/InviteRow';
 import { Button } from '@/components/ui/button';
@@ -8,17 +8,21 @@ import { RowGroup } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
+import {
+	MIN_SEARCHABLE_COUNT,
+	NoMatchesState,
+	SearchField,
+	matchesSearch,
+} from '@/components/ui/search-field';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useCurrentMinute } from '@/hooks/clock';
 import { useInvites } from '@/hooks/invites';
 import { useToday } from '@/hooks/onCall';
 import { invalidateGroupData } from '@/hooks/queryKeys';
+import { sortMembersByName } from '@/lib/memberOrder';
 import { formatCount } from '@/lib/text';
 
 import MemberRow from './MemberRow';
-
-const sortByName = (members) =>
-	[...members].sort((first, second) => first.displayName.localeCompare(second.displayName));
 
 function InvitesError({ onRetry }) {
 	return (
@@ -58,9 +62,16 @@ export default function MemberList({ actionsByMember, addActions, openDialog }) 
 	const invitesQuery = useInvites();
 	const now = useCurrentMinute();
 	const today = useToday();
-	const sortedMembers = useMemo(() => sortByName(activeMembers), [activeMembers]);
+	const sortedMembers = useMemo(() => sortMembersByName(activeMembers), [activeMembers]);
+	const [searchText, setSearchText] = useState('');
 	const canManage = hasPermission('manage_members');
 	const invites = (canManage && invitesQuery.data) || [];
+	const matchingMembers = sortedMembers.filter(({ displayName }) =>
+		matchesSearch(displayName, searchText),
+	);
+	const matchingInvites = invites.filter(({ email }) => matchesSearch(email, searchText));
+	const isSearchable =
+		searchText !== '' || activeMembers.length + invites.length >= MIN_SEARCHABLE_COUNT;
 
 	function renderRow(item, section) {
 		return section.key === 'invites' ? (
@@ -84,15 +95,23 @@ export default function MemberList({ actionsByMember, addActions, openDialog }) 
 	}
 
 	return (
-		<CardList
-			sections={[
-				{ key: 'members', title: formatCount(activeMembers.length, 'member'), data: sortedMembers },
-				{ key: 'invites', title: 'Pending invites', data: invites },
-			]}
-			renderRow={renderRow}
-			footer={canManage ? renderFooter() : null}
-			hasAddButton={canManage}
-			onRefresh={() => invalidateGroupData(queryClient, groupId)}
-		/>
+		<>
+			{isSearchable && <SearchField value={searchText} onChange={setSearchText} />}
+			<CardList
+				sections={[
+					{
+						key: 'members',
+						title: formatCount(matchingMembers.length, 'member'),
+						data: matchingMembers,
+					},
+					{ key: 'invites', title: 'Pending invites', data: matchingInvites },
+				]}
+				renderRow={renderRow}
+				empty={<NoMatchesState />}
+				footer={canManage ? renderFooter() : null}
+				hasAddButton={canManage}
+				onRefresh={() => invalidateGroupData(queryClient, groupId)}
+			/>
+		</>
 	);
 }

@@ -7,11 +7,12 @@ import Shield from 'lucide-react-native/icons/shield';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 
 import InviteSheet from '@/components/invites/InviteSheet';
-import { OverflowMenu } from '@/components/ui/action-menu';
+import { ActionMenu, OverflowMenu } from '@/components/ui/action-menu';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { ROLE_LABELS } from '@/constants/roles';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useIsOnline } from '@/hooks/connectivity';
 import { useLoadRemovalImpact } from '@/hooks/members';
 import { formatCurrentShare } from '@/lib/callShares';
 import { joinParts } from '@/lib/text';
@@ -48,6 +49,7 @@ const MENU_ENTRY_BY_ACTION = {
 /** `actions` is what the server allows the viewer to do to `member`. */
 export default function MemberRow({ member, actions, today, openDialog }) {
 	const { viewer } = useCurrentGroup();
+	const isOnline = useIsOnline();
 	const impactLoad = useLoadRemovalImpact();
 
 	function openRemovalDialog(Dialog) {
@@ -65,6 +67,9 @@ export default function MemberRow({ member, actions, today, openDialog }) {
 		};
 	}
 
+	const menuProps = { title: member.displayName, actions: actions.map(buildMenuAction) };
+	const hasMenu = isOnline && actions.length > 0;
+
 	return (
 		<ListRow
 			title={member.displayName}
@@ -75,11 +80,12 @@ export default function MemberRow({ member, actions, today, openDialog }) {
 				member.isCovering && 'Covering',
 			)}
 			leading={<MemberAvatar member={member} />}
+			onPress={hasMenu ? () => openDialog(ActionMenu, menuProps) : undefined}
 			action={
 				impactLoad.isPending ? (
 					<IconButton label="Counting upcoming calls" isLoading />
 				) : (
-					<OverflowMenu title={member.displayName} actions={actions.map(buildMenuAction)} />
+					<OverflowMenu {...menuProps} />
 				)
 			}
 		/>

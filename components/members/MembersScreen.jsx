@@ -2,11 +2,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 
+import GroupScreen from '@/components/groups/GroupScreen';
 import InviteSheet from '@/components/invites/InviteSheet';
 import { ActionMenu } from '@/components/ui/action-menu';
 import { AddButton } from '@/components/ui/add-button';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen } from '@/components/ui/screen';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useMemberActions } from '@/hooks/members';
 
@@ -40,7 +40,7 @@ export default function MembersScreen() {
 	);
 
 	return (
-		<Screen title="Members" backHref="/more" query={actionsQuery}>
+		<GroupScreen title="Members" backHref="/more" query={actionsQuery}>
 			{actionsQuery.isPaused && !actionsQuery.data ? (
 				renderList({})
 			) : (
@@ -53,6 +53,6 @@ export default function MembersScreen() {
 				/>
 			)}
 			{dialog && <dialog.Component {...dialog.props} onClose={() => setDialog(null)} />}
-		</Screen>
+		</GroupScreen>
 	);
 }

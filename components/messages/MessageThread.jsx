@@ -76,6 +76,7 @@ export default function MessageThread({ messagesQuery }) {
 						}
 						initialNumToRender={20}
 						maintainVisibleContentPosition={SCROLL_ANCHORING}
+						keyboardDismissMode="on-drag"
 						keyboardShouldPersistTaps="handled"
 						contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 10 }}
 					/>

@@ -11,27 +11,23 @@ import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
 
-import { Badge } from '@/components/ui/badge';
+import GroupScreen from '@/components/groups/GroupScreen';
 import { RowGroup } from '@/components/ui/card';
+import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useSwapActionCount } from '@/hooks/swaps';
 import { usePendingTimeOffCount } from '@/hooks/timeOff';
 
-function LinkRow({ href, icon, title, badgeCount = 0 }) {
+function LinkRow({ href, icon, title, badgeCount }) {
 	return (
 		<ListRow
 			title={title}
 			leading={<Icon as={icon} color="tint" size={22} />}
-			trailing={
-				badgeCount > 0 && (
-					<Badge label={`${badgeCount} waiting`} color="primaryForeground" className="bg-brand" />
-				)
-			}
+			trailing={<CountBadge count={badgeCount} suffix="waiting" />}
 			hasChevron
 			onPress={() => router.push(href)}
 		/>
@@ -43,7 +39,7 @@ export default function MoreMenuScreen() {
 	const swapActionCount = useSwapActionCount();
 	const pendingTimeOffCount = usePendingTimeOffCount();
 	return (
-		<Screen title="More">
+		<GroupScreen title="More">
 			<ScrollContent>
 				<Section title="Your call">
 					<RowGroup>
@@ -87,6 +83,6 @@ export default function MoreMenuScreen() {
 					</RowGroup>
 				</Section>
 			</ScrollContent>
-		</Screen>
+		</GroupScreen>
 	);
 }

@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 
+import CalendarSubscriptionButton from '@/components/exports/CalendarSubscriptionButton';
 import CallActionsSheet from '@/components/swaps/CallActionsSheet';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -49,7 +50,12 @@ export default function MyScheduleScreen({ screenProps }) {
 	const query = useMySchedule();
 	const [selectedCall, setSelectedCall] = useState(null);
 	return (
-		<Screen title="My schedule" query={query} {...screenProps}>
+		<Screen
+			title="My schedule"
+			action={<CalendarSubscriptionButton />}
+			query={query}
+			{...screenProps}
+		>
 			<QueryView query={query}>
 				{(schedule) => (
 					<CallList schedule={schedule} onRefresh={query.refetch} onCallPress={setSelectedCall} />

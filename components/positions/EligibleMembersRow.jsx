@@ -7,6 +7,7 @@ import { ChoiceRow } from '@/components/ui/choice-row';
 import { PickerRow } from '@/components/ui/picker-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { sortMembersByName } from '@/lib/memberOrder';
 import { formatCount } from '@/lib/text';
 
 const TITLE = 'Who takes it';
@@ -56,7 +57,11 @@ export default function EligibleMembersRow({ value, onChange, errorMessage }) {
 				footer={<Button label="Done" onPress={closeSheet} />}
 				onClose={closeSheet}
 			>
-				<CardList header={header} sections={[{ data: activeMembers }]} renderRow={renderMember} />
+				<CardList
+					header={header}
+					sections={[{ data: sortMembersByName(activeMembers) }]}
+					renderRow={renderMember}
+				/>
 			</Sheet>
 		);
 	}

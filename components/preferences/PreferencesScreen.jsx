@@ -2,12 +2,12 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import MemberPickerRow from '@/components/time-off/MemberPickerRow';
+import GroupScreen from '@/components/groups/GroupScreen';
+import MemberPickerRow from '@/components/members/MemberPickerRow';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { DiscardAlert } from '@/components/ui/discard-alert';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
@@ -67,7 +67,7 @@ export default function PreferencesScreen() {
 	);
 
 	return (
-		<Screen title="Preferences" backHref="/more" action={saveButton} query={preferencesQuery}>
+		<GroupScreen title="Preferences" backHref="/more" action={saveButton} query={preferencesQuery}>
 			<ScrollContent className="gap-3">
 				{hasPermission('edit_schedule') && activeMembers.length > 1 && (
 					<RowGroup>
@@ -89,6 +89,6 @@ export default function PreferencesScreen() {
 			{blockedStep && (
 				<DiscardAlert onConfirm={discardChanges} onClose={() => setBlockedStep(null)} />
 			)}
-		</Screen>
+		</GroupScreen>
 	);
 }

@@ -1,14 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
 import { Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { copyLink } from '@/lib/clipboard';
+import { showErrorToast } from '@/lib/toasts';
 
 export default function PublicLinkRow({ url }) {
-	const copyLink = () => setStringAsync(url).then(() => showToast('Link copied'), showErrorToast);
 	return (
 		<View className="flex-row items-center rounded-xl bg-card">
 			<Pressable
@@ -21,7 +20,7 @@ export default function PublicLinkRow({ url }) {
 					{url.replace(/^https?:\/\//, '')}
 				</Text>
 			</Pressable>
-			<IconButton icon={Copy} label="Copy link" size={19} onPress={copyLink} />
+			<IconButton icon={Copy} label="Copy link" size={19} onPress={() => copyLink(url)} />
 		</View>
 	);
 }

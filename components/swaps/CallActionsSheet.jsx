@@ -8,10 +8,10 @@ import { joinParts } from '@/lib/text';
 
 import SwapComposer from './SwapComposer';
 
-function formatSubtitle({ name, positions }, positionId) {
+function formatSubtitle({ name, site, positions }, positionId) {
 	const activePositions = positions.filter((position) => !position.isRetired);
 	const position = activePositions.find(({ id }) => id === positionId);
-	return joinParts(name, activePositions.length > 1 && position?.name);
+	return joinParts(name, site, activePositions.length > 1 && position?.name);
 }
 
 /** Gives away, trades or offers one of the user's calls. `groupId` need not be the selected group. */

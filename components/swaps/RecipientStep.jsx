@@ -34,9 +34,7 @@ export default function RecipientStep({ choice: { call, colleagues }, onSelect, 
 		<>
 			{children}
 			{hasColleagues && (
-				<Text variant="description">
-					Choose a colleague to take {formatCallDates(call)} or to trade with.
-				</Text>
+				<Text variant="description">Ask a colleague to take or trade {formatCallDates(call)}.</Text>
 			)}
 			{offerRecipientCount > 0 && (
 				<RowGroup>
@@ -68,7 +66,7 @@ export default function RecipientStep({ choice: { call, colleagues }, onSelect, 
 				<EmptyState
 					icon={Users}
 					title="Nobody to swap with yet"
-					message={`${ELIGIBILITY_NOTE} An editor can reassign it in the Calendar.`}
+					message={`${ELIGIBILITY_NOTE} A scheduler can reassign it in the Calendar.`}
 				/>
 			}
 		/>

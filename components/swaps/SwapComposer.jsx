@@ -16,7 +16,8 @@ import TradeStep from './TradeStep';
 
 const STARTED_TEXT = {
 	title: 'This shift has begun',
-	message: 'Only future calls can be swapped. If you need cover now, ask an editor to reassign it.',
+	message:
+		'Only future calls can be swapped. If you need cover now, ask a scheduler to reassign it.',
 };
 const REASSIGNED_TEXT = {
 	title: 'This call is no longer yours',

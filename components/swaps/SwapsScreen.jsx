@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 
-import { Badge } from '@/components/ui/badge';
+import GroupScreen from '@/components/groups/GroupScreen';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
+import { CountBadge } from '@/components/ui/count-badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { openGroup } from '@/hooks/groups';
 import { useSwapCounts, useSwaps } from '@/hooks/swaps';
-import { joinParts } from '@/lib/text';
 
 import ClosedSwapRow from './ClosedSwapRow';
 import OpenSwapCard from './OpenSwapCard';
@@ -57,13 +55,7 @@ function OtherGroupsSection({ swapCounts }) {
 					<ListRow
 						key={groupId}
 						title={groupName}
-						trailing={
-							<Badge
-								label={`${actionCount} waiting`}
-								color="primaryForeground"
-								className="bg-brand"
-							/>
-						}
+						trailing={<CountBadge count={actionCount} suffix="waiting" />}
 						hasChevron
 						onPress={() => openGroup(groupId, '/more/swaps')}
 					/>
@@ -77,22 +69,15 @@ export default function SwapsScreen() {
 	const { group, viewer } = useCurrentGroup();
 	const swapsQuery = useSwaps();
 	const otherCounts = useSwapCounts().filter(({ groupId }) => groupId !== group.id);
-	const header = (
-		<>
-			<Text variant="caption" className="-mt-2 text-center">
-				{joinParts(group.name, group.site)}
-			</Text>
-			{otherCounts.length > 0 && <OtherGroupsSection swapCounts={otherCounts} />}
-		</>
-	);
+
 	return (
-		<Screen title="Swaps" backHref="/more" query={swapsQuery}>
+		<GroupScreen title="Swaps" backHref="/more" query={swapsQuery}>
 			<QueryView query={swapsQuery}>
 				{(swaps) => (
 					<CardList
 						sections={buildSections(swaps, viewer.id)}
 						renderRow={renderSwap}
-						header={header}
+						header={otherCounts.length > 0 && <OtherGroupsSection swapCounts={otherCounts} />}
 						empty={
 							<EmptyState
 								icon={ArrowLeftRight}
@@ -106,6 +91,6 @@ export default function SwapsScreen() {
 					/>
 				)}
 			</QueryView>
-		</Screen>
+		</GroupScreen>
 	);
 }

@@ -3,9 +3,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import GroupScreen from '@/components/groups/GroupScreen';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen } from '@/components/ui/screen';
 import { YearStepper } from '@/components/ui/year-stepper';
 import { useCurrentYear } from '@/hooks/currentYear';
 import { useTallies } from '@/hooks/tallies';
@@ -20,7 +20,7 @@ export default function TalliesScreen() {
 	const talliesQuery = useTallies(year);
 
 	return (
-		<Screen
+		<GroupScreen
 			title="Tallies"
 			action={<IconButton icon={Share} label="Export tallies" onPress={openExport} />}
 			query={talliesQuery}
@@ -37,6 +37,6 @@ export default function TalliesScreen() {
 					/>
 				)}
 			</QueryView>
-		</Screen>
+		</GroupScreen>
 	);
 }

@@ -7,7 +7,7 @@ import { mergeClassNames } from '@/lib/classNames';
 import { formatCount, joinParts } from '@/lib/text';
 
 // The pinned column and the scrolling columns are separate views, aligned by these fixed heights.
-const HEADER_CLASS = 'h-10 flex-row items-end border-b border-border pb-1.5';
+const HEADER_CLASS = 'h-12 flex-row items-end border-b border-border pb-1.5';
 const getRowClass = (row) =>
 	mergeClassNames(
 		'h-[46px] flex-row items-center border-b border-border active:opacity-60',

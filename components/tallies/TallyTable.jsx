@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -10,6 +10,8 @@ import { NameCell, NameHeader, ValueCells, ValueHeaders } from './TallyCells';
 
 // A virtualized list cannot pin a column, so a large group is rendered in pages.
 const PAGE_ROW_COUNT = 50;
+// The header cannot stick to the top either, so it repeats about once a screen.
+const HEADER_INTERVAL_ROW_COUNT = 10;
 const HOLIDAY_COLUMN_WIDTH = 96;
 
 const COUNT_COLUMNS = [
@@ -37,38 +39,49 @@ function buildColumns(holidays, fontScale) {
 	}));
 }
 
+const hasHeader = (rowIndex) => rowIndex % HEADER_INTERVAL_ROW_COUNT === 0;
+
+/** Returns `rows` with their `shortName`, sorted by it. */
+function buildNamedRows(rows, getMember) {
+	const shortNames = shortenNames(rows.map((row) => getMember(row.memberId).displayName));
+	return rows
+		.map((row, index) => ({ ...row, shortName: shortNames[index] }))
+		.sort((first, second) => first.shortName.localeCompare(second.shortName));
+}
+
 export default function TallyTable({ rows, holidays, onMemberPress }) {
 	const { getMember } = useCurrentGroup();
 	const columns = buildColumns(holidays, useWindowDimensions().fontScale);
 	const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
-	const visibleRows = rows.slice(0, rowLimit);
-	const shortNames = shortenNames(rows.map((row) => getMember(row.memberId).displayName));
+	const visibleRows = buildNamedRows(rows, getMember).slice(0, rowLimit);
 
 	return (
 		<View>
 			<View className="-mr-4 flex-row">
 				<View className="w-32">
-					<NameHeader />
 					{visibleRows.map((row, index) => (
-						<NameCell
-							key={row.memberId}
-							row={row}
-							member={getMember(row.memberId)}
-							shortName={shortNames[index]}
-							onPress={() => onMemberPress(row.memberId)}
-						/>
+						<Fragment key={row.memberId}>
+							{hasHeader(index) && <NameHeader />}
+							<NameCell
+								row={row}
+								member={getMember(row.memberId)}
+								shortName={row.shortName}
+								onPress={() => onMemberPress(row.memberId)}
+							/>
+						</Fragment>
 					))}
 				</View>
 				<ScrollView horizontal tabIndex={0}>
 					<View aria-hidden className="pr-4">
-						<ValueHeaders columns={columns} />
-						{visibleRows.map((row) => (
-							<ValueCells
-								key={row.memberId}
-								row={row}
-								columns={columns}
-								onPress={() => onMemberPress(row.memberId)}
-							/>
+						{visibleRows.map((row, index) => (
+							<Fragment key={row.memberId}>
+								{hasHeader(index) && <ValueHeaders columns={columns} />}
+								<ValueCells
+									row={row}
+									columns={columns}
+									onPress={() => onMemberPress(row.memberId)}
+								/>
+							</Fragment>
 						))}
 					</View>
 				</ScrollView>

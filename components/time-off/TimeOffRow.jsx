@@ -54,6 +54,7 @@ export default function TimeOffRow({ entry, currentYear, showsMember, onEdit, on
 				details={joinParts(label, formatCount(dayCount, 'day'))}
 				showsMember={showsMember}
 				action={<OverflowMenu title={description} actions={actions} />}
+				onPress={entry.canEdit ? onEdit : undefined}
 			/>
 			<DecisionButtons mutation={decision} request={entry} description={description} />
 		</>

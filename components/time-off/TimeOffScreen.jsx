@@ -2,11 +2,11 @@ import Plane from 'lucide-react-native/icons/plane';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import GroupScreen from '@/components/groups/GroupScreen';
 import { AddButton } from '@/components/ui/add-button';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { YearStepper } from '@/components/ui/year-stepper';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
@@ -61,7 +61,7 @@ export default function TimeOffScreen() {
 	}
 
 	return (
-		<Screen title="Time Out" backHref="/more" query={timeOffQuery}>
+		<GroupScreen title="Time Out" backHref="/more" query={timeOffQuery}>
 			<View className="gap-1 px-4 py-1">
 				<View className="flex-row flex-wrap gap-2">
 					<SegmentedControl
@@ -108,6 +108,6 @@ export default function TimeOffScreen() {
 			{dialog?.name === 'deletion' && (
 				<DeleteTimeOffAlert entry={dialog.entry} onClose={closeDialog} />
 			)}
-		</Screen>
+		</GroupScreen>
 	);
 }

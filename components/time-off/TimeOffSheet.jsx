@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import MemberPickerRow from '@/components/members/MemberPickerRow';
 import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { DateRangePicker } from '@/components/ui/date-range-picker';
@@ -10,13 +11,12 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { TIME_OFF_TYPES } from '@/constants/timeOff';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useGroupLabel } from '@/hooks/groupLabel';
 import { useSchemaForm } from '@/hooks/schemaForm';
 import { useCreateTimeOff, useUpdateTimeOff } from '@/hooks/timeOff';
 import { formatAssignedDates } from '@/lib/timeOff';
 import { showToast } from '@/lib/toasts';
 import { MAX_NOTE_LENGTH, timeOffSchema } from '@/schemas/timeOff';
-
-import MemberPickerRow from './MemberPickerRow';
 
 const TYPE_OPTIONS = Object.entries(TIME_OFF_TYPES).map(([value, { label }]) => ({ value, label }));
 
@@ -33,6 +33,7 @@ function showSavedToast({ status, assignedDates }) {
 export default function TimeOffSheet({ entry, onSaved, onClose }) {
 	const { viewer, getMember, hasPermission } = useCurrentGroup();
 	const isEditor = hasPermission('edit_schedule');
+	const groupLabel = useGroupLabel();
 	const creation = useCreateTimeOff();
 	const update = useUpdateTimeOff();
 	const form = useSchemaForm(timeOffSchema, {
@@ -56,7 +57,9 @@ export default function TimeOffSheet({ entry, onSaved, onClose }) {
 	return (
 		<EditorSheet
 			title={entry ? 'Edit time out' : creationTitle}
-			subtitle={entry && getMember(entry.memberId).displayName}
+			subtitle={
+				entry ? getMember(entry.memberId).displayName : groupLabel && `Only for ${groupLabel}`
+			}
 			form={form}
 			isFullHeight
 			onSubmit={saveEntry}

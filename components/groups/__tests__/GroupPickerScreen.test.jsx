@@ -37,3 +37,14 @@ it('selects the group that is pressed in the switcher', async () => {
 
 	expect(choices$.selectedGroupId.get()).toBe('heart');
 });
+
+it('shows the unread messages of another group in the switcher', async () => {
+	const api = new InMemoryApi()
+		.setResponse('GET', '/groups', GROUPS)
+		.setResponse('GET', '/groups/heart/messages/unread-count', { unreadCount: 2 });
+	await renderScreen(<GroupSwitcher />, { api });
+
+	fireEvent.press(await screen.findByRole('button', { name: /new messages in another group/ }));
+
+	expect(await screen.findByRole('radio')).toHaveTextContent(/Heart Center.*2 new messages/);
+});

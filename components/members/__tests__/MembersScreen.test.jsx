@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { GROUP_PATH, buildViewOnlyGroup } from '@/dev/testing/groups';
+import { GROUP_PATH, buildGroup, buildMember, buildViewOnlyGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
 
@@ -30,6 +30,24 @@ it('offers only the actions that the server allows', async () => {
 
 	expect(await screen.findByText('Make Owner')).toBeOnTheScreen();
 	expect(screen.queryByText('Change role')).toBeNull();
+});
+
+it('opens the menu when the row is pressed', async () => {
+	await renderScreen(<MembersScreen />, { api: createApi() });
+
+	fireEvent.press(await screen.findByText('Ben Lindqvist'));
+
+	expect(await screen.findByText('Make Owner')).toBeOnTheScreen();
+});
+
+it('filters a long list of members by the search text', async () => {
+	const residents = Array.from({ length: 20 }, (_, index) => buildMember(`Resident${index}`));
+	const group = buildGroup({ members: [buildMember('Amara Okafor'), ...residents] });
+	await renderScreen(<MembersScreen />, { api: createApi(), group });
+
+	fireEvent.changeText(await screen.findByLabelText('Search'), 'okafor');
+
+	expect(screen.getByText('1 member')).toBeOnTheScreen();
 });
 
 it('shows no add button to a View Only member', async () => {

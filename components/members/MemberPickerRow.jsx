@@ -1,11 +1,13 @@
-import MemberAvatar from '@/components/members/MemberAvatar';
 import { OptionPickerRow } from '@/components/ui/option-picker';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { sortMembersByName } from '@/lib/memberOrder';
+
+import MemberAvatar from './MemberAvatar';
 
 /** Picks the id of one active member of the current group. */
 export default function MemberPickerRow({ value, onChange }) {
 	const { activeMembers, viewer } = useCurrentGroup();
-	const options = activeMembers.map((member) => ({
+	const options = sortMembersByName(activeMembers).map((member) => ({
 		value: member.id,
 		label: member.displayName,
 		description: member.id === viewer.id ? 'You' : undefined,
