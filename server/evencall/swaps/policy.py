@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 
+from sqlalchemy.orm import Session
+
 from evencall.contexts import GroupContext
 from evencall.domain.conflicts import ScheduleSnapshot
 from evencall.domain.dates import format_month
@@ -15,12 +17,12 @@ from evencall.domain.swaps import (
     is_receiver_eligible,
 )
 from evencall.errors import ConflictError
-from evencall.members.queries import list_member_ids_with_permission
-from evencall.models.group import SwapApproval
+from evencall.members.queries import load_permitted_member_ids
+from evencall.models.group import Group, SwapApproval
 from evencall.models.swap import SwapRequest, SwapStatus
 from evencall.permissions import Permission
-from evencall.schedules.queries import find_complete_months
-from evencall.schedules.snapshot import load_snapshot
+from evencall.schedules.queries import find_complete_months_by_group
+from evencall.schedules.snapshot import load_snapshots
 
 
 class SwapAction(StrEnum):
@@ -103,13 +105,26 @@ class SwapPolicy:
 
 
 def load_swap_policy(context: GroupContext, calls: Sequence[Call]) -> SwapPolicy:
-    """Return the policy for requests that move any of `calls`, which must not be empty."""
+    return load_swap_policies(context.session, [context.group], calls)[context.group.id]
+
+
+def load_swap_policies(
+    session: Session, groups: Sequence[Group], calls: Sequence[Call]
+) -> dict[str, SwapPolicy]:
+    """Return, by group id, the policy for requests that move any of the non-empty `calls`."""
+    group_ids = [group.id for group in groups]
     months = {format_month(day) for call in calls for day in call.dates}
-    return SwapPolicy(
-        approval=context.group.swap_approval,
-        complete_months=find_complete_months(context, months),
-        snapshot=load_snapshot(context, compute_date_span(calls)),
-        participant_ids=list_member_ids_with_permission(context, Permission.PARTICIPATE),
-        editor_ids=list_member_ids_with_permission(context, Permission.EDIT_SCHEDULE),
-        owner_ids=list_member_ids_with_permission(context, Permission.UNLOCK_MONTH),
-    )
+    complete_months = find_complete_months_by_group(session, group_ids, months)
+    snapshots = load_snapshots(session, groups, compute_date_span(calls))
+    member_ids = load_permitted_member_ids(session, group_ids)
+    return {
+        group.id: SwapPolicy(
+            approval=group.swap_approval,
+            complete_months=complete_months[group.id],
+            snapshot=snapshots[group.id],
+            participant_ids=member_ids[group.id, Permission.PARTICIPATE],
+            editor_ids=member_ids[group.id, Permission.EDIT_SCHEDULE],
+            owner_ids=member_ids[group.id, Permission.UNLOCK_MONTH],
+        )
+        for group in groups
+    }

@@ -2,30 +2,21 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import exists, select
-
-from evencall.contexts import GroupContext, MemberContext, UserContext
+from evencall.contexts import GroupContext, MemberContext
 from evencall.domain.conflicts import ScheduleSnapshot
 from evencall.domain.swaps import Call, Transfer, list_transfer_conflicts
-from evencall.models.group import Group
-from evencall.models.member import Member
 from evencall.models.swap import SwapRequest, SwapStatus
 from evencall.permissions import Permission
 from evencall.swaps.policy import SwapAction, SwapPolicy, load_swap_policy
 from evencall.swaps.queries import (
-    IS_UNRESOLVED,
-    list_open_swaps,
     list_recently_resolved_swaps,
     list_unresolved_swaps,
 )
 from evencall.swaps.schemas import (
     SwapCallResponse,
     SwapConflictResponse,
-    SwapCountResponse,
     SwapResponse,
 )
-
-COUNTED_ACTIONS = {SwapAction.ACCEPT, SwapAction.APPROVE}
 
 
 def list_visible_swaps(context: MemberContext) -> list[SwapResponse]:
@@ -41,45 +32,12 @@ def list_visible_swaps(context: MemberContext) -> list[SwapResponse]:
     ]
 
 
-def list_swap_counts(context: UserContext) -> list[SwapCountResponse]:
-    """Return each of the user's groups in which a request awaits their answer."""
-    rows = context.session.execute(
-        select(Group, Member)
-        .join(Member, Member.group_id == Group.id)
-        .where(
-            Member.user_id == context.user.id,
-            exists().where(SwapRequest.group_id == Group.id, IS_UNRESOLVED),
-        )
-        .order_by(Group.name, Group.id)
-    ).all()
-    return [
-        SwapCountResponse(group_id=group.id, group_name=group.name, action_count=action_count)
-        for group, member in rows
-        if (action_count := _count_actions(MemberContext(context.transaction, group, member)))
-    ]
-
-
-def _count_actions(context: MemberContext) -> int:
-    swaps = list_open_swaps(context)
-    if not swaps:
-        return 0
-    policy = _load_policy_for_swaps(context, swaps)
-    return sum(
-        not COUNTED_ACTIONS.isdisjoint(policy.list_actions(swap, context.actor.id))
-        for swap in swaps
-    )
-
-
-def _load_policy_for_swaps(context: GroupContext, swaps: Sequence[SwapRequest]) -> SwapPolicy:
-    return load_swap_policy(context, [call for swap in swaps for call in swap.calls])
-
-
 def build_swap_responses(
     context: MemberContext, swaps: Sequence[SwapRequest]
 ) -> list[SwapResponse]:
     responses = {swap.id: _build_base_response(context, swap) for swap in swaps}
     if open_swaps := [swap for swap in swaps if swap.is_open(context.current_shift_date)]:
-        policy = _load_policy_for_swaps(context, open_swaps)
+        policy = load_swap_policy(context, [call for swap in open_swaps for call in swap.calls])
         for swap in open_swaps:
             _add_open_swap_fields(responses[swap.id], swap, policy, context.actor.id)
     return list(responses.values())

@@ -6,7 +6,7 @@ from evencall.access import ParticipateAccess, RuntimeDependency, UserAccess
 from evencall.domain.slots import Slot
 from evencall.rate_limits import RateLimit, enforce_rate_limit
 from evencall.schemas import Id
-from evencall.swaps import creation, decisions, options, responses
+from evencall.swaps import counts, creation, decisions, options, responses
 from evencall.swaps.policy import SwapAction
 from evencall.swaps.schemas import (
     SwapCountResponse,
@@ -24,7 +24,7 @@ router = APIRouter(tags=["swaps"])
 @router.get("/me/swap-counts")
 def list_swap_counts(access: UserAccess) -> list[SwapCountResponse]:
     with access.open_context() as context:
-        return responses.list_swap_counts(context)
+        return counts.list_swap_counts(context)
 
 
 @router.get("/groups/{group_id}/swaps")

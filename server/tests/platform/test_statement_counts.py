@@ -1,8 +1,10 @@
+import pytest
 from sqlalchemy import event
 
-from tests.support.factories import UserClient
+from tests.support.factories import GroupFixture, UserClient
 from tests.support.group_routes import GROUP_ROUTES
 from tests.support.populated_group import create_populated_group
+from tests.support.swaps import add_swap_client
 
 USER_PATHS = ["/groups", "/me/deletion", "/me/notices", "/me/schedule", "/me/swap-counts"]
 
@@ -44,3 +46,21 @@ def test_statement_count_does_not_grow_with_members_or_days(client, job_queue):
 
     assert min(small_counts.values()) > 0
     assert large_counts == small_counts
+
+
+def create_group_with_offer(owner):
+    group = GroupFixture(owner)
+    requester = add_swap_client(group)
+    group.assign_days({"2027-06-12": requester.id})
+    requester.create_swap("2027-06-12")
+
+
+@pytest.mark.parametrize("path", ["/groups", "/me/notices", "/me/schedule", "/me/swap-counts"])
+def test_statement_count_does_not_grow_with_groups(owner, path):
+    request = {"method": "GET", "url": path}
+    create_group_with_offer(owner)
+    expected = count_statements(owner, request)
+
+    create_group_with_offer(owner)
+
+    assert count_statements(owner, request) == expected
