@@ -75,6 +75,15 @@ def test_january_has_the_december_proposal_as_fixed_assignments(group, member_id
     assert last_fixed.member_id == get_previewed_assignees(run)["2027-12-31"]
 
 
+def test_replace_all_counts_the_calls_of_a_complete_month(group, capture_request):
+    group.assign_days({"2027-03-31": group.owner_member_id})
+    group.mark_complete("2027-03")
+
+    request = capture_request("2027-03", monthCount=2, replacesAll=True)
+
+    assert [row.date for row in request.positions[0].fixed_assignments] == [date(2027, 3, 31)]
+
+
 def test_year_targets_restart_in_january(member_ids, capture_request):
     candidates = capture_request("2027-12", monthCount=2).positions[0].candidates
 

@@ -44,11 +44,6 @@ def login_session_id(owner, settings, clock):
     return decode_bearer_token(settings, owner.bearer_token, clock.now)
 
 
-@pytest.fixture
-def schedule_event(group):
-    return Event(type=EventType.SCHEDULE_CHANGED, group_id=group.id)
-
-
 async def wait_until_subscribed(dispatcher):
     while not dispatcher.is_subscribed:
         await asyncio.sleep(0)

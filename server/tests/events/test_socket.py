@@ -4,7 +4,6 @@ import pytest
 from fastapi import WebSocket, status
 
 from evencall.events.routes import receive_bearer_token
-from evencall.events.schemas import Event, EventType
 from tests.support.factories import UserClient
 from tests.support.sockets import open_event_socket, receive_events
 
@@ -13,11 +12,6 @@ from tests.support.sockets import open_event_socket, receive_events
 def socket(client):
     with client.websocket_connect("wss://evencall.test/events") as unauthenticated_socket:
         yield unauthenticated_socket
-
-
-@pytest.fixture
-def schedule_event(group):
-    return Event(type=EventType.SCHEDULE_CHANGED, group_id=group.id)
 
 
 def test_member_receives_event_of_committed_write(group, owner):

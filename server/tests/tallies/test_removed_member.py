@@ -36,3 +36,13 @@ def test_member_removed_before_past_days_are_filled_has_no_share_of_them(
     group.assign_days(dict.fromkeys(PAST_DATES, group.owner_member_id))
 
     assert fetch_owner_fair_share() == len(PAST_DATES + future_dates)
+
+
+def test_removed_member_has_out_days_only_until_removal(group, member_id, fetch_row):
+    group.assign_days({"2027-01-04": member_id})
+    group.add_time_off(member_id, "2027-01-14", "2027-01-20")
+    group.add_time_off(member_id, "2027-03-01", "2027-03-05")
+
+    remove_member(group, member_id)
+
+    assert fetch_row()["outDayCount"] == 2

@@ -103,6 +103,8 @@ def test_pending_count_sums_time_off_and_weekday_requests(group, requester):
 
 @pytest.mark.usefixtures("pending_entry")
 def test_pending_count_omits_removed_members(group, owner, requester):
+    group.add_time_off(requester.id, "2027-01-04", "2027-01-05", status="pending")
+
     owner.fetch_json("DELETE", f"{group.path}/members/{requester.id}")
 
     assert fetch_pending_count(group) == 0

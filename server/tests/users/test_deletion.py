@@ -12,7 +12,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.database import read_all_rows
 from tests.support.factories import GroupFixture, UserClient
 from tests.support.imports import upload_rows
-from tests.support.invites import send_invite_email
+from tests.support.invites import list_invites, send_invite_email
 from tests.support.members import fetch_members, list_owner_ids, remove_member
 from tests.support.notices import notify_members, register_device
 
@@ -102,6 +102,15 @@ def test_erasure_leaves_no_personal_data_in_any_table(
 
     dump = str(read_all_rows(runtime.engine))
     assert [value for value in values if value in dump] == []
+
+
+def test_erasure_deletes_invites_that_the_user_sent(group, erase_accounts):
+    manager = group.add_signed_in_member("member_manager")
+    manager.user.fetch_json("POST", f"{group.path}/invites", {"emails": ["a@clinic.example"]})
+
+    erase_accounts(manager.user)
+
+    assert list_invites(group) == []
 
 
 def test_erasure_keeps_messages_of_other_members(group, owner, member, erase_accounts):

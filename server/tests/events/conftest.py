@@ -1,0 +1,8 @@
+import pytest
+
+from evencall.events.schemas import Event, EventType
+
+
+@pytest.fixture
+def schedule_event(group):
+    return Event(type=EventType.SCHEDULE_CHANGED, group_id=group.id)
