@@ -16,7 +16,9 @@ TimeOffRow = tuple[str, date, date, TimeOffType, ApprovalStatus]
 
 
 def build_overlap_filter(start: DateValue, end: DateValue) -> ColumnElement[bool]:
-    return (TimeOff.end_date >= start) & (TimeOff.start_date <= end)
+    # Without an upper bound on end_date, PostgreSQL expects a third of the group's history to
+    # match, rejects the prepared plan, and plans the whole statement on every execution.
+    return TimeOff.end_date.between(start, date.max) & (TimeOff.start_date <= end)
 
 
 def load_time_off_periods(
