@@ -11,6 +11,7 @@ from evencall.notifications.schemas import (
 )
 from evencall.schemas import Id
 from evencall.users.addresses import get_verified_address
+from evencall.users.locking import lock_login_session
 
 router = APIRouter(tags=["notifications"])
 
@@ -18,6 +19,7 @@ router = APIRouter(tags=["notifications"])
 @router.put("/me/device", status_code=204)
 def register_device(access: UserAccess, runtime: RuntimeDependency, body: DeviceInput) -> None:
     with access.open_context() as context:
+        lock_login_session(context)
         runtime.adapters.push_service.register(context, body)
 
 

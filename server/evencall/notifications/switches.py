@@ -10,6 +10,7 @@ from evencall.models.notice_switch import DisabledNoticeSwitch, NoticeSwitch
 from evencall.models.user import User
 from evencall.notifications.content import NOTICE_DEFINITIONS
 from evencall.runtime import Transaction
+from evencall.users.locking import lock_signed_in_user
 
 
 def list_disabled_switches(context: UserContext) -> list[NoticeSwitch]:
@@ -18,6 +19,7 @@ def list_disabled_switches(context: UserContext) -> list[NoticeSwitch]:
 
 
 def set_switch(context: UserContext, switch: NoticeSwitch, is_enabled: bool) -> None:
+    lock_signed_in_user(context)
     key = {"user_id": context.user.id, "switch": switch}
     if is_enabled:
         context.session.execute(delete(DisabledNoticeSwitch).filter_by(**key))

@@ -1,9 +1,10 @@
-"""The user row lock, which orders a write against the erasure of the account."""
+"""Row locks that order a write against the erasure of the account, or a sign-out."""
 
 from sqlalchemy import select
 
 from evencall.contexts import UserContext
 from evencall.errors import UnauthorizedError
+from evencall.models.login_session import LoginSession
 from evencall.models.user import User
 from evencall.runtime import Transaction
 
@@ -21,3 +22,10 @@ def lock_user(transaction: Transaction, user_id: str) -> User | None:
 def lock_signed_in_user(context: UserContext) -> None:
     if lock_user(context.transaction, context.user.id) is None:
         raise UnauthorizedError("unauthenticated", f"user_id={context.user.id} was erased")
+
+
+def lock_login_session(context: UserContext) -> None:
+    """Lock the user row first, as the erasure does."""
+    lock_signed_in_user(context)
+    if context.session.get(LoginSession, context.login_session_id, with_for_update=True) is None:
+        raise UnauthorizedError("unauthenticated", "bearer token was revoked")

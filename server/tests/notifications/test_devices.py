@@ -1,9 +1,12 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import delete
 
+from evencall.models.login_session import LoginSession
 from evencall.models.notice import NoticeKind
 from evencall.notifications.jobs import process_stale_notices
+from tests.support.concurrency import send_during_write
 from tests.support.factories import UserClient
 from tests.support.notices import list_pending_notices, notify_members, register_device
 from tests.support.sockets import open_event_socket
@@ -87,3 +90,15 @@ def test_notice_expires_after_14_days(group, member, runtime, clock):
     process_stale_notices(runtime)
 
     assert list_pending_notices(member.user) == []
+
+
+def test_registration_during_sign_out_returns_401(runtime, owner):
+    body = {"installationId": str(uuid4()), "platform": "ios"}
+
+    response = send_during_write(
+        runtime,
+        lambda transaction: transaction.session.execute(delete(LoginSession)),
+        lambda: owner.send("PUT", "/me/device", body),
+    )
+
+    assert response.status_code == 401

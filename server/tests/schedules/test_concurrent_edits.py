@@ -1,24 +1,18 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import date
 from functools import partial
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
-from dev_server.processes import wait_until
-from evencall.contexts import MemberContext
+from evencall.contexts import MemberContext, lock_group
 from evencall.domain.slots import Slot
 from evencall.models.history import ChangeKind, ChangeSet
 from evencall.models.member import Member
 from evencall.schedules.writer import write_assignments
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, send_during_write
 from tests.support.schedules import send_assignment, send_month_action
 
 DATE = "2027-03-13"
-BLOCKED_LOCK_COUNT = text(
-    "SELECT count(*) FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
 
 
 def list_overwrite_events(event_bus):
@@ -156,10 +150,13 @@ def test_edit_racing_with_complete_is_written_before_the_lock_or_refused(group, 
     ]
 
 
-def test_save_is_refused_if_editor_is_demoted_while_it_waits_for_the_lock(group, editor):
-    with ThreadPoolExecutor() as executor, group.open_context() as context:
-        save = executor.submit(send_assignment, group, DATE, editor.id, editor.user)
-        wait_until(lambda: context.session.scalar(BLOCKED_LOCK_COUNT))
-        context.session.get_one(Member, editor.id).role = "view_only"
+def test_save_is_refused_if_editor_is_demoted_while_it_waits_for_the_lock(runtime, group, editor):
+    def demote_editor(transaction):
+        lock_group(transaction, group.id)
+        transaction.session.get_one(Member, editor.id).role = "view_only"
 
-    assert save.result().json()["code"] == "permission_denied"
+    response = send_during_write(
+        runtime, demote_editor, partial(send_assignment, group, DATE, editor.id, editor.user)
+    )
+
+    assert response.json()["code"] == "permission_denied"

@@ -1,14 +1,11 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
-from evencall.contexts import UserContext
-from evencall.errors import UnauthorizedError
-from evencall.groups.schemas import CreateGroupInput
-from evencall.groups.service import create_group
-from evencall.models.user import User
+from evencall.users.erasure import erase_account
 from evencall.users.jobs import erase_due_accounts
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_concurrently, send_during_write
 from tests.support.database import read_all_rows
 from tests.support.factories import GroupFixture, UserClient
 from tests.support.imports import upload_rows
@@ -176,13 +173,23 @@ def test_account_survives_exactly_if_concurrent_cancellation_succeeds(
     assert member.user.send("GET", "/me").status_code == cancellation.status_code
 
 
-def test_group_creation_is_unauthorized_if_account_is_erased_during_request(
-    runtime, owner, erase_accounts
-):
-    with runtime.begin_transaction() as transaction:
-        user = transaction.session.get_one(User, owner.user_id)
-        context = UserContext(transaction, user, login_session_id="")
-        erase_accounts(owner)
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("POST", "/groups", {"name": "Cardiology", "timeZone": "UTC"}),
+        ("PUT", "/me/device", {"installationId": str(uuid4()), "platform": "ios"}),
+        ("PUT", "/me/feed", None),
+        ("PUT", "/me/notice-settings/email", {"isEnabled": False}),
+    ],
+)
+def test_write_during_erasure_returns_401(runtime, owner, clock, method, path, body):
+    owner.fetch_json("POST", "/me/deletion")
+    clock.advance_time(days=14)
 
-        with pytest.raises(UnauthorizedError):
-            create_group(context, CreateGroupInput(name="Cardiology", time_zone="UTC"))
+    response = send_during_write(
+        runtime,
+        partial(erase_account, user_id=owner.user_id),
+        partial(owner.send, method, path, body),
+    )
+
+    assert response.status_code == 401
