@@ -20,8 +20,10 @@ NAMES = [
 def test_export_parses_to_same_assignments(group, file_name, added_position_names):
     members = cycle([(group.add_member(name), name) for name in NAMES])
     position_ids = {name: group.add_position(name) for name in added_position_names}
+    # The parser returns position_name=None for a file with one column of names.
+    position_ids["Primary" if position_ids else None] = group.position_id
     expected = set()
-    for position_name, position_id in {"Primary": group.position_id, **position_ids}.items():
+    for position_name, position_id in position_ids.items():
         calls = list(zip(DATES, members, strict=False))
         group.assign_days({str(day): member_id for day, (member_id, _) in calls}, position_id)
         expected |= {(day, position_name, name) for day, (_, name) in calls}
