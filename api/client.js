@@ -9,7 +9,7 @@ const httpClient = create({ timeout: REQUEST_TIMEOUT_MS });
 let bearerToken = null;
 let listeners = {};
 
-/** `httpAdapter` replaces the network. `onReachabilityChange` and `onUnauthenticated` are optional. */
+/** `httpAdapter` replaces the network. `onNetworkError` and `onUnauthenticated` are optional. */
 export function configureApiClient({ apiUrl, httpAdapter, ...newListeners }) {
 	httpClient.defaults.baseURL = apiUrl;
 	httpClient.defaults.adapter = httpAdapter ?? httpClient.defaults.adapter;
@@ -37,7 +37,11 @@ function convertToApiError({ response, message }) {
 	if (!response || GATEWAY_STATUSES.includes(response.status)) {
 		return new ApiError({ code: 'network_error', detail: message });
 	}
-	return new ApiError({ status: response.status, code: `http_${response.status}`, detail: message });
+	return new ApiError({
+		status: response.status,
+		code: `http_${response.status}`,
+		detail: message,
+	});
 }
 
 /** Resolves with the response body, or rejects with an ApiError. `options` is an axios config. */
@@ -46,11 +50,12 @@ export async function sendRequest(method, url, options = {}) {
 	const headers = { ...options.headers, Authorization: sentToken && `Bearer ${sentToken}` };
 	try {
 		const response = await httpClient.request({ ...options, method, url, headers });
-		listeners.onReachabilityChange?.(true);
 		return response.data;
 	} catch (axiosError) {
 		const error = convertToApiError(axiosError);
-		listeners.onReachabilityChange?.(error.code !== 'network_error');
+		if (error.code === 'network_error') {
+			listeners.onNetworkError?.();
+		}
 		// A late 401 for an earlier token must not end the current session.
 		if (error.code === 'unauthenticated' && sentToken && sentToken === bearerToken) {
 			listeners.onUnauthenticated?.();

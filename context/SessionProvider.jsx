@@ -1,4 +1,4 @@
-import { QueryClientProvider, onlineManager } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { configureApiClient } from '@/api/client';
@@ -10,6 +10,7 @@ import {
 	persistQueryCache,
 	restoreQueryCache,
 } from '@/lib/queryCache';
+import { probeServer } from '@/lib/reachability';
 import { restoreChoices } from '@/state/choices';
 import { endSession, readCredentials, resumeSession } from '@/state/session';
 
@@ -34,7 +35,7 @@ export default function SessionProvider({ children }) {
 		configureApiClient({
 			apiUrl,
 			httpAdapter,
-			onReachabilityChange: (isReachable) => onlineManager.setOnline(isReachable),
+			onNetworkError: probeServer,
 			onUnauthenticated: () => endSession(secretStore, 'unauthenticated'),
 		});
 		Promise.allSettled([restoreChoices(), restoreSession(secretStore, queryClient)]).then(() =>

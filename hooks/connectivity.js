@@ -3,17 +3,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { checkHealth } from '@/api/resources/health';
+import { probeServer } from '@/lib/reachability';
 
 const PROBE_INTERVAL_MS = 3000;
-const PROBE_TIMEOUT_MS = 5000;
 
 const subscribeToOnlineStatus = (listener) => onlineManager.subscribe(listener);
 
-// The API client reports the outcome of every request to onlineManager, this one included.
-const probeServer = () => checkHealth(PROBE_TIMEOUT_MS).catch(() => {});
-
-/** Returns false while the phone has no network or the last request did not reach the server. */
+/** Returns false while the phone has no network or the server does not answer. */
 export function useIsOnline() {
 	return useSyncExternalStore(subscribeToOnlineStatus, () => onlineManager.isOnline());
 }
@@ -27,6 +23,8 @@ export function useConnectivityMonitor(apiUrl) {
 		return addEventListener(({ isConnected }) => {
 			if (isConnected === false) {
 				onlineManager.setOnline(false);
+			} else if (!onlineManager.isOnline()) {
+				probeServer();
 			}
 		});
 	}, [apiUrl]);

@@ -11,12 +11,15 @@ const STORAGE_KEY = 'evencall.queries';
 const FORMAT_VERSION = 1;
 const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value above 2 MB. A month with six positions is up to 45 KB.
-const MAX_PERSISTED_QUERY_COUNT = 36;
+const MAX_STORED_LENGTH = 1_500_000;
+const MAX_NETWORK_RETRY_COUNT = 3;
 const STALE_TIME_MS = 30_000;
 
-/** A request that did not reach the server is retried when it is reachable again. */
+/** While the app is offline, a retry waits until the server is reachable again. */
 function shouldRetryQuery(failureCount, error) {
-	return error.code === 'network_error' || (error.status >= 500 && failureCount < 1);
+	return error.code === 'network_error'
+		? failureCount < MAX_NETWORK_RETRY_COUNT
+		: error.status >= 500 && failureCount < 1;
 }
 
 export function createQueryClient() {
@@ -36,15 +39,28 @@ export function createQueryClient() {
 	});
 }
 
-/** Keeps the most recently fetched queries, without the error of a failed refetch. */
-function serializeClient(client) {
-	const queries = [...client.clientState.queries]
-		.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-		.slice(0, MAX_PERSISTED_QUERY_COUNT)
-		.map((query) => ({
-			...query,
-			state: { ...query.state, status: 'success', error: null, isInvalidated: true },
-		}));
+/** Puts the queries in use first, then the most recently fetched. */
+function sortByPriority(queries, queryClient) {
+	const getRank = ({ queryHash }) =>
+		queryClient.getQueryCache().get(queryHash)?.isActive() ? 0 : 1;
+	return [...queries].sort(
+		(first, second) =>
+			getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+	);
+}
+
+/** Keeps the queries that fit in MAX_STORED_LENGTH, without the error of a failed refetch. */
+function serializeClient(client, queryClient) {
+	const queries = [];
+	let remainingLength = MAX_STORED_LENGTH;
+	for (const query of sortByPriority(client.clientState.queries, queryClient)) {
+		const { length } = JSON.stringify(query);
+		if (length <= remainingLength) {
+			remainingLength -= length;
+			const state = { ...query.state, status: 'success', error: null, isInvalidated: true };
+			queries.push({ ...query, state });
+		}
+	}
 	return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
@@ -54,7 +70,7 @@ function buildPersistOptions(queryClient, userId, storage = AsyncStorage) {
 		persister: createAsyncStoragePersister({
 			storage,
 			key: STORAGE_KEY,
-			serialize: serializeClient,
+			serialize: (client) => serializeClient(client, queryClient),
 		}),
 		buster: `${FORMAT_VERSION}:${userId}`,
 		maxAge: MAX_AGE_MS,
