@@ -29,6 +29,7 @@ function combineMonthQueries(queries) {
 		loadedMonths,
 		data: loadedMonths.length === queries.length ? loadedMonths : undefined,
 		dataUpdatedAt: Math.min(...queries.map((query) => query.dataUpdatedAt)),
+		isFetching: queries.some((query) => query.isFetching),
 		isPaused: queries.some((query) => query.isPaused),
 		isError: queries.some((query) => query.isError),
 		error: queries.find((query) => query.isError)?.error ?? null,
