@@ -25,4 +25,8 @@ function buildProject(platform) {
 	};
 }
 
-module.exports = { projects: ['ios', 'android'].map(buildProject), testTimeout: 60_000 };
+module.exports = {
+	projects: ['ios', 'android'].map(buildProject),
+	globalSetup: '<rootDir>/dev/testing/compileStylesheet.js',
+	testTimeout: 60_000,
+};

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './nativeStyles';
 
 import { configure } from '@testing-library/react-native';
 

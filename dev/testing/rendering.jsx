@@ -17,20 +17,19 @@ import { InMemoryApi } from './InMemoryApi';
 
 export const setIsOnline = (isOnline) => act(() => onlineManager.setOnline(isOnline));
 
-/**
- * Renders `element` as the route `/` inside the app's providers, with fake timers starting at `now`.
- * Every other route renders nothing, so a test can assert `toHavePathname`.
- */
-export async function renderScreen(
-	element,
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Renders `routes` on a phone without stored data, with fake timers starting at `now`. */
+async function renderRoutes(
+	routes,
 	{
 		api = new InMemoryApi(),
-		group = buildGroup(),
+		selectedGroupId = 'cardiology',
 		services,
 		isSignedIn = true,
 		url = '/',
 		now = '2027-11-09T18:00:00Z',
-	} = {},
+	},
 ) {
 	jest.useFakeTimers({ now: new Date(now) });
 	await endSession(AsyncStorage);
@@ -38,7 +37,7 @@ export async function renderScreen(
 	onlineManager.setOnline(true);
 	if (isSignedIn) {
 		await startSession(AsyncStorage, { bearerToken: 'test-token', userId: 'test-user' });
-		selectGroup(group.id);
+		selectGroup(selectedGroupId);
 	}
 	const allServices = {
 		apiUrl: 'https://evencall.test',
@@ -49,24 +48,34 @@ export async function renderScreen(
 		...services,
 	};
 
+	renderRouter(routes, {
+		initialUrl: url,
+		wrapper: ({ children }) => <ServicesContext value={allServices}>{children}</ServicesContext>,
+	});
+	jest.setSystemTime(new Date(now));
+	await advanceTime(0);
+}
+
+/** Launches the whole app, with the routes in app/. */
+export const renderApp = (options = {}) => renderRoutes('./app', options);
+
+/**
+ * Renders `element` as the route `/` inside the app's providers. Every other route renders nothing,
+ * so a test can assert `toHavePathname`.
+ */
+export function renderScreen(element, { group = buildGroup(), ...options } = {}) {
 	function TestLayout() {
 		return (
-			<ServicesContext value={allServices}>
-				<SessionProvider>
-					<OverlayRoot>
-						<CurrentGroupProvider group={group}>
-							<Stack screenOptions={{ headerShown: false }} />
-						</CurrentGroupProvider>
-					</OverlayRoot>
-				</SessionProvider>
-			</ServicesContext>
+			<SessionProvider>
+				<OverlayRoot>
+					<CurrentGroupProvider group={group}>
+						<Stack screenOptions={{ headerShown: false }} />
+					</CurrentGroupProvider>
+				</OverlayRoot>
+			</SessionProvider>
 		);
 	}
 
-	renderRouter(
-		{ _layout: TestLayout, index: () => element, '[...path]': () => null },
-		{ initialUrl: url },
-	);
-	jest.setSystemTime(new Date(now));
-	await act(() => jest.advanceTimersByTimeAsync(0));
+	const routes = { _layout: TestLayout, index: () => element, '[...path]': () => null };
+	return renderRoutes(routes, { selectedGroupId: group.id, ...options });
 }

@@ -1,3 +1,5 @@
+import { buildConflict } from './schedules';
+
 // Ids in a request body must be UUIDs.
 const POSITION_ID = '00000000-0000-4000-8000-000000000001';
 
@@ -27,12 +29,4 @@ export function buildSwap(fields) {
 	};
 }
 
-export const SPLIT_BLOCK_CONFLICT = {
-	kind: 'split_block',
-	dayCount: null,
-	limit: null,
-	timeOffType: null,
-	startDate: null,
-	endDate: null,
-	positionId: null,
-};
+export const SPLIT_BLOCK_CONFLICT = buildConflict('split_block');

@@ -5,7 +5,7 @@ import { FakePushService } from '@/dev/FakePushService';
 import { FakeWebSocket } from '@/dev/testing/FakeWebSocket';
 import { GROUP_PATH, buildGroup } from '@/dev/testing/groups';
 import { buildNotice, createNoticeApi } from '@/dev/testing/notices';
-import { renderScreen } from '@/dev/testing/rendering';
+import { advanceTime, renderScreen } from '@/dev/testing/rendering';
 
 import { useGroup } from '../groups';
 import {
@@ -33,8 +33,6 @@ async function renderGroupName(groupResponse = buildGroup()) {
 	const createWebSocket = (url) => (webSocket = new FakeWebSocket(url));
 	await renderScreen(<GroupName />, { api, services: { createWebSocket, pushService } });
 }
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const renameGroup = () => api.setResponse('GET', GROUP_PATH, buildGroup({ name: 'Renamed' }));
 
