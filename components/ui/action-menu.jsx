@@ -37,8 +37,8 @@ export function ActionMenu({ title, actions, onClose }) {
 	}
 
 	return (
-		<Overlay>
-			<View className="absolute inset-0 justify-end">
+		<Overlay onClose={onClose}>
+			<View className="flex-1 justify-end">
 				<Pressable
 					accessible={false}
 					tabIndex={-1}
@@ -56,7 +56,7 @@ export function ActionMenu({ title, actions, onClose }) {
 									{title}
 								</Text>
 							</AlertDialog.Title>
-							<ScrollView style={{ maxHeight }}>
+							<ScrollView style={{ flexGrow: 0, maxHeight }}>
 								<RowGroup>{actions.map(renderAction)}</RowGroup>
 							</ScrollView>
 							<Button label="Cancel" variant="secondary" onPress={() => onClose()} />

@@ -1,7 +1,7 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatApiError } from '@/lib/errors';
 
@@ -9,6 +9,9 @@ import { Button } from './button';
 import { Callout } from './callout';
 import { Overlay } from './overlay-root';
 import { Text } from './text';
+
+// With large text the message shrinks and scrolls, so that the buttons stay on screen.
+const SHRINK_STYLE = { flexShrink: 1 };
 
 /**
  * A dialog, open while it is rendered. It closes when `onConfirm()` resolves and shows the error if
@@ -24,23 +27,29 @@ export function ConfirmationAlert({
 	onClose,
 	children,
 }) {
+	const insets = useSafeAreaInsets();
 	const confirmation = useMutation({
 		mutationFn: async () => onConfirm(),
 		onSuccess: () => onClose(),
 	});
 
-	useEffect(() => Keyboard.dismiss(), []);
-
 	return (
-		<Overlay>
-			<View className="absolute inset-0 justify-center bg-black/50 p-6">
-				<AlertDialog.Root open onOpenChange={() => onClose()}>
-					<AlertDialog.Content aria-modal>
-						<View className="gap-3 rounded-2xl border border-border bg-background p-5">
+		<Overlay onClose={onClose}>
+			<View
+				className="flex-1 justify-center bg-black/50 px-6"
+				style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+			>
+				<AlertDialog.Root open style={SHRINK_STYLE} onOpenChange={() => onClose()}>
+					<AlertDialog.Content aria-modal style={SHRINK_STYLE}>
+						<View className="shrink gap-3 rounded-2xl border border-border bg-background p-5">
 							<AlertDialog.Title asChild>
 								<Text variant="header">{title}</Text>
 							</AlertDialog.Title>
-							<ScrollView tabIndex={0} className="max-h-72" contentContainerClassName="gap-3">
+							<ScrollView
+								tabIndex={0}
+								className="max-h-72 grow-0"
+								contentContainerClassName="gap-3"
+							>
 								<AlertDialog.Description asChild>
 									<Text variant="description">{message}</Text>
 								</AlertDialog.Description>

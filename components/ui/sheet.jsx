@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
 	Easing,
@@ -10,8 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CONTENT_SIZED_CHILDREN } from '@/constants/layout';
+
 import { IconButton } from './icon-button';
-import { OverlayRoot } from './overlay-root';
+import { ModalWindow } from './overlay-root';
 import { SyncBanner } from './sync-banner';
 import { Text } from './text';
 
@@ -81,47 +83,44 @@ export function Sheet({
 		});
 
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			animationType="fade"
-			aria-label={title}
-			onRequestClose={requestClose}
-		>
-			<OverlayRoot>
-				<KeyboardAvoidingView
-					behavior="padding"
-					style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 10 }}
-				>
-					<Pressable
-						accessible={false}
-						tabIndex={-1}
-						className="absolute inset-0 bg-black/40"
-						onPress={requestClose}
-					/>
-					<Animated.View style={[{ flexShrink: 1, flexGrow: isFullHeight ? 1 : 0 }, slideStyle]}>
-						<View
-							className="shrink grow overflow-hidden rounded-t-3xl bg-background"
-							style={{ paddingBottom: insets.bottom }}
-						>
-							<GestureDetector gesture={dragGesture}>
-								<View collapsable={false}>
-									<SheetHeader
-										title={title}
-										subtitle={subtitle}
-										action={action}
-										onClose={requestClose}
-									/>
-								</View>
-							</GestureDetector>
-							<SyncBanner query={query} />
-							{children}
-							{footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
-						</View>
-					</Animated.View>
-				</KeyboardAvoidingView>
-			</OverlayRoot>
-		</Modal>
+		<ModalWindow label={title} onClose={requestClose}>
+			<KeyboardAvoidingView
+				behavior="padding"
+				// The keyboard may cover the padding for the home indicator.
+				keyboardVerticalOffset={-insets.bottom}
+				style={[
+					{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 10 },
+					!isFullHeight && CONTENT_SIZED_CHILDREN,
+				]}
+			>
+				<Pressable
+					accessible={false}
+					tabIndex={-1}
+					className="absolute inset-0 bg-black/40"
+					onPress={requestClose}
+				/>
+				<Animated.View style={[{ flexShrink: 1, flexGrow: isFullHeight ? 1 : 0 }, slideStyle]}>
+					<View
+						className="shrink grow overflow-hidden rounded-t-3xl bg-background"
+						style={{ paddingBottom: insets.bottom }}
+						onAccessibilityEscape={requestClose}
+					>
+						<GestureDetector gesture={dragGesture}>
+							<View collapsable={false}>
+								<SheetHeader
+									title={title}
+									subtitle={subtitle}
+									action={action}
+									onClose={requestClose}
+								/>
+							</View>
+						</GestureDetector>
+						<SyncBanner query={query} />
+						{children}
+						{footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
+					</View>
+				</Animated.View>
+			</KeyboardAvoidingView>
+		</ModalWindow>
 	);
 }

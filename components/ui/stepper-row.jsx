@@ -16,11 +16,14 @@ export function StepperRow({
 	step = 1,
 	formatValue = String,
 }) {
+	// iOS has no live regions. VoiceOver reads the new value of the focused button instead.
+	const accessibilityValue = { text: formatValue(value) };
 	const stepper = (
 		<View className="-mr-1.5 flex-row items-center">
 			<IconButton
 				icon={Minus}
 				label={`Decrease ${title}`}
+				accessibilityValue={accessibilityValue}
 				size={18}
 				circleClassName="bg-background"
 				disabled={value <= min}
@@ -32,6 +35,7 @@ export function StepperRow({
 			<IconButton
 				icon={Plus}
 				label={`Increase ${title}`}
+				accessibilityValue={accessibilityValue}
 				size={18}
 				circleClassName="bg-background"
 				disabled={value >= max}

@@ -8,7 +8,8 @@ export function SwitchRow({ title, subtitle, leading, value, onChange, disabled 
 	const palette = usePalette();
 	const toggle = (
 		<Switch
-			aria-label={title}
+			// Switch does not translate `aria-label` for the native control.
+			accessibilityLabel={title}
 			value={value}
 			onValueChange={onChange}
 			disabled={disabled}

@@ -4,6 +4,7 @@ import { usePalette } from '@/context/PaletteProvider';
 import { mergeClassNames } from '@/lib/classNames';
 
 import { Section } from './section';
+import { MAX_FONT_SCALE } from './text';
 
 /** `onChange` receives the text. Without a visible `label`, pass `aria-label`. */
 export function TextField({ label, hint, errorMessage, onChange, className, ...props }) {
@@ -13,6 +14,7 @@ export function TextField({ label, hint, errorMessage, onChange, className, ...p
 			<TextInput
 				aria-label={label}
 				onChangeText={onChange}
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				placeholderTextColor={palette.muted}
 				cursorColor={palette.tint}
 				textAlignVertical={props.multiline ? 'top' : 'center'}

@@ -3,6 +3,9 @@ import { Text as NativeText } from 'react-native';
 
 import { mergeClassNames } from '@/lib/classNames';
 
+// The 200% of WCAG and of Android's largest setting. iOS goes to 357%, where a header fills the screen.
+export const MAX_FONT_SCALE = 2;
+
 const getTextClasses = cva('font-normal text-base text-foreground', {
 	variants: {
 		variant: {
@@ -18,6 +21,10 @@ const getTextClasses = cva('font-normal text-base text-foreground', {
 
 export function Text({ variant, className, ...props }) {
 	return (
-		<NativeText className={mergeClassNames(getTextClasses({ variant }), className)} {...props} />
+		<NativeText
+			maxFontSizeMultiplier={MAX_FONT_SCALE}
+			className={mergeClassNames(getTextClasses({ variant }), className)}
+			{...props}
+		/>
 	);
 }
