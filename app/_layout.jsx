@@ -12,6 +12,8 @@ import { OverlayRoot } from '@/components/ui/overlay-root';
 import PaletteProvider from '@/context/PaletteProvider';
 import SessionProvider from '@/context/SessionProvider';
 
+export { default as ErrorBoundary } from '@/components/navigation/RenderErrorScreen';
+
 SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {

@@ -1,5 +1,5 @@
+import { opaqueObject } from '@legendapp/state';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 
 import {
 	createGroup,
@@ -11,11 +11,12 @@ import {
 	updateRules,
 } from '@/api/resources/groups';
 import { selectGroup } from '@/state/choices';
+import { groupDestination$ } from '@/state/navigation';
 
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey, buildUserKey } from './queryKeys';
 
-const GROUP_OPTIONS_KEY = ['group-options'];
+const GROUP_OPTIONS_KEY = ['groupOptions'];
 
 export function useGroups() {
 	return useQuery({
@@ -57,14 +58,11 @@ export const useUpdateRules = () => useGroupMutation(updateRules);
 /** The refetch that follows finds no group, upon which SelectedGroupLoader opens the picker. */
 export const useDeleteGroup = () => useGroupMutation(deleteGroup);
 
-/** Selects the group and shows `href`, by default its Calendar. */
+/** Selects the group and shows `href`, by default its Calendar, from any screen. */
 export function openGroup(groupId, href = '/') {
 	selectGroup(groupId);
-	router.navigate(href, { withAnchor: true });
+	// Opaque, so that a request equal to the pending one still notifies.
+	groupDestination$.set(opaqueObject({ groupId, href }));
 }
 
-/** As openGroup, for a screen outside the tabs. That screen leaves the stack, so Back skips it. */
-export function dismissToGroup(groupId, href = '/') {
-	selectGroup(groupId);
-	router.dismissTo(href, { withAnchor: true });
-}
+export const dismissToGroup = openGroup;

@@ -32,7 +32,7 @@ async function requestPermissionOnce(pushService) {
 	}
 }
 
-/** Waits for a tapped notice's group: the tabs ignore navigation until their group has loaded. */
+/** Loads a tapped notice's group first, so that one from a group the user has left changes nothing. */
 function useNoticeNavigation(pushService) {
 	const [notice, setNotice] = useState(null);
 	const handledNoticeRef = useRef(null);

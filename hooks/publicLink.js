@@ -10,7 +10,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
 
-const buildPublicLinkKey = (groupId) => buildGroupKey(groupId, 'public-link');
+const buildPublicLinkKey = (groupId) => buildGroupKey(groupId, 'publicLink');
 
 export function usePublicLink() {
 	const { groupId } = useCurrentGroup();

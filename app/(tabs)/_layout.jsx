@@ -2,6 +2,7 @@ import { useSelector } from '@legendapp/state/react';
 import { Redirect } from 'expo-router';
 
 import GroupTabs from '@/components/navigation/GroupTabs';
+import OfflinePrefetch from '@/components/navigation/OfflinePrefetch';
 import SelectedGroupLoader from '@/components/navigation/SelectedGroupLoader';
 import { choices$ } from '@/state/choices';
 
@@ -13,6 +14,7 @@ export default function TabsLayout() {
 	return (
 		<SelectedGroupLoader groupId={groupId}>
 			<GroupTabs />
+			<OfflinePrefetch />
 		</SelectedGroupLoader>
 	);
 }

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { usePalette } from '@/context/PaletteProvider';
+import { useDestinationNavigation } from '@/hooks/groupNavigation';
 import { useUnreadMessageCount } from '@/hooks/messages';
 import { useSwapActionCount } from '@/hooks/swaps';
 import { usePendingTimeOffCount } from '@/hooks/timeOff';
@@ -33,6 +34,7 @@ export default function GroupTabs() {
 	const { groupId } = useCurrentGroup();
 	const unreadMessageCount = useUnreadMessageCount();
 	const requestCount = useSwapActionCount() + usePendingTimeOffCount();
+	useDestinationNavigation(groupId);
 	return (
 		<Tabs
 			// The key discards each screen's local state when the group changes.

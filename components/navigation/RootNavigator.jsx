@@ -1,12 +1,14 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useDismissalToTabs } from '@/hooks/groupNavigation';
 import { usePendingInviteRedirect } from '@/hooks/invites';
 import { useLiveUpdates } from '@/hooks/liveUpdates';
 import { useNoticeDelivery } from '@/hooks/notices';
 import { useSession } from '@/hooks/session';
 
 function SignedInEffects() {
+	useDismissalToTabs();
 	useLiveUpdates();
 	useNoticeDelivery();
 	usePendingInviteRedirect();
