@@ -23,3 +23,9 @@ export function useGroupMutation(sendWrite) {
 		onSettled: () => Promise.race([invalidateGroupData(queryClient, groupId), waitForTimeout()]),
 	});
 }
+
+/** A read on demand that caches nothing, so that a confirmation never shows outdated counts. */
+export function useUncachedGroupRead(sendRead) {
+	const { groupId } = useCurrentGroup();
+	return useMutation({ mutationFn: (variables) => sendRead(groupId, variables) });
+}

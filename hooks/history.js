@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
 import {
 	fetchChangePage,
@@ -8,7 +8,7 @@ import {
 } from '@/api/resources/history';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
-import { useGroupMutation } from './groupMutation';
+import { useGroupMutation, useUncachedGroupRead } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
 
 const selectChangeSets = ({ pages }) => pages.flatMap((page) => page.changeSets);
@@ -38,10 +38,7 @@ export function useAssignmentChanges(changeSetId) {
 	});
 }
 
-/** Fetches on demand and caches nothing, so that a confirmation never shows outdated counts. */
-export function useUndoPreview(changeSetId) {
-	const { groupId } = useCurrentGroup();
-	return useMutation({ mutationFn: () => fetchUndoPreview(groupId, changeSetId) });
-}
+export const useUndoPreview = (changeSetId) =>
+	useUncachedGroupRead((groupId) => fetchUndoPreview(groupId, changeSetId));
 
 export const useUndoChangeSet = () => useGroupMutation(undoChangeSet);

@@ -14,7 +14,7 @@ import {
 } from '@/api/resources/members';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
-import { useGroupMutation } from './groupMutation';
+import { useGroupMutation, useUncachedGroupRead } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
 
 const indexActionsByMember = (entries) =>
@@ -31,11 +31,7 @@ export function useMemberActions() {
 	});
 }
 
-/** A mutation, although it only reads: a confirmation must never show cached counts. */
-export function useLoadRemovalImpact() {
-	const { groupId } = useCurrentGroup();
-	return useMutation({ mutationFn: (memberId) => fetchRemovalImpact(groupId, memberId) });
-}
+export const useLoadRemovalImpact = () => useUncachedGroupRead(fetchRemovalImpact);
 
 export const useAddMembers = () => useGroupMutation(addMembers);
 

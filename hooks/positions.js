@@ -10,22 +10,19 @@ import {
 } from '@/api/resources/positions';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
-import { useGroupMutation } from './groupMutation';
+import { useGroupMutation, useUncachedGroupRead } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
 
 export function usePositionDefaults() {
 	const { groupId } = useCurrentGroup();
 	return useQuery({
-		queryKey: buildGroupKey(groupId, 'position-defaults'),
+		queryKey: buildGroupKey(groupId, 'positionDefaults'),
 		queryFn: () => fetchPositionDefaults(groupId),
 	});
 }
 
-/** A mutation, because a confirmation must never show cached counts. Its variable is the position. */
-export function useRetirementPreview() {
-	const { groupId } = useCurrentGroup();
-	return useMutation({ mutationFn: (position) => fetchRetirementPreview(groupId, position.id) });
-}
+export const useRetirementPreview = () =>
+	useUncachedGroupRead((groupId, position) => fetchRetirementPreview(groupId, position.id));
 
 export const useCreatePosition = () => useGroupMutation(createPosition);
 

@@ -1,10 +1,9 @@
 import { captureRef } from 'react-native-view-shot';
 
+import { downloadUrl } from './fileService';
+
 async function downloadImage(view) {
-	const link = document.createElement('a');
-	link.href = await captureRef(view, { format: 'png', result: 'data-uri' });
-	link.download = 'who-is-on-call.png';
-	link.click();
+	downloadUrl('who-is-on-call.png', await captureRef(view, { format: 'png', result: 'data-uri' }));
 	return true;
 }
 
