@@ -19,16 +19,19 @@ const FORMATTERS = {
 	other_position: ({ positionId }, { positionsById, isAssigned }) =>
 		`${isAssigned ? 'Also' : 'Already'} ${positionsById[positionId]?.name ?? 'on call'} on this day`,
 	consecutive_limit: ({ dayCount, limit }, { isAssigned }) =>
-		`${isAssigned ? '' : 'Would be '}${dayCount} days in a row (limit ${limit})`,
+		`${isAssigned ? '' : 'Would be '}${dayCount} days in a row (limit\u00A0${limit})`,
 	short_rest: ({ dayCount, limit }) =>
-		`Only ${formatCount(dayCount, 'day')} between calls (minimum ${limit})`,
+		`Only ${formatCount(dayCount, 'day')} between calls (minimum\u00A0${limit})`,
 	time_off_eve: () => 'Time out starts the next morning',
 	split_block: () => 'Splits the weekend block',
 };
 
-/** Returns the user's wording of a ConflictResponse. `isAssigned`: the member already has the call. */
+/**
+ * Returns the user's wording of a ConflictResponse. `isAssigned`: the member already has the call.
+ * An installed app can be older than the server, so `kind` can be unknown.
+ */
 export const formatConflict = (conflict, positionsById, { isAssigned = false } = {}) =>
-	FORMATTERS[conflict.kind](conflict, { positionsById, isAssigned });
+	FORMATTERS[conflict.kind]?.(conflict, { positionsById, isAssigned }) ?? 'Breaks a group rule';
 
 export const formatAssignedConflicts = (conflicts, positionsById) =>
 	conflicts.map((conflict) => formatConflict(conflict, positionsById, { isAssigned: true }));
