@@ -25,12 +25,14 @@ const COUNT_COLUMNS = [
 	{ key: 'outDayCount', label: 'Out', width: 42, formatValue: (row) => row.outDayCount },
 ];
 
+const formatHolidayTally = ({ count, lastYear }) => (lastYear ? `${count}× · ${lastYear}` : '–');
+
 function buildColumns(holidays, fontScale) {
 	const holidayColumns = holidays.map(({ key, label }) => ({
 		key,
 		label,
 		width: HOLIDAY_COLUMN_WIDTH,
-		formatValue: (row) => row.holidays[key].lastYear ?? '–',
+		formatValue: (row) => formatHolidayTally(row.holidays[key]),
 	}));
 	const widthScale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
 	return [...COUNT_COLUMNS, ...holidayColumns].map((column) => ({

@@ -64,7 +64,7 @@ export default function YearTallies({ query, positionId, onPositionChange }) {
 				)}
 				{holidays.length > 0 && (
 					<Text variant="caption" className={!hasCalls && 'mt-2'}>
-						Holidays show the year last worked.
+						Holidays show the times worked and the last year.
 						{hasPermission('edit_schedule') && ' Tap a member to enter years from before Evencall.'}
 					</Text>
 				)}

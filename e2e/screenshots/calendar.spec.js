@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { createAccount, signInToSeededGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
 import { getDayCell } from '../support/calendar';
+import { tapButton } from '../support/controls';
 import { createOwnedGroup } from '../support/groups';
 import {
 	DEPARTMENT_NAMES,
@@ -77,6 +78,18 @@ test('Calendar of a new group', async ({ page }) => {
 	await openApp(page, await createOwnedGroup(), '/?month=2040-09');
 	await expect(page.getByText('Who takes call?')).toBeVisible();
 	await captureScreen(page, 'calendar-empty');
+});
+
+test('Calendar without calls, and the month picker', async ({ page }) => {
+	await openApp(
+		page,
+		await createOwnedGroup({ colleagueNames: PRACTICE_NAMES }),
+		'/?month=2040-10',
+	);
+	await expect(page.getByText('Nobody is on call now')).toBeVisible();
+	await captureScreen(page, 'calendar-unscheduled');
+	await tapButton(page, 'October 2040');
+	await captureScreen(page, 'month-picker');
 });
 
 test('Calendar of a complete month', async ({ page }) => {
