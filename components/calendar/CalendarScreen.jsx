@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import GroupSwitcher from '@/components/groups/GroupSwitcher';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { CONTENT_SIZED_CHILDREN } from '@/constants/layout';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { selectCalendarView, showCalendarWeek, useCalendarPeriod } from '@/hooks/calendarPeriod';
 import { useIsOnline } from '@/hooks/connectivity';
@@ -46,7 +47,10 @@ export default function CalendarScreen() {
 	const PeriodView = period.view === 'month' ? MonthView : WeekView;
 	return (
 		<Screen query={query}>
-			<View className="flex-row items-center justify-between gap-3 px-4 py-1">
+			<View
+				className="flex-row items-center justify-between gap-3 px-4 py-1"
+				style={CONTENT_SIZED_CHILDREN}
+			>
 				<GroupSwitcher />
 				<SegmentedControl
 					label="Calendar view"

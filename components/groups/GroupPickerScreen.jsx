@@ -15,7 +15,7 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { dismissToGroup, useGroups } from '@/hooks/groups';
+import { openGroup, useGroups } from '@/hooks/groups';
 
 import CreateGroupSheet from './CreateGroupSheet';
 import GroupRow from './GroupRow';
@@ -47,9 +47,7 @@ export default function GroupPickerScreen() {
 					<CardList
 						header={groups.length > 0 && <MyScheduleLink />}
 						sections={[{ title: 'Your groups', data: groups }]}
-						renderRow={(group) => (
-							<GroupRow group={group} onPress={() => dismissToGroup(group.id)} />
-						)}
+						renderRow={(group) => <GroupRow group={group} onPress={() => openGroup(group.id)} />}
 						empty={
 							<EmptyState
 								icon={Users}
@@ -70,7 +68,7 @@ export default function GroupPickerScreen() {
 				/>
 			</View>
 			{isCreating && (
-				<CreateGroupSheet onCreated={dismissToGroup} onClose={() => setIsCreating(false)} />
+				<CreateGroupSheet onCreated={openGroup} onClose={() => setIsCreating(false)} />
 			)}
 		</Screen>
 	);

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/roles';
-import { dismissToGroup } from '@/hooks/groups';
+import { openGroup } from '@/hooks/groups';
 import { useAcceptInvite } from '@/hooks/invites';
 import { formatApiError } from '@/lib/errors';
 import { showToast } from '@/lib/toasts';
@@ -30,7 +30,7 @@ export default function InviteDetails({ token, invite }) {
 
 	function showJoinedGroup({ groupId }) {
 		showToast(`You joined ${invite.groupName}`);
-		dismissToGroup(groupId);
+		openGroup(groupId);
 	}
 
 	return (

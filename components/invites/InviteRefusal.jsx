@@ -10,7 +10,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { dismissToGroup } from '@/hooks/groups';
+import { openGroup } from '@/hooks/groups';
 import { useSignOut } from '@/hooks/session';
 import { formatApiError } from '@/lib/errors';
 
@@ -63,7 +63,7 @@ export default function InviteRefusal({ error }) {
 					/>
 				)}
 				{groupId ? (
-					<Button label="Open group" onPress={() => dismissToGroup(groupId)} />
+					<Button label="Open group" onPress={() => openGroup(groupId)} />
 				) : (
 					<Button
 						label="My groups"

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { YearStepper } from '@/components/ui/year-stepper';
+import { CONTENT_SIZED_CHILDREN } from '@/constants/layout';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useCurrentYear } from '@/hooks/currentYear';
 import { useTimeOff } from '@/hooks/timeOff';
@@ -63,7 +64,7 @@ export default function TimeOffScreen() {
 	return (
 		<GroupScreen title="Time Out" backHref="/more" query={timeOffQuery}>
 			<View className="gap-1 px-4 py-1">
-				<View className="flex-row flex-wrap gap-2">
+				<View className="flex-row flex-wrap gap-2" style={CONTENT_SIZED_CHILDREN}>
 					<SegmentedControl
 						label="Members"
 						options={SCOPE_OPTIONS}

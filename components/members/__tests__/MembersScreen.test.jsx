@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { GROUP_PATH, buildGroup, buildMember, buildViewOnlyGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
@@ -100,7 +100,8 @@ it('resends a failed invite', async () => {
 
 	await pressButton('Resend to f.tran@example.org');
 
-	await waitFor(() => expect(api.listRequests('POST', resendPath)).toHaveLength(1));
+	await screen.findByText('Sending a new link');
+	expect(api.listRequests('POST', resendPath)).toHaveLength(1);
 });
 
 it('reports a failed load of the invites', async () => {

@@ -26,13 +26,19 @@ async function renderSettings() {
 	await screen.findByText('Notifications');
 }
 
+// The native switch takes `value` on iOS and `on` on Android.
+function isSwitchOn(label) {
+	const { value, on } = screen.getByLabelText(label).props;
+	return value ?? on;
+}
+
 it('saves a changed switch', async () => {
 	api.setResponse('PUT', `${PATH}/swaps`, null);
 	await renderSettings();
 
 	fireEvent(screen.getByLabelText('Swaps'), 'valueChange', true);
 
-	await waitFor(() => expect(screen.getByLabelText('Swaps')).toHaveProp('value', true));
+	await waitFor(() => expect(isSwitchOn('Swaps')).toBe(true));
 	expect(api.listRequests('PUT', `${PATH}/swaps`)[0].body).toEqual({ isEnabled: true });
 });
 
@@ -43,7 +49,7 @@ it('restores a switch whose save fails', async () => {
 	fireEvent(screen.getByLabelText('Swaps'), 'valueChange', true);
 
 	await screen.findByText(/unavailable right now/);
-	await waitFor(() => expect(screen.getByLabelText('Swaps')).toHaveProp('value', false));
+	await waitFor(() => expect(isSwitchOn('Swaps')).toBe(false));
 });
 
 it('disables the switches while offline', async () => {
@@ -51,7 +57,7 @@ it('disables the switches while offline', async () => {
 
 	setIsOnline(false);
 
-	expect(screen.getByLabelText('Swaps')).toHaveProp('disabled', true);
+	expect(screen.getByLabelText('Swaps')).toBeDisabled();
 });
 
 it('has no e-mail switch for an account without a verified address', async () => {
