@@ -4,7 +4,7 @@ import { mergeClassNames } from '@/lib/classNames';
 
 import { Text } from './text';
 
-/** A single choice among `options` (`{ value, label }`) with short labels, four to a row. */
+/** A single choice among `options` (`{ value, label, accessibilityLabel }`), four to a row. */
 export function OptionGrid({ label, options, value, onChange }) {
 	return (
 		<View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
@@ -12,6 +12,7 @@ export function OptionGrid({ label, options, value, onChange }) {
 				<Pressable
 					key={option.value}
 					role="radio"
+					aria-label={option.accessibilityLabel}
 					aria-checked={option.value === value}
 					className={mergeClassNames(
 						'min-h-11 w-[22%] grow items-center justify-center rounded-xl active:opacity-60',

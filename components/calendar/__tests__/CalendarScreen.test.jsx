@@ -123,7 +123,7 @@ it('shows the month that is picked from the title', async () => {
 
 	fireEvent.press(await screen.findByText('November 2027'));
 	await pressControl('Next year');
-	fireEvent.press(screen.getByRole('radio', { name: 'Jul' }));
+	fireEvent.press(screen.getByRole('radio', { name: 'July 2028' }));
 
 	expect(await screen.findByText('July 2028')).toBeOnTheScreen();
 });
