@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 // Android identifies a file's type by mimeType, and iOS by UTI.
@@ -12,9 +12,13 @@ const SHARE_OPTIONS_BY_EXTENSION = {
 	},
 };
 
+const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
+
 /** Returns the file's URI. `content` and `options` are those of `File.write`. */
 export function writeCacheFile(fileName, content, options = {}) {
-	const file = new File(Paths.cache, fileName);
+	const directory = getSharedDirectory();
+	directory.create({ idempotent: true });
+	const file = new File(directory, fileName);
 	file.write(content, options);
 	return file.uri;
 }
@@ -26,5 +30,12 @@ export const fileService = {
 	/** Opens the share sheet for `content`, an ArrayBuffer. */
 	async shareFile(fileName, content) {
 		await shareCacheFile(writeCacheFile(fileName, new Uint8Array(content)));
+	},
+
+	/** Deletes the shared files and the document picker's copies. */
+	eraseFiles() {
+		[getSharedDirectory(), new Directory(Paths.cache, 'DocumentPicker')]
+			.filter((directory) => directory.exists)
+			.forEach((directory) => directory.delete());
 	},
 };

@@ -4,10 +4,10 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
+import GroupScreen from '@/components/groups/GroupScreen';
 import { RowGroup } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
-import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { POLLING_DELAY_MESSAGE } from '@/constants/feeds';
@@ -36,7 +36,7 @@ function SheetRow({ icon, renderSheet, ...rowProps }) {
 export default function ExportScreen() {
 	const { group } = useCurrentGroup();
 	return (
-		<Screen title="Print and export" backHref="/more">
+		<GroupScreen title="Print and export" backHref="/more">
 			<ScrollContent>
 				<Section title="Add to your calendar" hint={POLLING_DELAY_MESSAGE}>
 					<RowGroup>
@@ -76,6 +76,6 @@ export default function ExportScreen() {
 					</RowGroup>
 				</Section>
 			</ScrollContent>
-		</Screen>
+		</GroupScreen>
 	);
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { MonthPicker } from '@/components/ui/month-picker';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { useToday } from '@/hooks/onCall';
 import { formatMonth, getMonthOfDate } from '@/lib/dates';
 
-import MonthPicker from './MonthPicker';
 import ShareScheduleButton from './ShareScheduleButton';
 
 export default function MonthPdfSheet({ onClose }) {

@@ -9,4 +9,7 @@ export const fileService = {
 	async shareFile(fileName, content) {
 		downloadUrl(fileName, URL.createObjectURL(new Blob([content])));
 	},
+
+	// The browser manages its own downloads.
+	eraseFiles() {},
 };
