@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from evencall.access import EditScheduleAccess, ParticipateAccess, UnlockMonthAccess, UserAccess
 from evencall.schedules import editing, locking
@@ -19,10 +19,12 @@ from evencall.schemas import Month
 router = APIRouter(tags=["schedules"])
 
 
-@router.get("/groups/{group_id}/assignments")
-def get_month(access: ParticipateAccess, month: Month) -> MonthResponse:
+@router.get("/groups/{group_id}/assignments", response_model=MonthResponse)
+def get_month(access: ParticipateAccess, month: Month) -> Response:
     with access.open_context() as context:
-        return build_month_response(context, month)
+        body = build_month_response(context, month)
+    # FastAPI would wait for a second thread to validate a returned model.
+    return Response(body.model_dump_json(), media_type="application/json")
 
 
 @router.get("/groups/{group_id}/candidates")
