@@ -4,7 +4,7 @@ import { API_URL } from '../support/addresses';
 import { test } from '../support/apiProcess';
 import { captureScreen } from '../support/screenshots';
 
-test.use({ databaseSuffix: '_missing' });
+test.use({ hasDatabase: false });
 
 test('public page without the database', async ({ page }) => {
 	await page.goto(`${API_URL}/public/any-token`);

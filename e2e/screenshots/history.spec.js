@@ -16,10 +16,10 @@ test('History', async ({ page }) => {
 	await group.applyAutofill(month);
 	await group.assignDay(`${month}-10`, ben.memberId);
 	await group.assignDay(`${month}-20`, group.memberId);
-	await group.sendOwnerRequest('POST', `/months/${month}/complete`);
+	await group.completeMonth(month);
 	const swap = await group.createSwap(ben, `${month}-10`, group.owner, `${month}-20`);
 	await group.decideSwap(group.owner, swap, 'accept');
-	await group.sendOwnerRequest('POST', `/months/${month}/unlock`);
+	await group.sendRequest('POST', `/months/${month}/unlock`);
 	await expect(page.getByText(/\d unlocked$/)).toBeVisible();
 	await captureScreen(page, 'history');
 

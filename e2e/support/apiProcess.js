@@ -10,18 +10,21 @@ import { PYTHON_PATH, ROOT_DIRECTORY, buildEnvironment, getPorts } from '../../d
 const FIRST_SPARE_PORT_OFFSET = E2E_PORT_OFFSET + 2;
 const STARTUP_TIMEOUT_MS = 90_000;
 
-/** An API process on its own port. It uses the shared model service. */
+/** An API process on its own port. It shares the model service and, if `hasDatabase`, the database. */
 class ApiProcess {
 	#env;
+	#output;
 	#child;
 	#exitEvent;
 
-	constructor(portOffset, databaseSuffix) {
+	constructor(portOffset, hasDatabase) {
 		const { api, smtp } = getPorts(portOffset);
 		this.port = api;
+		// Without a database, every scheduled job logs a traceback.
+		this.#output = hasDatabase ? 'inherit' : 'ignore';
 		this.#env = {
 			...buildEnvironment({ ...PORTS, api, smtp }),
-			DEV_DATABASE_SUFFIX: databaseSuffix,
+			DEV_DATABASE_SUFFIX: hasDatabase ? '_e2e' : '_missing',
 		};
 	}
 
@@ -30,7 +33,7 @@ class ApiProcess {
 		this.#child = spawn(PYTHON_PATH, [...args, `--port=${this.port}`, '--log-level=warning'], {
 			cwd: ROOT_DIRECTORY,
 			env: this.#env,
-			stdio: ['ignore', 'inherit', 'inherit'],
+			stdio: ['ignore', this.#output, this.#output],
 		});
 		this.#exitEvent = once(this.#child, 'exit');
 		const checkHealth = () => fetch(`${this.#env.DEV_API_URL}/health`);
@@ -54,10 +57,10 @@ class ApiProcess {
  * model failure affects no other test.
  */
 export const test = appTest.extend({
-	databaseSuffix: ['_e2e', { scope: 'worker', option: true }],
+	hasDatabase: [true, { scope: 'worker', option: true }],
 	apiProcess: [
-		async ({ databaseSuffix }, runTests, { parallelIndex }) => {
-			const apiProcess = new ApiProcess(FIRST_SPARE_PORT_OFFSET + parallelIndex, databaseSuffix);
+		async ({ hasDatabase }, runTests, { parallelIndex }) => {
+			const apiProcess = new ApiProcess(FIRST_SPARE_PORT_OFFSET + parallelIndex, hasDatabase);
 			try {
 				await apiProcess.startServer();
 				await runTests(apiProcess);
