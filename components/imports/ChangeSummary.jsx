@@ -8,7 +8,6 @@ import Users from 'lucide-react-native/icons/users';
 import { RowGroup } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
-import { OptionPickerRow } from '@/components/ui/option-picker';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
@@ -16,6 +15,7 @@ import { formatDate } from '@/lib/dates';
 import { formatChangedSlot, formatReassignment, formatSlotCount } from '@/lib/history';
 import { SKIP_REASON_LABELS, getSlotKey, includeNewMembers, mergeChoices } from '@/lib/imports';
 
+import DuplicateRow from './DuplicateRow';
 import ListSheetRow from './ListSheetRow';
 
 export default function ChangeSummary({ preview, choices, onChange }) {
@@ -34,14 +34,11 @@ export default function ChangeSummary({ preview, choices, onChange }) {
 	);
 
 	const renderDuplicate = ({ memberIds, chosenMemberId, ...slot }) => (
-		<OptionPickerRow
+		<DuplicateRow
 			title={formatChangedSlot(slot, group)}
-			options={[
-				...memberIds.map((id) => ({ value: id, label: group.getMember(id).displayName })),
-				{ value: null, label: 'Leave out' },
-			]}
-			value={chosenMemberId}
-			onChange={(memberId) =>
+			members={memberIds.map(group.getMember)}
+			chosenMemberId={chosenMemberId}
+			onChoose={(memberId) =>
 				onChange(mergeChoices(choices, 'duplicates', [{ ...slot, memberId }]))
 			}
 		/>

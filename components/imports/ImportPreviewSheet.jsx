@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Callout } from '@/components/ui/callout';
+import { Callout, InlineWarning } from '@/components/ui/callout';
 import { DiscardAlert } from '@/components/ui/discard-alert';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
@@ -13,7 +13,7 @@ import { EMPTY_CHOICES, listUndecidedNames } from '@/lib/imports';
 import { formatCount } from '@/lib/text';
 
 import FileSummary from './FileSummary';
-import ImportPreviewList from './ImportPreviewList';
+import ImportPreview from './ImportPreview';
 
 function formatApplyLabel(preview, currentGroup) {
 	const undecidedCount = listUndecidedNames(preview).length;
@@ -23,6 +23,14 @@ function formatApplyLabel(preview, currentGroup) {
 	return preview.canApply
 		? `Import ${formatSlotCount(preview.writeCount, currentGroup)}`
 		: 'Nothing to import';
+}
+
+function DuplicateWarning({ preview }) {
+	const currentGroup = useCurrentGroup();
+	const chosenCount = preview.duplicates.filter((duplicate) => duplicate.chosenMemberId).length;
+	const slotCount = preview.duplicateCount - chosenCount;
+	const message = `${formatSlotCount(slotCount, currentGroup)} with several names will be left out.`;
+	return slotCount > 0 && <InlineWarning message={message} />;
 }
 
 export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, onClose }) {
@@ -63,6 +71,7 @@ export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, o
 	const footer = (
 		<>
 			{error && <Callout variant="error" message={formatApiError(error)} />}
+			{preview?.canApply && <DuplicateWarning preview={preview} />}
 			{preview?.changesCurrentShift && (
 				<Callout variant="warning" message="This changes who is on call right now." />
 			)}
@@ -89,7 +98,7 @@ export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, o
 		<Sheet title="Import preview" footer={footer} isFullHeight onClose={requestClose}>
 			<QueryView query={previewQuery}>
 				{() => (
-					<ImportPreviewList
+					<ImportPreview
 						preview={preview}
 						choices={choices}
 						header={<FileSummary upload={upload} onDateOrderChange={uploadAgain} />}

@@ -1,20 +1,17 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
 
-import MemberAvatar from '@/components/members/MemberAvatar';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatEntryCount, formatMemberStatus, includeNewMembers } from '@/lib/imports';
 import { joinParts } from '@/lib/text';
 
-const MAX_NAMED_CANDIDATE_COUNT = 2;
+import NameSheet from './NameSheet';
+import PersonAvatar from './PersonAvatar';
 
-/** A member who is yet to be added has no initials or color. */
-export function PersonAvatar({ member }) {
-	return member.initials ? <MemberAvatar member={member} /> : <IconCircle icon={UserPlus} />;
-}
+const MAX_NAMED_CANDIDATE_COUNT = 2;
 
 function formatCandidates({ candidateMemberIds, isUnknown }, getMember) {
 	if (candidateMemberIds.length === 0) {
@@ -43,16 +40,27 @@ function describeName(name, getMember) {
 	};
 }
 
-export default function NameRow({ name, preview, onPress }) {
+export default function NameRow({ name, preview, onChoose }) {
+	const [isOpen, setIsOpen] = useState(false);
 	const { getMember } = includeNewMembers(useCurrentGroup(), preview);
 	const { leading, status } = describeName(name, getMember);
 	return (
-		<ListRow
-			title={name.name}
-			subtitle={joinParts(status, formatEntryCount(name.rowCount))}
-			leading={leading}
-			hasChevron
-			onPress={onPress}
-		/>
+		<>
+			<ListRow
+				title={name.name}
+				subtitle={joinParts(status, formatEntryCount(name.rowCount))}
+				leading={leading}
+				hasChevron
+				onPress={() => setIsOpen(true)}
+			/>
+			{isOpen && (
+				<NameSheet
+					name={name}
+					preview={preview}
+					onChoose={onChoose}
+					onClose={() => setIsOpen(false)}
+				/>
+			)}
+		</>
 	);
 }

@@ -8,7 +8,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatMemberStatus } from '@/lib/imports';
 import { joinParts } from '@/lib/text';
 
-import { PersonAvatar } from './NameRow';
+import PersonAvatar from './PersonAvatar';
 
 function listActionOptions({ newDisplayName }, hasPermission) {
 	return [
