@@ -5,6 +5,7 @@ import { Callout, InlineWarning } from '@/components/ui/callout';
 import { DiscardAlert } from '@/components/ui/discard-alert';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useApplyImport, useImportPreview } from '@/hooks/imports';
 import { formatApiError } from '@/lib/errors';
@@ -96,7 +97,7 @@ export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, o
 
 	return (
 		<Sheet title="Import preview" footer={footer} isFullHeight onClose={requestClose}>
-			<QueryView query={previewQuery}>
+			<QueryView query={previewQuery} skeleton={<ListSkeleton className="grow p-4" />}>
 				{() => (
 					<ImportPreview
 						preview={preview}

@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
+import GroupScreen from '@/components/groups/GroupScreen';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useScheduleUpload } from '@/hooks/imports';
 
@@ -40,16 +40,16 @@ function ImportSteps() {
 export default function ImportScreen() {
 	const { groupId, hasPermission } = useCurrentGroup();
 	return (
-		<Screen title="Import a schedule" backHref="/more">
+		<GroupScreen title="Import a schedule" backHref="/more">
 			{hasPermission('edit_schedule') ? (
 				<ImportSteps key={groupId} />
 			) : (
 				<EmptyState
 					icon={Lock}
-					title="Only editors can import"
+					title="Only schedulers can import"
 					message="Send the file to your group’s Owner or a Schedule Editor."
 				/>
 			)}
-		</Screen>
+		</GroupScreen>
 	);
 }

@@ -6,6 +6,7 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { OptionPickerSheet } from '@/components/ui/option-picker';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatMemberStatus } from '@/lib/imports';
+import { sortMembersByName } from '@/lib/memberOrder';
 import { joinParts } from '@/lib/text';
 
 import PersonAvatar from './PersonAvatar';
@@ -39,7 +40,7 @@ export default function NameSheet({ name, preview, onChoose, onClose }) {
 	const { nameIndex, action, memberId, candidateMemberIds } = name;
 	const isCandidate = (member) => candidateMemberIds.includes(member.id);
 	// A name cannot be matched to the member that it adds itself.
-	const members = [...group.members, ...preview.newMembers].filter(
+	const members = sortMembersByName([...group.members, ...preview.newMembers]).filter(
 		(member) => action === 'match' || member.id !== memberId,
 	);
 	const actionOptions = listActionOptions(name, hasPermission);

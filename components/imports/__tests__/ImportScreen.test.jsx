@@ -123,7 +123,7 @@ it('offers a Schedule Editor no new member', async () => {
 });
 
 it('sends the member chosen for a day with two names', async () => {
-	const slot = { positionId: 'primary', date: '2026-11-03' };
+	const slot = { positionId: '00000000-0000-4000-8000-000000000001', date: '2026-11-03' };
 	const duplicates = [{ ...slot, memberIds: ['ben', 'carmen'], chosenMemberId: null }];
 	const api = await chooseFile(buildApi({ duplicates, duplicateCount: 1 }));
 

@@ -113,7 +113,7 @@ def _list_entries(row: Row, columns: TableColumns) -> Iterator[tuple[str | None,
     for index, cell in row.cells.items():
         if index in columns.positions:
             position_name = ": ".join(filter(None, [task, columns.positions[index]])) or None
-            for name in list_names(cell):
+            for name in cell.splitlines() if columns.is_export else list_names(cell):
                 yield position_name, f"{first_name} {name}".strip()
 
 
@@ -121,7 +121,7 @@ def _require_same_day(
     row: Row, day: date, contents: ColumnContents, columns: TableColumns, order: DateOrder
 ) -> None:
     """A second date may end a range, and no file says whether that last day is included."""
-    for index in contents.weekdays:
+    for index in contents.weekdays.difference(columns.positions):
         require_weekday(row, day, parse_weekday(row.get_cell(index)))
     for index in columns.date_indexes & row.cells.keys():
         if parse_date(row, row.cells[index], order) != day:

@@ -41,8 +41,10 @@ class TableColumns:
     # The position name of each column of names.
     positions: dict[int, str | None]
     date_indexes: set[int]
-    task_index: int | None
-    first_name_index: int | None
+    task_index: int | None = None
+    first_name_index: int | None = None
+    # In an export each cell is a display name, even one that reads `007` or `Open`.
+    is_export: bool = False
 
 
 def normalize_heading(text: str) -> str:
@@ -75,7 +77,7 @@ def classify_columns(header: Row | None, contents: ColumnContents) -> TableColum
     )
     headings = {index: normalize_heading(text) for index, text in labels.items()}
     if list(headings.values())[: len(EXPORT_HEADINGS)] == EXPORT_HEADINGS:
-        headings = dict(list(headings.items())[: len(EXPORT_HEADINGS)])
+        return _classify_export_columns(labels)
 
     def find_indexes(pattern: re.Pattern[str]) -> set[int]:
         return {index for index, heading in headings.items() if pattern.fullmatch(heading)}
@@ -103,6 +105,12 @@ def classify_columns(header: Row | None, contents: ColumnContents) -> TableColum
         positions[min(labeled_indexes)] = None
     date_indexes = contents.dates - find_indexes(ANNOTATION_HEADING_PATTERN)
     return TableColumns(positions, date_indexes, task_index, first_name_index)
+
+
+def _classify_export_columns(labels: dict[int, str]) -> TableColumns:
+    indexes = list(labels)[len(EXPORT_HEADINGS) :]
+    positions = {index: labels[index] if len(indexes) > 1 else None for index in indexes}
+    return TableColumns(positions, date_indexes=set(), is_export=True)
 
 
 def _is_whole_date(text: str) -> bool:
