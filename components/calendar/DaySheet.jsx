@@ -21,7 +21,7 @@ import { joinParts } from '@/lib/text';
 import CandidateList from './CandidateList';
 import WeekendBlockSwitch from './WeekendBlockSwitch';
 
-function DayEditor({ day, onClose, ...sheetProps }) {
+function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
 	const { date, assignments } = day;
 	const { groupId, positionsById } = useCurrentGroup();
 	const queryClient = useQueryClient();
@@ -33,6 +33,7 @@ function DayEditor({ day, onClose, ...sheetProps }) {
 	// The unsaved member id of each position that the editor has touched; null leaves it open.
 	const [choices, setChoices] = useState({});
 	const query = useCandidates({ positionId, date, includesWeekendBlock });
+	const positionName = assignments.length > 1 && positionsById[positionId]?.name;
 	const isOverwritten = update.error?.code === 'later_save_won';
 
 	function handleSaveError(error) {
@@ -60,7 +61,14 @@ function DayEditor({ day, onClose, ...sheetProps }) {
 		/>
 	);
 	return (
-		<Sheet isFullHeight action={saveButton} query={query} onClose={onClose} {...sheetProps}>
+		<Sheet
+			subtitle={joinParts(positionName, subtitle)}
+			isFullHeight
+			action={saveButton}
+			query={query}
+			onClose={onClose}
+			{...sheetProps}
+		>
 			<View className="gap-1 px-4">
 				{update.isError && !isOverwritten && (
 					<Callout variant="error" message={formatApiError(update.error)} />
