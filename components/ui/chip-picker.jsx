@@ -1,13 +1,28 @@
+import { useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { mergeClassNames } from '@/lib/classNames';
 
 import { Text } from './text';
 
+// Keeps part of the previous chip in view beside the initially selected one.
+const SCROLL_MARGIN = 120;
+
 /** A single choice among `options` (`{ value, label }`) that scrolls sideways if they do not fit. */
 export function ChipPicker({ label, options, value, onChange }) {
+	const scrollViewRef = useRef(null);
+
+	function scrollToChip({ nativeEvent: { layout } }) {
+		scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x - SCROLL_MARGIN), animated: false });
+	}
+
 	return (
-		<ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 shrink-0 grow-0">
+		<ScrollView
+			ref={scrollViewRef}
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			className="-mx-4 shrink-0 grow-0"
+		>
 			<View role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
 				{options.map((option) => {
 					const isSelected = option.value === value;
@@ -17,6 +32,7 @@ export function ChipPicker({ label, options, value, onChange }) {
 							role="radio"
 							aria-checked={isSelected}
 							className="min-h-11 justify-center active:opacity-60"
+							onLayout={isSelected ? scrollToChip : undefined}
 							onPress={() => onChange(option.value)}
 						>
 							<View
