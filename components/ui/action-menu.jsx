@@ -56,7 +56,7 @@ export function ActionMenu({ title, actions, onClose }) {
 									{title}
 								</Text>
 							</AlertDialog.Title>
-							<ScrollView style={{ flexGrow: 0, maxHeight }}>
+							<ScrollView style={{ maxHeight }}>
 								<RowGroup>{actions.map(renderAction)}</RowGroup>
 							</ScrollView>
 							<Button label="Cancel" variant="secondary" onPress={() => onClose()} />

@@ -45,11 +45,7 @@ export function ConfirmationAlert({
 							<AlertDialog.Title asChild>
 								<Text variant="header">{title}</Text>
 							</AlertDialog.Title>
-							<ScrollView
-								tabIndex={0}
-								className="max-h-72 grow-0"
-								contentContainerClassName="gap-3"
-							>
+							<ScrollView tabIndex={0} className="max-h-72" contentContainerClassName="gap-3">
 								<AlertDialog.Description asChild>
 									<Text variant="description">{message}</Text>
 								</AlertDialog.Description>

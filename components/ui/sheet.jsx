@@ -10,8 +10,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_SIZED_CHILDREN } from '@/constants/layout';
-
 import { IconButton } from './icon-button';
 import { ModalWindow } from './overlay-root';
 import { SyncBanner } from './sync-banner';
@@ -88,10 +86,7 @@ export function Sheet({
 				behavior="padding"
 				// The keyboard may cover the padding for the home indicator.
 				keyboardVerticalOffset={-insets.bottom}
-				style={[
-					{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 10 },
-					!isFullHeight && CONTENT_SIZED_CHILDREN,
-				]}
+				style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 10 }}
 			>
 				<Pressable
 					accessible={false}
