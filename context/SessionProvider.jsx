@@ -24,12 +24,17 @@ async function restoreSession(secretStore, queryClient) {
 	}
 }
 
+async function eraseUserData(queryClient, fileService) {
+	await eraseQueryCache(queryClient);
+	fileService.eraseFiles();
+}
+
 /** Renders its children once the stored session, choices and offline cache are restored. */
 export default function SessionProvider({ children }) {
-	const { apiUrl, httpAdapter, secretStore } = useServices();
+	const { apiUrl, fileService, httpAdapter, secretStore } = useServices();
 	const { userId } = useSession();
 	const [queryClient] = useState(createQueryClient);
-	const [isRestored, setIsRestored] = useState(false);
+	const [fileService, isRestored, setIsRestored] = useState(false);
 
 	useEffect(() => {
 		configureApiClient({
@@ -48,7 +53,7 @@ export default function SessionProvider({ children }) {
 			return persistQueryCache(queryClient, userId);
 		}
 		if (isRestored) {
-			eraseQueryCache(queryClient);
+			eraseUserData(queryClient, fileService).catch(console.error);
 		}
 	}, [isRestored, queryClient, userId]);
 

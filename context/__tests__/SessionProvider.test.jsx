@@ -12,10 +12,12 @@ import { endSession, startSession } from '@/state/session';
 const WRITE_DELAY_MS = 3000;
 
 let api;
+let fileService;
 
 beforeEach(async () => {
 	api = createCalendarApi().setResponse('GET', GROUP_PATH, buildGroup());
-	await renderApp({ api, url: '/more' });
+	fileService = { eraseFiles: jest.fn() };
+	await renderApp({ api, services: { fileService }, url: '/more' });
 	await screen.findByText('Cardiology');
 	await advanceTime(WRITE_DELAY_MS);
 });
@@ -40,6 +42,13 @@ it('leaves no token or group data in storage after sign-out', async () => {
 	await advanceTime(WRITE_DELAY_MS);
 
 	expect(await readStorage()).not.toMatch(/test-token|cardiology|amara/i);
+});
+
+it('erases the shared files at sign-out', async () => {
+	await signOut();
+	await advanceTime(0);
+
+	expect(fileService.eraseFiles).toHaveBeenCalledTimes(1);
 });
 
 it('discards message drafts at sign-out', async () => {

@@ -43,6 +43,7 @@ async function renderRoutes(
 		apiUrl: 'https://evencall.test',
 		httpAdapter: api.handleRequest,
 		createWebSocket: (socketUrl) => new FakeWebSocket(socketUrl),
+		fileService: { eraseFiles: jest.fn() },
 		pushService: new FakePushService(),
 		secretStore: AsyncStorage,
 		...services,
