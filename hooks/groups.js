@@ -64,5 +64,3 @@ export function openGroup(groupId, href = '/') {
 	// Opaque, so that a request equal to the pending one still notifies.
 	groupDestination$.set(opaqueObject({ groupId, href }));
 }
-
-export const dismissToGroup = openGroup;
