@@ -8,7 +8,7 @@ from tests.support.exports import (
 )
 from tests.support.factories import GroupFixture
 from tests.support.members import remove_member
-from tests.support.schedules import send_month_action
+from tests.support.schedules import assign_owner, send_month_action
 from tests.support.swaps import add_swap_client
 
 
@@ -20,10 +20,6 @@ def own_url(owner):
 @pytest.fixture
 def group_url(owner, group):
     return create_feed_url(owner, group)
-
-
-def assign_owner(group, *dates):
-    group.assign_days(dict.fromkeys(dates, group.owner_member_id))
 
 
 def test_own_feed_has_only_own_calls_of_every_group(client, owner, group, own_url):
