@@ -15,11 +15,6 @@ from tests.support.imports import (
 ROWS = [("2026-11-30", "Okafor"), ("2026-12-01", "Okafor")]
 
 
-@pytest.fixture
-def ben_id(group):
-    return group.add_member("Ben Lindqvist")
-
-
 @pytest.mark.parametrize("sample_name", VALID_SAMPLE_NAMES)
 def test_sample_imports_without_choices(group, sample_name):
     rows = EXPECTED_BY_SAMPLE["list.csv"]

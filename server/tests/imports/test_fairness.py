@@ -8,10 +8,7 @@ from evencall.domain.dates import get_month_range
 from tests.support.autofill import get_previewed_assignees, preview_autofill
 from tests.support.imports import apply_import, upload_rows
 
-
-@pytest.fixture(autouse=True)
-def ben_id(group):
-    return group.add_member("Ben Lindqvist")
+pytestmark = pytest.mark.usefixtures("ben_id")
 
 
 def import_months(group, names_by_month, **choices):

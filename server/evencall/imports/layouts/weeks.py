@@ -61,6 +61,7 @@ class WeekSplitter:
         self.weeks: list[Week] = []
         self._order = order
         self._days: list[DayColumns] = []
+        self._is_in_week = False
         self._start_month(month_start)
 
     def add_row(self, row: Row, next_row: Row | None) -> None:
