@@ -34,7 +34,7 @@ export default function SessionProvider({ children }) {
 	const { apiUrl, fileService, httpAdapter, secretStore } = useServices();
 	const { userId } = useSession();
 	const [queryClient] = useState(createQueryClient);
-	const [fileService, isRestored, setIsRestored] = useState(false);
+	const [isRestored, setIsRestored] = useState(false);
 
 	useEffect(() => {
 		configureApiClient({
@@ -55,7 +55,7 @@ export default function SessionProvider({ children }) {
 		if (isRestored) {
 			eraseUserData(queryClient, fileService).catch(console.error);
 		}
-	}, [isRestored, queryClient, userId]);
+	}, [fileService, isRestored, queryClient, userId]);
 
 	useConnectivityMonitor(apiUrl);
 
