@@ -8,6 +8,7 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { sortMembersByName } from '@/lib/memberOrder';
 import { formatCallDates } from '@/lib/swaps';
 import { formatCount } from '@/lib/text';
 
@@ -16,17 +17,23 @@ import ColleagueRow from './ColleagueRow';
 const STATUS_TITLES = { available: 'Available', on_call: 'On call', out: 'Out' };
 const ELIGIBILITY_NOTE = 'Only colleagues who have signed in and take this call can be asked.';
 
-function buildSections(colleagues) {
+function buildSections(colleagues, getMember) {
+	const sortedColleagues = sortMembersByName(
+		colleagues.map((colleague) => ({
+			...colleague,
+			displayName: getMember(colleague.memberId).displayName,
+		})),
+	);
 	return Object.entries(STATUS_TITLES).map(([key, title]) => ({
 		key,
 		title,
-		data: colleagues.filter(({ status }) => status === key),
+		data: sortedColleagues.filter(({ status }) => status === key),
 	}));
 }
 
 /** `onSelect` receives a member id, or null for an offer. `children` appear above the list. */
 export default function RecipientStep({ choice: { call, colleagues }, onSelect, children }) {
-	const { activeMembers } = useCurrentGroup();
+	const { activeMembers, getMember } = useCurrentGroup();
 	const offerRecipientCount = colleagues.filter((colleague) => colleague.receivesOffer).length;
 	const hasColleagues = colleagues.length > 0;
 	const hasUnlistedMembers = hasColleagues && colleagues.length < activeMembers.length - 1;
@@ -51,7 +58,7 @@ export default function RecipientStep({ choice: { call, colleagues }, onSelect, 
 	);
 	return (
 		<CardList
-			sections={buildSections(colleagues)}
+			sections={buildSections(colleagues, getMember)}
 			keyExtractor={(colleague) => colleague.memberId}
 			renderRow={(colleague) => (
 				<ColleagueRow

@@ -40,7 +40,9 @@ test('public page with one position', async ({ page }) => {
 });
 
 for (const positionCount of [1, 2, 3, 6]) {
-	test(`public page with a 60-character name and ${positionCount} positions`, async ({ page }) => {
+	test(`public page with a 60-character name and positionCount=${positionCount}`, async ({
+		page,
+	}) => {
 		const group = await createScheduledGroup(
 			[LONG_NAME, ...PRACTICE_NAMES],
 			POSITION_NAMES.slice(0, positionCount - 1),
