@@ -76,7 +76,7 @@ def _list_candidate_ids(inputs: AutofillInputs, position: Position, dates: DateR
     return [
         member_id
         for member_id, availability in inputs.snapshot.availability_by_member.items()
-        if availability.removal_date is None
+        if not availability.is_removed
         and position.id in availability.position_ids
         and has_call_share(availability, dates)
     ]

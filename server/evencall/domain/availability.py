@@ -40,7 +40,11 @@ class Availability:
     # One date for each of those shifts: the date that it overlaps most.
     external_call_dates: set[date] = field(default_factory=set)
     # For a removed member, the first date whose shift had not ended at the removal.
-    removal_date: date | None = None
+    removal_date: date = date.max
+
+    @property
+    def is_removed(self) -> bool:
+        return self.removal_date < date.max
 
     def find_time_off(self, day: date) -> TimeOffPeriod | None:
         for period in self.time_off:
@@ -56,7 +60,7 @@ class Availability:
         return {day for dates in absences for day in dates.compute_overlap(date_range)}
 
     def is_removed_on(self, day: date) -> bool:
-        return self.removal_date is not None and day >= self.removal_date
+        return day >= self.removal_date
 
     def is_time_off_eve(self, day: date) -> bool:
         """The shift of such a day runs into the first morning on which the member is out."""

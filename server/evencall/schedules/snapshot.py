@@ -55,11 +55,10 @@ def _build_availabilities(group: Group, rows: SnapshotRows) -> dict[str, Availab
     time_off = group_time_off_periods(rows.time_off)
     availabilities = {}
     for member_id, removed_at in rows.members:
-        removal_date = group.compute_shift_date(removed_at) if removed_at else None
         availabilities[member_id] = Availability(
             call_shares=call_shares[member_id],
             time_off=time_off[member_id],
-            removal_date=removal_date,
+            removal_date=group.compute_removal_date(removed_at),
         )
     for member_id, position_id in rows.eligibilities:
         availabilities[member_id].position_ids.add(position_id)
