@@ -10,10 +10,11 @@ from evencall.domain.dates import ONE_DAY, format_month
 from evencall.domain.slots import Slot
 from evencall.errors import ConflictError
 from evencall.events.schemas import EventType
-from evencall.invites.revocation import revoke_invites_for_member
+from evencall.invites.revocation import revoke_invites_for_member, revoke_invites_where
 from evencall.members.actions import MemberAction, authorize_action
 from evencall.members.queries import list_member_ids_with_permission
 from evencall.models.history import ChangeKind
+from evencall.models.invite import Invite
 from evencall.models.member import CallShare, Member
 from evencall.models.notice import NoticeKind
 from evencall.models.schedule import Assignment
@@ -66,7 +67,10 @@ def preview_removal(context: MemberContext, member_id: str) -> RemovalImpact:
 
 
 def remove_member(context: MemberContext, member_id: str) -> None:
-    end_membership(context, authorize_action(context, member_id, MemberAction.REMOVE))
+    member = authorize_action(context, member_id, MemberAction.REMOVE)
+    # The member could otherwise return through an invite to a second address of their own.
+    revoke_invites_where(context, Invite.inviter_member_id == member.id)
+    end_membership(context, member)
 
 
 def leave_group(context: MemberContext) -> None:

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.concurrency import run_concurrently
-from tests.support.invites import send_invite_email
+from tests.support.invites import list_invites, send_invite_email
 from tests.support.members import fetch_members, remove_member
 from tests.support.notices import list_pending_notices, register_device
 from tests.support.sockets import open_event_socket, receive_events
@@ -149,6 +149,15 @@ def test_removal_revokes_invite_that_names_member(client, group, mailer):
     remove_member(group, member_id)
 
     assert "This invite was revoked" in client.get(f"/invites/{token}").text
+
+
+def test_removal_revokes_invites_that_member_sent(group):
+    manager = group.add_signed_in_member("member_manager")
+    manager.user.fetch_json("POST", f"{group.path}/invites", {"emails": ["x@example.org"]})
+
+    remove_member(group, manager.id)
+
+    assert list_invites(group) == []
 
 
 @pytest.mark.parametrize("repetition", range(5))
