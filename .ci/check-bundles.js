@@ -10,10 +10,14 @@ for (const platform of ['ios', 'android']) {
 	const bundlePath = `dist/${fileMetadata[platform].bundle}`;
 	const byteCount = statSync(bundlePath).size;
 	const sources = readJson(`${bundlePath}.map`).sources;
-	const devSources = sources.filter((path) => /(^|\/)dev\//.test(path) && !path.includes('node_modules'));
+	const devSources = sources.filter(
+		(path) => /(^|\/)dev\//.test(path) && !path.includes('node_modules'),
+	);
 	console.log(`${platform}: ${byteCount} bytes, ${sources.length} modules`);
 	if (byteCount > MAX_BUNDLE_BYTES) {
-		throw new Error(`${platform} bundle has ${byteCount} bytes; expected at most ${MAX_BUNDLE_BYTES}`);
+		throw new Error(
+			`${platform} bundle has ${byteCount} bytes; expected at most ${MAX_BUNDLE_BYTES}`,
+		);
 	}
 	if (devSources.length > 0) {
 		throw new Error(`${platform} bundle contains development modules: ${devSources.join(', ')}`);

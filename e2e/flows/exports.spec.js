@@ -1,4 +1,3 @@
-
 import { expect } from '@playwright/test';
 import ICAL from 'ical.js';
 import { readFile } from 'node:fs/promises';
