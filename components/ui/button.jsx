@@ -1,9 +1,8 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { usePalette } from '@/context/PaletteProvider';
-import { useIsOnline } from '@/hooks/connectivity';
-import { mergeClassNames } from '@/lib/classNames';
 
+import { ButtonBase } from './button-base';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -16,33 +15,21 @@ const VARIANTS = {
 	destructive: { surfaceClass: 'min-h-11', color: 'destructive' },
 };
 
-/** `requiresNetwork` disables the button while offline. */
 export function Button({
 	label,
 	icon,
 	variant = 'primary',
-	disabled = false,
 	isLoading = false,
-	requiresNetwork = false,
 	className,
 	...props
 }) {
 	const palette = usePalette();
-	const isOnline = useIsOnline();
 	const { surfaceClass, color } = VARIANTS[variant];
-	const isUnavailable = disabled || (requiresNetwork && !isOnline);
 	return (
-		<Pressable
-			role="button"
-			aria-label={label}
-			aria-busy={isLoading}
-			disabled={isUnavailable || isLoading}
-			className={mergeClassNames(
-				'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-3 py-1 active:opacity-70',
-				surfaceClass,
-				isUnavailable && 'opacity-40',
-				className,
-			)}
+		<ButtonBase
+			label={label}
+			isLoading={isLoading}
+			className={['min-h-12 flex-row gap-2 rounded-xl px-3 py-1', surfaceClass, className]}
 			{...props}
 		>
 			{isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
@@ -50,6 +37,6 @@ export function Button({
 			<Text className="shrink text-center font-semibold text-md" style={{ color: palette[color] }}>
 				{label}
 			</Text>
-		</Pressable>
+		</ButtonBase>
 	);
 }

@@ -1,9 +1,9 @@
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { usePalette } from '@/context/PaletteProvider';
-import { useIsOnline } from '@/hooks/connectivity';
 import { mergeClassNames } from '@/lib/classNames';
 
+import { ButtonBase } from './button-base';
 import { Icon } from './icon';
 
 /** A 44-point touch target. `circleClassName` draws a circle behind the icon. */
@@ -13,28 +13,13 @@ export function IconButton({
 	color = 'tint',
 	size = 22,
 	circleClassName,
-	disabled = false,
 	isLoading = false,
-	requiresNetwork = false,
 	className,
 	...props
 }) {
 	const palette = usePalette();
-	const isOnline = useIsOnline();
-	const isUnavailable = disabled || (requiresNetwork && !isOnline);
 	return (
-		<Pressable
-			role="button"
-			aria-label={label}
-			aria-busy={isLoading}
-			disabled={isUnavailable || isLoading}
-			className={mergeClassNames(
-				'h-11 w-11 items-center justify-center active:opacity-60',
-				isUnavailable && 'opacity-40',
-				className,
-			)}
-			{...props}
-		>
+		<ButtonBase label={label} isLoading={isLoading} className={['h-11 w-11', className]} {...props}>
 			<View
 				className={mergeClassNames(
 					'h-[34px] w-[34px] items-center justify-center rounded-full',
@@ -47,6 +32,6 @@ export function IconButton({
 					<Icon as={icon} color={color} size={size} strokeWidth={2} />
 				)}
 			</View>
-		</Pressable>
+		</ButtonBase>
 	);
 }
