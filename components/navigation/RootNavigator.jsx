@@ -1,6 +1,7 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useFormerGroupEviction } from '@/hooks/groupEviction';
 import { useDismissalToTabs } from '@/hooks/groupNavigation';
 import { usePendingInviteRedirect } from '@/hooks/invites';
 import { useLiveUpdates } from '@/hooks/liveUpdates';
@@ -9,6 +10,7 @@ import { useSession } from '@/hooks/session';
 
 function SignedInEffects() {
 	useDismissalToTabs();
+	useFormerGroupEviction();
 	useLiveUpdates();
 	useNoticeDelivery();
 	usePendingInviteRedirect();
