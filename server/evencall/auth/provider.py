@@ -1,14 +1,19 @@
 """HTTP calls to Microsoft Entra ID: discovery, the code exchange and signing keys."""
 
+import warnings
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cached_property
 from typing import Any
 
 import httpx
-from authlib.integrations.httpx_client import OAuth2Client
+from authlib.deprecate import AuthlibDeprecationWarning
 
 from evencall.settings import Settings
+
+# Authlib 1.8 supports HTTPX, and warns on import that it prefers httpx2.
+with warnings.catch_warnings(action="ignore", category=AuthlibDeprecationWarning):
+    from authlib.integrations.httpx_client import OAuth2Client
 
 SCOPE = "openid profile email"
 CALLBACK_PATH = "/auth/microsoft/callback"
