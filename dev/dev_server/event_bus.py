@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 
 from evencall.events.schemas import Event
 
@@ -12,9 +12,10 @@ class InProcessEventBus:
         for queue, loop in list(self._loop_by_queue.items()):
             loop.call_soon_threadsafe(queue.put_nowait, event)
 
-    async def subscribe_to_events(self) -> AsyncIterator[Event]:
+    async def subscribe_to_events(self, on_subscribed: Callable[[], None]) -> AsyncIterator[Event]:
         queue: asyncio.Queue[Event] = asyncio.Queue()
         self._loop_by_queue[queue] = asyncio.get_running_loop()
+        on_subscribed()
         try:
             while True:
                 yield await queue.get()

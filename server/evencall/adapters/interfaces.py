@@ -28,7 +28,8 @@ class EventBus(Protocol):
     def publish_event(self, event: Event) -> None:
         """Send `event` to the subscribers in every process. Callable from any thread."""
 
-    def subscribe_to_events(self) -> AsyncIterator[Event]: ...
+    def subscribe_to_events(self, on_subscribed: Callable[[], None]) -> AsyncIterator[Event]:
+        """Call `on_subscribed` once the subscription is confirmed, then yield each event."""
 
 
 class MailDeliveryError(Exception):

@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from typing import Any
 
 import redis
@@ -42,7 +42,7 @@ class RedisEventBus:
             self._has_lost_event = True
             raise
 
-    async def subscribe_to_events(self) -> AsyncIterator[Event]:
+    async def subscribe_to_events(self, on_subscribed: Callable[[], None]) -> AsyncIterator[Event]:
         """Raise when the connection or an event is lost, so that clients know to refetch."""
         client = redis.asyncio.Redis.from_url(
             self._redis_url,
@@ -58,6 +58,8 @@ class RedisEventBus:
                     self._has_lost_event = False
                 if message["data"] == EVENT_LOST_MESSAGE:
                     raise EventLostError(f"a process failed to publish to channel={self._channel}")
+                if message["type"] == "subscribe":
+                    on_subscribed()
                 if message["type"] == "message":
                     yield Event.model_validate_json(message["data"])
 

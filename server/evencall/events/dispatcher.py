@@ -61,11 +61,14 @@ class EventDispatcher:
             tasks.create_task(self._receive_events())
             tasks.create_task(self._dispatch_events())
 
+    def _mark_subscribed(self) -> None:
+        self.is_subscribed = True
+
     async def _receive_events(self) -> None:
+        event_bus = self._runtime.adapters.event_bus
         while True:
-            self.is_subscribed = True
             try:
-                async for event in self._runtime.adapters.event_bus.subscribe_to_events():
+                async for event in event_bus.subscribe_to_events(self._mark_subscribed):
                     if self._connections_by_session:
                         self._events.put_nowait(event)
                 logger.warning("event bus subscription ended")

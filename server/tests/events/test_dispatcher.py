@@ -16,8 +16,8 @@ BUS_END = Event(type=EventType.GROUP_CHANGED, group_id=None)
 
 
 class InterruptibleEventBus(RecordingEventBus):
-    async def subscribe_to_events(self):
-        subscription = super().subscribe_to_events()
+    async def subscribe_to_events(self, on_subscribed):
+        subscription = super().subscribe_to_events(on_subscribed)
         try:
             async for event in subscription:
                 if event is BUS_FAILURE:

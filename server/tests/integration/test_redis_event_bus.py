@@ -25,7 +25,7 @@ def redis_process(tmp_path):
 
 
 async def consume_events(event_bus):
-    async for _ in event_bus.subscribe_to_events():
+    async for _ in event_bus.subscribe_to_events(on_subscribed=lambda: None):
         pass
 
 
