@@ -8,7 +8,7 @@ from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
-from evencall.adapters.clock import get_system_time
+from evencall.infrastructure.adapters.clock import get_system_time
 
 
 def create_loopback_tls_context(certificate_path: Path) -> ssl.SSLContext:

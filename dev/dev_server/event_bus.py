@@ -1,7 +1,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Callable
 
-from evencall.events.schemas import Event
+from evencall.infrastructure.events import Event
 
 
 class InProcessEventBus:

@@ -2,9 +2,9 @@
 
 from threading import Thread
 
-from evencall.adapters.interfaces import JobName
-from evencall.jobs import QUEUED_JOBS
-from evencall.runtime import Runtime
+from evencall.bootstrap.jobs import QUEUED_JOBS
+from evencall.infrastructure.job_names import JobName
+from evencall.infrastructure.runtime import Runtime
 
 
 class ThreadJobQueue:

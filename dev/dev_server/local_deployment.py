@@ -12,8 +12,8 @@ import evencall
 from dev_server.certificates import create_loopback_tls_context
 from dev_server.processes import ServiceProcess, find_free_port, wait_until
 from dev_server.smtp_capture import SmtpCapture
-from evencall.production import ProductionSettings, build_production_adapters
-from evencall.runtime import Runtime
+from evencall.bootstrap.production import ProductionSettings, build_production_adapters
+from evencall.infrastructure.runtime import Runtime
 
 # What a TLS-terminating proxy adds. Uvicorn trusts the header from loopback.
 PROXY_HEADERS = {"X-Forwarded-Proto": "https"}

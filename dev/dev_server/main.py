@@ -19,11 +19,11 @@ from dev_server.model_switch import SwitchableModelTransport
 from dev_server.push_service import FakePushService
 from dev_server.settings import IDENTITY_PATH, build_dev_settings
 from dev_server.smtp_capture import SmtpCapture
-from evencall.adapters.clock import get_system_time
-from evencall.adapters.interfaces import Adapters
-from evencall.adapters.smtp_mailer import SmtpMailer
-from evencall.application import create_app
-from evencall.jobs import schedule_jobs
+from evencall.bootstrap.application import create_app
+from evencall.bootstrap.jobs import schedule_jobs
+from evencall.infrastructure.adapters.clock import get_system_time
+from evencall.infrastructure.adapters.interfaces import Adapters
+from evencall.infrastructure.adapters.smtp_mailer import SmtpMailer
 
 SENDER = "Evencall <no-reply@evencall.example>"
 

@@ -3,7 +3,7 @@
 from fastapi.responses import HTMLResponse
 from jinja2 import ChoiceLoader, PackageLoader
 
-from evencall.pages import templates
+from evencall.infrastructure.pages import templates
 
 dev_templates = templates.overlay(
     loader=ChoiceLoader([PackageLoader("dev_server"), PackageLoader("evencall")])

@@ -8,9 +8,9 @@ from sqlalchemy.orm import Session
 from dev_server.database import drop_database, get_database_url, prepare_database
 from dev_server.seed import seed_database
 from dev_server.settings import build_dev_settings
-from evencall.adapters.clock import get_system_time
-from evencall.database import create_database_engine
-from evencall.runtime import Transaction
+from evencall.infrastructure.adapters.clock import get_system_time
+from evencall.infrastructure.database import create_database_engine
+from evencall.infrastructure.transaction import Transaction
 
 
 def main() -> None:

@@ -1,8 +1,8 @@
 from collections.abc import Sequence
 
-from evencall.notifications.schemas import PushMessage
-from evencall.notifications.stored_push_service import StoredPushService
-from evencall.runtime import Transaction
+from evencall.features.notifications.stored_push_service import StoredPushService
+from evencall.infrastructure.adapters.push_service import PushMessage
+from evencall.infrastructure.transaction import Transaction
 
 
 class FakePushService(StoredPushService):

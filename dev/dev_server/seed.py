@@ -10,26 +10,26 @@ from dev_server import accounts
 from dev_server.identity_provider import build_account_claims
 from dev_server.seed_messages import seed_messages
 from dev_server.seed_requests import seed_swap_offer, seed_time_off_request
-from evencall.auth.id_tokens import Identity
-from evencall.auth.service import upsert_user
-from evencall.contexts import MemberContext, UserContext
+from evencall.core.contexts import MemberContext, UserContext
+from evencall.core.group.positions import list_positions
+from evencall.core.roster.creation import create_member
+from evencall.core.schedule.snapshot import load_snapshot
+from evencall.core.schedule.writer import write_assignments
 from evencall.domain.availability import TimeOffType
 from evencall.domain.dates import ONE_DAY, DateRange, format_month
+from evencall.domain.permissions import Role
 from evencall.domain.slots import AssignmentUpdates, Slot
-from evencall.groups.schemas import CreateGroupInput
-from evencall.groups.service import create_group
-from evencall.members.creation import create_member
+from evencall.features.auth.id_tokens import Identity
+from evencall.features.auth.service import upsert_user
+from evencall.features.groups.schemas import CreateGroupInput
+from evencall.features.groups.service import create_group
+from evencall.features.tallies.prior_holidays import set_prior_holiday_year
+from evencall.infrastructure.transaction import Transaction
 from evencall.models.history import ChangeKind
 from evencall.models.member import Member
 from evencall.models.schedule import MonthSchedule, MonthStatus
 from evencall.models.time_off import ApprovalStatus, TimeOff
 from evencall.models.user import User
-from evencall.permissions import Role
-from evencall.positions.queries import list_positions
-from evencall.runtime import Transaction
-from evencall.schedules.snapshot import load_snapshot
-from evencall.schedules.writer import write_assignments
-from evencall.tallies.prior_holidays import set_prior_holiday_year
 
 TIME_OFF_INTERVAL_DAYS = 12
 TIME_OFF_DURATION_DAYS = 4

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import uuid4
 
-from evencall.contexts import GroupContext
+from evencall.core.contexts import GroupContext
 from evencall.models.member import Member
 from evencall.models.message import Message
 

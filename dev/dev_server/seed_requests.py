@@ -2,18 +2,18 @@
 
 from dateutil.relativedelta import relativedelta
 
-from evencall.contexts import MemberContext
+from evencall.core.contexts import MemberContext
+from evencall.core.group.positions import list_positions
+from evencall.core.schedule.snapshot import load_snapshot
+from evencall.core.schedule.writer import write_assignments
 from evencall.domain.availability import TimeOffType
 from evencall.domain.dates import ONE_DAY, DateRange
 from evencall.domain.slots import Slot
+from evencall.features.swaps.creation import create_swap
+from evencall.features.swaps.schemas import SwapCallInput, SwapInput
+from evencall.features.time_off.schemas import CreateTimeOffInput
+from evencall.features.time_off.service import create_time_off
 from evencall.models.history import ChangeKind
-from evencall.positions.queries import list_positions
-from evencall.schedules.snapshot import load_snapshot
-from evencall.schedules.writer import write_assignments
-from evencall.swaps.creation import create_swap
-from evencall.swaps.schemas import SwapCallInput, SwapInput
-from evencall.time_off.schemas import CreateTimeOffInput
-from evencall.time_off.service import create_time_off
 
 
 def seed_time_off_request(context: MemberContext) -> None:

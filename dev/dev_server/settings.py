@@ -2,7 +2,7 @@
 
 from base64 import urlsafe_b64encode
 
-from evencall.settings import Settings
+from evencall.infrastructure.settings import Settings
 
 CLIENT_ID = "evencall-development"
 CLIENT_SECRET = "development-client-secret"

@@ -4,10 +4,10 @@ from typing import Any
 
 from sqlalchemy import Column, Engine, and_, bindparam, select, tuple_
 
-from evencall.database import create_database_engine
-from evencall.encryption import EncryptedText
+from evencall.bootstrap.production import load_production_settings
+from evencall.infrastructure.database import create_database_engine
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.metadata import load_metadata
-from evencall.production import load_production_settings
 
 BATCH_ROW_COUNT = 500
 

@@ -2,10 +2,10 @@
 
 import gc
 
-from evencall.application import create_app
-from evencall.log_redaction import configure_logging
-from evencall.middleware import RequireHttpsMiddleware
-from evencall.production import build_production_adapters, load_production_settings
+from evencall.bootstrap.application import create_app
+from evencall.bootstrap.production import build_production_adapters, load_production_settings
+from evencall.infrastructure.log_redaction import configure_logging
+from evencall.infrastructure.middleware import RequireHttpsMiddleware
 
 configure_logging()
 settings = load_production_settings()

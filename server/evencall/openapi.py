@@ -2,7 +2,7 @@
 
 import json
 
-from evencall.application import declare_api
+from evencall.bootstrap.application import declare_api
 
 if __name__ == "__main__":
     print(json.dumps(declare_api().openapi(), indent=2))

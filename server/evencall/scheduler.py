@@ -2,10 +2,10 @@
 
 from apscheduler.schedulers.blocking import BlockingScheduler
 
-from evencall.jobs import schedule_jobs
-from evencall.log_redaction import configure_logging
-from evencall.production import build_production_adapters, load_production_settings
-from evencall.runtime import Runtime
+from evencall.bootstrap.jobs import schedule_jobs
+from evencall.bootstrap.production import build_production_adapters, load_production_settings
+from evencall.infrastructure.log_redaction import configure_logging
+from evencall.infrastructure.runtime import Runtime
 
 
 def main() -> None:

@@ -4,12 +4,12 @@ from functools import cache
 
 from celery.signals import setup_logging
 
-from evencall.adapters.celery_job_queue import TASK_NAME, create_celery_app
-from evencall.adapters.interfaces import JobName
-from evencall.jobs import QUEUED_JOBS
-from evencall.log_redaction import configure_logging
-from evencall.production import build_production_adapters, load_production_settings
-from evencall.runtime import Runtime
+from evencall.bootstrap.jobs import QUEUED_JOBS
+from evencall.bootstrap.production import build_production_adapters, load_production_settings
+from evencall.infrastructure.adapters.celery_job_queue import TASK_NAME, create_celery_app
+from evencall.infrastructure.job_names import JobName
+from evencall.infrastructure.log_redaction import configure_logging
+from evencall.infrastructure.runtime import Runtime
 
 settings = load_production_settings()
 

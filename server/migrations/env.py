@@ -6,8 +6,8 @@ from typing import Literal
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-from evencall.database import parse_database_url
-from evencall.encryption import EncryptedText
+from evencall.infrastructure.database import parse_database_url
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.metadata import load_metadata
 
 

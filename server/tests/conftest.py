@@ -15,8 +15,8 @@ from dev_server.identity_routes import create_identity_app
 from dev_server.model_switch import SwitchableModelTransport
 from dev_server.push_service import FakePushService
 from dev_server.settings import IDENTITY_PATH, build_dev_settings
-from evencall.adapters.interfaces import Adapters
-from evencall.application import create_app
+from evencall.bootstrap.application import create_app
+from evencall.infrastructure.adapters.interfaces import Adapters
 from evencall.model_service.main import app as model_app
 from evencall.models.metadata import load_metadata
 from tests.support import fakes

@@ -1,7 +1,7 @@
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evencall.encryption import EncryptedText
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import Entity, define_reference
 
 

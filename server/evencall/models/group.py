@@ -10,7 +10,7 @@ from evencall.domain import shifts
 from evencall.domain.dates import DateRange
 from evencall.domain.holidays import HolidayDefinition, HolidayOccurrence, list_holiday_occurrences
 from evencall.domain.rules import CallRules, WeekendBlock
-from evencall.encryption import EncryptedText, generate_token, hash_token
+from evencall.infrastructure.encryption import EncryptedText, generate_token, hash_token
 from evencall.models.base import Entity
 
 

@@ -4,9 +4,9 @@ from enum import StrEnum
 from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evencall.encryption import EncryptedText
+from evencall.domain.permissions import Role
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
-from evencall.permissions import Role
 
 
 class InviteStatus(StrEnum):

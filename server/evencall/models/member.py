@@ -11,9 +11,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evencall.encryption import EncryptedText
+from evencall.domain.permissions import Role
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
-from evencall.permissions import Role
 
 
 class Member(Entity):

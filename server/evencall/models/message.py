@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import BigInteger, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evencall.encryption import EncryptedText
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import (
     ID_TYPE,
     Base,

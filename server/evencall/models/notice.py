@@ -1,24 +1,10 @@
 from datetime import datetime
-from enum import StrEnum
 
 from sqlalchemy import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from evencall.domain.notices import NoticeKind
 from evencall.models.base import ID_TYPE, Entity, define_reference
-
-
-class NoticeKind(StrEnum):
-    MONTH_COMPLETED = "month_completed"
-    MONTH_UNLOCKED = "month_unlocked"
-    COVER_NEEDED = "cover_needed"
-    MESSAGE_CREATED = "message_created"
-    TIME_OFF_REQUESTED = "time_off_requested"
-    TIME_OFF_APPROVED = "time_off_approved"
-    TIME_OFF_DECLINED = "time_off_declined"
-    SWAP_REQUESTED = "swap_requested"
-    SWAP_AWAITING_APPROVAL = "swap_awaiting_approval"
-    SWAP_APPLIED = "swap_applied"
-    SWAP_CLOSED = "swap_closed"
 
 
 class Notice(Entity):

@@ -3,7 +3,7 @@ from datetime import date, datetime
 from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evencall.encryption import EncryptedText
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import ID_TYPE, Base, Entity, define_reference, require_same_group
 
 

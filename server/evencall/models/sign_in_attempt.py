@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evencall.encryption import EncryptedText
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import Entity, define_reference
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evencall.domain.availability import TimeOffType
-from evencall.encryption import EncryptedText
+from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.auth.id_tokens import PERSONAL_ACCOUNT_TENANT_ID
+from evencall.features.auth.id_tokens import PERSONAL_ACCOUNT_TENANT_ID
 from evencall.models.user import User
 
 

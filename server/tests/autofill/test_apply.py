@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from evencall.events.schemas import EventType
+from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeSet
 from evencall.models.schedule import Assignment
 from tests.support.autofill import (

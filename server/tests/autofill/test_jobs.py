@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.autofill.jobs import process_stale_runs, run_autofill
+from evencall.features.autofill.jobs import process_stale_runs, run_autofill
 from tests.support.autofill import apply_autofill, create_run, fetch_run, preview_autofill
 
 

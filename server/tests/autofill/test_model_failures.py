@@ -3,9 +3,9 @@ from threading import Event
 import httpx
 import pytest
 
-from evencall.autofill.solver import RunSolver
 from evencall.domain.autofill.contract import SolveRequest, build_response
 from evencall.domain.autofill.greedy import solve_greedy
+from evencall.features.autofill.solver import RunSolver
 from tests.support.autofill import find_longest_run, get_previewed_assignees, preview_autofill
 
 pytestmark = pytest.mark.usefixtures("member_ids")

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.events.schemas import Event, EventType
+from evencall.infrastructure.events import Event, EventType
 
 
 @pytest.fixture

@@ -4,9 +4,9 @@ from contextlib import ExitStack, asynccontextmanager
 import pytest
 from sqlalchemy import event as sqlalchemy_event
 
-from evencall.auth.login_sessions import decode_bearer_token
-from evencall.events.dispatcher import MAX_QUEUED_FRAME_COUNT, EventDispatcher
-from evencall.events.schemas import Event, EventType
+from evencall.core.accounts.login_sessions import decode_bearer_token
+from evencall.features.events.dispatcher import MAX_QUEUED_FRAME_COUNT, EventDispatcher
+from evencall.infrastructure.events import Event, EventType
 from tests.support.fakes import RecordingEventBus
 
 pytestmark = pytest.mark.anyio

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.events.recipients import list_recipient_session_ids
+from evencall.features.events.recipients import list_recipient_session_ids
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (90, 0)])

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from fastapi import WebSocket, status
 
-from evencall.events.routes import receive_bearer_token
+from evencall.features.events.routes import receive_bearer_token
 from tests.support.factories import UserClient
 from tests.support.sockets import open_event_socket, receive_events
 

@@ -2,8 +2,7 @@ import pytest
 from sqlalchemy import text
 
 from evencall.models.user import User
-from evencall.users.erasure import erase_account
-from evencall.users.service import DELETION_GRACE_PERIOD
+from evencall.workflows.account_erasure import DELETION_GRACE_PERIOD, erase_account
 from tests.support.exports import create_feed_url, list_event_dates
 from tests.support.factories import GroupFixture
 from tests.support.members import remove_member

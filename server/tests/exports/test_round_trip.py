@@ -4,7 +4,7 @@ from itertools import cycle
 import pytest
 
 from evencall.domain.dates import DateRange
-from evencall.imports.parser import parse_schedule_file
+from evencall.features.imports.parser import parse_schedule_file
 from tests.support.exports import fetch_export
 
 DATES = DateRange(date(2026, 12, 20), date(2027, 1, 10))

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.groups.service import MAX_OWNED_GROUP_COUNT
+from evencall.features.groups.service import MAX_OWNED_GROUP_COUNT
 from tests.support.concurrency import run_concurrently
 
 MINIMAL_BODY = {"name": "Cardiology", "timeZone": "America/Chicago"}

@@ -1,7 +1,7 @@
 import pytest
 
 from evencall.domain.holidays import resolve_holiday_date
-from evencall.groups.time_zones import TIME_ZONE_NAMES, format_time_zone
+from evencall.domain.time_zones import TIME_ZONE_NAMES, format_time_zone
 
 
 @pytest.fixture

@@ -1,9 +1,9 @@
 from datetime import date
 
+from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import get_month_range, get_year_range
 from evencall.domain.slots import Slot
 from evencall.models.history import ChangeKind
-from evencall.schedules.writer import write_assignments
 from tests.support.factories import GroupFixture
 from tests.support.history import list_change_sets, write_change_set
 

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from evencall.positions.queries import get_position
+from evencall.core.group.positions import get_position
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import GroupFixture
 from tests.support.history import list_change_sets, write_change_set

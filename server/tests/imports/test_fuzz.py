@@ -7,8 +7,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from evencall.imports.errors import ScheduleFileError
-from evencall.imports.parser import parse_schedule_file
+from evencall.features.imports.errors import ScheduleFileError
+from evencall.features.imports.parser import parse_schedule_file
 from tests.support.imports import VALID_SAMPLE_NAMES, build_csv, read_sample, rewrite_archive_entry
 
 # openpyxl warns about each damaged part that it skips.

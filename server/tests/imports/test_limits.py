@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.imports import limits
+from evencall.features.imports import limits
 from tests.support.imports import (
     build_workbook,
     capture_parse_error,

@@ -1,7 +1,7 @@
 import pytest
 
 from evencall.domain.person_names import format_person_name
-from evencall.imports.matching import NameIndex
+from evencall.features.imports.matching import NameIndex
 
 
 def match_name(name, member_names):

@@ -7,7 +7,7 @@ from datetime import datetime
 import pytest
 from openpyxl import load_workbook
 
-from evencall.imports.errors import ScheduleFileError
+from evencall.features.imports.errors import ScheduleFileError
 from tests.support.imports import (
     EXPECTED_BY_SAMPLE,
     VALID_SAMPLE_NAMES,

@@ -1,8 +1,8 @@
 from sqlalchemy import func, select
 
-from evencall.imports.jobs import delete_expired_uploads
+from evencall.features.imports.jobs import delete_expired_uploads
+from evencall.features.users.jobs import erase_due_accounts
 from evencall.models.schedule_import import ImportUpload
-from evencall.users.jobs import erase_due_accounts
 from tests.support.imports import apply_import, build_csv, read_sample, send_upload, upload_rows
 
 ROWS = [("2026-11-03", "Okafor")]

@@ -11,7 +11,7 @@ from dev_server.database import drop_database, get_database_url, prepare_databas
 from dev_server.local_deployment import PROXY_HEADERS, LocalDeployment
 from dev_server.processes import wait_until
 from dev_server.seed import create_user
-from evencall.auth.login_sessions import issue_bearer_token
+from evencall.core.accounts.login_sessions import issue_bearer_token
 
 pytestmark = [
     pytest.mark.skipif("REDIS_URL" not in os.environ, reason="REDIS_URL is not set"),

@@ -7,8 +7,8 @@ import redis
 
 from dev_server.processes import wait_until
 from dev_server.temporary_servers import create_redis_process
-from evencall.adapters.redis_event_bus import EventLostError, RedisEventBus
-from evencall.events.schemas import Event, EventType
+from evencall.infrastructure.adapters.redis_event_bus import EventLostError, RedisEventBus
+from evencall.infrastructure.events import Event, EventType
 
 pytestmark = pytest.mark.skipif(not shutil.which("redis-server"), reason="Redis is not installed")
 

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import text, update
 
-from evencall.invites.jobs import process_stale_invites, send_invite
+from evencall.features.invites.jobs import process_stale_invites, send_invite
 from evencall.models.invite import Invite
 from tests.support.factories import GroupFixture
 from tests.support.invites import list_invites, read_invite_token, send_invite_email

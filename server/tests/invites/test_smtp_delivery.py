@@ -3,7 +3,7 @@ import socket
 import pytest
 
 from dev_server.smtp_capture import SmtpCapture
-from evencall.adapters.smtp_mailer import SmtpMailer
+from evencall.infrastructure.adapters.smtp_mailer import SmtpMailer
 from tests.support.factories import GroupFixture
 from tests.support.invites import list_invites, send_invite_email
 

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.members.creation import MAX_MEMBER_COUNT
+from evencall.core.roster.creation import MAX_MEMBER_COUNT
 from tests.support.members import fetch_members, remove_member
 
 

@@ -3,9 +3,9 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
-from evencall.messages.service import PAGE_SIZE
+from evencall.features.messages.service import PAGE_SIZE
+from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
 from evencall.models.message import Message
-from evencall.rate_limits import RateLimit, enforce_rate_limit
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import GroupFixture
 from tests.support.sockets import open_event_socket

@@ -3,9 +3,9 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import delete
 
+from evencall.domain.notices import NoticeKind
+from evencall.features.notifications.jobs import process_stale_notices
 from evencall.models.login_session import LoginSession
-from evencall.models.notice import NoticeKind
-from evencall.notifications.jobs import process_stale_notices
 from tests.support.concurrency import send_during_write
 from tests.support.factories import UserClient
 from tests.support.notices import list_pending_notices, notify_members, register_device

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.models.notice import NoticeKind
+from evencall.domain.notices import NoticeKind
 from evencall.models.user import User
 from tests.support.notices import notify_members
 

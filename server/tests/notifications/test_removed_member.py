@@ -1,4 +1,4 @@
-from evencall.notifications.jobs import process_stale_notices
+from evencall.features.notifications.jobs import process_stale_notices
 from tests.support.members import remove_member
 from tests.support.notices import list_pending_notices, notify_members
 from tests.support.sockets import open_event_socket, receive_events

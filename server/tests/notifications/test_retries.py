@@ -1,7 +1,11 @@
 import pytest
 
-from evencall.adapters.interfaces import MailDeliveryError
-from evencall.notifications.jobs import MAX_ATTEMPT_COUNT, deliver_notice, process_stale_notices
+from evencall.features.notifications.jobs import (
+    MAX_ATTEMPT_COUNT,
+    deliver_notice,
+    process_stale_notices,
+)
+from evencall.infrastructure.adapters.interfaces import MailDeliveryError
 from tests.support.fakes import FakeMailer
 from tests.support.notices import (
     add_member_with_device,

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.models.notice import NoticeKind
+from evencall.domain.notices import NoticeKind
 from tests.support.notices import (
     add_member_with_device,
     list_email_recipients,

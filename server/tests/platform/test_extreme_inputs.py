@@ -8,7 +8,7 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 from hypothesis_jsonschema import from_schema
 
-from evencall.application import declare_api
+from evencall.bootstrap.application import declare_api
 from tests.support.group_routes import GROUP_ROUTES
 from tests.support.populated_group import create_populated_group
 

@@ -4,12 +4,12 @@ import pytest
 from fastapi.testclient import TestClient
 from limits.storage import RedisStorage
 
-from evencall.adapters.redis_event_bus import RedisEventBus
-from evencall.application import create_app
-from evencall.errors import RateLimitError
-from evencall.events.schemas import Event, EventType
-from evencall.rate_limits import RateLimit, enforce_rate_limit
-from evencall.runtime import Runtime
+from evencall.bootstrap.application import create_app
+from evencall.infrastructure.adapters.redis_event_bus import RedisEventBus
+from evencall.infrastructure.errors import RateLimitError
+from evencall.infrastructure.events import Event, EventType
+from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
+from evencall.infrastructure.runtime import Runtime
 from tests.support.factories import UserClient
 
 

@@ -5,9 +5,9 @@ from random import Random
 import pytest
 from sqlalchemy import true
 
-from evencall.positions.queries import list_positions
-from evencall.schedules.queries import load_assignments_where
-from evencall.swaps.queries import list_open_swaps
+from evencall.core.group.positions import list_positions
+from evencall.core.schedule.queries import load_assignments_where
+from evencall.core.swaps.queries import list_open_swaps
 from tests.support.database import read_all_rows
 from tests.support.members import fetch_members
 from tests.support.public_page import PublicPage

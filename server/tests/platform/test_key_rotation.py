@@ -1,7 +1,7 @@
 from cryptography.fernet import Fernet
 
 from dev_server.settings import build_dev_settings
-from evencall.database import create_database_engine
+from evencall.infrastructure.database import create_database_engine
 from evencall.key_rotation import BATCH_ROW_COUNT, rotate_encrypted_columns
 from evencall.models.user import User
 from tests.support.database import read_all_rows

@@ -3,8 +3,8 @@ from io import StringIO
 
 import pytest
 
-from evencall.encryption import generate_token
-from evencall.log_redaction import enable_redaction
+from evencall.infrastructure.encryption import generate_token
+from evencall.infrastructure.log_redaction import enable_redaction
 
 
 def format_record(**attributes):

@@ -1,8 +1,8 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from evencall.application import create_app
-from evencall.middleware import MAX_JSON_BODY_BYTES, RequireHttpsMiddleware
+from evencall.bootstrap.application import create_app
+from evencall.infrastructure.middleware import MAX_JSON_BODY_BYTES, RequireHttpsMiddleware
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from evencall.application import declare_api
+from evencall.bootstrap.application import declare_api
 from tests.support.factories import GroupFixture, UserClient
 from tests.support.group_routes import ALL_ROLES, DEPARTURE_ROUTES, GROUP_ROUTES
 from tests.support.populated_group import create_populated_group

@@ -13,7 +13,7 @@ from dev_server.database import (
     drop_database,
     get_database_url,
 )
-from evencall.database import create_database_engine
+from evencall.infrastructure.database import create_database_engine
 from evencall.models.metadata import load_metadata
 from tests.support import populated_group
 from tests.support.database import read_all_rows

@@ -1,5 +1,5 @@
+from evencall.core.tallies.inputs import load_tally_inputs
 from evencall.domain.tallies import compute_tallies
-from evencall.tallies.inputs import load_tally_inputs
 from tests.support.schedules import assign_owner
 
 

@@ -3,9 +3,9 @@ from datetime import date
 
 import pytest
 
+from evencall.core.schedule.snapshot import load_snapshot
 from evencall.domain.dates import get_month_range
-from evencall.models.notice import NoticeKind
-from evencall.schedules.snapshot import load_snapshot
+from evencall.domain.notices import NoticeKind
 from tests.support.factories import GroupFixture
 
 

@@ -3,8 +3,8 @@ import re
 import pytest
 from fastapi.testclient import TestClient
 
-from evencall.application import create_app
-from evencall.positions.schemas import MAX_POSITION_NAME_LENGTH
+from evencall.bootstrap.application import create_app
+from evencall.features.positions.schemas import MAX_POSITION_NAME_LENGTH
 from tests.support.factories import GroupFixture
 from tests.support.public_page import PublicPage, get_public_url
 

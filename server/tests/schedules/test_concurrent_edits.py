@@ -4,11 +4,11 @@ from functools import partial
 import pytest
 from sqlalchemy import select
 
-from evencall.contexts import MemberContext, lock_group
+from evencall.core.contexts import MemberContext, lock_group
+from evencall.core.schedule.writer import write_assignments
 from evencall.domain.slots import Slot
 from evencall.models.history import ChangeKind, ChangeSet
 from evencall.models.member import Member
-from evencall.schedules.writer import write_assignments
 from tests.support.concurrency import run_concurrently, send_during_write
 from tests.support.schedules import send_assignment, send_month_action
 

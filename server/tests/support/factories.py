@@ -8,22 +8,22 @@ from itertools import count
 from sqlalchemy import select
 
 from dev_server.seed import create_user
-from evencall.auth.login_sessions import LOGIN_SESSION_LIFETIME, issue_bearer_token
-from evencall.contexts import lock_group
+from evencall.core.accounts.login_sessions import LOGIN_SESSION_LIFETIME, issue_bearer_token
+from evencall.core.contexts import lock_group
+from evencall.core.group.positions import list_positions
+from evencall.core.roster.creation import create_member
+from evencall.core.roster.eligibility import grant_eligibility
+from evencall.core.roster.members import list_members
+from evencall.core.schedule.queries import load_assignments
+from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import get_month_range
+from evencall.domain.permissions import Role
 from evencall.domain.slots import Slot
-from evencall.members.creation import create_member
-from evencall.members.queries import list_members
 from evencall.models.history import ChangeKind
 from evencall.models.notice import Notice
 from evencall.models.position import Position
 from evencall.models.schedule import MonthSchedule, MonthStatus
 from evencall.models.time_off import TimeOff
-from evencall.permissions import Role
-from evencall.positions.eligibility import grant_eligibility
-from evencall.positions.queries import list_positions
-from evencall.schedules.queries import load_assignments
-from evencall.schedules.writer import write_assignments
 
 _user_numbers = count(1)
 

@@ -6,8 +6,8 @@ import httpx
 from fastapi.testclient import TestClient
 
 from dev_server.event_bus import InProcessEventBus
-from evencall.adapters.interfaces import MailDeliveryError
-from evencall.jobs import QUEUED_JOBS
+from evencall.bootstrap.jobs import QUEUED_JOBS
+from evencall.infrastructure.adapters.interfaces import MailDeliveryError
 
 
 class FakeClock:

@@ -2,11 +2,11 @@
 
 from datetime import date
 
-from evencall.contexts import MemberContext
+from evencall.core.contexts import MemberContext
+from evencall.core.roster.members import get_active_member
+from evencall.core.schedule.writer import write_assignments
 from evencall.domain.slots import Slot
-from evencall.members.queries import get_active_member
 from evencall.models.history import ChangeKind
-from evencall.schedules.writer import write_assignments
 
 
 def write_change_set(group, kind, member_id_by_date):

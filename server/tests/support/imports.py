@@ -9,8 +9,8 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 from openpyxl import Workbook
 
-from evencall.imports.errors import ScheduleFileError
-from evencall.imports.parser import parse_schedule_file
+from evencall.features.imports.errors import ScheduleFileError
+from evencall.features.imports.parser import parse_schedule_file
 
 SAMPLE_DIRECTORY = Path(__file__).parents[1] / "imports" / "samples"
 EXPECTED_BY_SAMPLE = json.loads((SAMPLE_DIRECTORY / "expected.json").read_text("utf-8"))

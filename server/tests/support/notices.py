@@ -2,8 +2,8 @@
 
 from uuid import uuid4
 
-from evencall.models.notice import NoticeKind
-from evencall.notifications.outbox import queue_notice
+from evencall.core.outbox import queue_notice
+from evencall.domain.notices import NoticeKind
 
 
 def register_device(user, installation_id=None):

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from itertools import count
 
-from evencall.jobs import SCHEDULED_JOBS
+from evencall.bootstrap.jobs import SCHEDULED_JOBS
 from tests.support.autofill import send_apply
 from tests.support.history import list_change_sets
 from tests.support.imports import fetch_preview, send_import, upload_rows

@@ -2,7 +2,7 @@
 
 from contextlib import contextmanager
 
-from evencall.events.schemas import Event, EventType
+from evencall.infrastructure.events import Event, EventType
 
 SENTINEL_DATA = {"isSentinel": True}
 

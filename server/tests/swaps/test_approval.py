@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import update
 
+from evencall.core.schedule.queries import find_complete_months
 from evencall.models.group import SwapApproval
 from evencall.models.member import CallShare
-from evencall.schedules.queries import find_complete_months
 from tests.support.concurrency import run_concurrently
 from tests.support.history import list_change_sets
 from tests.support.swaps import add_swap_client, read_error

@@ -1,7 +1,7 @@
 import pytest
 
-from evencall.swaps.jobs import close_started_swaps
-from evencall.users.jobs import erase_due_accounts
+from evencall.features.swaps.jobs import close_started_swaps
+from evencall.features.users.jobs import erase_due_accounts
 from tests.support.swaps import read_error
 
 SHIFT_START = "2027-06-12T07:00-05:00"

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.rate_limits import RateLimit, enforce_rate_limit
+from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import GroupFixture
 from tests.support.swaps import add_swap_client, read_error

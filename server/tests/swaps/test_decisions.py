@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.events.schemas import EventType
+from evencall.infrastructure.events import EventType
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import GroupFixture
 from tests.support.history import list_change_sets

@@ -1,7 +1,7 @@
 from datetime import date
 
+from evencall.core.swaps.queries import list_slots_with_open_requests
 from evencall.domain.slots import Slot
-from evencall.swaps.queries import list_slots_with_open_requests
 from tests.support.factories import GroupFixture
 from tests.support.swaps import add_swap_client
 

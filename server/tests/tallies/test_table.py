@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from evencall.positions.queries import get_position
+from evencall.core.group.positions import get_position
 
 
 def list_march_dates(first_day, last_day):

@@ -1,6 +1,6 @@
 import pytest
 
-from evencall.models.notice import NoticeKind
+from evencall.domain.notices import NoticeKind
 
 
 def fetch_pending_count(group):

@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from evencall.users.erasure import erase_account
-from evencall.users.jobs import erase_due_accounts
+from evencall.features.users.jobs import erase_due_accounts
+from evencall.workflows.account_erasure import erase_account
 from tests.support.concurrency import run_concurrently, send_during_write
 from tests.support.database import read_all_rows
 from tests.support.factories import GroupFixture, UserClient

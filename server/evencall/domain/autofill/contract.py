@@ -14,8 +14,8 @@ from evencall.domain.rules import (
     CallRules,
     WeekendBlock,
 )
+from evencall.domain.schemas import ApiModel, CalendarDate
 from evencall.domain.slots import Assignments, Slot
-from evencall.schemas import ApiModel, CalendarDate
 
 MAX_DAY_COUNT = 31
 MAX_MEMBER_COUNT = 400

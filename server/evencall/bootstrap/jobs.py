@@ -1,0 +1,57 @@
+"""Every background job. Each one can run twice safely."""
+
+import logging
+from collections.abc import Callable
+
+from apscheduler.schedulers.base import BaseScheduler
+
+from evencall.features.auth.jobs import delete_expired_credentials
+from evencall.features.autofill.jobs import process_stale_runs, run_autofill
+from evencall.features.imports.jobs import delete_expired_uploads
+from evencall.features.invites.jobs import process_stale_invites, send_invite
+from evencall.features.notifications.jobs import deliver_notice, process_stale_notices
+from evencall.features.swaps.jobs import close_started_swaps
+from evencall.features.users.jobs import erase_due_accounts
+from evencall.infrastructure.job_names import JobName
+from evencall.infrastructure.runtime import Runtime
+
+logger = logging.getLogger(__name__)
+
+SCHEDULE_INTERVAL_SECONDS = 30
+
+QUEUED_JOBS: dict[JobName, Callable[[Runtime, str], None]] = {
+    JobName.RUN_AUTOFILL: run_autofill,
+    JobName.SEND_INVITE: send_invite,
+    JobName.DELIVER_NOTICE: deliver_notice,
+}
+
+SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [
+    process_stale_runs,
+    process_stale_invites,
+    process_stale_notices,
+    close_started_swaps,
+    erase_due_accounts,
+    delete_expired_uploads,
+    delete_expired_credentials,
+]
+
+
+def run_scheduled_jobs(runtime: Runtime) -> None:
+    """Process whatever is due. A failing job does not prevent the others."""
+    for job in SCHEDULED_JOBS:
+        try:
+            job(runtime)
+        except Exception:
+            logger.exception("scheduled job=%s failed", job.__name__)
+
+
+def schedule_jobs(scheduler: BaseScheduler, runtime: Runtime) -> None:
+    """Run the scheduled jobs at start-up and then every SCHEDULE_INTERVAL_SECONDS."""
+    scheduler.add_job(
+        run_scheduled_jobs,
+        "interval",
+        [runtime],
+        seconds=SCHEDULE_INTERVAL_SECONDS,
+        next_run_time=runtime.adapters.get_current_time(),
+        misfire_grace_time=None,
+    )

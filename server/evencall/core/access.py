@@ -1,0 +1,125 @@
+"""Route dependencies that authenticate the caller and check the route's permission.
+
+The dependencies themselves do no I/O. The route opens the transaction in its own thread with
+`with access.open_context() as context`, so it commits before the response is sent, and no request
+holds a connection while it waits for a thread.
+"""
+
+from collections.abc import Iterator
+from contextlib import AbstractContextManager, contextmanager
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
+
+from evencall.core.accounts.login_sessions import decode_bearer_token, get_signed_in_user
+from evencall.core.contexts import MemberContext, UserContext, lock_group
+from evencall.domain.permissions import Permission
+from evencall.domain.schemas import Id
+from evencall.infrastructure.errors import NotFoundError, UnauthorizedError
+from evencall.infrastructure.runtime import Runtime
+from evencall.infrastructure.transaction import Transaction
+from evencall.models.group import Group
+from evencall.models.login_session import LoginSession
+from evencall.models.member import Member
+
+# Built once: constructing a statement costs more CPU time than executing it.
+MEMBERSHIP_QUERY = (
+    select(Group, Member)
+    .join(Member, Member.group_id == Group.id)
+    .join(LoginSession, LoginSession.user_id == Member.user_id)
+    .where(Group.id == bindparam("group_id"), LoginSession.id == bindparam("login_session_id"))
+    .execution_options(populate_existing=True)
+)
+
+
+async def get_runtime(connection: HTTPConnection) -> Runtime:
+    runtime: Runtime = connection.app.state.runtime
+    return runtime
+
+
+RuntimeDependency = Annotated[Runtime, Depends(get_runtime)]
+
+
+@dataclass(frozen=True)
+class Caller:
+    runtime: Runtime
+    login_session_id: str
+    received_at: datetime
+    is_read_only: bool
+
+    def begin_transaction(self) -> AbstractContextManager[Transaction]:
+        return self.runtime.begin_transaction(is_read_only=self.is_read_only, now=self.received_at)
+
+    @contextmanager
+    def open_context(self) -> Iterator[UserContext]:
+        with self.begin_transaction() as transaction:
+            user = get_signed_in_user(transaction, self.login_session_id)
+            yield UserContext(transaction, user, self.login_session_id)
+
+
+async def get_caller(
+    request: Request,
+    runtime: RuntimeDependency,
+    bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
+) -> Caller:
+    if bearer is None:
+        raise UnauthorizedError("unauthenticated", "Authorization header has no bearer token")
+    now = runtime.adapters.get_current_time()
+    login_session_id = decode_bearer_token(runtime.settings, bearer.credentials, now)
+    return Caller(runtime, login_session_id, now, is_read_only=request.method == "GET")
+
+
+UserAccess = Annotated[Caller, Depends(get_caller)]
+
+
+@dataclass(frozen=True)
+class GroupCaller:
+    caller: Caller
+    group_id: str
+    permission: Permission
+
+    @contextmanager
+    def open_context(self) -> Iterator[MemberContext]:
+        """Every request other than a GET holds the group's row lock until the block exits."""
+        with self.caller.begin_transaction() as transaction:
+            context = self._authorize_member(transaction)
+            if not self.caller.is_read_only:
+                lock_group(transaction, self.group_id)
+                # The membership or role may have changed during the wait for the lock.
+                context = self._authorize_member(transaction)
+            yield context
+
+    def _authorize_member(self, transaction: Transaction) -> MemberContext:
+        parameters = {"group_id": self.group_id, "login_session_id": self.caller.login_session_id}
+        row = transaction.session.execute(MEMBERSHIP_QUERY, parameters).one_or_none()
+        if row is None:
+            user = get_signed_in_user(transaction, self.caller.login_session_id)
+            detail = f"user_id={user.id} has no group with group_id={self.group_id}"
+            raise NotFoundError("group_not_found", detail)
+        context = MemberContext(transaction, row.Group, row.Member)
+        context.require_permission(self.permission)
+        return context
+
+
+@dataclass(frozen=True)
+class PermissionRequirement:
+    permission: Permission
+
+    async def __call__(self, caller: UserAccess, group_id: Id) -> GroupCaller:
+        return GroupCaller(caller, group_id, self.permission)
+
+
+ParticipateAccess = Annotated[GroupCaller, Depends(PermissionRequirement(Permission.PARTICIPATE))]
+EditScheduleAccess = Annotated[
+    GroupCaller, Depends(PermissionRequirement(Permission.EDIT_SCHEDULE))
+]
+UnlockMonthAccess = Annotated[GroupCaller, Depends(PermissionRequirement(Permission.UNLOCK_MONTH))]
+ManageMembersAccess = Annotated[
+    GroupCaller, Depends(PermissionRequirement(Permission.MANAGE_MEMBERS))
+]
+ManageGroupAccess = Annotated[GroupCaller, Depends(PermissionRequirement(Permission.MANAGE_GROUP))]

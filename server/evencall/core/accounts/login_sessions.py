@@ -1,0 +1,49 @@
+"""Bearer tokens. A token is a signed reference to a LoginSession row; deleting it revokes it."""
+
+from datetime import datetime, timedelta
+
+import jwt
+from sqlalchemy import select
+
+from evencall.infrastructure.errors import UnauthorizedError
+from evencall.infrastructure.settings import Settings
+from evencall.infrastructure.transaction import Transaction
+from evencall.models.login_session import LoginSession
+from evencall.models.user import User
+
+LOGIN_SESSION_LIFETIME = timedelta(days=90)
+ALGORITHM = "HS256"
+
+
+def issue_bearer_token(transaction: Transaction, user_id: str) -> str:
+    login_session = LoginSession(
+        user_id=user_id, expires_at=transaction.now + LOGIN_SESSION_LIFETIME
+    )
+    transaction.session.add(login_session)
+    claims = {"sid": login_session.id, "exp": login_session.expires_at}
+    return jwt.encode(claims, transaction.settings.session_secret.get_secret_value(), ALGORITHM)
+
+
+def decode_bearer_token(settings: Settings, token: str, now: datetime) -> str:
+    """Return the id of the token's login session. `exp` is checked against `now`."""
+    try:
+        claims = jwt.decode(
+            token,
+            settings.session_secret.get_secret_value(),
+            [ALGORITHM],
+            options={"require": ["sid", "exp"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("unauthenticated", f"bearer token is invalid: {error}") from error
+    if claims["exp"] <= now.timestamp():
+        raise UnauthorizedError("unauthenticated", f"bearer token expired at exp={claims['exp']}")
+    return str(claims["sid"])
+
+
+def get_signed_in_user(transaction: Transaction, login_session_id: str) -> User:
+    user = transaction.session.scalar(
+        select(User).join(LoginSession).where(LoginSession.id == login_session_id)
+    )
+    if user is None:
+        raise UnauthorizedError("unauthenticated", "bearer token was revoked")
+    return user

@@ -1,0 +1,87 @@
+"""What a service receives: the transaction, and who is acting on which group."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from evencall.domain.permissions import PERMISSIONS_BY_ROLE, Permission
+from evencall.infrastructure.errors import ForbiddenError
+from evencall.infrastructure.events import Event, EventType
+from evencall.infrastructure.transaction import Transaction
+from evencall.models.group import Group
+from evencall.models.member import Member
+from evencall.models.user import User
+
+
+@dataclass(frozen=True)
+class Context:
+    transaction: Transaction
+
+    @property
+    def session(self) -> Session:
+        return self.transaction.session
+
+    @property
+    def now(self) -> datetime:
+        return self.transaction.now
+
+
+@dataclass(frozen=True)
+class UserContext(Context):
+    """A signed-in user, outside any group."""
+
+    user: User
+    login_session_id: str
+
+
+@dataclass(frozen=True)
+class GroupContext(Context):
+    """A group with no acting member, as in a job or on the public page."""
+
+    group: Group
+
+    @property
+    def current_shift_date(self) -> date:
+        """The date of the shift in progress. Shifts on later dates have not begun."""
+        return self.group.compute_shift_date(self.now)
+
+    @property
+    def actor_member_id(self) -> str | None:
+        return None
+
+    def publish_change(self, event_type: EventType, user_ids: list[str] | None = None) -> None:
+        """Address `user_ids`, or else the users who are members at delivery time."""
+        event = Event(type=event_type, group_id=self.group.id, recipient_user_ids=user_ids)
+        self.transaction.publish_event(event)
+
+
+@dataclass(frozen=True)
+class MemberContext(GroupContext):
+    """A group and the member who sent the request."""
+
+    actor: Member
+
+    @property
+    def actor_member_id(self) -> str:
+        return self.actor.id
+
+    def has_permission(self, permission: Permission) -> bool:
+        return permission in PERMISSIONS_BY_ROLE[self.actor.role]
+
+    def require_permission(self, permission: Permission) -> None:
+        if not self.has_permission(permission):
+            detail = f"role={self.actor.role} lacks permission={permission}"
+            raise ForbiddenError("permission_denied", detail)
+
+
+def lock_group(transaction: Transaction, group_id: str) -> GroupContext | None:
+    """Lock the group row, which serializes its writes. Lock several groups in order of id."""
+    group = transaction.session.scalar(
+        select(Group)
+        .where(Group.id == group_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return GroupContext(transaction, group) if group else None

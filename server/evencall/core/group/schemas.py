@@ -1,0 +1,61 @@
+"""The group response, which several features return."""
+
+from datetime import date
+
+from evencall.domain.holiday_catalog import HolidaySchema
+from evencall.domain.permissions import Permission, Role
+from evencall.domain.rules import WeekendBlock
+from evencall.domain.schemas import ApiModel
+from evencall.models.group import SwapApproval
+
+
+class CallShareResponse(ApiModel):
+    start_date: date | None
+    percent: int
+
+
+class MemberResponse(ApiModel):
+    id: str
+    display_name: str
+    initials: str
+    color: str
+    role: Role
+    is_covering: bool
+    has_account: bool
+    is_removed: bool
+    weekday_rank: list[int] | None
+    # The share in force today, and all dated shares.
+    call_share_percent: int
+    call_shares: list[CallShareResponse]
+
+
+class PositionResponse(ApiModel):
+    id: str
+    name: str
+    is_public: bool
+    is_retired: bool
+    # The first and last active dates. Null is unbounded.
+    start_date: date | None
+    end_date: date | None
+    eligible_member_ids: list[str]
+
+
+class GroupResponse(ApiModel):
+    id: str
+    name: str
+    site: str
+    time_zone: str
+    max_consecutive: int
+    shift_start: str
+    holidays: list[HolidaySchema]
+    weekend_block: WeekendBlock
+    min_days_between_calls: int
+    avoids_time_off_eve: bool
+    uses_observed_holidays: bool
+    has_holiday_cap: bool
+    swap_approval: SwapApproval
+    viewer_member_id: str
+    permissions: list[Permission]
+    # Both lists include removed and retired entries, which past days refer to.
+    members: list[MemberResponse]
+    positions: list[PositionResponse]

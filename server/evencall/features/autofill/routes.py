@@ -1,0 +1,56 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from evencall.core.access import (
+    EditScheduleAccess,
+    RuntimeDependency,
+)
+from evencall.core.schedule.selection import SlotSelection
+from evencall.domain.schemas import Id
+from evencall.features.autofill import service
+from evencall.features.autofill.day_candidate_schemas import DayCandidatesResponse
+from evencall.features.autofill.day_candidates import build_candidates_response
+from evencall.features.autofill.schemas import (
+    AppliedRunResponse,
+    AutofillOptions,
+    AutofillRunResponse,
+)
+from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
+
+router = APIRouter(tags=["autofill"])
+
+
+@router.post("/groups/{group_id}/autofill", status_code=202)
+def create_autofill_run(
+    access: EditScheduleAccess, runtime: RuntimeDependency, body: AutofillOptions
+) -> AutofillRunResponse:
+    with access.open_context() as context:
+        enforce_rate_limit(runtime, RateLimit.AUTOFILL_PER_USER, str(context.actor.user_id))
+        return AutofillRunResponse.model_validate(service.create_run(context, body))
+
+
+@router.get("/groups/{group_id}/autofill/{run_id}")
+def get_autofill_run(access: EditScheduleAccess, run_id: Id) -> AutofillRunResponse:
+    with access.open_context() as context:
+        return AutofillRunResponse.model_validate(service.get_run(context, run_id))
+
+
+@router.post("/groups/{group_id}/autofill/{run_id}/apply")
+def apply_autofill_run(access: EditScheduleAccess, run_id: Id) -> AppliedRunResponse:
+    with access.open_context() as context:
+        return AppliedRunResponse.model_validate(service.apply_run(context, run_id))
+
+
+@router.delete("/groups/{group_id}/autofill/{run_id}", status_code=204)
+def discard_autofill_run(access: EditScheduleAccess, run_id: Id) -> None:
+    with access.open_context() as context:
+        service.discard_run(context, run_id)
+
+
+@router.get("/groups/{group_id}/candidates")
+def list_candidates(
+    access: EditScheduleAccess, selection: Annotated[SlotSelection, Query()]
+) -> DayCandidatesResponse:
+    with access.open_context() as context:
+        return build_candidates_response(context, selection)

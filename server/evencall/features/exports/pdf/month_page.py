@@ -1,0 +1,78 @@
+"""Renders a month's schedule as a one-page PDF."""
+
+from functools import partial
+
+from reportlab.pdfgen.canvas import Canvas
+
+from evencall.domain.formatting import format_full_date, format_time
+from evencall.domain.time_zones import format_time_zone
+from evencall.features.exports.pdf.drawing import draw_lines, fill_box, render_pdf
+from evencall.features.exports.pdf.month_grid import draw_grid
+from evencall.features.exports.pdf.month_layout import (
+    FOOTER_BOX,
+    FOOTNOTE_STYLE,
+    PAGE_SIZE,
+    SUBTITLE_BOX,
+    TITLE_BOX,
+    MonthLayout,
+    compute_month_layout,
+)
+from evencall.features.exports.pdf.text import (
+    BOLD_FONT,
+    FOREGROUND_COLOR,
+    MEDIUM_FONT,
+    MUTED_COLOR,
+    REGULAR_FONT,
+    TextStyle,
+)
+from evencall.features.exports.schedule_table import ScheduleTable
+
+DRAFT_BADGE_WIDTH = 170
+TITLE_STYLE = TextStyle(BOLD_FONT, 22)
+SUBTITLE_STYLE = TextStyle(MEDIUM_FONT, 11)
+DRAFT_STYLE = TextStyle(BOLD_FONT, 12, "#FFFFFF")
+FOOTER_STYLE = TextStyle(REGULAR_FONT, 8, MUTED_COLOR)
+
+
+def render_month_pdf(table: ScheduleTable) -> bytes:
+    """`table.dates` is one whole month."""
+    title = f"{table.group.name} call schedule, {table.dates.start:%B %Y}"
+    return render_pdf(title, PAGE_SIZE, partial(_draw_page, table, compute_month_layout(table)))
+
+
+def _draw_page(table: ScheduleTable, layout: MonthLayout, canvas: Canvas) -> None:
+    _draw_header(canvas, table)
+    draw_grid(canvas, table, layout)
+    footnote_height = len(layout.footnote_lines) * FOOTNOTE_STYLE.line_height + 6
+    footnote_box = FOOTER_BOX._replace(top=FOOTER_BOX.top + footnote_height, height=footnote_height)
+    draw_lines(canvas, layout.footnote_lines, FOOTNOTE_STYLE, footnote_box)
+    _draw_footer(canvas, table)
+
+
+def _draw_header(canvas: Canvas, table: ScheduleTable) -> None:
+    group = table.group
+    draw_lines(canvas, [f"On call: {table.dates.start:%B %Y}"], TITLE_STYLE, TITLE_BOX)
+    subtitle = " · ".join(filter(None, (group.name, group.site)))
+    draw_lines(canvas, [subtitle], SUBTITLE_STYLE, SUBTITLE_BOX)
+    if group.call_in_line:
+        call_in_box = TITLE_BOX._replace(
+            left=TITLE_BOX.left + TITLE_BOX.width * 2 / 3, width=TITLE_BOX.width / 3
+        )
+        text = f"Call-in line: {group.call_in_line}"
+        draw_lines(canvas, [text], SUBTITLE_STYLE, call_in_box, "right")
+    if table.is_draft(table.dates.start):
+        badge = TITLE_BOX.apply_inset((TITLE_BOX.width - DRAFT_BADGE_WIDTH) / 2, 2)
+        fill_box(canvas, badge, FOREGROUND_COLOR)
+        draw_lines(canvas, ["DRAFT · may still change"], DRAFT_STYLE, badge, "center")
+
+
+def _draw_footer(canvas: Canvas, table: ScheduleTable) -> None:
+    group = table.group
+    hand_off_time = format_time(group.shift_start)
+    zone_label = format_time_zone(group.time_zone, table.dates.start.year)
+    hours = f"Call runs from {hand_off_time} to {hand_off_time} the next day, {zone_label}."
+    draw_lines(canvas, [hours], FOOTER_STYLE, FOOTER_BOX)
+    local_time = table.loaded_at.astimezone(group.zone)
+    timestamp = f"{format_full_date(local_time)} at {format_time(local_time)}"
+    notice = f"As of {timestamp}. Check Evencall for later changes."
+    draw_lines(canvas, [notice], FOOTER_STYLE, FOOTER_BOX, "right")

@@ -1,0 +1,93 @@
+"""File downloads. Each is rendered after its transaction, so that it holds no connection."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Query, Response
+
+from evencall.core.access import GroupCaller, ParticipateAccess
+from evencall.core.contexts import MemberContext
+from evencall.core.group.public_link import get_public_link
+from evencall.core.tallies.table import build_tallies_table
+from evencall.domain.dates import DateRange, get_month_range
+from evencall.domain.schemas import CalendarDate, Month
+from evencall.features.exports.csv_file import render_csv
+from evencall.features.exports.pdf.month_page import render_month_pdf
+from evencall.features.exports.pdf.poster import render_poster_pdf
+from evencall.features.exports.schedule_table import load_schedule_table
+from evencall.features.exports.workbook import render_workbook
+from evencall.infrastructure.errors import InvalidInputError
+from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
+
+MAX_EXPORT_YEAR_COUNT = 10
+MAX_EXPORT_DAY_COUNT = MAX_EXPORT_YEAR_COUNT * 366
+MEDIA_TYPE_BY_EXTENSION = {
+    "csv": "text/csv",
+    "pdf": "application/pdf",
+    "xlsx": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+}
+
+router = APIRouter(tags=["exports"])
+
+
+async def parse_export_dates(
+    start_date: Annotated[CalendarDate, Query(alias="startDate")],
+    end_date: Annotated[CalendarDate, Query(alias="endDate")],
+) -> DateRange:
+    dates = DateRange(start_date, end_date)
+    if not 1 <= len(dates) <= MAX_EXPORT_DAY_COUNT:
+        detail = f"day_count={len(dates)}; expected 1 to {MAX_EXPORT_DAY_COUNT}"
+        raise InvalidInputError("export_range_invalid", detail, {"limit": MAX_EXPORT_YEAR_COUNT})
+    return dates
+
+
+ExportDates = Annotated[DateRange, Depends(parse_export_dates)]
+
+
+@router.get("/groups/{group_id}/exports/schedule.pdf", response_class=Response)
+def export_month_pdf(access: ParticipateAccess, month: Month) -> Response:
+    with _open_export_context(access) as context:
+        table = load_schedule_table(context, get_month_range(month))
+    return _build_download(render_month_pdf(table), f"call-schedule-{month}", "pdf")
+
+
+@router.get("/groups/{group_id}/exports/poster.pdf", response_class=Response)
+def export_poster_pdf(access: ParticipateAccess) -> Response:
+    with _open_export_context(access) as context:
+        group, public_url = context.group, get_public_link(context).url
+    return _build_download(render_poster_pdf(group, public_url), "who-is-on-call", "pdf")
+
+
+@router.get("/groups/{group_id}/exports/schedule.csv", response_class=Response)
+def export_csv(access: ParticipateAccess, dates: ExportDates) -> Response:
+    with _open_export_context(access) as context:
+        table = load_schedule_table(context, dates)
+    return _build_download(render_csv(table), _format_file_stem(dates), "csv")
+
+
+@router.get("/groups/{group_id}/exports/schedule.xlsx", response_class=Response)
+def export_workbook(access: ParticipateAccess, dates: ExportDates) -> Response:
+    with _open_export_context(access) as context:
+        table = load_schedule_table(context, dates)
+        years = range(dates.start.year, dates.end.year + 1)
+        yearly_tallies = [build_tallies_table(context, year) for year in years]
+    return _build_download(render_workbook(table, yearly_tallies), _format_file_stem(dates), "xlsx")
+
+
+@contextmanager
+def _open_export_context(access: GroupCaller) -> Iterator[MemberContext]:
+    with access.open_context() as context:
+        user_id = str(context.actor.user_id)
+        enforce_rate_limit(access.caller.runtime, RateLimit.EXPORTS_PER_USER, user_id)
+        yield context
+
+
+def _format_file_stem(dates: DateRange) -> str:
+    return f"call-schedule-{dates.start}-to-{dates.end}"
+
+
+def _build_download(content: bytes, file_stem: str, extension: str) -> Response:
+    """`file_stem` goes into a header unescaped, so it must contain no text that users typed."""
+    headers = {"Content-Disposition": f'attachment; filename="{file_stem}.{extension}"'}
+    return Response(content, headers=headers, media_type=MEDIA_TYPE_BY_EXTENSION[extension])

@@ -1,0 +1,82 @@
+"""Renders the XLSX workbook: a Schedule sheet and a Tallies sheet."""
+
+import re
+from collections.abc import Sequence
+from datetime import date
+from io import BytesIO
+
+from openpyxl import Workbook
+from openpyxl.cell import Cell, WriteOnlyCell
+from openpyxl.styles import Font, PatternFill
+from openpyxl.utils import get_column_letter
+from openpyxl.worksheet.properties import PageSetupProperties
+from openpyxl.worksheet.worksheet import Worksheet
+
+from evencall.core.tallies.schemas import TalliesResponse
+from evencall.features.exports.rows import CellValue, Rows, build_schedule_rows, build_tally_rows
+from evencall.features.exports.schedule_table import ScheduleTable
+
+HEADER_ROW_NUMBER = 2
+# In characters; leaves space for the header's filter button.
+COLUMN_PADDING = 4
+TITLE_FONT = Font(name="Calibri", size=13, bold=True)
+HEADER_FONT = Font(name="Calibri", size=11, bold=True)
+DRAFT_FONT = Font(name="Calibri", size=11, italic=True)
+HEADER_FILL = PatternFill("solid", fgColor="E5E5EA")
+# Valid in a name, but not in XML.
+NONCHARACTER_PATTERN = re.compile("[\ufffe\uffff]")
+
+
+def render_workbook(table: ScheduleTable, yearly_tallies: Sequence[TalliesResponse]) -> bytes:
+    workbook = Workbook()
+    workbook.remove(workbook.worksheets[0])
+    workbook.properties.creator = "Evencall"
+    _add_schedule_sheet(workbook, table)
+    title = f"Tallies for whole calendar years: {table.group.name}"
+    _add_sheet(workbook, "Tallies", title, build_tally_rows(table, yearly_tallies))
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
+
+
+def _add_schedule_sheet(workbook: Workbook, table: ScheduleTable) -> None:
+    title = f"Call schedule: {table.group.name}"
+    if any(map(table.is_draft, table.dates)):
+        title += " (draft days are in italics)"
+    sheet = _add_sheet(workbook, "Schedule", title, build_schedule_rows(table))
+    for day, cells in zip(table.dates, sheet.iter_rows(HEADER_ROW_NUMBER + 1), strict=True):
+        if table.is_draft(day):
+            for cell in cells:
+                cell.font = DRAFT_FONT
+
+
+def _add_sheet(workbook: Workbook, name: str, title: str, rows: Rows) -> Worksheet:
+    sheet: Worksheet = workbook.create_sheet(name)
+    sheet.append([_create_cell(sheet, title)])
+    for row in rows:
+        sheet.append([_create_cell(sheet, value) for value in row])
+    sheet["A1"].font = TITLE_FONT
+    for cell in sheet[HEADER_ROW_NUMBER]:
+        cell.font, cell.fill = HEADER_FONT, HEADER_FILL
+    for column_number, values in enumerate(zip(*rows, strict=True), start=1):
+        text_length = max(len(str(value)) for value in values)
+        dimension = sheet.column_dimensions[get_column_letter(column_number)]
+        dimension.width = text_length + COLUMN_PADDING
+    last_cell = sheet.cell(sheet.max_row, sheet.max_column)
+    sheet.auto_filter.ref = f"A{HEADER_ROW_NUMBER}:{last_cell.coordinate}"
+    sheet.freeze_panes = f"B{HEADER_ROW_NUMBER + 1}"
+    sheet.print_title_rows = f"1:{HEADER_ROW_NUMBER}"
+    sheet.sheet_properties.pageSetUpPr = PageSetupProperties(fitToPage=True)
+    sheet.page_setup.fitToHeight = 0
+    return sheet
+
+
+def _create_cell(sheet: Worksheet, value: CellValue) -> Cell | float | date | None:
+    if not isinstance(value, str):
+        return value
+    cell = WriteOnlyCell(sheet, NONCHARACTER_PATTERN.sub("\ufffd", value))
+    # openpyxl infers a formula from a leading "=", and an error from text such as "#N/A".
+    cell.data_type = "s"
+    # Keeps the cell text after a user edits it in Excel.
+    cell.quotePrefix = True
+    return cell

@@ -1,0 +1,73 @@
+"""Finds the columns that belong to each day of a calendar."""
+
+from collections.abc import Mapping, Sequence
+from itertools import pairwise
+from typing import NamedTuple
+
+from evencall.features.imports.dates import WEEKDAY_NAMES, split_date
+from evencall.features.imports.errors import ScheduleFileError
+from evencall.features.imports.sheets import Row
+
+MIN_DAY_COUNT = 5
+MAX_COLUMNS_PER_DAY = 4
+
+
+class DayColumns(NamedTuple):
+    indexes: range
+    # None in a calendar without a weekday header.
+    weekday: int | None
+
+    def find_first_index(self, row: Row) -> int | None:
+        return next((index for index in self.indexes if index in row.cells), None)
+
+
+def parse_weekday_header(row: Row) -> list[DayColumns]:
+    """Return an empty list unless `row` names consecutive weekdays, in full or abbreviated."""
+    if len(row.cells) < MIN_DAY_COUNT:
+        return []
+    texts = {index: text.lower().rstrip(".") for index, text in _drop_repeats(row.cells).items()}
+    prefixes = {
+        index: text
+        for index, text in texts.items()
+        if text and any(name.startswith(text) for name in WEEKDAY_NAMES)
+    }
+    if len(prefixes) < MIN_DAY_COUNT:
+        return []
+    for first_weekday in range(7):
+        weekdays = [(first_weekday + offset) % 7 for offset in range(len(prefixes))]
+        pairs = zip(weekdays, prefixes.values(), strict=True)
+        if all(WEEKDAY_NAMES[weekday].startswith(prefix) for weekday, prefix in pairs):
+            return list(map(DayColumns, _build_ranges(list(prefixes)), weekdays))
+    if len({text for text in prefixes.values() if len(text) > 2}) >= MIN_DAY_COUNT:
+        raise build_header_error(row)
+    return []
+
+
+def build_header_error(row: Row) -> ScheduleFileError:
+    cause = "expected a weekday heading above each day, in the order of the week"
+    return row.build_error("import_weekday_header_invalid", cause)
+
+
+def parse_date_header(row: Row) -> list[DayColumns]:
+    """Return an empty list unless `row` has the dates of at least MIN_DAY_COUNT days."""
+    if len(row.cells) < MIN_DAY_COUNT:
+        return []
+    indexes = [index for index, text in _drop_repeats(row.cells).items() if split_date(text)]
+    if len(indexes) < MIN_DAY_COUNT:
+        return []
+    return [DayColumns(index_range, None) for index_range in _build_ranges(indexes)]
+
+
+def _drop_repeats(cells: Mapping[int, str]) -> dict[int, str]:
+    """Keep the first column of each merged cell. `S`, `S` is Saturday and Sunday, not a merge."""
+    return {
+        index: text
+        for index, text in cells.items()
+        if len(text) == 1 or text != cells.get(index - 1)
+    }
+
+
+def _build_ranges(start_indexes: Sequence[int]) -> list[range]:
+    width = min(max(end - start for start, end in pairwise(start_indexes)), MAX_COLUMNS_PER_DAY)
+    bounds = pairwise([*start_indexes, start_indexes[-1] + width])
+    return [range(start, min(end, start + width)) for start, end in bounds]

@@ -1,0 +1,47 @@
+from fastapi import APIRouter, Response
+
+from evencall.core.access import (
+    EditScheduleAccess,
+    ParticipateAccess,
+    UnlockMonthAccess,
+    UserAccess,
+)
+from evencall.domain.schemas import Month
+from evencall.features.schedules import editing, locking
+from evencall.features.schedules.month_view import build_month_response
+from evencall.features.schedules.my_schedule import build_my_schedule
+from evencall.features.schedules.schemas import AssignmentInput, MonthResponse, MyScheduleResponse
+
+router = APIRouter(tags=["schedules"])
+
+
+@router.get("/groups/{group_id}/assignments", response_model=MonthResponse)
+def get_month(access: ParticipateAccess, month: Month) -> Response:
+    with access.open_context() as context:
+        body = build_month_response(context, month)
+    # FastAPI would wait for a second thread to validate a returned model.
+    return Response(body.model_dump_json(), media_type="application/json")
+
+
+@router.put("/groups/{group_id}/assignments", status_code=204)
+def update_assignment(access: EditScheduleAccess, body: AssignmentInput) -> None:
+    with access.open_context() as context:
+        editing.update_assignment(context, body)
+
+
+@router.post("/groups/{group_id}/months/{month}/complete", status_code=204)
+def complete_month(access: EditScheduleAccess, month: Month) -> None:
+    with access.open_context() as context:
+        locking.complete_month(context, month)
+
+
+@router.post("/groups/{group_id}/months/{month}/unlock", status_code=204)
+def unlock_month(access: UnlockMonthAccess, month: Month) -> None:
+    with access.open_context() as context:
+        locking.unlock_month(context, month)
+
+
+@router.get("/me/schedule")
+def get_my_schedule(access: UserAccess) -> MyScheduleResponse:
+    with access.open_context() as context:
+        return build_my_schedule(context)

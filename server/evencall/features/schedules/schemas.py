@@ -1,0 +1,56 @@
+import datetime as dt
+
+from evencall.core.schedule.conflict_schema import ConflictResponse
+from evencall.core.schedule.selection import SlotSelection
+from evencall.core.schedule.shift_schema import ShiftResponse
+from evencall.domain.schemas import ApiModel, Id
+from evencall.models.schedule import MonthStatus
+
+
+class DayAssignmentResponse(ApiModel):
+    position_id: str
+    # Null for an open slot.
+    member_id: str | None
+    conflicts: list[ConflictResponse]
+
+
+class DayResponse(ApiModel):
+    date: dt.date
+    shift: ShiftResponse
+    holiday_labels: list[str]
+    out_member_ids: list[str]
+    # One for each position that is active or assigned on the date, in display order.
+    assignments: list[DayAssignmentResponse]
+
+
+class MonthResponse(ApiModel):
+    month: str
+    status: MonthStatus
+    days: list[DayResponse]
+
+
+class AssignmentInput(SlotSelection):
+    # Null leaves the selection open.
+    member_id: Id | None
+
+
+class MyCallResponse(ApiModel):
+    group_id: str
+    group_name: str
+    site: str
+    time_zone: str
+    is_covering: bool
+    position_id: str
+    # Null in a group that has one position.
+    position_name: str | None
+    date: dt.date
+    shift: ShiftResponse
+    holiday_labels: list[str]
+    is_draft: bool
+    has_overlap: bool
+    has_swap_request: bool
+
+
+class MyScheduleResponse(ApiModel):
+    # The shift in progress and later ones, in order of their start.
+    calls: list[MyCallResponse]

@@ -1,0 +1,89 @@
+"""Erases an account and the personal data that it left in groups."""
+
+from datetime import timedelta
+
+from sqlalchemy import delete, select, update
+
+from evencall.core.accounts.addresses import hash_verified_addresses
+from evencall.core.accounts.locking import lock_user
+from evencall.core.contexts import GroupContext, lock_group
+from evencall.domain.permissions import Role
+from evencall.infrastructure.events import EventType
+from evencall.infrastructure.transaction import Transaction
+from evencall.models.invite import Invite
+from evencall.models.member import Member
+from evencall.models.message import Message
+from evencall.models.schedule_import import ImportUpload
+from evencall.models.time_off import TimeOff
+from evencall.models.user import User
+from evencall.workflows.group_deletion import delete_group
+from evencall.workflows.member_removal import end_membership
+from evencall.workflows.ownership import find_successor, replace_owner
+
+DELETION_GRACE_PERIOD = timedelta(days=14)
+ERASED_DISPLAY_NAME = "Former member"
+
+
+def list_due_user_ids(transaction: Transaction) -> list[str]:
+    is_due = User.deletion_requested_at <= transaction.now - DELETION_GRACE_PERIOD
+    return list(transaction.session.scalars(select(User.id).where(is_due)))
+
+
+def erase_account(transaction: Transaction, user_id: str) -> None:
+    """Do nothing if the user cancelled or joined a group during the wait for the locks."""
+    group_ids = sorted({member.group_id for member in _list_memberships(transaction, user_id)})
+    locked_groups = [lock_group(transaction, group_id) for group_id in group_ids]
+    contexts = {context.group.id: context for context in locked_groups if context}
+    user = lock_user(transaction, user_id)
+    members = _list_memberships(transaction, user_id)
+    is_every_group_locked = all(member.group_id in contexts for member in members)
+    if not user or user_id not in list_due_user_ids(transaction) or not is_every_group_locked:
+        return
+
+    for member in members:
+        _erase_member_data(contexts[member.group_id], member)
+    for member in members:
+        if not member.removed_at:
+            _withdraw_from_group(contexts[member.group_id], member)
+    email_hashes = hash_verified_addresses(transaction.settings, user)
+    transaction.session.execute(delete(Invite).where(Invite.email_hash.in_(email_hashes)))
+    # Login sessions, devices, notices and every other row keyed by user cascade.
+    transaction.session.execute(delete(User).where(User.id == user_id))
+
+
+def _list_memberships(transaction: Transaction, user_id: str) -> list[Member]:
+    """Include the groups from which the user was removed."""
+    query = select(Member).where((Member.user_id == user_id) | (Member.former_user_id == user_id))
+    return list(transaction.session.scalars(query.execution_options(populate_existing=True)))
+
+
+def _erase_member_data(context: GroupContext, member: Member) -> None:
+    session, group_id = context.session, context.group.id
+    member.display_name = ERASED_DISPLAY_NAME
+    member.weekday_rank = None
+    session.execute(
+        delete(Message).where(Message.group_id == group_id, Message.sender_member_id == member.id)
+    )
+    session.execute(
+        update(TimeOff)
+        .where(TimeOff.group_id == group_id, TimeOff.member_id == member.id)
+        .values(note="")
+    )
+    is_party = (Invite.member_id == member.id) | (Invite.inviter_member_id == member.id)
+    session.execute(delete(Invite).where(Invite.group_id == group_id, is_party))
+    delete_group_uploads(context)
+    context.publish_change(EventType.GROUP_CHANGED)
+
+
+def _withdraw_from_group(context: GroupContext, member: Member) -> None:
+    if member.role is Role.OWNER:
+        successor = find_successor(context)
+        if successor is None:
+            delete_group(context)
+            return
+        replace_owner(context, member, successor)
+    end_membership(context, member)
+
+
+def delete_group_uploads(context: GroupContext) -> None:
+    context.session.execute(delete(ImportUpload).where(ImportUpload.group_id == context.group.id))
