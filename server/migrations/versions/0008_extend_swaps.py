@@ -1,0 +1,12 @@
+"""Extend swaps and notices."""
+
+revision = "0008"
+down_revision = "0007"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass
