@@ -5,8 +5,9 @@ import pytest
 
 from evencall.bootstrap.application import declare_api
 from tests.support.factories import GroupFixture, UserClient
-from tests.support.group_routes import ALL_ROLES, DEPARTURE_ROUTES, GROUP_ROUTES
+from tests.support.group_routes import DEPARTURE_ROUTES, GROUP_ROUTES
 from tests.support.populated_group import create_populated_group
+from tests.support.route import ALL_ROLES
 
 ROUTES = GROUP_ROUTES + DEPARTURE_ROUTES
 ROUTES_WITHOUT_TOKEN = {

@@ -1,0 +1,45 @@
+from tests.support.imports import apply_import, fetch_preview, upload_rows
+from tests.support.route import EDITORS, GroupRoute, Overwrite
+
+ORDER = 300
+FILES = {"file": ("schedule.csv", b"Date,Name\n2025-03-01,Amara Okafor\n")}
+TASKS = [{"taskIndex": 0, "positionId": "{primary_id}"}]
+CHOICES = {
+    "tasks": TASKS,
+    "names": [{"nameIndex": 0, "action": "match", "memberId": "{member_id}"}],
+    "duplicates": [{"positionId": "{primary_id}", "date": "2025-03-01", "memberId": "{member_id}"}],
+}
+
+ROUTES = [
+    GroupRoute(
+        EDITORS,
+        "POST",
+        "/imports",
+        query={"dateOrder": "day_first"},
+        files=FILES,
+        overwrite=Overwrite.NOTHING,
+    ),
+    GroupRoute(
+        EDITORS, "POST", "/imports/{upload_id}/preview", CHOICES, overwrite=Overwrite.NOTHING
+    ),
+    GroupRoute(
+        EDITORS,
+        "POST",
+        "/imports/{upload_id}/apply",
+        {"tasks": TASKS, "planHash": "{plan_hash}"},
+        overwrite=Overwrite.CHECKS_PREVIEW,
+    ),
+    GroupRoute(EDITORS, "DELETE", "/imports/{upload_id}", overwrite=Overwrite.NOTHING),
+]
+
+
+def create_rows(population):
+    group = population.group
+    tasks = [{"taskIndex": 0, "positionId": group.position_id}]
+    apply_import(
+        group, upload_rows(group, [("2024-03-01", population.member_names[0])]), tasks=tasks
+    )
+    rows = [(f"2025-03-{day:02}", name) for day, name in enumerate(population.member_names, 1)]
+    path = upload_rows(group, rows)
+    preview = fetch_preview(group, path, tasks=tasks)
+    return {"upload_id": path.rpartition("/")[2], "plan_hash": preview["planHash"]}

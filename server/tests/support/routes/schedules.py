@@ -1,0 +1,21 @@
+from tests.support.route import ALL_ROLES, EDITORS, OWNER, SLOT, GroupRoute, Overwrite
+
+ORDER = 500
+
+ROUTES = [
+    GroupRoute(ALL_ROLES, "GET", "/assignments", query={"month": "2027-02"}),
+    GroupRoute(
+        EDITORS,
+        "PUT",
+        "/assignments",
+        {**SLOT, "memberId": "{member_id}"},
+        overwrite=Overwrite.LATER_WINS,
+    ),
+    GroupRoute(EDITORS, "POST", "/months/{month}/complete", overwrite=Overwrite.NOTHING),
+    GroupRoute(OWNER, "POST", "/months/{month}/unlock", overwrite=Overwrite.NOTHING),
+]
+
+
+def create_rows(population):
+    population.send_as_owner("POST", "/months/2027-01/complete")
+    return {}
