@@ -59,7 +59,7 @@ class LocalDeployment:
             **{name.upper(): value for name, value in values.items()},
         }
         self.add_process("model", "uvicorn evencall.model_service.main:app", model_port)
-        self.add_process("worker", "celery --app evencall.worker worker --concurrency 2")
+        self.add_process("worker", "celery --app evencall.worker worker")
         self.add_process("scheduler", "evencall.scheduler")
         for index, port in enumerate(api_ports):
             self.add_process(f"api_{index}", "uvicorn evencall.main:app --ws-max-size 4096", port)

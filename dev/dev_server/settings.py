@@ -14,6 +14,8 @@ def build_dev_settings(database_url: str, public_url: str, **overrides: object) 
     values = {
         "database_url": database_url,
         "database_pool_size": 5,
+        "smtp_max_connections": 100,
+        "smtp_messages_per_minute": 10_000,
         "public_url": public_url,
         "session_secret": "development-session-secret-000000",
         "encryption_keys": [urlsafe_b64encode(b"development-encryption-key-00000").decode()],

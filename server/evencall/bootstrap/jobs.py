@@ -4,6 +4,7 @@ import logging
 from collections.abc import Callable
 
 from apscheduler.schedulers.base import BaseScheduler
+from sqlalchemy.orm import InstrumentedAttribute
 
 from evencall.features.auth.jobs import delete_expired_credentials
 from evencall.features.autofill.jobs import process_stale_runs, run_autofill
@@ -14,6 +15,7 @@ from evencall.features.swaps.jobs import close_started_swaps
 from evencall.features.users.jobs import erase_due_accounts
 from evencall.infrastructure.job_names import JobName
 from evencall.infrastructure.runtime import Runtime
+from evencall.models.autofill_run import AutofillRun
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +25,11 @@ QUEUED_JOBS: dict[JobName, Callable[[Runtime, str], None]] = {
     JobName.RUN_AUTOFILL: run_autofill,
     JobName.SEND_INVITE: send_invite,
     JobName.DELIVER_NOTICE: deliver_notice,
+}
+
+# For each computation, the column that names the group of the row that it processes.
+COMPUTATION_GROUP_COLUMNS: dict[JobName, InstrumentedAttribute[str]] = {
+    JobName.RUN_AUTOFILL: AutofillRun.group_id,
 }
 
 SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [

@@ -15,6 +15,8 @@ TOKEN_BYTE_COUNT = 24
 # Base64 encodes 3 bytes in 4 characters.
 TOKEN_LENGTH = TOKEN_BYTE_COUNT * 4 // 3
 DECRYPTION_CACHE_SIZE = 4096
+# Uploads are encrypted too, and would fill the cache with megabytes each.
+MAX_CACHED_CIPHERTEXT_LENGTH = 4096
 
 
 class ColumnCipher:
@@ -23,10 +25,15 @@ class ColumnCipher:
             Fernet(key.get_secret_value()) for key in settings.encryption_keys
         )
         # A changed value has another ciphertext, so this cache cannot return a stale one.
-        self.decrypt_text = lru_cache(DECRYPTION_CACHE_SIZE)(self._decrypt_text)
+        self._decrypt_cached_text = lru_cache(DECRYPTION_CACHE_SIZE)(self._decrypt_text)
 
     def encrypt_text(self, plaintext: str) -> str:
         return self._fernet.encrypt(plaintext.encode()).decode()
+
+    def decrypt_text(self, ciphertext: str) -> str:
+        if len(ciphertext) > MAX_CACHED_CIPHERTEXT_LENGTH:
+            return self._decrypt_text(ciphertext)
+        return self._decrypt_cached_text(ciphertext)
 
     def _decrypt_text(self, ciphertext: str) -> str:
         return self._fernet.decrypt(ciphertext).decode()

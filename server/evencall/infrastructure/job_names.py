@@ -7,3 +7,7 @@ class JobName(StrEnum):
     RUN_AUTOFILL = "run_autofill"
     SEND_INVITE = "send_invite"
     DELIVER_NOTICE = "deliver_notice"
+
+
+# These are brief and have a queue of their own. Every other job is a computation.
+DELIVERY_JOB_NAMES = {JobName.SEND_INVITE, JobName.DELIVER_NOTICE}

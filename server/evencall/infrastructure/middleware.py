@@ -2,11 +2,13 @@
 
 from collections.abc import Mapping
 
-from starlette.datastructures import URL, MutableHeaders
+from starlette.datastructures import URL, Headers, MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.responses import RedirectResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from starlette.websockets import WebSocketClose
+
+from evencall.infrastructure.error_handlers import build_error_response
 
 MAX_JSON_BODY_BYTES = 256 * 1024
 MAX_UPLOAD_BODY_BYTES = 11 * 1024 * 1024
@@ -24,12 +26,23 @@ HSTS_HEADERS = {"Strict-Transport-Security": "max-age=63072000; includeSubDomain
 
 class BodyLimitMiddleware:
     def __init__(self, app: ASGIApp) -> None:
-        self._json_app = RequestBodyLimitMiddleware(app, MAX_JSON_BODY_BYTES)
-        self._upload_app = RequestBodyLimitMiddleware(app, MAX_UPLOAD_BODY_BYTES)
+        self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         is_upload = scope.get("path", "").endswith(UPLOAD_PATH_SUFFIX)
-        await (self._upload_app if is_upload else self._json_app)(scope, receive, send)
+        max_byte_count = MAX_UPLOAD_BODY_BYTES if is_upload else MAX_JSON_BODY_BYTES
+        app: ASGIApp = RequestBodyLimitMiddleware(self._app, max_byte_count)
+        # Starlette would refuse a declared length in plain text. For a chunked body it raises
+        # HTTPException, which the error handlers convert.
+        if scope["type"] == "http" and _get_content_length(scope) > max_byte_count:
+            detail = f"Content-Length exceeds max_byte_count={max_byte_count}"
+            app = build_error_response(413, "http_413", detail)
+        await app(scope, receive, send)
+
+
+def _get_content_length(scope: Scope) -> int:
+    """The HTTP server has already refused a value that is not an integer."""
+    return int(Headers(scope=scope).get("content-length", 0))
 
 
 class DefaultHeadersMiddleware:

@@ -9,10 +9,12 @@ from limits.storage import MemoryStorage
 from sqlalchemy.orm import Session
 
 from evencall.infrastructure.adapters.interfaces import Adapters
-from evencall.infrastructure.database import create_database_engine
+from evencall.infrastructure.database import create_database_engine, create_unpooled_engine
+from evencall.infrastructure.database_watchdog import DatabaseWatchdog
 from evencall.infrastructure.identity_provider import IdentityProviderClient
 from evencall.infrastructure.settings import Settings
 from evencall.infrastructure.transaction import Transaction
+from evencall.infrastructure.write_limiter import WriteLimiter
 
 logger = logging.getLogger(__name__)
 
@@ -25,6 +27,9 @@ class Runtime:
         # Counts within this process while adapters.rate_limit_storage is unavailable.
         self.fallback_rate_limit_storage = MemoryStorage()
         self.engine = create_database_engine(settings)
+        self.unpooled_engine = create_unpooled_engine(settings)
+        self.write_limiter = WriteLimiter(settings.database_pool_size)
+        self._watchdog = DatabaseWatchdog(self.engine, self.unpooled_engine)
         # Every statement of a read sees one snapshot, so a response never mixes two states.
         self._read_only_engine = self.engine.execution_options(
             isolation_level="REPEATABLE READ", postgresql_readonly=True
@@ -36,7 +41,11 @@ class Runtime:
     ) -> Iterator[Transaction]:
         """Commit when the block exits normally, then publish its events and enqueue its jobs."""
         engine = self._read_only_engine if is_read_only else self.engine
-        with Session(engine, expire_on_commit=False) as session, session.begin():
+        with (
+            self._watchdog.watch_transaction(),
+            Session(engine, expire_on_commit=False) as session,
+            session.begin(),
+        ):
             transaction = Transaction(
                 session, self.settings, now or self.adapters.get_current_time()
             )

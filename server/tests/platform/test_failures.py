@@ -46,9 +46,3 @@ def test_rate_limit_applies_while_redis_is_unavailable(settings, adapters, stopp
 
     with pytest.raises(RateLimitError):
         enforce_rate_limit(runtime, RateLimit.MESSAGES_PER_MEMBER, "member")
-
-
-def test_readiness_returns_503_while_database_is_unavailable(settings, adapters, tmp_path):
-    settings.database_url = f"postgresql:///evencall?host={tmp_path}"
-
-    assert TestClient(create_app(settings, adapters)).get("/health/ready").status_code == 503

@@ -17,13 +17,17 @@ def https_only_client(settings, adapters):
 def test_body_above_limit_returns_413(client):
     content = b" " * (MAX_JSON_BODY_BYTES + 1)
 
-    assert client.post("/auth/session", content=content, headers=JSON_HEADERS).status_code == 413
+    response = client.post("/auth/session", content=content, headers=JSON_HEADERS)
+
+    assert (response.status_code, response.json()["code"]) == (413, "http_413")
 
 
 def test_chunked_body_above_limit_returns_413(client):
     chunks = iter([b" " * MAX_JSON_BODY_BYTES, b" "])
 
-    assert client.post("/auth/session", content=chunks, headers=JSON_HEADERS).status_code == 413
+    response = client.post("/auth/session", content=chunks, headers=JSON_HEADERS)
+
+    assert (response.status_code, response.json()["code"]) == (413, "http_413")
 
 
 def test_deeply_nested_json_returns_400(client):

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from evencall.core.access import RuntimeDependency
+from evencall.features.health import readiness
 
 router = APIRouter(tags=["health"])
 
@@ -13,6 +13,7 @@ async def check_liveness() -> None:
 
 @router.get("/health/ready", status_code=204)
 def check_readiness(runtime: RuntimeDependency) -> None:
-    """Succeeds while PostgreSQL answers. The API serves schedules without any other service."""
+    """Succeeds while PostgreSQL answers, is migrated, and its values can be decrypted."""
     with runtime.begin_transaction(is_read_only=True) as transaction:
-        transaction.session.execute(select(1))
+        readiness.require_migrated_schema(transaction.session)
+        readiness.require_matching_encryption_key(transaction.session)
