@@ -7,11 +7,20 @@ const TRANSFORMED_PACKAGES = [
 	'standard-navigation',
 ];
 
-function buildProject(platform) {
+const ALL_TESTS = ['**/__tests__/**/*.test.{js,jsx}'];
+// The tests of code that reads `Platform`, and the navigator, which imports every screen.
+const PLATFORM_SPECIFIC_TESTS = [
+	'<rootDir>/components/navigation/__tests__/RootNavigator.test.jsx',
+	'<rootDir>/components/ui/__tests__/sheet.test.jsx',
+	'<rootDir>/hooks/__tests__/notices.test.jsx',
+	'<rootDir>/lib/__tests__/noticeDelivery.test.js',
+];
+
+function buildProject(platform, testMatch) {
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
-		testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
+		testMatch,
 		modulePathIgnorePatterns: ['<rootDir>/server/.venv'],
 		setupFilesAfterEnv: ['<rootDir>/dev/testing/nativeMocks.js'],
 		moduleNameMapper: {
@@ -26,7 +35,7 @@ function buildProject(platform) {
 }
 
 module.exports = {
-	projects: ['ios', 'android'].map(buildProject),
+	projects: [buildProject('ios', ALL_TESTS), buildProject('android', PLATFORM_SPECIFIC_TESTS)],
 	globalSetup: '<rootDir>/dev/testing/compileStylesheet.js',
 	testTimeout: 60_000,
 };
