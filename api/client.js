@@ -1,6 +1,7 @@
 import { create } from 'axios';
 
 import { ApiError } from './ApiError';
+import { clearIdempotencyKeys, sendIdempotently } from './idempotency';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];
@@ -18,6 +19,7 @@ export function configureApiClient({ apiUrl, httpAdapter, ...newListeners }) {
 
 export function setBearerToken(token) {
 	bearerToken = token;
+	clearIdempotencyKeys();
 }
 
 export function getBearerToken() {
@@ -44,12 +46,11 @@ function convertToApiError({ response, message }) {
 	});
 }
 
-/** Resolves with the response body, or rejects with an ApiError. `options` is an axios config. */
-export async function sendRequest(method, url, options = {}) {
+async function sendConfig(config) {
 	const sentToken = bearerToken;
-	const headers = { ...options.headers, Authorization: sentToken && `Bearer ${sentToken}` };
+	const headers = { ...config.headers, Authorization: sentToken && `Bearer ${sentToken}` };
 	try {
-		const response = await httpClient.request({ ...options, method, url, headers });
+		const response = await httpClient.request({ ...config, headers });
 		return response.data;
 	} catch (axiosError) {
 		const error = convertToApiError(axiosError);
@@ -62,4 +63,9 @@ export async function sendRequest(method, url, options = {}) {
 		}
 		throw error;
 	}
+}
+
+/** Resolves with the response body, or rejects with an ApiError. `options` is an axios config. */
+export function sendRequest(method, url, options = {}) {
+	return sendIdempotently({ ...options, method, url }, sendConfig);
 }

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 import {
 	persistQueryClientRestore,
 	persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+
+import { clearIdempotencyKeys } from '@/api/idempotency';
 
 const STORAGE_KEY = 'evencall.queries';
 // Increase when a persisted response changes shape; the stored copy is then fetched again.
@@ -24,6 +26,8 @@ function shouldRetryQuery(failureCount, error) {
 
 export function createQueryClient() {
 	return new QueryClient({
+		// Once another action has succeeded, repeating a failed write is a new action and not a retry.
+		mutationCache: new MutationCache({ onSuccess: clearIdempotencyKeys }),
 		defaultOptions: {
 			queries: {
 				gcTime: Infinity,

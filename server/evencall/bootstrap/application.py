@@ -3,6 +3,7 @@
 from fastapi import FastAPI
 
 from evencall.bootstrap.routers import ROUTERS
+from evencall.bootstrap.write_routes import wrap_write_routes
 from evencall.infrastructure.adapters.interfaces import Adapters
 from evencall.infrastructure.error_handlers import ErrorResponse, register_error_handlers
 from evencall.infrastructure.middleware import (
@@ -27,7 +28,7 @@ def declare_api() -> FastAPI:
     )
     register_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router)
+        app.include_router(wrap_write_routes(router))
     return app
 
 

@@ -1,12 +1,12 @@
 """Route dependencies that authenticate the caller and check the route's permission.
 
 The dependencies themselves do no I/O. The route opens the transaction in its own thread with
-`with access.open_context() as context`, so it commits before the response is sent, and no request
-holds a connection while it waits for a thread.
+`with access.open_context() as context`, so no request holds a connection while it waits for a
+thread. A read ends with the block. A write commits when the route returns, before the response.
 """
 
 from collections.abc import Iterator
-from contextlib import AbstractContextManager, contextmanager
+from contextlib import AbstractContextManager, contextmanager, nullcontext
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
@@ -18,6 +18,8 @@ from sqlalchemy import bindparam, select
 
 from evencall.core.accounts.login_sessions import decode_bearer_token, get_signed_in_user
 from evencall.core.contexts import MemberContext, UserContext, lock_group
+from evencall.core.idempotency import read_idempotency_key
+from evencall.core.write_requests import WriteRequest
 from evencall.domain.permissions import Permission
 from evencall.domain.schemas import Id
 from evencall.infrastructure.errors import NotFoundError, UnauthorizedError
@@ -51,9 +53,12 @@ class Caller:
     login_session_id: str
     received_at: datetime
     is_read_only: bool
+    write_request: WriteRequest
 
     def begin_transaction(self) -> AbstractContextManager[Transaction]:
-        return self.runtime.begin_transaction(is_read_only=self.is_read_only, now=self.received_at)
+        if self.is_read_only:
+            return self.runtime.begin_transaction(is_read_only=True, now=self.received_at)
+        return nullcontext(self.write_request.get_transaction())
 
     @contextmanager
     def open_context(self) -> Iterator[UserContext]:
@@ -71,7 +76,10 @@ async def get_caller(
         raise UnauthorizedError("unauthenticated", "Authorization header has no bearer token")
     now = runtime.adapters.get_current_time()
     login_session_id = decode_bearer_token(runtime.settings, bearer.credentials, now)
-    return Caller(runtime, login_session_id, now, is_read_only=request.method == "GET")
+    is_read_only = request.method == "GET"
+    idempotency_key = None if is_read_only else await read_idempotency_key(request)
+    write_request = WriteRequest(runtime, login_session_id, now, idempotency_key)
+    return Caller(runtime, login_session_id, now, is_read_only, write_request)
 
 
 UserAccess = Annotated[Caller, Depends(get_caller)]
@@ -85,7 +93,7 @@ class GroupCaller:
 
     @contextmanager
     def open_context(self) -> Iterator[MemberContext]:
-        """Every request other than a GET holds the group's row lock until the block exits."""
+        """Every request other than a GET holds the group's row lock until its route returns."""
         with self.caller.begin_transaction() as transaction:
             context = self._authorize_member(transaction)
             if not self.caller.is_read_only:

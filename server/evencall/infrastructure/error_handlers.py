@@ -5,11 +5,12 @@ import logging
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic import Field, JsonValue
 from starlette.exceptions import HTTPException
 
 from evencall.domain.schemas import ApiModel
 from evencall.infrastructure.database import DATABASE_UNAVAILABLE_ERRORS
-from evencall.infrastructure.errors import ApiError
+from evencall.infrastructure.errors import ApiError, StaleFormError
 
 logger = logging.getLogger(__name__)
 
@@ -18,19 +19,29 @@ class ErrorResponse(ApiModel):
     code: str
     detail: str
     parameters: dict[str, str | int]
+    current_values: dict[str, JsonValue] | None = Field(
+        default=None, description="With `form_stale`: the fields that differ from `seen`."
+    )
 
 
 def build_error_response(
     status_code: int, code: str, detail: str, **parameters: str | int
 ) -> JSONResponse:
     body = ErrorResponse(code=code, detail=detail, parameters=parameters)
-    return JSONResponse(body.model_dump(), status_code)
+    return JSONResponse(body.model_dump(exclude_unset=True), status_code)
 
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
         return build_error_response(error.status_code, error.code, error.detail, **error.parameters)
+
+    @app.exception_handler(StaleFormError)
+    async def handle_stale_form(request: Request, error: StaleFormError) -> JSONResponse:
+        body = ErrorResponse(
+            code=error.code, detail=error.detail, parameters={}, current_values=error.current_values
+        )
+        return JSONResponse(body.model_dump(), error.status_code)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(

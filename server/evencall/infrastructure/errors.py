@@ -2,6 +2,8 @@
 
 from collections.abc import Mapping
 
+from pydantic import JsonValue
+
 
 class ApiError(Exception):
     status_code = 500
@@ -30,6 +32,12 @@ class NotFoundError(ApiError):
 
 class ConflictError(ApiError):
     status_code = 409
+
+
+class StaleFormError(ConflictError):
+    def __init__(self, current_values: dict[str, JsonValue]) -> None:
+        super().__init__("form_stale", f"fields={list(current_values)} differ from seen")
+        self.current_values = current_values
 
 
 class InvalidInputError(ApiError):

@@ -15,6 +15,7 @@ from evencall.infrastructure.runtime import Runtime
 @unique
 class RateLimit(Enum):
     SIGN_IN_PER_ADDRESS = "1200/minute"
+    WRITES_PER_LOGIN_SESSION = "5000/minute"
     INVITES_PER_USER = "500/hour"
     MESSAGES_PER_MEMBER = "60/minute"
     SWAPS_PER_MEMBER = "120/hour"
