@@ -2,8 +2,6 @@ import { useEffect, useState } from 'react';
 
 import { useIsOnline } from './connectivity';
 
-// Longer than the polling interval, so only data from before a launch or a suspension is older.
-const MAX_CURRENT_AGE_MS = 180_000;
 // A refetch that ends sooner does not shift the layout with a banner.
 const SLOW_REFETCH_MS = 1000;
 
@@ -11,7 +9,7 @@ function useIsOutdated({ isFetching, dataUpdatedAt }) {
 	const [isOutdated, setIsOutdated] = useState(false);
 
 	useEffect(() => {
-		if (isFetching && dataUpdatedAt > 0 && Date.now() - dataUpdatedAt > MAX_CURRENT_AGE_MS) {
+		if (isFetching && dataUpdatedAt > 0) {
 			const timer = setTimeout(() => setIsOutdated(true), SLOW_REFETCH_MS);
 			return () => {
 				clearTimeout(timer);
@@ -23,7 +21,7 @@ function useIsOutdated({ isFetching, dataUpdatedAt }) {
 	return isOutdated;
 }
 
-/** Returns offline, failed, outdated (old data during a slow refetch) or current. */
+/** Returns offline, failed, outdated (earlier data during a slow refetch) or current. */
 export function useSyncStatus(query) {
 	const isOnline = useIsOnline();
 	const isOutdated = useIsOutdated(query ?? {});

@@ -39,14 +39,17 @@ it('re-renders only the cell that a live change touches', async () => {
 	expect(listCellProps().filter((props) => !previousProps.includes(props)).length).toBe(1);
 });
 
-it('marks data from before a suspension until its refetch ends', async () => {
-	api.setResponse('GET', ASSIGNMENTS_PATH, () => new Promise(() => {}));
+it.each([1000, HOUR_MS])(
+	'shows Updating during a slow refetch of data %d ms old',
+	async (ageMs) => {
+		api.setResponse('GET', ASSIGNMENTS_PATH, () => new Promise(() => {}));
 
-	await resumeAppAfter(HOUR_MS);
-	await advanceTime(1000);
+		await resumeAppAfter(ageMs);
+		await advanceTime(1000);
 
-	expect(screen.getByText('Updating')).toBeOnTheScreen();
-});
+		expect(screen.getByText('Updating')).toBeOnTheScreen();
+	},
+);
 
 it('shows no banner after a quick refetch', async () => {
 	await resumeAppAfter(HOUR_MS);
