@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnPermissionLoss } from '@/hooks/permissionLoss';
 import { formatApiError } from '@/lib/errors';
 
 import { Button } from './button';
@@ -15,7 +16,7 @@ const SHRINK_STYLE = { flexShrink: 1 };
 
 /**
  * A dialog, open while it is rendered. It closes when `onConfirm()` resolves and shows the error if
- * it rejects. `children` appear below the message.
+ * it rejects. `children` appear below the message. `permission` works as in Sheet.
  */
 export function ConfirmationAlert({
 	title,
@@ -23,6 +24,7 @@ export function ConfirmationAlert({
 	confirmLabel,
 	cancelLabel = 'Cancel',
 	isDestructive = false,
+	permission,
 	onConfirm,
 	onClose,
 	children,
@@ -32,6 +34,8 @@ export function ConfirmationAlert({
 		mutationFn: async () => onConfirm(),
 		onSuccess: () => onClose(),
 	});
+
+	useCloseOnPermissionLoss(permission, onClose);
 
 	return (
 		<Overlay onClose={onClose}>

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { useCloseOnPermissionLoss } from '@/hooks/permissionLoss';
 import { formatApiError } from '@/lib/errors';
 
 import { Callout } from './callout';
@@ -28,10 +29,20 @@ export function SaveButton({ label = 'Save', ...props }) {
  * A Sheet for a `useSchemaForm` form. It closes when `onSubmit(values)` resolves. A rejection keeps
  * the input and shows the error. Closing with unsaved changes asks first.
  */
-export function EditorSheet({ form, submitLabel, onSubmit, onClose, children, ...sheetProps }) {
+export function EditorSheet({
+	form,
+	permission,
+	submitLabel,
+	onSubmit,
+	onClose,
+	children,
+	...sheetProps
+}) {
 	const { isDirty, isSubmitting } = useFormState({ control: form.control });
 	const [submitError, setSubmitError] = useState(null);
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+	useCloseOnPermissionLoss(permission, onClose);
 
 	const submitForm = form.handleSubmit(async (values) => {
 		setSubmitError(null);

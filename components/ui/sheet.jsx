@@ -10,6 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnPermissionLoss } from '@/hooks/permissionLoss';
+
 import { IconButton } from './icon-button';
 import { ModalWindow } from './overlay-root';
 import { SyncBanner } from './sync-banner';
@@ -51,6 +53,7 @@ function SheetHeader({ title, subtitle, action, onClose }) {
  * A modal sheet, open while it is rendered. It is as high as its content, or the screen if
  * `isFullHeight`. `children` scroll themselves (ScrollContent, CardList); `footer` stays visible.
  * Render a sheet that opens from this one among its children: iOS presents no sibling modals.
+ * It closes when the viewer's role in the current group no longer has `permission`.
  */
 export function Sheet({
 	title,
@@ -58,6 +61,7 @@ export function Sheet({
 	action,
 	footer,
 	query,
+	permission,
 	isFullHeight = false,
 	onClose,
 	children,
@@ -67,6 +71,7 @@ export function Sheet({
 	const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 	const requestClose = () => onClose();
 
+	useCloseOnPermissionLoss(permission, onClose);
 	useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
 
 	const dragGesture = Gesture.Pan()

@@ -2,6 +2,12 @@ export default {
 	network_error: 'Evencall can’t be reached. Check your connection and try again.',
 	service_unavailable: 'Evencall is unavailable right now. Try again in a moment.',
 	invalid_input: 'That entry isn’t valid. Check it and try again.',
+	form_stale: ({ changes = [] }) =>
+		[
+			'Not saved yet: this changed while you were editing.',
+			...changes.map((change) => `• ${change}`),
+			'What you entered is still here. Check it and save again.',
+		].join('\n'),
 	http_413: 'That is too large to send.',
 	rate_limited: 'That was too many in a short time. Wait a little and try again.',
 	unauthenticated: 'You were signed out. Sign in again to continue.',

@@ -6,9 +6,9 @@ const contractErrors = [];
 afterEach(() => expect(contractErrors.splice(0)).toEqual([]));
 
 class HttpError extends Error {
-	constructor(status, code, parameters = {}) {
+	constructor(status, code, parameters = {}, fields = {}) {
 		super(`status=${status} code=${code}`);
-		this.response = { status, headers: {}, data: { code, detail: code, parameters } };
+		this.response = { status, headers: {}, data: { code, detail: code, parameters, ...fields } };
 	}
 }
 
@@ -30,6 +30,17 @@ export class InMemoryApi {
 	setError(method, path, status, code, parameters) {
 		return this.setResponse(method, path, () =>
 			Promise.reject(new HttpError(status, code, parameters)),
+		);
+	}
+
+	/** Refuses a form until its `seen` has `currentValues`, and then answers with `response`. */
+	setStaleForm(method, path, currentValues, response) {
+		const hasSeenValues = ({ seen }) =>
+			JSON.stringify({ ...seen, ...currentValues }) === JSON.stringify(seen);
+		return this.setResponse(method, path, ({ body }) =>
+			hasSeenValues(body)
+				? response
+				: Promise.reject(new HttpError(409, 'form_stale', {}, { currentValues })),
 		);
 	}
 
