@@ -1,6 +1,7 @@
 export default {
 	network_error: 'Evencall can’t be reached. Check your connection and try again.',
 	service_unavailable: 'Evencall is unavailable right now. Try again in a moment.',
+	group_busy: 'Another change to this group is still being saved. Try again in a moment.',
 	invalid_input: 'That entry isn’t valid. Check it and try again.',
 	form_stale: ({ changes = [] }) =>
 		[

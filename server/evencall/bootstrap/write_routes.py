@@ -21,7 +21,7 @@ IDEMPOTENCY_PARAMETER = {
 
 
 def wrap_write_routes(router: APIRouter) -> APIRouter:
-    wrapped_router = APIRouter()
+    wrapped_router = APIRouter(lifespan=router.lifespan_context)
     wrapped_router.routes.extend(map(_wrap_route, router.routes))
     return wrapped_router
 

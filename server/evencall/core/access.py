@@ -5,7 +5,7 @@ The dependencies themselves do no I/O. The route opens the transaction in its ow
 thread. A read ends with the block. A write commits when the route returns, before the response.
 """
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import AbstractContextManager, contextmanager, nullcontext
 from dataclasses import dataclass
 from datetime import datetime
@@ -71,7 +71,7 @@ async def get_caller(
     request: Request,
     runtime: RuntimeDependency,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
-) -> Caller:
+) -> AsyncIterator[Caller]:
     if bearer is None:
         raise UnauthorizedError("unauthenticated", "Authorization header has no bearer token")
     now = runtime.adapters.get_current_time()
@@ -79,10 +79,13 @@ async def get_caller(
     is_read_only = request.method == "GET"
     idempotency_key = None if is_read_only else await read_idempotency_key(request)
     write_request = WriteRequest(runtime, login_session_id, now, idempotency_key)
-    return Caller(runtime, login_session_id, now, is_read_only, write_request)
+    lock_key = request.path_params.get("group_id", login_session_id)
+    async with nullcontext() if is_read_only else runtime.write_limiter.admit_write(lock_key):
+        yield Caller(runtime, login_session_id, now, is_read_only, write_request)
 
 
-UserAccess = Annotated[Caller, Depends(get_caller)]
+# The function scope admits the next write without waiting for the client to read the response.
+UserAccess = Annotated[Caller, Depends(get_caller, scope="function")]
 
 
 @dataclass(frozen=True)

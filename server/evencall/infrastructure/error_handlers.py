@@ -5,6 +5,7 @@ import logging
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import LockNotAvailable
 from pydantic import Field, JsonValue
 from starlette.exceptions import HTTPException
 
@@ -58,6 +59,8 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(error.status_code, f"http_{error.status_code}", error.detail)
 
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+        if isinstance(getattr(error, "orig", None), LockNotAvailable):
+            return build_error_response(503, "group_busy", "timed out waiting for a row lock")
         logger.error("database is unavailable: %s", error)
         return build_error_response(503, "service_unavailable", "database is unavailable")
 
