@@ -15,6 +15,7 @@ from jwt.algorithms import RSAAlgorithm
 from dev_server.settings import CLIENT_ID, CLIENT_SECRET
 
 ID_TOKEN_LIFETIME_SECONDS = 3600
+ACCESS_TOKEN = "development-access-token"
 
 
 def build_account_claims(email: str) -> dict[str, Any]:
@@ -31,12 +32,18 @@ def build_account_claims(email: str) -> dict[str, Any]:
     }
 
 
+def _build_refresh_token(email: str) -> str:
+    """The token names its account, so that it outlives a restart of the development server."""
+    return f"{secrets.token_hex()}:{email}"
+
+
 @dataclass(frozen=True)
 class Authorization:
     email: str
     nonce: str
     code_challenge: str
     redirect_uri: str
+    scope: str
 
 
 class FakeIdentityProvider:
@@ -46,6 +53,10 @@ class FakeIdentityProvider:
         self.key_issuer = self.issuer_template
         # Merged into every ID token. A value of None removes the claim.
         self.claim_overrides: dict[str, Any] = {}
+        self.client_secret = CLIENT_SECRET
+        self.issues_refresh_tokens = True
+        self.disabled_emails: set[str] = set()
+        self.redeemed_refresh_tokens: list[str] = []
         self._get_current_time = get_current_time
         self._authorizations: dict[str, Authorization] = {}
         self._key_id = ""
@@ -73,17 +84,42 @@ class FakeIdentityProvider:
         self._authorizations[code] = authorization
         return code
 
-    def redeem_code(self, form: Mapping[str, Any]) -> str | None:
-        """Return an ID token, or None if the token request `form` is invalid."""
+    def issue_tokens(self, form: Mapping[str, Any]) -> dict[str, Any]:
+        """Return the body of the reply to the token request `form`."""
+        if (form.get("client_id"), form.get("client_secret")) != (CLIENT_ID, self.client_secret):
+            description = "AADSTS7000222: The provided client secret keys are expired."
+            return {"error": "invalid_client", "error_description": description}
+        match form["grant_type"]:
+            case "authorization_code":
+                body = self._redeem_code(form)
+            case "refresh_token":
+                body = self._redeem_refresh_token(form["refresh_token"])
+            case _:
+                body = {} if form["scope"].endswith("/.default") else {"error": "invalid_scope"}
+        if "error" in body:
+            return body
+        return body | {"token_type": "Bearer", "access_token": ACCESS_TOKEN, "expires_in": 3599}
+
+    def _redeem_code(self, form: Mapping[str, Any]) -> dict[str, Any]:
         authorization = self._authorizations.pop(form.get("code", ""), None)
         if (
             authorization is None
-            or (form.get("client_id"), form.get("client_secret")) != (CLIENT_ID, CLIENT_SECRET)
             or form.get("redirect_uri") != authorization.redirect_uri
             or create_s256_code_challenge(form["code_verifier"]) != authorization.code_challenge
         ):
-            return None
-        return self._sign_id_token(authorization)
+            return {"error": "invalid_grant"}
+        tokens = {"id_token": self._sign_id_token(authorization)}
+        if self.issues_refresh_tokens and "offline_access" in authorization.scope.split():
+            tokens["refresh_token"] = _build_refresh_token(authorization.email)
+        return tokens
+
+    def _redeem_refresh_token(self, refresh_token: str) -> dict[str, Any]:
+        self.redeemed_refresh_tokens.append(refresh_token)
+        email = refresh_token.partition(":")[2]
+        if email in self.disabled_emails:
+            description = "AADSTS50057: The user account is disabled."
+            return {"error": "invalid_grant", "error_description": description}
+        return {"refresh_token": _build_refresh_token(email)}
 
     def _get_private_key(self) -> rsa.RSAPrivateKey:
         return self._private_key or self.rotate_key()

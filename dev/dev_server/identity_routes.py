@@ -38,21 +38,22 @@ def create_identity_app(provider: FakeIdentityProvider) -> FastAPI:
         state: str,
         nonce: str,
         code_challenge: str,
+        scope: str,
         email: Annotated[str, Form()] = "",
         error_description: Annotated[str, Form()] = "",
     ) -> RedirectResponse:
         if error_description:
             result = {"error": "access_denied", "error_description": error_description}
         else:
-            authorization = Authorization(email.strip(), nonce, code_challenge, redirect_uri)
+            authorization = Authorization(email.strip(), nonce, code_challenge, redirect_uri, scope)
             result = {"code": provider.issue_code(authorization)}
         return RedirectResponse(f"{redirect_uri}?{urlencode({**result, 'state': state})}", 303)
 
     @app.post("/token")
     async def issue_tokens(request: Request) -> JSONResponse:
-        id_token = provider.redeem_code(await request.form())
-        if id_token is None:
-            return JSONResponse({"error": "invalid_grant"}, 400)
-        return JSONResponse({"token_type": "Bearer", "access_token": "none", "id_token": id_token})
+        body = provider.issue_tokens(await request.form())
+        if "error" in body:
+            return JSONResponse(body, 401 if body["error"] == "invalid_client" else 400)
+        return JSONResponse(body)
 
     return app

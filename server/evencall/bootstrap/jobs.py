@@ -6,7 +6,12 @@ from collections.abc import Callable
 from apscheduler.schedulers.base import BaseScheduler
 from sqlalchemy.orm import InstrumentedAttribute
 
-from evencall.features.auth.jobs import delete_expired_credentials
+from evencall.core.mail_attempts import delete_old_attempts
+from evencall.features.auth.jobs import (
+    delete_disallowed_sessions,
+    delete_expired_credentials,
+    recheck_accounts,
+)
 from evencall.features.autofill.jobs import process_stale_runs, run_autofill
 from evencall.features.imports.jobs import delete_expired_uploads
 from evencall.features.invites.jobs import process_stale_invites, send_invite
@@ -19,7 +24,7 @@ from evencall.models.autofill_run import AutofillRun
 
 logger = logging.getLogger(__name__)
 
-SCHEDULE_INTERVAL_SECONDS = 30
+SCHEDULE_INTERVAL_SECONDS = 10
 
 QUEUED_JOBS: dict[JobName, Callable[[Runtime, str], None]] = {
     JobName.RUN_AUTOFILL: run_autofill,
@@ -40,6 +45,8 @@ SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [
     erase_due_accounts,
     delete_expired_uploads,
     delete_expired_credentials,
+    delete_disallowed_sessions,
+    delete_old_attempts,
 ]
 
 
@@ -54,11 +61,13 @@ def run_scheduled_jobs(runtime: Runtime) -> None:
 
 def schedule_jobs(scheduler: BaseScheduler, runtime: Runtime) -> None:
     """Run the scheduled jobs at start-up and then every SCHEDULE_INTERVAL_SECONDS."""
-    scheduler.add_job(
-        run_scheduled_jobs,
-        "interval",
-        [runtime],
-        seconds=SCHEDULE_INTERVAL_SECONDS,
-        next_run_time=runtime.adapters.get_current_time(),
-        misfire_grace_time=None,
-    )
+    # The recheck waits for Microsoft, so it has a thread of its own.
+    for job in (run_scheduled_jobs, recheck_accounts):
+        scheduler.add_job(
+            job,
+            "interval",
+            [runtime],
+            seconds=SCHEDULE_INTERVAL_SECONDS,
+            next_run_time=runtime.adapters.get_current_time(),
+            misfire_grace_time=None,
+        )

@@ -1,28 +1,56 @@
 """The settings and adapters that the three production entry points share."""
 
+from email.utils import parseaddr
+
 import httpx
 from limits.storage import RedisStorage
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, SecretStr, ValidationError, ValidationInfo, field_validator
 
 from evencall.features.notifications.stored_push_service import StoredPushService
 from evencall.infrastructure.adapters.celery_job_queue import CeleryJobQueue
 from evencall.infrastructure.adapters.clock import get_system_time
 from evencall.infrastructure.adapters.interfaces import Adapters
 from evencall.infrastructure.adapters.redis_event_bus import REDIS_TIMEOUT_SECONDS, RedisEventBus
+from evencall.infrastructure.adapters.smtp_access_tokens import SmtpAccessTokens
 from evencall.infrastructure.adapters.smtp_mailer import SmtpMailer
-from evencall.infrastructure.settings import Settings
+from evencall.infrastructure.settings import HttpUrlText, Settings
 
 
 class ProductionSettings(Settings):
     public_url: str = Field(pattern=r"^https://[^/]+$")
-    model_url: str
-    redis_url: str
+    model_url: HttpUrlText
+    redis_url: str = Field(pattern=r"^rediss?://")
     redis_key_prefix: str = "evencall"
     smtp_host: str
-    smtp_port: int = 587
+    smtp_port: int = Field(587, ge=1, le=65_535)
     smtp_sender: str
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    smtp_oauth_client_id: str | None = None
+    smtp_oauth_client_secret: SecretStr | None = None
+    smtp_oauth_token_url: HttpUrlText | None = None
+    smtp_oauth_scope: str = "https://outlook.office365.com/.default"
+
+    @field_validator("smtp_sender")
+    @classmethod
+    def validate_sender(cls, sender: str) -> str:
+        if "@" not in parseaddr(sender)[1]:
+            raise ValueError("expected an e-mail address")
+        return sender
+
+    @field_validator("smtp_oauth_token_url")
+    @classmethod
+    def validate_oauth_variables(cls, token_url: str | None, info: ValidationInfo) -> str | None:
+        values = info.data
+        parts = [token_url, values["smtp_oauth_client_id"], values["smtp_oauth_client_secret"]]
+        if any(parts) and not (
+            all(parts) and values["smtp_username"] and not values["smtp_password"]
+        ):
+            raise ValueError(
+                "OAuth needs this, SMTP_OAUTH_CLIENT_ID, SMTP_OAUTH_CLIENT_SECRET and "
+                "SMTP_USERNAME, and no SMTP_PASSWORD"
+            )
+        return token_url
 
 
 def load_production_settings() -> ProductionSettings:
@@ -45,10 +73,12 @@ def build_production_adapters(settings: ProductionSettings) -> Adapters:
             settings.smtp_sender,
             settings.smtp_username,
             settings.smtp_password.get_secret_value() if settings.smtp_password else None,
+            _build_smtp_access_tokens(settings),
         ),
         push_service=StoredPushService(),
-        model_client=httpx.Client(base_url=settings.model_url),
-        identity_transport=httpx.HTTPTransport(),
+        # HTTPX obeys the proxy variables unless it has a transport. The model service is private.
+        model_client=httpx.Client(base_url=settings.model_url, transport=httpx.HTTPTransport()),
+        identity_transport=None,
         rate_limit_storage=RedisStorage(
             settings.redis_url,
             key_prefix=f"{settings.redis_key_prefix}:limits",
@@ -56,4 +86,13 @@ def build_production_adapters(settings: ProductionSettings) -> Adapters:
             socket_timeout=REDIS_TIMEOUT_SECONDS,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
         ),
+    )
+
+
+def _build_smtp_access_tokens(settings: ProductionSettings) -> SmtpAccessTokens | None:
+    token_url, client_id = settings.smtp_oauth_token_url, settings.smtp_oauth_client_id
+    if not (token_url and client_id and (secret := settings.smtp_oauth_client_secret)):
+        return None
+    return SmtpAccessTokens(
+        token_url, client_id, secret.get_secret_value(), settings.smtp_oauth_scope
     )

@@ -1,27 +1,39 @@
-"""HTTP calls to Microsoft Entra ID: discovery, the code exchange and signing keys."""
+"""HTTP calls to Microsoft Entra ID: discovery, token requests and signing keys."""
 
-import warnings
+import logging
+import re
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cached_property
 from typing import Any
 
 import httpx
-from authlib.deprecate import AuthlibDeprecationWarning
 
+from evencall.infrastructure.oauth import (
+    OAuth2Client,
+    OAuthError,
+    build_client_options,
+    create_oauth_client,
+)
 from evencall.infrastructure.settings import Settings
 
-# Authlib 1.8 supports HTTPX, and warns on import that it prefers httpx2.
-with warnings.catch_warnings(action="ignore", category=AuthlibDeprecationWarning):
-    from authlib.integrations.httpx_client import OAuth2Client
+logger = logging.getLogger(__name__)
 
-SCOPE = "openid profile email"
+# offline_access yields the refresh token with which an account is rechecked.
+SCOPE = "openid profile email offline_access"
 CALLBACK_PATH = "/auth/microsoft/callback"
-REQUEST_TIMEOUT_SECONDS = 10
+INVALID_CLIENT_ERROR = "invalid_client"
+AADSTS_PATTERN = re.compile(r"AADSTS\d+")
 MIN_KEY_REFRESH_INTERVAL = timedelta(minutes=5)
 MAX_KEY_AGE = timedelta(hours=24)
 
 JsonObject = dict[str, Any]
+
+
+@dataclass(frozen=True)
+class SignInTokens:
+    id_token: str
+    refresh_token: str | None
 
 
 @dataclass(frozen=True)
@@ -35,10 +47,10 @@ class KeySet:
 
 
 class IdentityProviderClient:
-    def __init__(self, settings: Settings, transport: httpx.BaseTransport) -> None:
+    def __init__(self, settings: Settings, transport: httpx.BaseTransport | None) -> None:
         self._settings = settings
         self._transport = transport
-        self._http_client = httpx.Client(transport=transport, timeout=REQUEST_TIMEOUT_SECONDS)
+        self._http_client = httpx.Client(**build_client_options(transport))
         self._key_set: KeySet | None = None
 
     @cached_property
@@ -55,14 +67,21 @@ class IdentityProviderClient:
         )
         return str(url)
 
-    def fetch_id_token(self, code: str, code_verifier: str) -> str:
+    def redeem_code(self, code: str, code_verifier: str) -> SignInTokens:
         token = self._create_oauth_client().fetch_token(
             self.metadata["token_endpoint"],
             grant_type="authorization_code",
             code=code,
             code_verifier=code_verifier,
         )
-        return str(token.get("id_token", ""))
+        return SignInTokens(token.get("id_token", ""), token.get("refresh_token"))
+
+    def redeem_refresh_token(self, refresh_token: str) -> str:
+        """Return the token that replaces `refresh_token`, or raise OAuthError."""
+        token = self._create_oauth_client().refresh_token(
+            self.metadata["token_endpoint"], refresh_token
+        )
+        return str(token["refresh_token"])
 
     def find_signing_key(self, key_id: str, now: datetime) -> JsonObject | None:
         """Keys roll over without notice, so an unknown `key_id` triggers a limited refetch."""
@@ -76,13 +95,21 @@ class IdentityProviderClient:
 
     def _create_oauth_client(self) -> OAuth2Client:
         """An OAuth2Client retains the token that it fetched, so sign-ins must not share one."""
-        return OAuth2Client(
-            client_id=self._settings.microsoft_client_id,
-            client_secret=self._settings.microsoft_client_secret.get_secret_value(),
-            token_endpoint_auth_method="client_secret_post",
+        return create_oauth_client(
+            self._settings.microsoft_client_id,
+            self._settings.microsoft_client_secret.get_secret_value(),
+            self._transport,
             scope=SCOPE,
             redirect_uri=self._settings.public_url + CALLBACK_PATH,
             code_challenge_method="S256",
-            transport=self._transport,
-            timeout=REQUEST_TIMEOUT_SECONDS,
         )
+
+
+def log_oauth_error(operation: str, error: OAuthError) -> None:
+    """Log Microsoft's AADSTS number, and not its description, which can name the user."""
+    numbers = AADSTS_PATTERN.findall(error.description or "")
+    if error.error == INVALID_CLIENT_ERROR:
+        advice = "MICROSOFT_CLIENT_SECRET has expired or is wrong; create a new secret"
+        logger.error("%s failed with error=%s %s: %s", operation, error.error, numbers, advice)
+    else:
+        logger.warning("%s failed with error=%s %s", operation, error.error, numbers)

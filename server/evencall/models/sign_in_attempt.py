@@ -26,5 +26,6 @@ class SignInCode(Entity):
 
     code_hash: Mapped[str] = mapped_column(unique=True)
     user_id: Mapped[str] = define_reference("users")
+    refresh_token: Mapped[str | None] = mapped_column(EncryptedText)
     app_code_challenge: Mapped[str]
     expires_at: Mapped[datetime]

@@ -34,6 +34,28 @@ class SignInFlow:
     def get_credentials(self, **form):
         return self.redeem_code(self.get_app_parameters(**form)["code"]).json()
 
+    def build_headers(self, credentials):
+        return {"Authorization": f"Bearer {credentials['bearerToken']}"}
+
+    def is_signed_in(self, credentials):
+        return self._client.get("/me", headers=self.build_headers(credentials)).status_code == 200
+
+
+@pytest.fixture
+def token_replies():
+    """Responses that replace the provider's for the next token requests."""
+    return []
+
+
+@pytest.fixture
+def identity_transport(identity_transport, token_replies):
+    def handle_request(request):
+        if token_replies and request.url.path.endswith("/token"):
+            return token_replies.pop(0)
+        return identity_transport.handle_request(request)
+
+    return httpx.MockTransport(handle_request)
+
 
 @pytest.fixture
 def flow(client, identity_transport):

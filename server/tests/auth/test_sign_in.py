@@ -2,14 +2,10 @@ import httpx
 import pytest
 
 
-def build_headers(credentials):
-    return {"Authorization": f"Bearer {credentials['bearerToken']}"}
-
-
 def test_sign_in_returns_token_for_new_account(flow, client):
     credentials = flow.get_credentials(email="ada.park@clinic.example")
 
-    account = client.get("/me", headers=build_headers(credentials)).json()
+    account = client.get("/me", headers=flow.build_headers(credentials)).json()
 
     assert (account["displayName"], account["email"]) == ("Ada Park", "ada.park@clinic.example")
 
@@ -90,8 +86,22 @@ def test_start_reports_unavailable_provider(flow, identity_transport):
     assert flow.start_attempt().json()["code"] == "identity_provider_unavailable"
 
 
+@pytest.mark.parametrize("status_code", [200, 400, 403, 429])
+def test_callback_reports_token_reply_that_is_not_json(flow, token_replies, status_code):
+    token_replies.append(httpx.Response(status_code, text="<html>Blocked</html>"))
+
+    assert flow.get_app_parameters() == {"error": "identity_provider_unavailable"}
+
+
+def test_callback_reports_and_logs_expired_client_secret(flow, identity_provider, caplog):
+    identity_provider.client_secret = "another-secret"
+
+    assert flow.get_app_parameters() == {"error": "sign_in_misconfigured"}
+    assert "['AADSTS7000222']: MICROSOFT_CLIENT_SECRET has expired" in caplog.text
+
+
 def test_sign_out_revokes_token(flow, client):
-    headers = build_headers(flow.get_credentials())
+    headers = flow.build_headers(flow.get_credentials())
 
     client.delete("/auth/session", headers=headers)
 
@@ -99,7 +109,7 @@ def test_sign_out_revokes_token(flow, client):
 
 
 def test_token_expires_after_90_days(flow, client, clock):
-    headers = build_headers(flow.get_credentials())
+    headers = flow.build_headers(flow.get_credentials())
 
     clock.advance_time(days=90)
 

@@ -3,6 +3,8 @@ import sys
 
 import pytest
 
+from evencall.bootstrap.production import load_production_settings
+
 
 @pytest.fixture(scope="module")
 def startup_result(pytestconfig):
@@ -24,3 +26,25 @@ def test_startup_fails_and_names_each_missing_or_invalid_variable(startup_result
 
 def test_startup_error_contains_no_secret_value(startup_result):
     assert "malformed-key" not in startup_result.stderr
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("MODEL_URL", "nonsense"),
+        ("DATABASE_POOL_SIZE", "-3"),
+        ("DATABASE_URL", "nonsense"),
+        ("REDIS_URL", "nonsense"),
+        ("SMTP_PORT", "70000"),
+        ("SMTP_SENDER", "Evencall"),
+        ("SMTP_MESSAGES_PER_MINUTE", "0"),
+        ("SMTP_OAUTH_CLIENT_ID", "id-without-secret"),
+        ("MICROSOFT_ALLOWED_TENANT_IDS", "clinic.example"),
+        ("APP_STORE_URL", "nonsense"),
+    ],
+)
+def test_startup_refuses_invalid_value(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=rf"{name}(?!: Field required)"):
+        load_production_settings()

@@ -12,12 +12,22 @@ from evencall.models.login_session import LoginSession
 from evencall.models.user import User
 
 LOGIN_SESSION_LIFETIME = timedelta(days=90)
+# Half a day, so that a recheck that has to be retried is still a daily one.
+RECHECK_INTERVAL = timedelta(hours=12)
 ALGORITHM = "HS256"
 
 
-def issue_bearer_token(transaction: Transaction, user_id: str) -> str:
+def issue_bearer_token(
+    transaction: Transaction,
+    user_id: str,
+    refresh_token: str | None = None,
+    lifetime: timedelta = LOGIN_SESSION_LIFETIME,
+) -> str:
     login_session = LoginSession(
-        user_id=user_id, expires_at=transaction.now + LOGIN_SESSION_LIFETIME
+        user_id=user_id,
+        expires_at=transaction.now + lifetime,
+        refresh_token=refresh_token,
+        recheck_at=transaction.now + RECHECK_INTERVAL if refresh_token else None,
     )
     transaction.session.add(login_session)
     claims = {"sid": login_session.id, "exp": login_session.expires_at}

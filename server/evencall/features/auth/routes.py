@@ -66,3 +66,9 @@ def redeem_sign_in_code(runtime: RuntimeDependency, body: RedeemCodeInput) -> Cr
 def revoke_login_session(access: UserAccess) -> None:
     with access.open_context() as context:
         service.revoke_login_session(context)
+
+
+@router.delete("/auth/sessions", status_code=204)
+def revoke_all_login_sessions(access: UserAccess) -> None:
+    with access.open_context() as context:
+        service.revoke_all_login_sessions(context)

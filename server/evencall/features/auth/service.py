@@ -7,7 +7,7 @@ from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
-from evencall.core.accounts.login_sessions import issue_bearer_token
+from evencall.core.accounts.login_sessions import LOGIN_SESSION_LIFETIME, issue_bearer_token
 from evencall.core.contexts import UserContext
 from evencall.features.auth.id_tokens import Identity
 from evencall.features.auth.schemas import CredentialsResponse, RedeemCodeInput, StartSignInInput
@@ -20,6 +20,7 @@ from evencall.models.user import User
 
 ATTEMPT_LIFETIME = timedelta(minutes=15)
 CODE_LIFETIME = timedelta(seconds=60)
+UNCHECKED_SESSION_LIFETIME = timedelta(days=1)
 
 
 def create_attempt(transaction: Transaction, body: StartSignInInput, state: str) -> SignInAttempt:
@@ -50,13 +51,16 @@ def consume_attempt(transaction: Transaction, state: str) -> SignInAttempt | Non
     )
 
 
-def issue_code(transaction: Transaction, attempt: SignInAttempt, identity: Identity) -> str:
+def issue_code(
+    transaction: Transaction, attempt: SignInAttempt, identity: Identity, refresh_token: str | None
+) -> str:
     code = generate_token()
     transaction.session.add(
         SignInCode(
             code_hash=hash_token(code),
             user_id=upsert_user(transaction, identity),
             app_code_challenge=attempt.app_code_challenge,
+            refresh_token=refresh_token,
             expires_at=transaction.now + CODE_LIFETIME,
         )
     )
@@ -82,21 +86,29 @@ def upsert_user(transaction: Transaction, identity: Identity) -> str:
 
 
 def redeem_code(transaction: Transaction, body: RedeemCodeInput) -> CredentialsResponse:
-    user_id = transaction.session.scalar(
+    code = transaction.session.scalar(
         delete(SignInCode)
         .where(
             SignInCode.code_hash == hash_token(body.code),
             SignInCode.app_code_challenge == create_s256_code_challenge(body.code_verifier),
             SignInCode.expires_at > transaction.now,
         )
-        .returning(SignInCode.user_id)
+        .returning(SignInCode)
     )
-    if user_id is None:
+    if code is None:
         detail = "code is unknown, used or expired, or code_verifier does not match its challenge"
         raise UnauthorizedError("sign_in_expired", detail)
-    bearer_token = issue_bearer_token(transaction, user_id)
-    return CredentialsResponse(bearer_token=bearer_token, user_id=user_id)
+    # Without a refresh token, only the next sign-in can recheck the account.
+    lifetime = LOGIN_SESSION_LIFETIME if code.refresh_token else UNCHECKED_SESSION_LIFETIME
+    bearer_token = issue_bearer_token(transaction, code.user_id, code.refresh_token, lifetime)
+    return CredentialsResponse(bearer_token=bearer_token, user_id=code.user_id)
 
 
 def revoke_login_session(context: UserContext) -> None:
     context.session.execute(delete(LoginSession).where(LoginSession.id == context.login_session_id))
+
+
+def revoke_all_login_sessions(context: UserContext) -> None:
+    """An unredeemed sign-in code would become a session, so it is deleted too."""
+    for model in (SignInCode, LoginSession):
+        context.session.execute(delete(model).where(model.user_id == context.user.id))

@@ -2,17 +2,21 @@
 
 import logging
 from datetime import datetime, timedelta
+from enum import Enum, auto
 
 from sqlalchemy import delete, select, update
 
+from evencall.core import mail_attempts
 from evencall.features.notifications.content import build_push_message
 from evencall.features.notifications.emails import build_notice_email, load_unsent_addresses
 from evencall.features.notifications.switches import load_recipients
+from evencall.infrastructure.adapters.interfaces import MailDeliveryError
 from evencall.infrastructure.adapters.push_service import PushMessage
 from evencall.infrastructure.job_names import JobName
 from evencall.infrastructure.runtime import Runtime
 from evencall.infrastructure.transaction import Transaction
 from evencall.models.group import Group
+from evencall.models.mail_attempt import MailAttempt
 from evencall.models.notice import Notice
 
 logger = logging.getLogger(__name__)
@@ -25,6 +29,13 @@ RETENTION_PERIOD = timedelta(days=14)
 MAX_ENQUEUED_NOTICE_COUNT = 500
 
 
+class EmailOutcome(Enum):
+    SENT = auto()
+    # The SMTP server's limits were reached, which does not count as an attempt.
+    POSTPONED = auto()
+    FAILED = auto()
+
+
 def deliver_notice(runtime: Runtime, notice_id: str) -> None:
     with runtime.begin_transaction() as transaction:
         notice = _claim_attempt(transaction, notice_id)
@@ -33,12 +44,24 @@ def deliver_notice(runtime: Runtime, notice_id: str) -> None:
         group = transaction.session.get_one(Group, notice.group_id)
     message = build_push_message(notice, group.name)
     is_pushed = notice.is_pushed or _push_notice(runtime, notice, message)
-    is_emailed = _email_notice(runtime, notice, message)
-    if is_pushed and is_emailed:
-        with runtime.begin_transaction() as transaction:
+    outcome = _email_notice(runtime, notice, message)
+    with runtime.begin_transaction() as transaction:
+        if is_pushed and outcome is EmailOutcome.SENT:
             _update_notice(transaction, notice_id, next_attempt_at=None)
-    elif notice.attempt_count == MAX_ATTEMPT_COUNT:
-        logger.error("dropped notice_id=%s after attempt_count=%d", notice_id, MAX_ATTEMPT_COUNT)
+        elif is_pushed and outcome is EmailOutcome.POSTPONED:
+            _update_notice(
+                transaction,
+                notice_id,
+                attempt_count=notice.attempt_count - 1,
+                next_attempt_at=transaction.now,
+            )
+        else:
+            retry_time = _compute_retry_time(notice, transaction.now)
+            _update_notice(transaction, notice_id, next_attempt_at=retry_time)
+            if retry_time is None:
+                logger.error(
+                    "dropped notice_id=%s after attempt_count=%d", notice_id, MAX_ATTEMPT_COUNT
+                )
 
 
 def process_stale_notices(runtime: Runtime) -> None:
@@ -87,29 +110,44 @@ def _push_notice(runtime: Runtime, notice: Notice, message: PushMessage) -> bool
     return True
 
 
-def _email_notice(runtime: Runtime, notice: Notice, message: PushMessage) -> bool:
-    """Return whether every e-mail was sent. No transaction is open during a send."""
+def _email_notice(runtime: Runtime, notice: Notice, message: PushMessage) -> EmailOutcome:
     with runtime.begin_transaction(is_read_only=True) as transaction:
         address_by_member = load_unsent_addresses(transaction, notice)
     deadline = transaction.now + EMAIL_FAILURE_TIMEOUT
-    sent_member_ids: list[str] = []
+    outcome, emailed_member_ids = EmailOutcome.SENT, list(notice.emailed_member_ids)
     for member_id, address in address_by_member.items():
+        attempt = _begin_mail_attempt(runtime, notice)
+        if attempt is None:
+            # After a failure, only progress keeps the attempt from counting.
+            is_stuck = (
+                outcome is EmailOutcome.FAILED and emailed_member_ids == notice.emailed_member_ids
+            )
+            return EmailOutcome.FAILED if is_stuck else EmailOutcome.POSTPONED
         try:
-            runtime.adapters.mailer.send_email(build_notice_email(message, address))
+            mail_attempts.send_attempt(runtime, attempt, build_notice_email(message, address))
         except Exception as error:
             _log_failure(notice, "email", error)
+            outcome = EmailOutcome.FAILED
             if runtime.adapters.get_current_time() >= deadline:
                 break
             continue
-        sent_member_ids.append(member_id)
+        emailed_member_ids.append(member_id)
         with runtime.begin_transaction() as transaction:
-            _update_notice(
-                transaction,
-                notice.id,
-                emailed_member_ids=notice.emailed_member_ids + sent_member_ids,
-                next_attempt_at=_compute_retry_time(notice, transaction.now),
-            )
-    return len(sent_member_ids) == len(address_by_member)
+            _update_notice(transaction, notice.id, emailed_member_ids=emailed_member_ids)
+    return outcome
+
+
+def _begin_mail_attempt(runtime: Runtime, notice: Notice) -> MailAttempt | None:
+    """Move the retry past the attempt's end, so that a slow send is not repeated meanwhile."""
+    with runtime.begin_transaction() as transaction:
+        if not mail_attempts.has_mail_capacity(
+            transaction, JobName.DELIVER_NOTICE, notice.group_id
+        ):
+            return None
+        attempt = mail_attempts.begin_attempt(transaction, JobName.DELIVER_NOTICE, notice.group_id)
+        if notice.attempt_count < MAX_ATTEMPT_COUNT:
+            _update_notice(transaction, notice.id, next_attempt_at=attempt.ends_at)
+        return attempt
 
 
 def _update_notice(transaction: Transaction, notice_id: str, **values: object) -> None:
@@ -117,11 +155,11 @@ def _update_notice(transaction: Transaction, notice_id: str, **values: object) -
 
 
 def _log_failure(notice: Notice, channel: str, error: Exception) -> None:
-    """Only the type of `error` is logged, since its text can contain an address."""
+    """The text of any error but MailDeliveryError can contain an address, and is not logged."""
     logger.warning(
         "delivery failed for notice_id=%s channel=%s attempt_count=%d error=%s",
         notice.id,
         channel,
         notice.attempt_count,
-        type(error).__name__,
+        error if isinstance(error, MailDeliveryError) else type(error).__name__,
     )

@@ -2,7 +2,7 @@
 
 from collections.abc import AsyncIterator, Callable
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from email.message import EmailMessage
 from typing import Protocol
 
@@ -12,6 +12,8 @@ from limits.storage import Storage
 from evencall.infrastructure.adapters.push_service import PushService
 from evencall.infrastructure.events import Event
 from evencall.infrastructure.job_names import JobName
+
+MAIL_TIMEOUT = timedelta(minutes=5)
 
 
 class JobQueue(Protocol):
@@ -27,12 +29,15 @@ class EventBus(Protocol):
 
 
 class MailDeliveryError(Exception):
-    pass
+    def __init__(self, detail: str, *, is_temporary: bool = False) -> None:
+        """`detail` contains no address. `is_temporary`: nothing was sent, and a retry may work."""
+        super().__init__(detail)
+        self.is_temporary = is_temporary
 
 
 class Mailer(Protocol):
     def send_email(self, message: EmailMessage) -> None:
-        """Set the From header and send `message`, or raise MailDeliveryError."""
+        """Set From and send `message` within MAIL_TIMEOUT, or raise MailDeliveryError."""
 
 
 @dataclass(frozen=True)
@@ -44,6 +49,6 @@ class Adapters:
     push_service: PushService
     # Has the model service's address as its base_url.
     model_client: httpx.Client
-    # Carries the requests to the OpenID Connect provider.
-    identity_transport: httpx.BaseTransport
+    # Carries the requests to the OpenID Connect provider. None obeys the proxy variables.
+    identity_transport: httpx.BaseTransport | None
     rate_limit_storage: Storage

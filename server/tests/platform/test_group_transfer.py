@@ -1,0 +1,31 @@
+import pytest
+
+from evencall.group_transfer import TransferError, transfer_group
+from tests.support.factories import GroupFixture
+
+
+def test_transfer_lets_new_owner_remove_former_owner(runtime, group, owner):
+    successor = group.add_signed_in_member().user
+
+    transfer_group(runtime, "Cardiology", successor.email.upper())
+
+    assert owner.send("DELETE", group.path).status_code == 403
+    assert successor.send("DELETE", f"{group.path}/members/{group.owner_member_id}").is_success
+
+
+def test_transfer_to_current_owner_changes_nothing(runtime, group, owner):
+    transfer_group(runtime, group.id, owner.email)
+
+    assert "manage_group" in owner.fetch_json("GET", group.path)["permissions"]
+
+
+def test_transfer_refuses_address_of_no_member(runtime, group):
+    with pytest.raises(TransferError, match="0 members"):
+        transfer_group(runtime, "Cardiology", "stranger@clinic.example")
+
+
+def test_transfer_lists_group_ids_for_ambiguous_name(runtime, group, owner):
+    other_group = GroupFixture(owner)
+
+    with pytest.raises(TransferError, match=other_group.id):
+        transfer_group(runtime, "Cardiology", owner.email)
