@@ -1,7 +1,7 @@
 import { useSelector } from '@legendapp/state/react';
 import { useMutation } from '@tanstack/react-query';
 
-import { revokeLoginSession } from '@/api/resources/auth';
+import { revokeAllLoginSessions, revokeLoginSession } from '@/api/resources/auth';
 import { useServices } from '@/context/ServicesContext';
 import { endSession, session$ } from '@/state/session';
 
@@ -15,4 +15,13 @@ export function useSession() {
 export function useSignOut() {
 	const { secretStore } = useServices();
 	return useMutation({ mutationFn: revokeLoginSession, onSettled: () => endSession(secretStore) });
+}
+
+/** This phone stays signed in if the request fails, since the other phones do. */
+export function useSignOutOnAllPhones() {
+	const { secretStore } = useServices();
+	return useMutation({
+		mutationFn: revokeAllLoginSessions,
+		onSuccess: () => endSession(secretStore),
+	});
 }

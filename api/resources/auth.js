@@ -15,3 +15,5 @@ export const startSignIn = (data) => sendRequest('POST', '/auth/microsoft', { da
 export const redeemSignInCode = (data) => sendRequest('POST', '/auth/session', { data });
 
 export const revokeLoginSession = () => sendRequest('DELETE', '/auth/session');
+
+export const revokeAllLoginSessions = () => sendRequest('DELETE', '/auth/sessions');

@@ -98,7 +98,7 @@ test('a switch in Settings stops its notices', async ({ page }) => {
 test('Sign out revokes the bearer token', async ({ page }) => {
 	await openRegisteredApp(page, groupId, '/more/settings');
 
-	await page.getByRole('button', { name: 'Sign out' }).tap();
+	await page.getByRole('button', { name: 'Sign out', exact: true }).tap();
 	await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
 
 	await expect(getContinueButton(page)).toBeVisible();

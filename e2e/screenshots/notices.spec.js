@@ -44,6 +44,9 @@ test('Settings without a group', async ({ page }) => {
 	await expect(page.getByRole('switch', { name: 'Swaps' })).toBeVisible();
 	await page.getByText('Request data deletion').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'settings-end');
-	await page.getByRole('button', { name: 'Sign out' }).tap();
+	await page.getByRole('button', { name: 'Sign out', exact: true }).tap();
 	await captureScreen(page, 'settings-sign-out');
+	await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel' }).tap();
+	await page.getByRole('button', { name: 'Sign out on all phones' }).tap();
+	await captureScreen(page, 'settings-sign-out-all');
 });

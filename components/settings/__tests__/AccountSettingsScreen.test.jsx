@@ -94,3 +94,26 @@ it('signs out when the server is unreachable', async () => {
 
 	await waitFor(() => expect(session$.userId.get()).toBeNull());
 });
+
+async function signOutOnAllPhones() {
+	await renderSettings();
+	fireEvent.press(screen.getByRole('button', { name: 'Sign out on all phones' }));
+	fireEvent.press(screen.getByLabelText('Sign out all'));
+}
+
+it('ends the session after signing out on all phones', async () => {
+	api.setResponse('DELETE', '/auth/sessions', null);
+
+	await signOutOnAllPhones();
+
+	await waitFor(() => expect(session$.userId.get()).toBeNull());
+});
+
+it('keeps the session and shows the error when signing out on all phones fails', async () => {
+	api.setError('DELETE', '/auth/sessions', 503, 'service_unavailable');
+
+	await signOutOnAllPhones();
+
+	await screen.findByText(/unavailable right now/);
+	expect(session$.userId.get()).not.toBeNull();
+});
