@@ -1,5 +1,6 @@
 import { useSelector } from '@legendapp/state/react';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -12,17 +13,19 @@ import { openGroup, useGroup } from './groups';
 // Android reports a permission that was never requested as denied, so the request is recorded here.
 const PERMISSION_REQUESTED_KEY = 'evencall.hasRequestedNoticePermission';
 
+const ACCESS_ENDED_KINDS = ['member_removed', 'group_deleted'];
+
+const HREF_BY_KIND_PATTERN = [
+	[/^message_/, '/messages'],
+	[/^time_off_/, '/more/time-off'],
+	[/^swap_/, '/more/swaps'],
+	[/^(calls_changed|cover_changed|member_merged|requests_)/, '/my-schedule'],
+	[/^(erasure_pending|ownership_received|role_changed)/, '/more/members'],
+];
+
 function getNoticeHref({ kind, month }) {
-	if (kind === 'message_created') {
-		return '/messages';
-	}
-	if (kind.startsWith('time_off_')) {
-		return '/more/time-off';
-	}
-	if (kind.startsWith('swap_')) {
-		return '/more/swaps';
-	}
-	return month ? `/?month=${month}` : '/';
+	const [, href] = HREF_BY_KIND_PATTERN.find(([pattern]) => pattern.test(kind)) ?? [];
+	return href ?? (month ? `/?month=${month}` : '/');
 }
 
 async function requestPermissionOnce(pushService) {
@@ -38,7 +41,15 @@ function useNoticeNavigation(pushService) {
 	const handledNoticeRef = useRef(null);
 	const { data: group, error } = useGroup(notice?.groupId);
 
-	useEffect(() => pushService.subscribeToTaps((data) => setNotice({ ...data })), [pushService]);
+	useEffect(
+		() =>
+			pushService.subscribeToTaps((data) =>
+				ACCESS_ENDED_KINDS.includes(data.kind)
+					? router.navigate('/groups')
+					: setNotice({ ...data }),
+			),
+		[pushService],
+	);
 
 	useEffect(() => {
 		if (notice === handledNoticeRef.current || !(group || error)) {

@@ -38,7 +38,7 @@ export default function MessageComposer({ onSend }) {
 						placeholder="Message the group"
 						value={draft}
 						onChange={(text) => drafts$[groupId].set(text)}
-						className="max-h-32 min-h-11 rounded-[22px] px-4 py-[11px] web:[field-sizing:content]"
+						className="max-h-32 min-h-11 rounded-[22px] px-4 py-[11px]"
 					/>
 				</View>
 				<IconButton

@@ -9,11 +9,13 @@ import { useIsOnline } from '@/hooks/connectivity';
 import { useNoticePermission, useSetNoticeSwitch } from '@/hooks/noticeSettings';
 
 const KIND_SWITCHES = [
+	{ name: 'my_calls', title: 'My calls', subtitle: 'You gain or lose a call, or its hours move' },
 	{ name: 'month_completed', title: 'Month is final', subtitle: 'A month is marked complete' },
 	{ name: 'month_unlocked', title: 'Month is unlocked', subtitle: 'A final month may change' },
 	{ name: 'cover_needed', title: 'Calls need cover', subtitle: 'In groups that you schedule' },
 	{ name: 'swaps', title: 'Swaps', subtitle: 'Requests, approvals and results' },
-	{ name: 'time_off', title: 'Time Out', subtitle: 'Requests and decisions' },
+	{ name: 'time_off', title: 'Time Out', subtitle: 'Requests, decisions and deadlines' },
+	{ name: 'membership', title: 'Membership', subtitle: 'Your role or access changes' },
 	{ name: 'messages', title: 'Messages', subtitle: 'Never shows the sender or text' },
 ];
 
@@ -52,7 +54,7 @@ export default function NoticeSwitches({ settings }) {
 					))}
 				</RowGroup>
 			</Section>
-			<Section hint="Notifications can be late while Evencall is closed. E-mail about the schedule and swaps is sent at once.">
+			<Section hint="Notifications can be late while Evencall is closed. E-mail about your calls, Time Out and access is sent at once.">
 				<RowGroup>
 					{settings.emailAddress ? (
 						<NoticeSwitchRow

@@ -25,6 +25,10 @@ it.each([
 	['message_created', '/messages'],
 	['time_off_declined', '/more/time-off'],
 	['swap_requested', '/more/swaps'],
+	['calls_changed', '/my-schedule'],
+	['requests_asked', '/my-schedule'],
+	['erasure_pending', '/more/members'],
+	['member_removed', '/groups'],
 ])('opens a tapped %s notice at %s', async (kind, href) => {
 	await renderRoot();
 

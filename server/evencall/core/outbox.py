@@ -11,7 +11,10 @@ from evencall.models.notice import Notice
 def queue_notice(
     context: GroupContext, kind: NoticeKind, member_ids: Iterable[str], month: str | None = None
 ) -> None:
-    """Deliver a notice after the commit to those of `member_ids` who then have access."""
+    """Deliver a notice after the commit to those of `member_ids` who then have access.
+
+    A kind in ACCESS_ENDED_KINDS also reaches those who had access.
+    """
     recipient_member_ids = sorted(set(member_ids))
     if not recipient_member_ids:
         return

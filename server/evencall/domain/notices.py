@@ -15,3 +15,23 @@ class NoticeKind(StrEnum):
     SWAP_AWAITING_APPROVAL = "swap_awaiting_approval"
     SWAP_APPLIED = "swap_applied"
     SWAP_CLOSED = "swap_closed"
+    SWAP_REOPENED = "swap_reopened"
+    MONTHS_COMPLETED = "months_completed"
+    CALLS_CHANGED = "calls_changed"
+    COVER_CHANGED = "cover_changed"
+    SETTINGS_CHANGED = "settings_changed"
+    SLOT_OPEN = "slot_open"
+    TIME_OFF_CHANGED = "time_off_changed"
+    REQUESTS_ASKED = "requests_asked"
+    REQUESTS_REMINDER = "requests_reminder"
+    ERASURE_PENDING = "erasure_pending"
+    OWNERSHIP_RECEIVED = "ownership_received"
+    ROLE_CHANGED = "role_changed"
+    MEMBER_MERGED = "member_merged"
+    MEMBER_REMOVED = "member_removed"
+    GROUP_DELETED = "group_deleted"
+    GROUP_RESTORED = "group_restored"
+
+
+# The only kinds that reach a member who no longer has access to the group.
+ACCESS_ENDED_KINDS = (NoticeKind.MEMBER_REMOVED, NoticeKind.GROUP_DELETED)

@@ -6,11 +6,13 @@ from evencall.models.base import Base, define_reference
 
 
 class NoticeSwitch(StrEnum):
+    MY_CALLS = "my_calls"
     MONTH_COMPLETED = "month_completed"
     MONTH_UNLOCKED = "month_unlocked"
     COVER_NEEDED = "cover_needed"
     SWAPS = "swaps"
     TIME_OFF = "time_off"
+    MEMBERSHIP = "membership"
     MESSAGES = "messages"
     # Whether the notices that the other switches allow also go by e-mail.
     EMAIL = "email"

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import delete
 
 from evencall.domain.notices import NoticeKind
+from evencall.features.notifications.content import NOTICE_DEFINITIONS
 from evencall.features.notifications.jobs import process_stale_notices
 from evencall.models.login_session import LoginSession
 from tests.support.concurrency import send_during_write
@@ -19,7 +20,9 @@ def test_open_socket_is_told_of_notice(group, member):
         assert socket.receive_json()["type"] == "notice_created"
 
 
-@pytest.mark.parametrize("kind", sorted(set(NoticeKind) - {NoticeKind.MESSAGE_CREATED}))
+@pytest.mark.parametrize(
+    "kind", [kind for kind, item in NOTICE_DEFINITIONS.items() if "{month}" in item.body_template]
+)
 def test_body_names_month(group, member, kind):
     notify_members(group, member, kind=kind)
 

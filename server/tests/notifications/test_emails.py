@@ -21,6 +21,13 @@ def test_message_notice_is_not_emailed(group, member, mailer):
     assert mailer.messages == []
 
 
+@pytest.mark.parametrize("outcome", ["approved", "declined", "changed"])
+def test_time_off_decision_is_emailed(group, member, mailer, outcome):
+    notify_members(group, member, kind=NoticeKind(f"time_off_{outcome}"))
+
+    assert [message["To"] for message in mailer.messages] == [member.user.email]
+
+
 @pytest.mark.parametrize("group_name", ["Heart\u2028Center", "=?utf-8?q?Heart=0ACenter?="])
 def test_subject_stays_one_line_for_any_group_name(group, member, mailer, group_name):
     group.set_columns(name=group_name)

@@ -30,24 +30,26 @@ def test_settings_reflect_last_value_of_each_switch(owner):
 
 
 @pytest.mark.parametrize(
-    ("switch", "kind_prefix"),
+    ("switch", "kind_prefixes"),
     [
-        ("month_completed", "month_completed"),
+        ("my_calls", ("calls_changed", "cover_changed", "settings_changed")),
+        ("month_completed", ("month_completed", "months_completed")),
         ("month_unlocked", "month_unlocked"),
-        ("cover_needed", "cover_needed"),
+        ("cover_needed", ("cover_needed", "slot_open", "erasure_pending")),
         ("swaps", "swap_"),
-        ("time_off", "time_off_"),
+        ("time_off", ("time_off_", "requests_")),
+        ("membership", ("ownership_", "role_", "member_", "group_")),
         ("messages", "message_"),
     ],
 )
-def test_disabled_switch_suppresses_only_its_kinds(group, member, switch, kind_prefix):
+def test_disabled_switch_suppresses_only_its_kinds(group, member, switch, kind_prefixes):
     set_switch(member.user, switch, False)
 
     for kind in NoticeKind:
         notify_members(group, member, kind=kind)
 
     received_kinds = {notice["kind"] for notice in list_pending_notices(member.user)}
-    assert received_kinds == {kind for kind in NoticeKind if not kind.startswith(kind_prefix)}
+    assert received_kinds == {kind for kind in NoticeKind if not kind.startswith(kind_prefixes)}
 
 
 @pytest.mark.parametrize("switch", ["month_completed", "email"])

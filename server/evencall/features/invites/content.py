@@ -46,7 +46,9 @@ def render_invite_page(transaction: Transaction, token: str) -> HTMLResponse:
         return render_message_page(410, "This invite has expired", NEW_INVITE_ADVICE)
     values = _load_template_values(transaction, invite)
     app_link = f"{transaction.settings.app_url}invites/{token}"
-    return render_page("invite.html", 200, app_link=app_link, **values)
+    return render_page(
+        "invite.html", 200, app_link=app_link, settings=transaction.settings, **values
+    )
 
 
 def _load_template_values(transaction: Transaction, invite: Invite) -> dict[str, str]:

@@ -8,48 +8,63 @@ from evencall.infrastructure.adapters.push_service import PushMessage
 from evencall.models.notice import Notice
 from evencall.models.notice_switch import NoticeSwitch
 
+# `{month}` is the month's name, or empty for a notice without a month.
+BODY_TEMPLATES_BY_SWITCH = {
+    NoticeSwitch.MY_CALLS: {
+        NoticeKind.CALLS_CHANGED: "Your {month} calls changed",
+        NoticeKind.COVER_CHANGED: "Cover changed for one of your {month} calls",
+        NoticeKind.SETTINGS_CHANGED: "The {month} call hours changed",
+    },
+    NoticeSwitch.MONTH_COMPLETED: {
+        NoticeKind.MONTH_COMPLETED: "{month} schedule is final",
+        NoticeKind.MONTHS_COMPLETED: "Several months are final, including {month}",
+    },
+    NoticeSwitch.MONTH_UNLOCKED: {
+        NoticeKind.MONTH_UNLOCKED: "{month} schedule is unlocked and may change",
+    },
+    NoticeSwitch.COVER_NEEDED: {
+        NoticeKind.COVER_NEEDED: "The {month} schedule has calls that need cover",
+        NoticeKind.SLOT_OPEN: "A call in the next 7 days is open",
+        NoticeKind.ERASURE_PENDING: "A member is leaving, and their {month} calls will need cover",
+    },
+    NoticeSwitch.SWAPS: {
+        NoticeKind.SWAP_REQUESTED: "You have a new {month} swap request",
+        NoticeKind.SWAP_AWAITING_APPROVAL: "A swap in the {month} schedule needs approval",
+        NoticeKind.SWAP_APPLIED: "A swap changed the {month} schedule",
+        NoticeKind.SWAP_CLOSED: "A swap request for the {month} schedule was closed",
+        NoticeKind.SWAP_REOPENED: "A swap offer for the {month} schedule is open again",
+    },
+    NoticeSwitch.TIME_OFF: {
+        NoticeKind.TIME_OFF_REQUESTED: "A new {month} Time Out request needs a decision",
+        NoticeKind.TIME_OFF_APPROVED: "Your {month} Time Out request was approved",
+        NoticeKind.TIME_OFF_DECLINED: "Your {month} Time Out request was declined",
+        NoticeKind.TIME_OFF_CHANGED: "A scheduler changed your {month} Time Out",
+        NoticeKind.REQUESTS_ASKED: "Send your requests for the {month} schedule",
+        NoticeKind.REQUESTS_REMINDER: "Your requests for the {month} schedule are due soon",
+    },
+    NoticeSwitch.MEMBERSHIP: {
+        NoticeKind.OWNERSHIP_RECEIVED: "You are now the Owner of this group",
+        NoticeKind.ROLE_CHANGED: "Your role in this group changed",
+        NoticeKind.MEMBER_MERGED: "Another entry and its calls were merged into yours",
+        NoticeKind.MEMBER_REMOVED: "You were removed from this group",
+        NoticeKind.GROUP_DELETED: "This group and its schedule were deleted",
+        NoticeKind.GROUP_RESTORED: "This group and its schedule were restored",
+    },
+    NoticeSwitch.MESSAGES: {NoticeKind.MESSAGE_CREATED: "New message"},
+}
+PUSH_ONLY_KINDS = (NoticeKind.MESSAGE_CREATED, NoticeKind.TIME_OFF_REQUESTED)
+
 
 class NoticeDefinition(NamedTuple):
     switch: NoticeSwitch
-    # `{month}` is the month's name, or empty for a notice without a month.
     body_template: str
-    is_emailed: bool = True
+    is_emailed: bool
 
 
 NOTICE_DEFINITIONS = {
-    NoticeKind.MONTH_COMPLETED: NoticeDefinition(
-        NoticeSwitch.MONTH_COMPLETED, "{month} schedule is final"
-    ),
-    NoticeKind.MONTH_UNLOCKED: NoticeDefinition(
-        NoticeSwitch.MONTH_UNLOCKED, "{month} schedule is unlocked and may change"
-    ),
-    NoticeKind.COVER_NEEDED: NoticeDefinition(
-        NoticeSwitch.COVER_NEEDED, "The {month} schedule has calls that need cover"
-    ),
-    NoticeKind.MESSAGE_CREATED: NoticeDefinition(
-        NoticeSwitch.MESSAGES, "New message", is_emailed=False
-    ),
-    NoticeKind.TIME_OFF_REQUESTED: NoticeDefinition(
-        NoticeSwitch.TIME_OFF, "A new {month} Time Out request needs a decision", is_emailed=False
-    ),
-    NoticeKind.TIME_OFF_APPROVED: NoticeDefinition(
-        NoticeSwitch.TIME_OFF, "Your {month} Time Out request was approved", is_emailed=False
-    ),
-    NoticeKind.TIME_OFF_DECLINED: NoticeDefinition(
-        NoticeSwitch.TIME_OFF, "Your {month} Time Out request was declined", is_emailed=False
-    ),
-    NoticeKind.SWAP_REQUESTED: NoticeDefinition(
-        NoticeSwitch.SWAPS, "You have a new {month} swap request"
-    ),
-    NoticeKind.SWAP_AWAITING_APPROVAL: NoticeDefinition(
-        NoticeSwitch.SWAPS, "A swap in the {month} schedule needs approval"
-    ),
-    NoticeKind.SWAP_APPLIED: NoticeDefinition(
-        NoticeSwitch.SWAPS, "A swap changed the {month} schedule"
-    ),
-    NoticeKind.SWAP_CLOSED: NoticeDefinition(
-        NoticeSwitch.SWAPS, "A swap request for the {month} schedule was closed"
-    ),
+    kind: NoticeDefinition(switch, body_template, is_emailed=kind not in PUSH_ONLY_KINDS)
+    for switch, body_templates in BODY_TEMPLATES_BY_SWITCH.items()
+    for kind, body_template in body_templates.items()
 }
 
 

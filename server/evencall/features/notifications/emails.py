@@ -3,6 +3,7 @@
 from email.message import EmailMessage
 
 from evencall.core.accounts.addresses import get_verified_address
+from evencall.domain.notices import ACCESS_ENDED_KINDS
 from evencall.features.notifications.content import NOTICE_DEFINITIONS
 from evencall.features.notifications.switches import load_recipients
 from evencall.infrastructure.adapters.push_service import PushMessage
@@ -25,4 +26,5 @@ def load_unsent_addresses(transaction: Transaction, notice: Notice) -> dict[str,
 
 def build_notice_email(message: PushMessage, address: str) -> EmailMessage:
     subject = f"{message.title}: {message.body}"
-    return render_email("notice_email", address, subject, {"message": message})
+    values = {"message": message, "has_access": message.kind not in ACCESS_ENDED_KINDS}
+    return render_email("notice_email", address, subject, values)

@@ -2,20 +2,21 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import delete, literal, select
+from sqlalchemy import delete, exists, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from evencall.core.contexts import UserContext
 from evencall.features.notifications.content import build_push_message
 from evencall.features.notifications.schemas import PendingNoticesResponse
+from evencall.features.notifications.switches import IS_REACHABLE
 from evencall.infrastructure.adapters.push_service import DeviceInput, PushMessage
 from evencall.infrastructure.events import Event, EventType
 from evencall.infrastructure.transaction import Transaction
 from evencall.models.base import ID_TYPE
 from evencall.models.device import DeviceToken, PendingNotice
 from evencall.models.group import Group
-from evencall.models.member import Member
 from evencall.models.notice import Notice
+from evencall.models.user import User
 
 
 class StoredPushService:
@@ -59,15 +60,14 @@ class StoredPushService:
 
 
 def list_pending_notices(context: UserContext) -> PendingNoticesResponse:
-    """Return the notices of the caller's device from the groups to which the caller has access."""
+    """Return the notices of the caller's device that the caller may still receive."""
     rows = context.session.execute(
         select(Notice, Group.name)
         .join(PendingNotice, PendingNotice.notice_id == Notice.id)
         .join(Group, Group.id == Notice.group_id)
-        .join(Member, Member.group_id == Notice.group_id)
         .where(
             PendingNotice.login_session_id == context.login_session_id,
-            Member.user_id == context.user.id,
+            exists().where(User.id == context.user.id, IS_REACHABLE),
         )
         .order_by(Notice.created_at)
     )
