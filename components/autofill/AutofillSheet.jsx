@@ -103,6 +103,7 @@ export default function AutofillSheet({ month, onClose }) {
 
 	return (
 		<Sheet
+			permission="edit_schedule"
 			title={title}
 			subtitle={joinParts('Preview', ENGINE_LABELS[run?.engine])}
 			footer={footer}

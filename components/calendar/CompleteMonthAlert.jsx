@@ -25,6 +25,7 @@ export default function CompleteMonthAlert({ schedule, onClose }) {
 
 	return (
 		<ConfirmationAlert
+			permission="edit_schedule"
 			title={`Mark ${monthName} complete?`}
 			message="This locks the month and notifies the group. Only the Owner can unlock it."
 			confirmLabel={openDayCount + conflictLines.length > 0 ? 'Complete anyway' : 'Mark complete'}

@@ -122,6 +122,7 @@ export default function DaySheet({ date, onClose }) {
 	const sheetProps = {
 		title: formatDate(date, 'EEEE, MMM d'),
 		subtitle: joinParts(...day.holidayLabels, formatShiftInterval(day, group.timeZone)),
+		permission: 'edit_schedule',
 		onClose,
 	};
 	if (day.assignments.length === 0) {

@@ -14,6 +14,7 @@ export default function UnlockMonthAlert({ month, onClose }) {
 
 	return (
 		<ConfirmationAlert
+			permission="unlock_month"
 			title={`Unlock ${monthName}?`}
 			message="The month becomes a draft that schedulers can change, and the group is notified. Every call stays as it is."
 			confirmLabel="Unlock"

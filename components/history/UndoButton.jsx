@@ -38,6 +38,7 @@ export default function UndoButton({ changeSetId, kind, onUndone }) {
 			/>
 			{preview?.restoredSlotCount > 0 && (
 				<ConfirmationAlert
+					permission="edit_schedule"
 					title={`Undo this ${kindName}?`}
 					message={`${formatSlotCount(preview.restoredSlotCount, currentGroup)} will be restored to the earlier name, or left open if there was none.${skipNote}`}
 					confirmLabel="Undo"

@@ -4,7 +4,8 @@ import { useDeleteTimeOff } from '@/hooks/timeOff';
 import { formatDateRange } from '@/lib/dates';
 
 export default function DeleteTimeOffAlert({ entry, onClose }) {
-	const member = useCurrentGroup().getMember(entry.memberId);
+	const { viewer, getMember } = useCurrentGroup();
+	const member = getMember(entry.memberId);
 	const deletion = useDeleteTimeOff();
 	const dates = formatDateRange(entry.startDate, entry.endDate);
 	return (
@@ -13,6 +14,7 @@ export default function DeleteTimeOffAlert({ entry, onClose }) {
 			message={`It will no longer keep ${member.displayName} off call on ${dates}.`}
 			confirmLabel="Delete"
 			isDestructive
+			permission={member.id === viewer.id ? undefined : 'edit_schedule'}
 			onConfirm={() => deletion.mutateAsync(entry.id)}
 			onClose={onClose}
 		/>

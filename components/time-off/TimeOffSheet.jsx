@@ -42,7 +42,10 @@ export default function TimeOffSheet({ entry, onSaved, onClose }) {
 		dates: entry ? { startDate: entry.startDate, endDate: entry.endDate } : null,
 		note: entry?.note ?? '',
 	});
-	const [type, note] = useWatch({ control: form.control, name: ['type', 'note'] });
+	const [selectedMemberId, type, note] = useWatch({
+		control: form.control,
+		name: ['memberId', 'type', 'note'],
+	});
 	const creationTitle = isEditor ? 'Add time out' : 'Request time out';
 	const noteAudience = isEditor ? 'the member' : 'you';
 
@@ -61,6 +64,7 @@ export default function TimeOffSheet({ entry, onSaved, onClose }) {
 				entry ? getMember(entry.memberId).displayName : groupLabel && `Only for ${groupLabel}`
 			}
 			form={form}
+			permission={selectedMemberId === viewer.id ? undefined : 'edit_schedule'}
 			isFullHeight
 			onSubmit={saveEntry}
 			onClose={onClose}
