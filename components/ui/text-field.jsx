@@ -19,7 +19,7 @@ export function TextField({ label, hint, errorMessage, onChange, className, ...p
 				cursorColor={palette.tint}
 				textAlignVertical={props.multiline ? 'top' : 'center'}
 				className={mergeClassNames(
-					'min-h-12 rounded-xl border border-card bg-card px-3.5 py-3 font-normal text-[16px] text-foreground outline-none focus:border-tint',
+					'min-h-12 rounded-xl border border-card bg-card px-3.5 py-3 font-normal text-[16px] text-foreground focus:border-tint',
 					errorMessage && 'border-destructive focus:border-destructive',
 					className,
 				)}

@@ -1,3 +1,5 @@
+import './preview.css';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { fileService } from './fileService';
