@@ -2,6 +2,32 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+// A directory imports only from its own layer and from later ones.
+const LAYERS = [
+	['dev'],
+	['app'],
+	['components'],
+	['hooks', 'context'],
+	['services'],
+	['state'],
+	['api'],
+	['lib', 'schemas', 'constants'],
+];
+const IMPORT_ZONES = [
+	...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+	{ target: ['app', 'components'], from: 'api', message: 'Send requests through a hook.' },
+	{ target: 'components/ui', from: 'components', except: ['./ui'] },
+];
+const BARREL_IMPORTS = [
+	{ name: 'date-fns', message: 'Import date-fns/<function>; the index bundles them all.' },
+	{ name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
+];
+const IMPURE_PACKAGES = {
+	regex: '^(react|@react-native|@tanstack|@legendapp|axios|expo(?!-localization))',
+	message: 'This directory has no React and no I/O; use hooks/, services/ or state/.',
+};
+const IMPURE_LIB_FILES = ['lib/haptics.js', 'lib/noticeDelivery.js', 'lib/toasts.js'];
+
 module.exports = defineConfig([
 	globalIgnores(['**/dist/', '**/.expo/', 'server/', 'api/schema.d.ts', 'test-results/']),
 	expoConfig,
@@ -19,11 +45,22 @@ module.exports = defineConfig([
 				},
 			],
 			'no-nested-ternary': 'error',
-			'no-restricted-imports': [
-				'error',
-				{ name: 'date-fns', message: 'Import date-fns/<function>; the index bundles them all.' },
-				{ name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
-			],
+			'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
+		},
+	},
+	{
+		files: LAYERS.flat().map((directory) => `${directory}/**/*.{js,jsx}`),
+		ignores: ['**/__tests__/**', ...IMPURE_LIB_FILES],
+		rules: {
+			'import/no-cycle': ['error', { ignoreExternal: true }],
+			'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+		},
+	},
+	{
+		files: LAYERS.at(-1).map((directory) => `${directory}/**/*.js`),
+		ignores: ['**/__tests__/**', ...IMPURE_LIB_FILES],
+		rules: {
+			'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns: [IMPURE_PACKAGES] }],
 		},
 	},
 	{

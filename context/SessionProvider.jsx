@@ -4,14 +4,14 @@ import { useEffect, useState } from 'react';
 import { configureApiClient } from '@/api/client';
 import { useConnectivityMonitor } from '@/hooks/connectivity';
 import { useSession } from '@/hooks/session';
+import { restoreChoices } from '@/state/choices';
 import {
 	createQueryClient,
 	eraseQueryCache,
 	persistQueryCache,
 	restoreQueryCache,
-} from '@/lib/queryCache';
-import { probeServer } from '@/lib/reachability';
-import { restoreChoices } from '@/state/choices';
+} from '@/state/queryCache';
+import { probeServer } from '@/state/reachability';
 import { endSession, readCredentials, resumeSession } from '@/state/session';
 
 import { useServices } from './ServicesContext';

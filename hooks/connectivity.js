@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { probeServer } from '@/lib/reachability';
+import { probeServer } from '@/state/reachability';
 
 const PROBE_INTERVAL_MS = 3000;
 

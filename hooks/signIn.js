@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { ApiError } from '@/api/ApiError';
 import { redeemSignInCode, startSignIn } from '@/api/resources/auth';
 import { useServices } from '@/context/ServicesContext';
-import { createPkcePair } from '@/lib/pkce';
+import { createPkcePair } from '@/services/pkce';
 import { startSession } from '@/state/session';
 
 import { useSession } from './session';

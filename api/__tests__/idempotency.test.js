@@ -1,4 +1,4 @@
-import { createQueryClient } from '@/lib/queryCache';
+import { createQueryClient } from '@/state/queryCache';
 
 import { configureApiClient, sendRequest, setBearerToken } from '../client';
 

@@ -9,8 +9,8 @@ import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { Section } from '@/components/ui/section';
 import { POLLING_DELAY_MESSAGE } from '@/constants/feeds';
 import { useRevokeFeed } from '@/hooks/feeds';
-import { copyLink } from '@/lib/clipboard';
 import { showToast } from '@/lib/toasts';
+import { copyLink } from '@/services/clipboard';
 
 // Most Android phones have no handler for webcal: URLs.
 const openCalendarApp = (webcalUrl) =>

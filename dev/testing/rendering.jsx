@@ -19,7 +19,7 @@ export const setIsOnline = (isOnline) => act(() => onlineManager.setOnline(isOnl
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-/** Renders `routes` on a phone without stored data, with fake timers starting at `now`. */
+/** Renders `routes` on a phone that has only `storedItems`, with fake timers starting at `now`. */
 async function renderRoutes(
 	routes,
 	{
@@ -27,6 +27,8 @@ async function renderRoutes(
 		selectedGroupId = 'cardiology',
 		services,
 		isSignedIn = true,
+		userId = 'test-user',
+		storedItems = {},
 		url = '/',
 		now = '2027-11-09T18:00:00Z',
 	},
@@ -34,9 +36,12 @@ async function renderRoutes(
 	jest.useFakeTimers({ now: new Date(now) });
 	await endSession(AsyncStorage);
 	await AsyncStorage.clear();
+	for (const [key, value] of Object.entries(storedItems)) {
+		await AsyncStorage.setItem(key, JSON.stringify(value));
+	}
 	onlineManager.setOnline(true);
 	if (isSignedIn) {
-		await startSession(AsyncStorage, { bearerToken: 'test-token', userId: 'test-user' });
+		await startSession(AsyncStorage, { bearerToken: 'test-token', userId });
 		selectGroup(selectedGroupId);
 	}
 	const allServices = {

@@ -17,6 +17,7 @@ UNLISTED_ROUTES = {
     "POST /auth/microsoft",
     "POST /auth/session",
     "DELETE /auth/session",
+    "DELETE /auth/sessions",
     "POST /invites/{token}/accept",
 }
 

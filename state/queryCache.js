@@ -7,10 +7,12 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { clearIdempotencyKeys } from '@/api/idempotency';
+import { upgradeQueries } from '@/lib/offlineUpgrades';
 
 const STORAGE_KEY = 'evencall.queries';
-// Increase when a persisted response changes shape; the stored copy is then fetched again.
-const FORMAT_VERSION = 1;
+// Increase in a release that changes a persisted response, and rewrite lib/offlineUpgrades.js.
+// A copy that is older than the previous format is discarded and fetched again.
+const FORMAT_VERSION = 2;
 const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value above 2 MB. A month with six positions is up to 45 KB.
 const MAX_STORED_LENGTH = 1_500_000;
@@ -68,6 +70,17 @@ function serializeClient(client, queryClient) {
 	return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+const buildBuster = (userId, formatVersion = FORMAT_VERSION) => `${formatVersion}:${userId}`;
+
+function deserializeClient(text, userId) {
+	const client = JSON.parse(text);
+	if (client.buster !== buildBuster(userId, FORMAT_VERSION - 1)) {
+		return client;
+	}
+	const queries = upgradeQueries(client.clientState.queries);
+	return { ...client, buster: buildBuster(userId), clientState: { mutations: [], queries } };
+}
+
 function buildPersistOptions(queryClient, userId, storage = AsyncStorage) {
 	return {
 		queryClient,
@@ -75,8 +88,9 @@ function buildPersistOptions(queryClient, userId, storage = AsyncStorage) {
 			storage,
 			key: STORAGE_KEY,
 			serialize: (client) => serializeClient(client, queryClient),
+			deserialize: (text) => deserializeClient(text, userId),
 		}),
-		buster: `${FORMAT_VERSION}:${userId}`,
+		buster: buildBuster(userId),
 		maxAge: MAX_AGE_MS,
 		dehydrateOptions: {
 			shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted && state.data !== undefined,
