@@ -6,6 +6,7 @@ from collections.abc import Callable
 from apscheduler.schedulers.base import BaseScheduler
 from sqlalchemy.orm import InstrumentedAttribute
 
+from evencall.core.idempotency import delete_expired_replies
 from evencall.core.mail_attempts import delete_old_attempts
 from evencall.features.auth.jobs import (
     delete_disallowed_sessions,
@@ -47,6 +48,7 @@ SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [
     delete_expired_credentials,
     delete_disallowed_sessions,
     delete_old_attempts,
+    delete_expired_replies,
 ]
 
 

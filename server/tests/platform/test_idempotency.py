@@ -3,8 +3,8 @@ from functools import partial
 from limits import parse
 from limits.strategies import FixedWindowRateLimiter
 
+from evencall.bootstrap.jobs import run_scheduled_jobs
 from evencall.core.accounts.login_sessions import decode_bearer_token
-from evencall.core.idempotency import delete_expired_replies
 from evencall.infrastructure.rate_limits import RateLimit
 from tests.support.concurrency import run_concurrently
 from tests.support.database import read_all_rows
@@ -85,7 +85,7 @@ def test_reply_is_deleted_after_24_hours(owner, runtime, clock):
     create_group(owner)
     clock.advance_time(hours=24)
 
-    delete_expired_replies(runtime)
+    run_scheduled_jobs(runtime)
 
     assert read_all_rows(runtime.engine)["stored_replies"] == []
 
