@@ -1,5 +1,6 @@
 """Sample data, dated relative to today."""
 
+from calendar import SATURDAY
 from collections.abc import Sequence
 from datetime import date
 
@@ -68,7 +69,7 @@ def _seed_cardiology(transaction: Transaction, history_range: DateRange) -> None
     time_off_range = history_range.add_margin(90)
     excluded = {
         (member_without_thanksgiving.id, holiday.date)
-        for holiday in context.group.list_holiday_occurrences(time_off_range)
+        for holiday in context.group.calendar.list_holidays(time_off_range)
         if holiday.key == "thanksgiving"
     }
     _add_time_off(context, members, time_off_range, excluded)
@@ -149,7 +150,7 @@ def _fill_history(
     updates: AssignmentUpdates = {}
     for day in date_range:
         slot = Slot(position_id, day)
-        queue = weekend_queue if snapshot.rules.is_weekend_day(day) else weekday_queue
+        queue = weekend_queue if day.weekday() >= SATURDAY else weekday_queue
         member_id = next(
             member_id
             for member_id in queue

@@ -9,10 +9,13 @@ from sqlalchemy import NullPool, create_engine
 from evencall.infrastructure.database import parse_database_url
 from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.metadata import load_metadata
+from evencall.models.value_column import JsonValueColumn
 
 
 def render_item(item_kind: str, item: object, autogen_context: object) -> str | Literal[False]:
     """Generated migrations name the storage type, so that they import nothing from the server."""
+    if isinstance(item, JsonValueColumn):
+        return "postgresql.JSONB()"
     return "sa.Text()" if isinstance(item, EncryptedText) else False
 
 

@@ -10,6 +10,7 @@ from evencall.features.health.routes import router as health_router
 from evencall.features.history.routes import router as history_router
 from evencall.features.imports.routes import router as imports_router
 from evencall.features.invites.routes import router as invites_router
+from evencall.features.limits.routes import router as limits_router
 from evencall.features.members.routes import router as members_router
 from evencall.features.messages.routes import router as messages_router
 from evencall.features.notifications.routes import router as notifications_router
@@ -36,6 +37,7 @@ ROUTERS = [
     history_router,
     imports_router,
     invites_router,
+    limits_router,
     members_router,
     messages_router,
     notifications_router,

@@ -1,10 +1,11 @@
 """What a service receives: the transaction, and who is acting on which group."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date, datetime
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from evencall.domain.permissions import PERMISSIONS_BY_ROLE, Permission
 from evencall.infrastructure.errors import ForbiddenError
@@ -44,8 +45,8 @@ class GroupContext(Context):
 
     @property
     def current_shift_date(self) -> date:
-        """The date of the shift in progress. Shifts on later dates have not begun."""
-        return self.group.compute_shift_date(self.now)
+        """The group's current day, which is yesterday's date until the hand-off."""
+        return self.group.calendar.compute_shift_date(self.now)
 
     @property
     def actor_member_id(self) -> str | None:
@@ -77,11 +78,28 @@ class MemberContext(GroupContext):
 
 
 def lock_group(transaction: Transaction, group_id: str) -> GroupContext | None:
-    """Lock the group row, which serializes its writes. Lock several groups in order of id."""
-    group = transaction.session.scalar(
+    return lock_groups(transaction, [group_id]).get(group_id)
+
+
+def lock_groups(transaction: Transaction, group_ids: Collection[str]) -> dict[str, GroupContext]:
+    """Lock `group_ids` and every group that shares a user with one; return them all by id.
+
+    A call in one group makes its member unavailable in the others, so their writes are serialized.
+    One statement locks the rows in id order, so two transactions cannot deadlock, provided that
+    each calls this function once and before it takes any other lock.
+    """
+    other_member = aliased(Member)
+    related_ids = (
+        select(other_member.group_id)
+        .join(Member, Member.user_id == other_member.user_id)
+        .where(Member.group_id.in_(group_ids))
+        .union(select(Group.id).where(Group.id.in_(group_ids)))
+    )
+    groups = transaction.session.scalars(
         select(Group)
-        .where(Group.id == group_id)
+        .where(Group.id.in_(related_ids))
+        .order_by(Group.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    return GroupContext(transaction, group) if group else None
+    return {group.id: GroupContext(transaction, group) for group in groups}

@@ -1,11 +1,15 @@
-"""What keeps one member from call, apart from the group's own schedule."""
+"""What keeps one member from call, apart from the group's own schedule, and what they wish for."""
 
+from collections.abc import Collection
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 
 from evencall.domain.call_shares import DatedShare
 from evencall.domain.dates import ONE_DAY, DateRange
+from evencall.domain.patterns import DAYS_PER_WEEK, WEEKDAYS, DayType
+from evencall.domain.rules import Duty
+from evencall.domain.slots import Slot
 
 
 class TimeOffType(StrEnum):
@@ -14,17 +18,48 @@ class TimeOffType(StrEnum):
     CME = "cme"
     # At work but not taking call; not an out day.
     NO_CALL = "no_call"
+    PREFER_ON = "prefer_on"
+    PREFER_OFF = "prefer_off"
+
+
+ABSENCE_TYPES = (TimeOffType.VACATION, TimeOffType.OUT, TimeOffType.CME)
+# These need no approval and bind nobody.
+WISH_TYPES = (TimeOffType.PREFER_ON, TimeOffType.PREFER_OFF)
 
 
 @dataclass(frozen=True)
 class TimeOffPeriod:
+    # Ends on date.max if the entry repeats without an end.
     dates: DateRange
     type: TimeOffType
     is_pending: bool = False
+    id: str = ""
+    # An empty collection selects every position, weekday or week.
+    position_ids: Collection[str] = ()
+    days: Collection[DayType] = ()
+    # 1 is the month's first seven dates, 2 the next seven, and so on.
+    weeks_of_month: Collection[int] = ()
 
     @property
     def is_absence(self) -> bool:
-        return self.type is not TimeOffType.NO_CALL
+        return self.type in ABSENCE_TYPES
+
+    @property
+    def is_wish(self) -> bool:
+        return self.type in WISH_TYPES
+
+    def includes_date(self, day: date) -> bool:
+        return (
+            day in self.dates
+            and (not self.days or WEEKDAYS[day.weekday()] in self.days)
+            and (
+                not self.weeks_of_month or (day.day - 1) // DAYS_PER_WEEK + 1 in self.weeks_of_month
+            )
+        )
+
+    def includes_slot(self, slot: Slot) -> bool:
+        has_position = not self.position_ids or slot.position_id in self.position_ids
+        return has_position and self.includes_date(slot.date)
 
 
 @dataclass
@@ -32,25 +67,24 @@ class Availability:
     call_shares: list[DatedShare] = field(default_factory=list)
     # The positions that the member is eligible for.
     position_ids: set[str] = field(default_factory=set)
+    # The pending and approved entries that bind.
     time_off: list[TimeOffPeriod] = field(default_factory=list)
+    wishes: list[TimeOffPeriod] = field(default_factory=list)
     # The date from which the member never takes each excluded weekday.
     exclusion_start_by_weekday: dict[int, date] = field(default_factory=dict)
-    # This group's dates whose shift overlaps one of the member's shifts in another group.
-    external_overlap_dates: set[date] = field(default_factory=set)
-    # One date for each of those shifts: the date that it overlaps most.
-    external_call_dates: set[date] = field(default_factory=set)
-    # For a removed member, the first date whose shift had not ended at the removal.
-    removal_date: date = date.max
+    # The same user's hours in other groups.
+    external_duties: list[Duty] = field(default_factory=list)
+    removed_at: datetime | None = None
 
     @property
     def is_removed(self) -> bool:
-        return self.removal_date < date.max
+        return self.removed_at is not None
 
-    def find_time_off(self, day: date) -> TimeOffPeriod | None:
-        for period in self.time_off:
-            if day in period.dates:
-                return period
-        return None
+    def is_removed_at(self, instant: datetime) -> bool:
+        return self.removed_at is not None and self.removed_at <= instant
+
+    def find_time_off(self, slot: Slot) -> TimeOffPeriod | None:
+        return next((period for period in self.time_off if period.includes_slot(slot)), None)
 
     def is_out(self, day: date) -> bool:
         return any(day in period.dates and period.is_absence for period in self.time_off)
@@ -58,9 +92,6 @@ class Availability:
     def collect_out_dates(self, date_range: DateRange) -> set[date]:
         absences = (period.dates for period in self.time_off if period.is_absence)
         return {day for dates in absences for day in dates.compute_overlap(date_range)}
-
-    def is_removed_on(self, day: date) -> bool:
-        return day >= self.removal_date
 
     def is_time_off_eve(self, day: date) -> bool:
         """The shift of such a day runs into the first morning on which the member is out."""

@@ -1,15 +1,10 @@
-"""Why a member should not hold a slot."""
+"""The reasons why a member should not work a slot."""
 
-from collections.abc import Iterator, Mapping, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
-from functools import cached_property
 
-from evencall.domain.availability import Availability, TimeOffType
-from evencall.domain.call_shares import get_share_percent
-from evencall.domain.rules import CallRules, find_run
-from evencall.domain.slots import Assignments, AssignmentUpdates, Slot, apply_updates
+from evencall.domain.availability import TimeOffType
 
 
 class ConflictKind(StrEnum):
@@ -19,8 +14,11 @@ class ConflictKind(StrEnum):
     TIME_OFF = "time_off"
     EXCLUDED_WEEKDAY = "excluded_weekday"
     EXTERNAL_CALL = "external_call"
+    # The member's shift in another position overlaps this one.
     OTHER_POSITION = "other_position"
+    REST_HOURS = "rest_hours"
     CONSECUTIVE_LIMIT = "consecutive_limit"
+    LIMIT_EXCEEDED = "limit_exceeded"
     SHORT_REST = "short_rest"
     TIME_OFF_EVE = "time_off_eve"
     SPLIT_BLOCK = "split_block"
@@ -29,7 +27,9 @@ class ConflictKind(StrEnum):
 # These come from settings that keep no history, so they cannot be judged for a past shift.
 UNDATED_CONFLICT_KINDS = {
     ConflictKind.NOT_ELIGIBLE,
+    ConflictKind.REST_HOURS,
     ConflictKind.CONSECUTIVE_LIMIT,
+    ConflictKind.LIMIT_EXCEEDED,
     ConflictKind.SHORT_REST,
     ConflictKind.TIME_OFF_EVE,
     ConflictKind.SPLIT_BLOCK,
@@ -39,89 +39,17 @@ UNDATED_CONFLICT_KINDS = {
 @dataclass(frozen=True)
 class Conflict:
     kind: ConflictKind
-    # The run length for consecutive_limit, or the free days for short_rest, and the group's limit.
+    # The run length for consecutive_limit, or the free days for short_rest.
     day_count: int | None = None
+    # The group's setting for those two and for rest_hours.
     limit: int | None = None
-    # Set for time_off.
+    # Set for time_off. end_date is None for an entry that repeats without an end.
     time_off_type: TimeOffType | None = None
     start_date: date | None = None
     end_date: date | None = None
-    # Set for other_position.
+    # Set for other_position, and for rest_hours unless the other shift is in another group.
     position_id: str | None = None
-
-
-@dataclass(frozen=True)
-class ScheduleSnapshot:
-    """A group's assignments and availability in a date range and RULE_MARGIN_DAYS around it."""
-
-    rules: CallRules
-    assignments: Assignments
-    # Has an entry for every member, removed ones included, in the group's member order.
-    availability_by_member: Mapping[str, Availability]
-
-    def apply_updates(self, updates: AssignmentUpdates) -> "ScheduleSnapshot":
-        """Return the snapshot as it would be after `updates`."""
-        return replace(self, assignments=apply_updates(self.assignments, updates))
-
-    def list_conflicts(self, member_id: str, slot: Slot) -> list[Conflict]:
-        """Return the conflicts of `member_id` holding `slot`, whoever holds it now; worst first."""
-        return [
-            *self.find_availability_conflicts(member_id, slot),
-            *self._find_pattern_conflicts(member_id, slot),
-        ]
-
-    def list_combined_conflicts(self, member_id: str, slots: Sequence[Slot]) -> list[Conflict]:
-        """Return the distinct conflicts of `member_id` holding all of `slots`."""
-        snapshot = self.apply_updates(dict.fromkeys(slots, member_id)) if len(slots) > 1 else self
-        conflicts = (item for slot in slots for item in snapshot.list_conflicts(member_id, slot))
-        return list(dict.fromkeys(conflicts))
-
-    def find_availability_conflicts(self, member_id: str, slot: Slot) -> Iterator[Conflict]:
-        """Yield the conflicts that no other assignment of this group can cause or resolve."""
-        availability = self.availability_by_member[member_id]
-        if availability.is_removed_on(slot.date):
-            yield Conflict(ConflictKind.MEMBER_REMOVED)
-            return
-        if slot.position_id not in availability.position_ids:
-            yield Conflict(ConflictKind.NOT_ELIGIBLE)
-        if get_share_percent(availability.call_shares, slot.date) == 0:
-            yield Conflict(ConflictKind.NO_CALL_SHARE)
-        if period := availability.find_time_off(slot.date):
-            yield Conflict(
-                ConflictKind.TIME_OFF,
-                time_off_type=period.type,
-                start_date=period.dates.start,
-                end_date=period.dates.end,
-            )
-        if availability.is_weekday_excluded(slot.date):
-            yield Conflict(ConflictKind.EXCLUDED_WEEKDAY)
-        if slot.date in availability.external_overlap_dates:
-            yield Conflict(ConflictKind.EXTERNAL_CALL)
-
-    def _find_pattern_conflicts(self, member_id: str, slot: Slot) -> Iterator[Conflict]:
-        rules = self.rules
-        availability = self.availability_by_member[member_id]
-        call_dates = self._calls_by_member[member_id]
-        for position_id in call_dates.get(slot.date, ()):
-            if position_id != slot.position_id:
-                yield Conflict(ConflictKind.OTHER_POSITION, position_id=position_id)
-        run = find_run(call_dates, slot.date)
-        if not rules.is_run_allowed(run):
-            yield Conflict(ConflictKind.CONSECUTIVE_LIMIT, len(run), rules.max_consecutive)
-        if free_day_count := rules.find_short_rest(call_dates, slot.date):
-            yield Conflict(ConflictKind.SHORT_REST, free_day_count, rules.min_days_between_calls)
-        if rules.avoids_time_off_eve and availability.is_time_off_eve(slot.date):
-            yield Conflict(ConflictKind.TIME_OFF_EVE)
-        if rules.is_block_split(self.assignments, member_id, slot):
-            yield Conflict(ConflictKind.SPLIT_BLOCK)
-
-    @cached_property
-    def _calls_by_member(self) -> dict[str, dict[date, list[str]]]:
-        """Each member's call dates, with the position ids that they hold in this group on each."""
-        calls_by_member: dict[str, dict[date, list[str]]] = {
-            member_id: {day: [] for day in availability.external_call_dates}
-            for member_id, availability in self.availability_by_member.items()
-        }
-        for slot, member_id in self.assignments.items():
-            calls_by_member[member_id].setdefault(slot.date, []).append(slot.position_id)
-        return calls_by_member
+    # Set for limit_exceeded.
+    limit_id: str | None = None
+    # The member's calls, points or weekends for limit_exceeded; the hours between for rest_hours.
+    amount: float | None = None

@@ -42,3 +42,17 @@ def get_month_range(month: str) -> DateRange:
 
 def get_year_range(year: int) -> DateRange:
     return DateRange(date(year, 1, 1), date(year, 12, 31))
+
+
+def get_week_start(day: date) -> date:
+    """Weeks run from Monday."""
+    return day - day.weekday() * ONE_DAY
+
+
+def compute_tally_year(day: date, start_month: int) -> int:
+    """A tally year is named after the calendar year in which it starts."""
+    return day.year if day.month >= start_month else day.year - 1
+
+
+def get_tally_year_range(year: int, start_month: int) -> DateRange:
+    return DateRange(date(year, start_month, 1), date(year + 1, start_month, 1) - ONE_DAY)

@@ -2,16 +2,14 @@
 
 import re
 from calendar import SATURDAY, SUNDAY
-from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
-from typing import TypedDict
 
 from dateutil.easter import easter
 from dateutil.relativedelta import relativedelta, weekday
 
-from evencall.domain.dates import ONE_DAY, DateRange
+from evencall.domain.dates import ONE_DAY
 
 WEEKDAY_CODES = ["MON", "TUE", "WED", "THU", "FRI", "SAT", "SUN"]
 RULE_PATTERN = re.compile(
@@ -27,7 +25,8 @@ RULE_PATTERN = re.compile(
 OBSERVED_OFFSET_BY_WEEKDAY: dict[int, int] = {SATURDAY: -1, SUNDAY: 1}
 
 
-class HolidayDefinition(TypedDict):
+@dataclass(frozen=True)
+class HolidayDefinition:
     key: str
     label: str
     rule: str
@@ -71,17 +70,10 @@ def _resolve_observed_date(rule: str, year: int) -> date:
     return day + offset * ONE_DAY
 
 
-def list_holiday_occurrences(
-    definitions: Iterable[HolidayDefinition], date_range: DateRange, uses_observed_dates: bool
-) -> list[HolidayOccurrence]:
-    """Return the occurrences in `date_range`, ordered by date. Two can share a date."""
+@lru_cache(maxsize=8192)
+def resolve_occurrence(
+    definition: HolidayDefinition, year: int, uses_observed_dates: bool
+) -> HolidayOccurrence:
     resolve_date = _resolve_observed_date if uses_observed_dates else resolve_holiday_date
-    # An offset or an observed date can move a holiday into the adjacent year.
-    years = range(date_range.start.year - 1, date_range.end.year + 2)
-    occurrences = [
-        HolidayOccurrence(definition["key"], definition["label"], day, year)
-        for definition in definitions
-        for year in years
-        if (day := resolve_date(definition["rule"], year)) in date_range
-    ]
-    return sorted(occurrences, key=lambda occurrence: occurrence.date)
+    day = resolve_date(definition.rule, year)
+    return HolidayOccurrence(definition.key, definition.label, day, year)

@@ -3,19 +3,17 @@
 from collections.abc import Sequence
 from datetime import date
 
-from evencall.domain.availability import TimeOffPeriod, TimeOffType
+from evencall.domain.availability import ABSENCE_TYPES, TimeOffPeriod, TimeOffType
 from evencall.domain.dates import DateRange
-
-OUT_DAY_TYPES = (TimeOffType.VACATION, TimeOffType.OUT, TimeOffType.CME)
 
 
 def count_out_days(
     periods: Sequence[TimeOffPeriod], date_range: DateRange
 ) -> dict[TimeOffType, int]:
-    """Return the count by type. A day in several periods counts once, in OUT_DAY_TYPES order."""
+    """Return the count by type. A day in several periods counts once, in ABSENCE_TYPES order."""
     counted_days: set[date] = set()
     day_counts = {}
-    for time_off_type in OUT_DAY_TYPES:
+    for time_off_type in ABSENCE_TYPES:
         days = {
             day
             for period in periods

@@ -6,9 +6,9 @@ from zoneinfo import ZoneInfo
 from evencall.domain.dates import ONE_DAY
 
 
-def _compute_shift_start(shift_date: date, shift_start: time, time_zone: ZoneInfo) -> datetime:
+def compute_instant(day: date, local_time: time, time_zone: ZoneInfo) -> datetime:
     """A repeated local time means its first occurrence; a skipped one moves forward by the gap."""
-    return datetime.combine(shift_date, shift_start, time_zone).astimezone(UTC)
+    return datetime.combine(day, local_time, time_zone).astimezone(UTC)
 
 
 def compute_shift_interval(
@@ -16,8 +16,8 @@ def compute_shift_interval(
 ) -> tuple[datetime, datetime]:
     """Return the shift's start (included) and end (excluded) in UTC."""
     return (
-        _compute_shift_start(shift_date, shift_start, time_zone),
-        _compute_shift_start(shift_date + ONE_DAY, shift_start, time_zone),
+        compute_instant(shift_date, shift_start, time_zone),
+        compute_instant(shift_date + ONE_DAY, shift_start, time_zone),
     )
 
 
@@ -25,6 +25,6 @@ def compute_shift_date(instant: datetime, shift_start: time, time_zone: ZoneInfo
     """Return the date of the shift whose interval contains `instant`."""
     # Starts from the next local date: where clocks go back across midnight, it may have begun.
     shift_date = instant.astimezone(time_zone).date() + ONE_DAY
-    while instant < _compute_shift_start(shift_date, shift_start, time_zone):
+    while instant < compute_shift_interval(shift_date, shift_start, time_zone)[0]:
         shift_date -= ONE_DAY
     return shift_date

@@ -15,9 +15,3 @@ class Slot(NamedTuple):
 Assignments = dict[Slot, str]
 # The new member id of each slot to change. None opens the slot.
 AssignmentUpdates = dict[Slot, str | None]
-
-
-def apply_updates(assignments: Assignments, updates: AssignmentUpdates) -> Assignments:
-    """Return a copy of `assignments` with `updates` applied."""
-    merged = {**assignments, **updates}
-    return {slot: member_id for slot, member_id in merged.items() if member_id is not None}

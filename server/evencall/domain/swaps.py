@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
 
-from evencall.domain.conflicts import Conflict, ConflictKind, ScheduleSnapshot
+from evencall.domain.conflicts import Conflict, ConflictKind
 from evencall.domain.dates import DateRange
-from evencall.domain.rules import RULE_MARGIN_DAYS, find_run
+from evencall.domain.rules import find_run
 from evencall.domain.slots import AssignmentUpdates, Slot
+from evencall.domain.snapshot import ScheduleSnapshot
 
 # These conflicts prevent a swap. Every other kind is a warning.
 BLOCKING_CONFLICT_KINDS = {
@@ -66,7 +67,7 @@ def list_movable_calls(
     holder_id = snapshot.assignments[slot]
     held_block_dates = {
         day
-        for day in snapshot.rules.find_weekend_block(slot.date) or ()
+        for _, day in snapshot.schedule.calendar.list_block_slots(slot)
         if day > current_shift_date
         and snapshot.assignments.get(Slot(slot.position_id, day)) == holder_id
     }
@@ -90,11 +91,18 @@ def list_transfer_conflicts(
 
 
 def _narrow_snapshot(snapshot: ScheduleSnapshot, transfers: Sequence[Transfer]) -> ScheduleSnapshot:
-    """Keep only the assignments that can conflict; a trade list evaluates hundreds of options."""
-    dates = {day for item in transfers for day in item.call.dates.add_margin(RULE_MARGIN_DAYS)}
-    assignments = snapshot.assignments
-    nearby_assignments = {slot: assignments[slot] for slot in assignments if slot.date in dates}
-    return replace(snapshot, assignments=nearby_assignments)
+    """Keep only the calls that can conflict; a trade list evaluates hundreds of options."""
+    schedule = snapshot.schedule
+    slots = {
+        call.slot for item in transfers for call, _ in schedule.list_member_segments(item.member_id)
+    }
+    for transfer in transfers:
+        for slot in transfer.call.slots:
+            slots.update(schedule.calendar.list_block_slots(slot))
+    stored_calls = {
+        slot: schedule.stored_calls[slot] for slot in sorted(slots) if slot in schedule.stored_calls
+    }
+    return replace(snapshot, schedule=replace(schedule, stored_calls=stored_calls))
 
 
 def is_receiver_eligible(snapshot: ScheduleSnapshot, transfer: Transfer) -> bool:

@@ -1,109 +1,159 @@
-"""Counts each member's calls of a year from the assignments. No count is stored."""
+"""Counts each member's calls of a tally year from the schedule. No count is stored."""
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date
 
 from evencall.domain.call_shares import DatedShare
-from evencall.domain.dates import DateRange, format_month
-from evencall.domain.fair_shares import Participation, compute_fair_shares
+from evencall.domain.dates import DateRange, format_month, get_month_range, get_tally_year_range
+from evencall.domain.fair_shares import Participation, Participations, compute_fair_shares
 from evencall.domain.holidays import HolidayOccurrence
-from evencall.domain.rules import CallRules
-from evencall.domain.slots import Assignments, Slot
+from evencall.domain.schedule import ResolvedCall, Schedule
+from evencall.domain.slot_calendar import SlotDefinition
+from evencall.domain.slots import Slot
 
 
-@dataclass(frozen=True)
+@dataclass
 class Tally:
-    """One member's calls in one position and year."""
+    """One member's work in the positions of one tally."""
 
-    call_dates: list[date]
-    weekend_count: int
-    # The year's call dates that are a holiday.
-    holiday_count: int
-    fair_share: float
-    weekend_fair_share: float
+    # The fraction of each shift that the member works.
+    fractions: dict[SlotDefinition, float] = field(default_factory=dict)
+    # The holiday shifts of which the member works most.
+    holiday_count: int = 0
+    # In points.
+    fair_share: float = 0
+    weekend_fair_share: float = 0
     # The years, this one or any other, in which the member has each holiday, by holiday key.
-    holiday_years: Mapping[str, set[int]]
+    holiday_years: dict[str, set[int]] = field(default_factory=dict)
 
     @property
-    def call_count(self) -> int:
-        return len(self.call_dates)
+    def call_count(self) -> float:
+        return sum(self.fractions.values())
+
+    @property
+    def points(self) -> float:
+        return sum(item.points * fraction for item, fraction in self.fractions.items())
+
+    @property
+    def weekend_count(self) -> float:
+        return sum(fraction for item, fraction in self.fractions.items() if item.is_weekend)
 
 
 @dataclass(frozen=True)
 class TallyInputs:
-    rules: CallRules
-    # Every assignment of the loaded years, and of the holidays of all other years.
-    assignments: Assignments
+    # Has every call of the loaded years, and those on the holidays of all other years.
+    schedule: Schedule
+    tally_start_month: int
     holidays: Sequence[HolidayOccurrence]
     # Has an entry for every member, removed ones included, in the group's member order.
     call_shares_by_member: Mapping[str, Sequence[DatedShare]]
     removed_member_ids: Collection[str]
     # Keyed by (position_id, member_id).
-    accrual_periods: Mapping[tuple[str, str], Sequence[DateRange]]
+    eligible_periods: Mapping[tuple[str, str], Sequence[DateRange]]
     # Keyed by (member_id, holiday_key). Applies to every position.
-    prior_holiday_years: Mapping[tuple[str, str], int]
+    prior_holiday_years: Mapping[tuple[str, str], int] = field(default_factory=dict)
+    # The dates that imports wrote, by position id.
+    imported_periods: Mapping[str, Sequence[DateRange]] = field(default_factory=dict)
+    # The first to the last call of all years in those positions, by (position_id, member_id).
+    call_spans: Mapping[tuple[str, str], DateRange] = field(default_factory=dict)
+
+    def list_position_ids(self, tally_id: str) -> list[str]:
+        positions = self.schedule.calendar.positions.values()
+        return [position.id for position in positions if position.tally_id == tally_id]
+
+    def list_calls(self, position_ids: Collection[str], dates: DateRange) -> list[ResolvedCall]:
+        calls = self.schedule.staffed_calls.items()
+        return [
+            call for slot, call in calls if slot.position_id in position_ids and slot.date in dates
+        ]
 
 
-def group_call_dates(inputs: TallyInputs, position_id: str, year: int) -> dict[str, list[date]]:
-    """Return every member's call dates in `position_id` and `year`."""
-    dates_by_member: dict[str, list[date]] = {key: [] for key in inputs.call_shares_by_member}
-    for slot, member_id in inputs.assignments.items():
-        if slot.position_id == position_id and slot.date.year == year:
-            dates_by_member[member_id].append(slot.date)
-    return dates_by_member
+def count_calls(calls: Sequence[ResolvedCall]) -> defaultdict[str, Tally]:
+    """Return what each member works in `calls`, without fair shares or holiday years."""
+    tallies: defaultdict[str, Tally] = defaultdict(Tally)
+    for call in calls:
+        for member_id, fraction in call.compute_fractions().items():
+            tallies[member_id].fractions[call.definition] = fraction
+        if call.definition.is_holiday and (main_member_id := call.find_main_member_id()):
+            tallies[main_member_id].holiday_count += 1
+    return tallies
 
 
-def build_participations(
-    inputs: TallyInputs, position_id: str, dates_by_member: Mapping[str, Collection[date]]
-) -> dict[str, Participation]:
-    """Return the participation of each member who is or was eligible for `position_id`.
+def compute_tallies(inputs: TallyInputs, tally_id: str, year: int) -> dict[str, Tally]:
+    """Return the tally of every member, removed ones included, by member id."""
+    position_ids = inputs.list_position_ids(tally_id)
+    calls = inputs.list_calls(position_ids, get_tally_year_range(year, inputs.tally_start_month))
+    tallies = count_calls(calls)
+    worked_slots = {key: [item.slot for item in tally.fractions] for key, tally in tallies.items()}
+    participations = build_participations(inputs, position_ids, worked_slots)
+    points: dict[Slot, float] = {}
+    weekend_days: dict[Slot, float] = {}
+    for call in calls:
+        worked_fraction = sum(call.compute_fractions().values())
+        points[call.slot] = call.definition.points * worked_fraction
+        if call.definition.is_weekend:
+            weekend_days[call.slot] = worked_fraction
+    fair_shares = compute_fair_shares(points, participations)
+    weekend_fair_shares = compute_fair_shares(weekend_days, participations)
+    holiday_years = collect_holiday_years(inputs, position_ids)
+    for member_id in inputs.call_shares_by_member:
+        tally = tallies[member_id]
+        tally.fair_share = fair_shares[member_id]
+        tally.weekend_fair_share = weekend_fair_shares[member_id]
+        tally.holiday_years = holiday_years[member_id]
+    return {member_id: tallies[member_id] for member_id in inputs.call_shares_by_member}
 
-    A removed member without a call is left out. The tallies do not list them, so their share
-    would put everyone else above fair share with no visible cause.
-    """
-    return {
-        member_id: Participation(
-            call_shares=inputs.call_shares_by_member[member_id],
-            accrual_periods=periods,
-            call_months={format_month(day) for day in call_dates},
-        )
-        for member_id, call_dates in dates_by_member.items()
-        if (periods := inputs.accrual_periods.get((position_id, member_id)))
-        and (call_dates or member_id not in inputs.removed_member_ids)
-    }
 
-
-def _collect_holiday_years(inputs: TallyInputs, position_id: str) -> dict[str, dict[str, set[int]]]:
-    years_by_member: dict[str, dict[str, set[int]]] = defaultdict(dict)
+def collect_holiday_years(
+    inputs: TallyInputs, position_ids: Collection[str]
+) -> defaultdict[str, dict[str, set[int]]]:
+    """Return the years in which each member has each holiday in any of `position_ids`."""
+    years_by_member: defaultdict[str, dict[str, set[int]]] = defaultdict(dict)
     for (member_id, holiday_key), year in inputs.prior_holiday_years.items():
         years_by_member[member_id][holiday_key] = {year}
     for holiday in inputs.holidays:
-        if assignee_id := inputs.assignments.get(Slot(position_id, holiday.date)):
-            years_by_member[assignee_id].setdefault(holiday.key, set()).add(holiday.year)
+        for position_id in position_ids:
+            call = inputs.schedule.staffed_calls.get(Slot(position_id, holiday.date))
+            if call and (main_member_id := call.find_main_member_id()):
+                years_by_member[main_member_id].setdefault(holiday.key, set()).add(holiday.year)
     return years_by_member
 
 
-def compute_tallies(inputs: TallyInputs, position_id: str, year: int) -> dict[str, Tally]:
-    """Return the tally of every member, removed ones included, by member id."""
-    is_weekend_day = inputs.rules.is_weekend_day
-    dates_by_member = group_call_dates(inputs, position_id, year)
-    participations = build_participations(inputs, position_id, dates_by_member)
-    assigned_dates = [day for call_dates in dates_by_member.values() for day in call_dates]
-    weekend_dates = list(filter(is_weekend_day, assigned_dates))
-    fair_shares = compute_fair_shares(assigned_dates, participations)
-    weekend_fair_shares = compute_fair_shares(weekend_dates, participations)
-    holiday_dates = {holiday.date for holiday in inputs.holidays}
-    holiday_years = _collect_holiday_years(inputs, position_id)
-    return {
-        member_id: Tally(
-            call_dates=call_dates,
-            weekend_count=sum(map(is_weekend_day, call_dates)),
-            holiday_count=len(holiday_dates.intersection(call_dates)),
-            fair_share=fair_shares.get(member_id, 0),
-            weekend_fair_share=weekend_fair_shares.get(member_id, 0),
-            holiday_years=holiday_years[member_id],
-        )
-        for member_id, call_dates in dates_by_member.items()
-    }
+def build_participations(
+    inputs: TallyInputs,
+    position_ids: Collection[str],
+    slots_by_member: Mapping[str, Sequence[Slot]],
+) -> Participations:
+    """Return the participation of each member who is or was eligible, or whom an import names.
+
+    `slots_by_member` has the slots that each member works in the tally year. A removed member
+    without one is left out. The tallies do not list them, so their share would put everyone else
+    above fair share with no visible cause.
+    """
+    participations = {}
+    for member_id, call_shares in inputs.call_shares_by_member.items():
+        slots = slots_by_member.get(member_id, ())
+        if member_id in inputs.removed_member_ids and not slots:
+            continue
+        for position_id in position_ids:
+            key = (position_id, member_id)
+            periods, call_span = inputs.eligible_periods.get(key, ()), inputs.call_spans.get(key)
+            imported_periods = inputs.imported_periods.get(position_id, ())
+            if periods or (call_span and any(map(call_span.compute_overlap, imported_periods))):
+                call_months = {
+                    format_month(slot.date) for slot in slots if slot.position_id == position_id
+                }
+                service_period = _compute_service_period(call_span, periods) if call_span else None
+                participations[key] = Participation(
+                    call_shares, periods, call_months, imported_periods, service_period
+                )
+    return participations
+
+
+def _compute_service_period(call_span: DateRange, periods: Sequence[DateRange]) -> DateRange:
+    """From the month of the first call, to that of the last or to the end of eligibility."""
+    end_dates: list[date] = [get_month_range(format_month(call_span.end)).end]
+    end_dates += [period.end for period in periods]
+    return DateRange(call_span.start.replace(day=1), max(end_dates))

@@ -1,17 +1,15 @@
-from datetime import date, datetime, time
+from datetime import datetime
 from enum import StrEnum
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import CheckConstraint
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evencall.domain import shifts
-from evencall.domain.dates import DateRange
-from evencall.domain.holidays import HolidayDefinition, HolidayOccurrence, list_holiday_occurrences
-from evencall.domain.rules import CallRules, WeekendBlock
+from evencall.domain.group_calendar import CalendarSettings, GroupCalendar
+from evencall.domain.rules import DEFAULT_MIN_REST_HOURS, BalancePeriod, CallRules
+from evencall.domain.timeline import Timeline
 from evencall.infrastructure.encryption import EncryptedText, generate_token, hash_token
 from evencall.models.base import Entity
+from evencall.models.value_column import JsonValueColumn
 
 
 class SwapApproval(StrEnum):
@@ -27,14 +25,15 @@ class Group(Entity):
 
     name: Mapped[str]
     site: Mapped[str]
-    time_zone: Mapped[str]
+    calendar_settings: Mapped[Timeline[CalendarSettings]] = mapped_column(
+        JsonValueColumn(Timeline[CalendarSettings])
+    )
     max_consecutive: Mapped[int]
-    shift_start: Mapped[time]
-    holidays: Mapped[list[HolidayDefinition]] = mapped_column(JSONB)
-    weekend_block: Mapped[WeekendBlock] = mapped_column(default=WeekendBlock.OFF)
+    min_rest_hours: Mapped[int] = mapped_column(default=DEFAULT_MIN_REST_HOURS)
+    tally_start_month: Mapped[int] = mapped_column(default=1)
+    balance_period: Mapped[BalancePeriod] = mapped_column(default=BalancePeriod.MONTH)
     min_days_between_calls: Mapped[int] = mapped_column(default=0)
     avoids_time_off_eve: Mapped[bool] = mapped_column(default=False)
-    uses_observed_holidays: Mapped[bool] = mapped_column(default=False)
     has_holiday_cap: Mapped[bool] = mapped_column(default=True)
     swap_approval: Mapped[SwapApproval] = mapped_column(default=SwapApproval.BY_MONTH_STATUS)
     call_in_line: Mapped[str] = mapped_column(default="")
@@ -45,30 +44,19 @@ class Group(Entity):
     created_at: Mapped[datetime]
 
     @property
-    def zone(self) -> ZoneInfo:
-        return ZoneInfo(self.time_zone)
+    def calendar(self) -> GroupCalendar:
+        return GroupCalendar(self.calendar_settings)
 
     @property
     def call_rules(self) -> CallRules:
         return CallRules(
             max_consecutive=self.max_consecutive,
-            weekend_block=self.weekend_block,
+            min_rest_hours=self.min_rest_hours,
+            tally_start_month=self.tally_start_month,
+            balance_period=self.balance_period,
             min_days_between_calls=self.min_days_between_calls,
             avoids_time_off_eve=self.avoids_time_off_eve,
         )
-
-    def compute_shift_date(self, instant: datetime) -> date:
-        return shifts.compute_shift_date(instant, self.shift_start, self.zone)
-
-    def compute_removal_date(self, removed_at: datetime | None) -> date:
-        """Return the first date whose shift a removed member does not cover; else date.max."""
-        return self.compute_shift_date(removed_at) if removed_at else date.max
-
-    def compute_shift_interval(self, shift_date: date) -> tuple[datetime, datetime]:
-        return shifts.compute_shift_interval(shift_date, self.shift_start, self.zone)
-
-    def list_holiday_occurrences(self, date_range: DateRange) -> list[HolidayOccurrence]:
-        return list_holiday_occurrences(self.holidays, date_range, self.uses_observed_holidays)
 
     def regenerate_public_token(self) -> None:
         self.public_token = generate_token()

@@ -1,10 +1,14 @@
 import datetime as dt
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, ForeignKey, Index, text
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from evencall.domain.segments import CoverPeriod
 from evencall.models.base import ID_TYPE, Base, define_serial_id, require_same_group
+from evencall.models.value_column import JsonValueColumn
+
+COVERS_TYPE = JsonValueColumn(tuple[CoverPeriod, ...])
 
 
 class ChangeKind(StrEnum):
@@ -13,6 +17,9 @@ class ChangeKind(StrEnum):
     SWAP = "swap"
     IMPORT = "import"
     REMOVAL = "removal"
+    RETIREMENT = "retirement"
+    SETTINGS = "settings"
+    COVER = "cover"
     UNDO = "undo"
     LOCK = "lock"
     UNLOCK = "unlock"
@@ -39,6 +46,12 @@ class ChangeSet(Base):
     undone_change_set_id: Mapped[int | None] = mapped_column(
         BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), unique=True
     )
+    # Set for kind=settings.
+    setting_names: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
+    # The first date of kind=settings or kind=retirement. Null is every date.
+    effective_date: Mapped[dt.date | None]
+    # Set for kind=retirement, and for kind=settings if they are a position's.
+    position_id: Mapped[str | None] = mapped_column(ID_TYPE)
     # The number of AssignmentChange rows, stored so that listing the history does not count them.
     change_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[dt.datetime]
@@ -56,3 +69,7 @@ class AssignmentChange(Base):
     position_id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
     previous_member_id: Mapped[str | None] = mapped_column(ID_TYPE)
     new_member_id: Mapped[str | None] = mapped_column(ID_TYPE)
+    previous_covers: Mapped[tuple[CoverPeriod, ...]] = mapped_column(
+        COVERS_TYPE, server_default="[]"
+    )
+    new_covers: Mapped[tuple[CoverPeriod, ...]] = mapped_column(COVERS_TYPE, server_default="[]")

@@ -3,14 +3,22 @@ from datetime import date
 from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from evencall.domain.dates import DateRange
+from evencall.domain.patterns import PositionPattern
+from evencall.domain.slot_calendar import PositionDefinition
+from evencall.domain.timeline import Timeline, create_timeline
 from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
+from evencall.models.value_column import JsonValueColumn
 
 
 class Position(Entity):
-    """A kind of call, such as Primary or Backup, which needs one member a day while active."""
+    """A kind of call, such as Primary or Backup, with its own shifts, blocks and points."""
 
     __tablename__ = "positions"
-    __table_args__ = (UniqueConstraint("id", "group_id"),)
+    __table_args__ = (
+        UniqueConstraint("id", "group_id"),
+        require_same_group("tally_position_id", "positions"),
+    )
 
     group_id: Mapped[str] = define_reference("groups")
     name: Mapped[str]
@@ -19,6 +27,24 @@ class Position(Entity):
     # The first and last active dates. Null is unbounded; retiring a position sets end_date.
     start_date: Mapped[date | None]
     end_date: Mapped[date | None]
+    patterns: Mapped[Timeline[PositionPattern]] = mapped_column(
+        JsonValueColumn(Timeline[PositionPattern]), default=create_timeline(PositionPattern())
+    )
+    # The position whose tally this one shares. That one shares none itself.
+    tally_position_id: Mapped[str | None] = mapped_column(ID_TYPE)
+    call_in_line: Mapped[str] = mapped_column(default="")
+
+    @property
+    def definition(self) -> PositionDefinition:
+        return PositionDefinition(
+            id=self.id,
+            name=self.name,
+            is_public=self.is_public,
+            call_in_line=self.call_in_line,
+            tally_id=self.tally_position_id or self.id,
+            active_dates=DateRange(self.start_date or date.min, self.end_date or date.max),
+            patterns=self.patterns,
+        )
 
     def is_active_on(self, day: date) -> bool:
         return (self.start_date or date.min) <= day <= (self.end_date or date.max)

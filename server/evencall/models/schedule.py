@@ -31,7 +31,7 @@ class MonthSchedule(Base):
 
 
 class Assignment(Base):
-    """Who holds a position on a date. Only `schedules.writer` writes this table."""
+    """Who holds a position on a date. Only `core.schedule.writer` writes this table."""
 
     __tablename__ = "assignments"
     __table_args__ = (

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import ARRAY, CheckConstraint, Index, SmallInteger, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evencall.domain.availability import TimeOffType
@@ -29,7 +29,12 @@ class TimeOff(Entity):
     group_id: Mapped[str] = mapped_column(ID_TYPE)
     member_id: Mapped[str] = mapped_column(ID_TYPE)
     start_date: Mapped[date]
-    end_date: Mapped[date]
+    # Null for an entry that repeats without an end.
+    end_date: Mapped[date | None]
+    # An empty list selects every position, weekday or week of the month.
+    position_ids: Mapped[list[str]] = mapped_column(ARRAY(ID_TYPE), server_default="{}")
+    days: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    weeks_of_month: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), server_default="{}")
     type: Mapped[TimeOffType]
     note: Mapped[str] = mapped_column(EncryptedText)
     status: Mapped[ApprovalStatus]

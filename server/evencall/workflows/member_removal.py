@@ -11,7 +11,9 @@ from evencall.core.roster.actions import MemberAction, authorize_action
 from evencall.core.roster.eligibility import end_member_eligibility
 from evencall.core.roster.invite_revocation import revoke_invites_for_member, revoke_invites_where
 from evencall.core.roster.members import list_member_ids_with_permission
-from evencall.core.schedule.queries import find_complete_months, load_assignments_where
+from evencall.core.schedule.change_sets import publish_to_other_groups
+from evencall.core.schedule.months import find_complete_months
+from evencall.core.schedule.reader import compute_unfinished_dates, load_schedule
 from evencall.core.schedule.writer import write_assignments
 from evencall.core.swaps.closing import close_swaps_for_member
 from evencall.domain.dates import ONE_DAY, format_month
@@ -23,40 +25,39 @@ from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind
 from evencall.models.invite import Invite
 from evencall.models.member import CallShare, Member
-from evencall.models.schedule import Assignment
 from evencall.models.time_off import TimeOff
 
 
 @dataclass(frozen=True)
 class RemovalImpact:
+    # The slots that the member holds and that have not begun.
     opened_slots: list[Slot]
-    cover_dates: list[date]
+    # The dates on which hours of the member become open, as holder or as cover.
+    opened_dates: list[date]
     is_on_call_now: bool
     has_call_in_complete_month: bool
-
-    @property
-    def opened_dates(self) -> list[date]:
-        return sorted({slot.date for slot in self.opened_slots})
+    cover_dates: tuple[date, ...] = ()
 
     @property
     def affected_dates(self) -> list[date]:
-        return sorted(self.opened_dates + self.cover_dates)
+        return self.opened_dates
 
 
 def compute_removal_impact(context: GroupContext, member_id: str) -> RemovalImpact:
-    """Classify the member's shifts that have not ended. The one in progress stays stored."""
-    today = context.current_shift_date
-    slots = load_assignments_where(
-        context, (Assignment.member_id == member_id) & (Assignment.date >= today)
-    )
-    dates = {slot.date for slot in slots}
-    complete_months = find_complete_months(context, map(format_month, dates))
-    cover_dates = {day for day in dates if day == today or format_month(day) in complete_months}
+    """A running shift keeps its holder: the reader opens a member's hours after their removal."""
+    now = context.now
+    schedule = load_schedule(context, compute_unfinished_dates(now), [member_id])
+    segments = [item for item in schedule.list_member_segments(member_id) if item[1].ends_at > now]
+    dates = sorted({call.slot.date for call, _ in segments})
     return RemovalImpact(
-        opened_slots=[slot for slot in slots if slot.date not in cover_dates],
-        cover_dates=sorted(cover_dates),
-        is_on_call_now=today in dates,
-        has_call_in_complete_month=bool(complete_months),
+        opened_slots=[
+            slot
+            for slot, call in schedule.staffed_calls.items()
+            if call.member_id == member_id and call.definition.starts_at >= now
+        ],
+        opened_dates=dates,
+        is_on_call_now=any(segment.starts_at <= now for _, segment in segments),
+        has_call_in_complete_month=bool(find_complete_months(context, map(format_month, dates))),
     )
 
 
@@ -87,13 +88,14 @@ def end_membership(context: GroupContext, member: Member) -> None:
     """The caller holds the group's row lock, and `member` is not the Owner."""
     impact = compute_removal_impact(context, member.id)
     revoke_invites_for_member(context, member)
-    _revoke_access(context, member)
     _end_call_share(context, member.id)
     end_member_eligibility(context, member.id)
     _end_time_off(context, member.id)
     close_swaps_for_member(context, member.id)
     write_assignments(context, dict.fromkeys(impact.opened_slots), ChangeKind.REMOVAL)
-    if dates := impact.affected_dates:
+    publish_to_other_groups(context, [member.id])
+    _revoke_access(context, member)
+    if dates := impact.opened_dates:
         editor_ids = list_member_ids_with_permission(context, Permission.EDIT_SCHEDULE)
         queue_notice(context, NoticeKind.COVER_NEEDED, editor_ids, format_month(dates[0]))
     context.publish_change(EventType.GROUP_CHANGED)
@@ -125,6 +127,5 @@ def _end_time_off(context: GroupContext, member_id: str) -> None:
     session, today = context.session, context.current_shift_date
     belongs_to_member = (TimeOff.group_id == context.group.id) & (TimeOff.member_id == member_id)
     session.execute(delete(TimeOff).where(belongs_to_member, TimeOff.start_date > today))
-    session.execute(
-        update(TimeOff).where(belongs_to_member, TimeOff.end_date > today).values(end_date=today)
-    )
+    is_unfinished = TimeOff.end_date.is_(None) | (TimeOff.end_date > today)
+    session.execute(update(TimeOff).where(belongs_to_member, is_unfinished).values(end_date=today))

@@ -2,18 +2,20 @@
 
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import get_active_position, list_active_positions
-from evencall.core.schedule.queries import find_complete_months, load_assignments_where
+from evencall.core.schedule.change_sets import record_change_set
+from evencall.core.schedule.months import find_complete_months
+from evencall.core.schedule.reader import compute_unfinished_dates, load_schedule
 from evencall.core.schedule.writer import write_assignments
-from evencall.domain.dates import format_month
+from evencall.domain.dates import ONE_DAY, format_month
 from evencall.domain.slots import Slot
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind
 from evencall.models.position import Position
-from evencall.models.schedule import Assignment
 
 
 @dataclass(frozen=True)
@@ -29,23 +31,39 @@ class RetirementPlan:
 
 
 def plan_retirement(context: GroupContext, position_id: str) -> RetirementPlan:
-    """The position ends with the current shift, or with its last call in a complete month."""
+    """The position ends with the current day, or with its last call in a complete month."""
     position = get_active_position(context, position_id)
     if len(list_active_positions(context)) == 1:
         detail = f"position_id={position_id} is the only active position"
         raise ConflictError("last_position", detail)
-    today = context.current_shift_date
-    is_future_call = (Assignment.position_id == position_id) & (Assignment.date > today)
-    slots = list(load_assignments_where(context, is_future_call))
+    schedule = load_schedule(context, compute_unfinished_dates(context.now))
+    calls = [
+        call for slot, call in schedule.staffed_calls.items() if slot.position_id == position_id
+    ]
+    slots = [call.slot for call in calls if call.definition.starts_at > context.now]
     complete_months = find_complete_months(context, (format_month(slot.date) for slot in slots))
     locked_dates = [slot.date for slot in slots if format_month(slot.date) in complete_months]
-    end_date = max(locked_dates, default=today)
+    started_dates = [call.slot.date for call in calls if call.definition.starts_at <= context.now]
+    others = [item for item in list_active_positions(context) if item is not position]
+    # No date is left without a position: this one stays until another has started.
+    successor_start = min(item.start_date or date.min for item in others)
+    end_date = max([context.current_shift_date, *started_dates, *locked_dates])
+    if successor_start > end_date:
+        end_date = successor_start - ONE_DAY
     removed_slots = [slot for slot in slots if slot.date > end_date]
     return RetirementPlan(position, end_date, len(slots) - len(removed_slots), removed_slots)
 
 
 def retire_position(context: GroupContext, position_id: str) -> None:
     plan = plan_retirement(context, position_id)
-    write_assignments(context, dict.fromkeys(plan.removed_slots), ChangeKind.MANUAL)
+    details: dict[str, Any] = {
+        "position_id": position_id,
+        "effective_date": plan.end_date + ONE_DAY,
+    }
+    updates = dict.fromkeys(plan.removed_slots)
+    if not write_assignments(
+        context, updates, ChangeKind.RETIREMENT, dict.fromkeys(updates, ()), **details
+    ):
+        record_change_set(context, ChangeKind.RETIREMENT, **details)
     plan.position.end_date = plan.end_date
     context.publish_change(EventType.GROUP_CHANGED)

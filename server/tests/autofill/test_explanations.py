@@ -155,7 +155,7 @@ def test_pending_weekday_exclusion_is_listed(group, member_ids):
 
 def test_block_that_nobody_can_take_whole_is_split_and_listed(group):
     owner_id, colleague_id = add_colleagues(group, 1)
-    group.owner.fetch_json("PUT", f"{group.path}/rules", {"weekendBlock": "saturday_to_sunday"})
+    group.set_block("sat", "sun")
     group.add_time_off(owner_id, "2027-03-06", "2027-03-06")
     group.add_time_off(colleague_id, "2027-03-07", "2027-03-07")
 

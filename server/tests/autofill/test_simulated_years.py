@@ -104,7 +104,7 @@ def block_group(group, half_time_id):
     """Seven members, two positions and Friday to Sunday blocks. The Owner covers elsewhere."""
     add_july_hire(group)
     group.owner.fetch_json("POST", f"{group.path}/positions", {"name": "Backup"})
-    group.owner.fetch_json("PUT", f"{group.path}/rules", {"weekendBlock": "friday_to_sunday"})
+    group.set_block("fri", "sat", "sun")
     other_group = GroupFixture(group.owner, name="Heart Center")
     external_dates = map(str, list(get_year_range(YEAR))[::10])
     other_group.assign_days(dict.fromkeys(external_dates, other_group.owner_member_id))

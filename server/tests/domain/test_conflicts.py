@@ -7,34 +7,50 @@ import pytest
 
 from evencall.domain.availability import Availability, TimeOffPeriod, TimeOffType
 from evencall.domain.call_shares import DatedShare
-from evencall.domain.conflicts import Conflict, ConflictKind, ScheduleSnapshot
+from evencall.domain.conflicts import Conflict, ConflictKind
 from evencall.domain.dates import DateRange
-from evencall.domain.rules import CallRules, WeekendBlock
-from evencall.domain.slots import Slot
+from evencall.domain.limits import Limit, LimitPeriod, LimitUnit
+from evencall.domain.rules import CallRules, Duty
+from evencall.domain.schedule import Schedule, StoredCall
+from evencall.domain.snapshot import ScheduleSnapshot
+from tests.support.calendars import (
+    EVERY_DAY,
+    build_date,
+    build_shift,
+    build_slot,
+    build_slot_calendar,
+)
 
 DEFAULT_RULES = CallRules(max_consecutive=2)
-BLOCK_RULES = CallRules(max_consecutive=2, weekend_block=WeekendBlock.FRIDAY_TO_SUNDAY)
+BLOCK_CALENDAR = build_slot_calendar(blocks=[{"days": ["fri", "sat", "sun"]}])
 
 
-def build_date(day):
-    return date(2027, 3, day)
+def compute_start(day):
+    return build_slot_calendar().find_slot(build_slot(day)).starts_at
 
 
-def build_slot(day, position_id="primary"):
-    return Slot(position_id, build_date(day))
+def build_external_duty(day):
+    return Duty(build_date(day), compute_start(day), compute_start(day + 1), is_full_day=True)
 
 
 def build_time_off(first_day, last_day, time_off_type=TimeOffType.VACATION):
     return TimeOffPeriod(DateRange(build_date(first_day), build_date(last_day)), time_off_type)
 
 
-def build_snapshot(call_days=(), rules=DEFAULT_RULES, **availability_fields):
+def build_snapshot(
+    call_days=(), rules=DEFAULT_RULES, calendar=None, limits=(), **availability_fields
+):
     """Return a snapshot in which Amara holds `call_days` and has `availability_fields`."""
     defaults = {"call_shares": [DatedShare(date.min, 100)], "position_ids": {"primary", "backup"}}
     return ScheduleSnapshot(
         rules,
-        {build_slot(day): "amara" for day in call_days},
+        Schedule(
+            calendar or build_slot_calendar(),
+            {build_slot(day): StoredCall("amara") for day in call_days},
+            {},
+        ),
         {"amara": Availability(**defaults | availability_fields), "ben": Availability(**defaults)},
+        limits,
     )
 
 
@@ -45,13 +61,13 @@ def list_kinds(snapshot, day, member_id="amara"):
 @pytest.mark.parametrize(
     ("fields", "expected_kind"),
     [
-        ({"removal_date": build_date(10), "position_ids": set()}, "member_removed"),
+        ({"removed_at": compute_start(10), "position_ids": set()}, "member_removed"),
         ({"position_ids": {"backup"}}, "not_eligible"),
         ({"call_shares": [DatedShare(build_date(11), 100)]}, "no_call_share"),
         ({"time_off": [build_time_off(8, 10)]}, "time_off"),
         ({"time_off": [build_time_off(10, 12, TimeOffType.NO_CALL)]}, "time_off"),
         ({"exclusion_start_by_weekday": {WEDNESDAY: build_date(10)}}, "excluded_weekday"),
-        ({"external_overlap_dates": {build_date(10)}}, "external_call"),
+        ({"external_duties": [build_external_duty(10)]}, "external_call"),
     ],
 )
 def test_unavailable_member_has_one_conflict(fields, expected_kind):
@@ -61,7 +77,7 @@ def test_unavailable_member_has_one_conflict(fields, expected_kind):
 @pytest.mark.parametrize(
     "fields",
     [
-        {"removal_date": build_date(11)},
+        {"removed_at": compute_start(11)},
         {"time_off": [build_time_off(8, 9), build_time_off(11, 12)]},
         {"exclusion_start_by_weekday": {WEDNESDAY: build_date(11)}},
     ],
@@ -81,7 +97,7 @@ def test_day_that_joins_two_runs_reports_their_total_length():
 
 
 def test_external_calls_count_toward_the_consecutive_limit():
-    snapshot = build_snapshot([9], external_call_dates={build_date(8)})
+    snapshot = build_snapshot([9], external_duties=[build_external_duty(8)])
 
     assert list_kinds(snapshot, 10) == ["consecutive_limit"]
 
@@ -116,17 +132,21 @@ def test_eve_conflict_requires_an_absence(time_off_type, expected):
 
 
 def test_weekend_block_may_exceed_the_consecutive_limit():
-    assert list_kinds(build_snapshot([12, 13], BLOCK_RULES), 14) == []
+    assert list_kinds(build_snapshot([12, 13], calendar=BLOCK_CALENDAR), 14) == []
 
 
 def test_day_of_another_members_block_splits_it():
-    assert list_kinds(build_snapshot([12, 13], BLOCK_RULES), 14, "ben") == ["split_block"]
+    assert list_kinds(build_snapshot([12, 13], calendar=BLOCK_CALENDAR), 14, "ben") == [
+        "split_block"
+    ]
 
 
 def test_combined_conflicts_count_the_whole_block_and_its_adjacent_call():
     block_slots = [build_slot(day) for day in (12, 13, 14)]
 
-    conflicts = build_snapshot([11], BLOCK_RULES).list_combined_conflicts("amara", block_slots)
+    conflicts = build_snapshot([11], calendar=BLOCK_CALENDAR).list_combined_conflicts(
+        "amara", block_slots
+    )
 
     assert conflicts == [Conflict(ConflictKind.CONSECUTIVE_LIMIT, day_count=4, limit=2)]
 
@@ -137,3 +157,37 @@ def test_out_dates_are_limited_to_the_requested_range():
     out_dates = availability.collect_out_dates(DateRange(build_date(10), build_date(20)))
 
     assert out_dates == {build_date(10), build_date(11)}
+
+
+def test_day_shift_after_a_night_reports_the_hours_of_rest():
+    calendar = build_slot_calendar(
+        shifts=[build_shift(EVERY_DAY, "19:00", "07:00")],
+        backup_fields={"shifts": [build_shift(EVERY_DAY, "09:00", "17:00")]},
+    )
+
+    conflicts = build_snapshot([9], calendar=calendar).list_conflicts(
+        "amara", build_slot(10, "backup")
+    )
+
+    assert conflicts == [
+        Conflict(ConflictKind.REST_HOURS, limit=8, position_id="primary", amount=2)
+    ]
+
+
+@pytest.mark.parametrize(
+    ("limit_fields", "call_days", "expected_amounts"),
+    [
+        ((2, LimitUnit.CALLS, LimitPeriod.MONTH), [1, 31], [3]),
+        ((2, LimitUnit.CALLS, LimitPeriod.DAYS, 14), [1, 15], []),
+        ((2, LimitUnit.CALLS, LimitPeriod.DAYS, 14), [2, 15], [3]),
+        ((1, LimitUnit.WEEKENDS, LimitPeriod.MONTH), [14], []),
+        ((1, LimitUnit.WEEKENDS, LimitPeriod.WEEKS, 2), [21], [2]),
+        ((1, LimitUnit.WEEKENDS, LimitPeriod.WEEKS, 2), [27], []),
+    ],
+)
+def test_limit_is_exceeded_in_the_fullest_window(limit_fields, call_days, expected_amounts):
+    snapshot = build_snapshot(call_days, limits=[Limit("limit", *limit_fields)])
+
+    conflicts = snapshot.list_conflicts("amara", build_slot(13))
+
+    assert [conflict.amount for conflict in conflicts] == expected_amounts

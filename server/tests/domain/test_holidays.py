@@ -1,13 +1,16 @@
+from dataclasses import replace
 from datetime import date
 
 import pytest
 
 from evencall.domain.dates import DateRange, get_month_range
-from evencall.domain.holidays import list_holiday_occurrences, resolve_holiday_date
+from evencall.domain.group_calendar import GroupCalendar
+from evencall.domain.holidays import resolve_holiday_date
+from tests.support.calendars import build_group_calendar
 
 
-def define_holidays(*rules):
-    return [{"key": rule, "label": rule, "rule": rule} for rule in rules]
+def list_observed_holidays(rules, dates):
+    return build_group_calendar(*rules, uses_observed_holidays=True).list_holidays(dates)
 
 
 @pytest.mark.parametrize(
@@ -34,22 +37,33 @@ def test_resolve_holiday_date_rejects_invalid_rule(rule):
 def test_observed_new_years_day_2028_occurs_once_in_december_2027():
     date_range = DateRange(date(2027, 12, 1), date(2028, 1, 31))
 
-    occurrences = list_holiday_occurrences(define_holidays("01-01"), date_range, True)
+    occurrences = list_observed_holidays(["01-01"], date_range)
 
     assert [(item.date, item.year) for item in occurrences] == [(date(2027, 12, 31), 2028)]
 
 
 def test_observed_christmas_2027_shares_date_with_christmas_eve():
-    holidays = define_holidays("12-24", "12-25")
+    holidays = ["12-24", "12-25"]
 
-    occurrences = list_holiday_occurrences(holidays, get_month_range("2027-12"), True)
+    occurrences = list_observed_holidays(holidays, get_month_range("2027-12"))
 
     assert [item.date for item in occurrences] == [date(2027, 12, 24)] * 2
 
 
 def test_observed_dates_leave_easter_on_sunday():
-    holidays = define_holidays("EASTER")
+    holidays = ["EASTER"]
 
-    occurrences = list_holiday_occurrences(holidays, get_month_range("2027-03"), True)
+    occurrences = list_observed_holidays(holidays, get_month_range("2027-03"))
 
     assert [item.date for item in occurrences] == [date(2027, 3, 28)]
+
+
+@pytest.mark.parametrize("uses_observed_dates", [True, False])
+def test_change_between_actual_and_observed_date_keeps_one_occurrence(uses_observed_dates):
+    calendar = build_group_calendar("07-04", uses_observed_holidays=not uses_observed_dates)
+    settings = calendar.settings.apply_change(
+        date(2026, 7, 4), lambda item: replace(item, uses_observed_holidays=uses_observed_dates)
+    )
+    july = get_month_range("2026-07")
+
+    assert GroupCalendar(settings).list_holidays(july) == calendar.list_holidays(july)

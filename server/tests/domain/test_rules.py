@@ -1,44 +1,31 @@
 import pytest
 
 from evencall.domain.dates import DateRange
-from evencall.domain.rules import CallRules, WeekendBlock, find_run
-from evencall.domain.slots import Slot
-from tests.support.solve_requests import get_date, list_dates
+from evencall.domain.rules import CallRules, build_duty, find_run
+from tests.support.calendars import (
+    EVERY_DAY,
+    build_date,
+    build_shift,
+    build_slot,
+    build_slot_calendar,
+)
 
-THURSDAY, FRIDAY, SATURDAY, SUNDAY, MONDAY = list_dates(4, 5, 6, 7, 8)
-BLOCK_RULES = CallRules(max_consecutive=2, weekend_block=WeekendBlock.FRIDAY_TO_SUNDAY)
+RULES = CallRules(max_consecutive=2)
+NIGHTS = [build_shift(EVERY_DAY, "19:00", "07:00")]
+
+
+def build_duties(calendar, *slots):
+    return [build_duty(calendar.find_slot(slot)) for slot in slots]
 
 
 @pytest.mark.parametrize(
-    ("weekend_block", "expected"),
-    [
-        (WeekendBlock.OFF, None),
-        (WeekendBlock.SATURDAY_TO_SUNDAY, DateRange(SATURDAY, SUNDAY)),
-        (WeekendBlock.FRIDAY_TO_SUNDAY, DateRange(FRIDAY, SUNDAY)),
-    ],
+    ("days", "expected"),
+    [([4, 5], True), ([5, 6, 7], True), ([4, 5, 6], False), ([5, 6, 7, 8], False)],
 )
-def test_find_weekend_block_returns_dates_of_setting(weekend_block, expected):
-    assert CallRules(2, weekend_block).find_weekend_block(SATURDAY) == expected
+def test_run_exceeds_max_consecutive_only_within_block(days, expected):
+    calendar = build_slot_calendar(blocks=[{"days": ["fri", "sat", "sun"]}])
 
-
-@pytest.mark.parametrize("weekend_block", WeekendBlock)
-def test_friday_is_weekend_day_only_in_friday_block(weekend_block):
-    expected = weekend_block is WeekendBlock.FRIDAY_TO_SUNDAY
-
-    assert CallRules(2, weekend_block).is_weekend_day(FRIDAY) == expected
-
-
-@pytest.mark.parametrize(
-    ("start", "end", "expected"),
-    [
-        (THURSDAY, FRIDAY, True),
-        (FRIDAY, SUNDAY, True),
-        (THURSDAY, SATURDAY, False),
-        (FRIDAY, MONDAY, False),
-    ],
-)
-def test_run_exceeds_max_consecutive_only_within_block(start, end, expected):
-    assert BLOCK_RULES.is_run_allowed(DateRange(start, end)) == expected
+    assert RULES.is_run_allowed(build_duties(calendar, *map(build_slot, days))) == expected
 
 
 @pytest.mark.parametrize(
@@ -47,21 +34,34 @@ def test_run_exceeds_max_consecutive_only_within_block(start, end, expected):
 def test_find_short_rest_returns_free_days_to_separate_run(call_days, expected):
     rules = CallRules(max_consecutive=3, min_days_between_calls=3)
 
-    assert rules.find_short_rest(list_dates(*call_days), get_date(10)) == expected
-
-
-@pytest.mark.parametrize(
-    ("other_slot", "expected"),
-    [
-        (Slot("primary", SUNDAY), True),
-        (Slot("primary", FRIDAY), False),
-        (Slot("primary", MONDAY), False),
-        (Slot("backup", SUNDAY), False),
-    ],
-)
-def test_block_is_split_by_other_member_on_another_of_its_days(other_slot, expected):
-    assert BLOCK_RULES.is_block_split({other_slot: "b"}, "a", Slot("primary", FRIDAY)) == expected
+    assert rules.find_short_rest(set(map(build_date, call_days)), build_date(10)) == expected
 
 
 def test_find_run_joins_calls_on_both_sides():
-    assert find_run({THURSDAY, SATURDAY, MONDAY}, FRIDAY) == DateRange(THURSDAY, SATURDAY)
+    run = find_run(set(map(build_date, [4, 6, 8])), build_date(5))
+
+    assert run == DateRange(build_date(4), build_date(6))
+
+
+def test_24_hour_shifts_may_adjoin_across_a_23_hour_day():
+    assert RULES.are_compatible(
+        *build_duties(build_slot_calendar(), build_slot(13), build_slot(14))
+    )
+
+
+@pytest.mark.parametrize(("start_time", "expected"), [("14:59", False), ("15:00", True)])
+def test_shift_after_a_night_needs_the_rest_hours(start_time, expected):
+    backup_fields = {"shifts": [build_shift(EVERY_DAY, start_time, "18:00")]}
+    calendar = build_slot_calendar(shifts=NIGHTS, backup_fields=backup_fields)
+
+    duties = build_duties(calendar, build_slot(1), build_slot(2, "backup"))
+
+    assert RULES.are_compatible(*duties) == expected
+
+
+def test_shifts_of_one_block_need_no_rest_hours():
+    calendar = build_slot_calendar(shifts=NIGHTS, blocks=[{"days": EVERY_DAY}])
+
+    duties = build_duties(calendar, build_slot(1), build_slot(2))
+
+    assert CallRules(max_consecutive=2, min_rest_hours=24).are_compatible(*duties)

@@ -132,7 +132,9 @@ def test_given_day_moves_to_recipient_in_every_feed(client, group, group_url):
     assert list_event_values(client, group_url, "SUMMARY") == [expected_summary]
 
 
-def test_group_feed_omits_removed_member_from_removal_date(client, clock, group, group_url):
+def test_group_feed_omits_removed_member_after_the_shift_in_progress(
+    client, clock, group, group_url
+):
     member_id = group.add_member("Ben Lindqvist")
     group.assign_days(dict.fromkeys(["2027-05-31", "2027-06-01", "2027-06-12"], member_id))
     group.mark_complete("2027-06")
@@ -140,7 +142,7 @@ def test_group_feed_omits_removed_member_from_removal_date(client, clock, group,
 
     remove_member(group, member_id)
 
-    assert list_event_dates(client, group_url) == ["2027-05-31"]
+    assert list_event_dates(client, group_url) == ["2027-05-31", "2027-06-01"]
 
 
 def test_feed_covers_90_past_days_and_730_future_days(client, group, own_url):

@@ -6,7 +6,7 @@ from tests.support.concurrency import run_concurrently
 MINIMAL_BODY = {"name": "Cardiology", "timeZone": "America/Chicago"}
 GOOD_FRIDAY = {"key": "custom_1", "label": "Good Friday", "rule": "EASTER-2"}
 RULES = {
-    "weekendBlock": "friday_to_sunday",
+    "minRestHours": 10,
     "minDaysBetweenCalls": 2,
     "avoidsTimeOffEve": True,
     "usesObservedHolidays": True,
@@ -115,6 +115,6 @@ def test_settings_write_publishes_group_changed(group, event_bus, method, path_s
 
     group.owner.fetch_json(method, group.path + path_suffix, body)
 
-    assert [(event.type, event.group_id) for event in event_bus.events] == [
-        ("group_changed", group.id)
+    assert ("group_changed", group.id) in [
+        (event.type, event.group_id) for event in event_bus.events
     ]

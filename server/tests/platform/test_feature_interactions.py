@@ -1,13 +1,14 @@
 """Invariants that hold after any sequence of requests, checked across a year end."""
 
+from datetime import date
 from random import Random
 
 import pytest
-from sqlalchemy import true
 
 from evencall.core.group.positions import list_positions
-from evencall.core.schedule.queries import load_assignments_where
+from evencall.core.schedule.reader import load_schedule
 from evencall.core.swaps.queries import list_open_swaps
+from evencall.domain.dates import DateRange
 from tests.support.database import read_all_rows
 from tests.support.members import fetch_members
 from tests.support.public_page import PublicPage
@@ -31,14 +32,14 @@ def assert_history_replays_to_schedule(group):
 def assert_calls_are_in_active_positions(group):
     with group.open_context() as context:
         positions = {position.id: position for position in list_positions(context)}
-        for slot in load_assignments_where(context, true()):
+        for slot in load_schedule(context, DateRange(date.min, date.max)).assignments:
             assert positions[slot.position_id].is_active_on(slot.date)
 
 
 def assert_active_parties_hold_calls_of_open_swaps(group):
     members = fetch_members(group)
     with group.open_context() as context:
-        assignments = load_assignments_where(context, true())
+        assignments = load_schedule(context, DateRange(date.min, date.max)).assignments
         for swap in list_open_swaps(context):
             assert {assignments.get(slot) for slot in swap.slots} <= swap.party_ids
             assert not any(members[member_id]["isRemoved"] for member_id in swap.party_ids)

@@ -61,8 +61,8 @@ def test_start_date_after_first_call_returns_409(group):
     assert response.json()["code"] == "position_start_too_late"
 
 
-def test_concurrent_requests_cannot_exceed_six_positions(group):
-    for name in "ABCD":
+def test_concurrent_requests_cannot_exceed_twelve_positions(group):
+    for name in "ABCDGHIJKL":
         group.add_position(name)
 
     responses = run_concurrently(

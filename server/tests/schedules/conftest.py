@@ -8,4 +8,4 @@ def editor(group):
 
 @pytest.fixture
 def weekend_blocks(group):
-    group.set_columns(weekend_block="friday_to_sunday")
+    group.set_block("fri", "sat", "sun")

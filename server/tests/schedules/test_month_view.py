@@ -42,6 +42,7 @@ def test_shift_across_end_of_daylight_saving_has_instants_and_local_labels(group
         "endTime": "07:00",
         "startZone": "CDT",
         "endZone": "CST",
+        "endDate": "2027-11-07",
         "dateStartsAt": "2027-11-06T05:00:00Z",
     }
 
@@ -57,7 +58,7 @@ def test_holiday_is_shown_on_its_actual_date_by_default(group):
 
 
 def test_observed_new_years_day_is_shown_only_on_december_31(group):
-    group.set_columns(uses_observed_holidays=True)
+    group.set_calendar(uses_observed_holidays=True)
 
     assert fetch_day(group, "2027-12-31")["holidayLabels"] == ["New Year’s Day"]
     assert fetch_day(group, "2028-01-01")["holidayLabels"] == []
@@ -69,7 +70,7 @@ def test_observed_christmas_and_christmas_eve_share_one_assignment(owner):
         {"key": "christmas", "label": "Christmas", "rule": "12-25"},
     ]
     group = GroupFixture(owner, holidays=holidays)
-    group.set_columns(uses_observed_holidays=True)
+    group.set_calendar(uses_observed_holidays=True)
 
     day = fetch_day(group, "2027-12-24")
 
@@ -122,17 +123,21 @@ def test_ended_eligibility_flags_only_shifts_that_have_not_ended(group, ben_id):
 
 def test_turning_weekend_blocks_on_does_not_flag_past_weekends(group, ben_id):
     group.assign_days({"2027-01-09": ben_id, "2027-01-10": group.owner_member_id})
-    group.set_columns(weekend_block="saturday_to_sunday")
+    group.set_block("sat", "sun")
 
     assert fetch_conflict_kinds(group, "2027-01-09") == []
 
 
-def test_removed_member_is_flagged_from_the_shift_in_progress(group, ben_id, clock):
+def test_shift_in_progress_is_open_from_the_removal_of_its_member(group, ben_id, clock):
     group.assign_days({"2027-01-14": ben_id, "2027-01-15": ben_id})
     update_row(group, Member, ben_id, removed_at=clock.now)
 
-    assert fetch_conflict_kinds(group, "2027-01-14") == []
-    assert fetch_conflict_kinds(group, "2027-01-15") == ["member_removed"]
+    segments = fetch_day(group, "2027-01-15")["assignments"][0]["segments"]
+
+    assert [(item["memberId"], item["startTime"]) for item in segments] == [
+        (ben_id, "07:00"),
+        (None, "12:00"),
+    ]
 
 
 def test_position_is_listed_only_on_its_active_dates(group):
@@ -140,12 +145,12 @@ def test_position_is_listed_only_on_its_active_dates(group):
     update_row(group, Position, backup_id, start_date=date(2027, 3, 10))
 
     assert fetch_position_ids(group, "2027-03-09") == [group.position_id]
-    assert fetch_position_ids(group, "2027-03-10") == [group.position_id, backup_id]
+    assert fetch_position_ids(group, "2027-03-10") == [group.position_id]
 
 
-def test_inactive_position_is_listed_where_it_has_an_assignment(group, ben_id):
+def test_inactive_position_is_not_listed_even_with_a_stored_assignment(group, ben_id):
     backup_id = group.add_position("Backup")
     group.assign_days({"2027-03-10": ben_id}, backup_id)
     update_row(group, Position, backup_id, end_date=date(2027, 1, 15))
 
-    assert fetch_position_ids(group, "2027-03-10") == [group.position_id, backup_id]
+    assert fetch_position_ids(group, "2027-03-10") == [group.position_id]

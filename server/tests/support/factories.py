@@ -2,7 +2,7 @@
 
 from contextlib import contextmanager
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from itertools import count
 
 from sqlalchemy import select
@@ -10,20 +10,23 @@ from sqlalchemy import select
 from dev_server.seed import create_user
 from evencall.core.accounts.login_sessions import LOGIN_SESSION_LIFETIME, issue_bearer_token
 from evencall.core.contexts import lock_group
-from evencall.core.group.positions import list_positions
+from evencall.core.group.positions import get_position, list_positions
 from evencall.core.roster.creation import create_member
 from evencall.core.roster.eligibility import grant_eligibility
 from evencall.core.roster.members import list_members
-from evencall.core.schedule.queries import load_assignments
+from evencall.core.schedule.reader import load_schedule
 from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import get_month_range
+from evencall.domain.pattern_schemas import PatternInput
 from evencall.domain.permissions import Role
+from evencall.domain.segments import CoverPeriod
 from evencall.domain.slots import Slot
 from evencall.models.history import ChangeKind
 from evencall.models.notice import Notice
 from evencall.models.position import Position
 from evencall.models.schedule import MonthSchedule, MonthStatus
 from evencall.models.time_off import TimeOff
+from evencall.workflows.settings_changes import SettingsChange, apply_settings_change
 
 _user_numbers = count(1)
 
@@ -108,6 +111,30 @@ class GroupFixture:
             for name, value in values.items():
                 setattr(context.group, name, value)
 
+    def set_calendar(self, **values):
+        """Set fields of CalendarSettings for every date."""
+        with self.open_context() as context:
+            apply_settings_change(context, SettingsChange(values), date.min)
+
+    def set_pattern(self, position_id=None, **fields):
+        """Set a position's shifts, blocks or points, in their API form, for every date."""
+        values = PatternInput.model_validate(fields).collect_pattern_values()
+        with self.open_context() as context:
+            position = get_position(context, position_id or self.position_id)
+            apply_settings_change(context, SettingsChange(values, position), date.min)
+
+    def set_block(self, *days):
+        self.set_pattern(blocks=[{"days": days}] if days else [])
+
+    def add_cover(self, day, member_id, starts_at=None, ends_at=None, position_id=None):
+        """`starts_at` and `ends_at` are ISO instants, and default to the shift's."""
+        slot = Slot(position_id or self.position_id, date.fromisoformat(day))
+        instants = (item and datetime.fromisoformat(item) for item in (starts_at, ends_at))
+        with self.open_context() as context:
+            covers = load_schedule(context, [slot.date]).find_call(slot).covers
+            new_covers = (*covers, CoverPeriod(member_id, *instants))
+            write_assignments(context, {}, ChangeKind.COVER, {slot: new_covers})
+
     def assign_days(self, member_id_by_date, position_id=None):
         updates = {
             Slot(position_id or self.position_id, date.fromisoformat(day)): member_id
@@ -119,7 +146,7 @@ class GroupFixture:
     def get_assignees(self, month, position_id=None):
         """Return the stored member id of each assigned date of `month`."""
         with self.open_context() as context:
-            assignments = load_assignments(context, get_month_range(month))
+            assignments = load_schedule(context, get_month_range(month)).assignments
         return {
             slot.date.isoformat(): member_id
             for slot, member_id in assignments.items()

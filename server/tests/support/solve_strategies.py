@@ -2,7 +2,7 @@
 
 from hypothesis import strategies as st
 
-from evencall.domain.rules import WeekendBlock
+from evencall.domain.autofill.call_rules import WeekendBlock
 from tests.support.solve_requests import build_holiday, build_position, build_request, list_dates
 
 HOLIDAY_KEYS = ["first", "second"]

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import update
 
-from evencall.core.schedule.queries import find_complete_months
+from evencall.core.schedule.months import find_complete_months
 from evencall.models.group import SwapApproval
 from evencall.models.member import CallShare
 from tests.support.concurrency import run_concurrently

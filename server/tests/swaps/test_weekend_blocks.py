@@ -1,6 +1,5 @@
 import pytest
 
-from evencall.domain.rules import WeekendBlock
 from tests.support.swaps import read_error
 
 BLOCK = ("2027-06-11", "2027-06-13")
@@ -11,7 +10,7 @@ NEXT_BLOCK_DATES = ["2027-06-18", "2027-06-19", "2027-06-20"]
 
 @pytest.fixture(autouse=True)
 def assigned_blocks(group, requester, recipient, approval_not_required):
-    group.set_columns(weekend_block=WeekendBlock.FRIDAY_TO_SUNDAY)
+    group.set_block("fri", "sat", "sun")
     group.assign_days(dict.fromkeys(BLOCK_DATES, requester.id))
     group.assign_days(dict.fromkeys(NEXT_BLOCK_DATES, recipient.id))
 

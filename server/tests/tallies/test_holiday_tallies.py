@@ -1,5 +1,6 @@
 import pytest
 
+from evencall.domain.holidays import HolidayDefinition
 from tests.support.factories import GroupFixture
 
 
@@ -20,7 +21,7 @@ def test_holiday_tally_runs_to_end_of_requested_year(group, member_id, fetch_row
 
 
 def test_new_years_day_observed_in_previous_year_is_counted_once(group, member_id, fetch_row):
-    group.set_columns(uses_observed_holidays=True)
+    group.set_calendar(uses_observed_holidays=True)
     group.assign_days({"2027-12-31": member_id, "2028-01-01": member_id})
 
     rows = [fetch_row(2027), fetch_row(2028)]
@@ -35,7 +36,9 @@ def test_two_holidays_on_one_date_are_one_holiday_call(group, member_id, fetch_r
         {"key": "christmas_eve", "label": "Christmas Eve", "rule": "12-24"},
         {"key": "christmas", "label": "Christmas", "rule": "12-25"},
     ]
-    group.set_columns(uses_observed_holidays=True, holidays=holidays)
+    group.set_calendar(
+        uses_observed_holidays=True, holidays=tuple(HolidayDefinition(**item) for item in holidays)
+    )
     group.assign_days({"2027-12-24": member_id})
 
     row = fetch_row()

@@ -12,23 +12,26 @@ from evencall.core.group.schemas import (
 )
 from evencall.core.roster.members import compute_initials, list_members, load_call_shares
 from evencall.domain.call_shares import get_share_percent
+from evencall.domain.pattern_schemas import build_shift_schemas
 from evencall.domain.permissions import PERMISSIONS_BY_ROLE
 
 
 def build_group_response(context: MemberContext) -> GroupResponse:
-    group = context.group
+    group, settings = context.group, context.group.calendar_settings.latest
     return GroupResponse(
         id=group.id,
         name=group.name,
         site=group.site,
-        time_zone=group.time_zone,
+        time_zone=settings.time_zone,
         max_consecutive=group.max_consecutive,
-        shift_start=group.shift_start.isoformat("minutes"),
-        holidays=group.holidays,
-        weekend_block=group.weekend_block,
+        shift_start=settings.shift_start.isoformat("minutes"),
+        holidays=settings.holidays,
+        min_rest_hours=group.min_rest_hours,
+        tally_start_month=group.tally_start_month,
+        balance_period=group.balance_period,
         min_days_between_calls=group.min_days_between_calls,
         avoids_time_off_eve=group.avoids_time_off_eve,
-        uses_observed_holidays=group.uses_observed_holidays,
+        uses_observed_holidays=settings.uses_observed_holidays,
         has_holiday_cap=group.has_holiday_cap,
         swap_approval=group.swap_approval,
         viewer_member_id=context.actor.id,
@@ -74,6 +77,11 @@ def _build_position_responses(context: GroupContext) -> list[PositionResponse]:
             is_retired=position.end_date is not None,
             start_date=position.start_date,
             end_date=position.end_date,
+            shifts=build_shift_schemas(position.patterns.latest),
+            skips_holidays=position.patterns.latest.skips_holidays,
+            blocks=position.patterns.latest.blocks,
+            points={rule.day: rule.points for rule in position.patterns.latest.points},
+            tally_position_id=position.tally_position_id,
             eligible_member_ids=sorted(
                 row.member_id for row in eligibilities if row.position_id == position.id
             ),

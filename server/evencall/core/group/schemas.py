@@ -3,8 +3,10 @@
 from datetime import date
 
 from evencall.domain.holiday_catalog import HolidaySchema
+from evencall.domain.pattern_schemas import BlockSchema, ShiftSchema
+from evencall.domain.patterns import DayType
 from evencall.domain.permissions import Permission, Role
-from evencall.domain.rules import WeekendBlock
+from evencall.domain.rules import BalancePeriod
 from evencall.domain.schemas import ApiModel
 from evencall.models.group import SwapApproval
 
@@ -38,6 +40,12 @@ class PositionResponse(ApiModel):
     start_date: date | None
     end_date: date | None
     eligible_member_ids: list[str]
+    # The latest version of these four, which can start on a later date.
+    shifts: list[ShiftSchema]
+    skips_holidays: bool
+    blocks: list[BlockSchema]
+    points: dict[DayType, float]
+    tally_position_id: str | None
 
 
 class GroupResponse(ApiModel):
@@ -48,7 +56,9 @@ class GroupResponse(ApiModel):
     max_consecutive: int
     shift_start: str
     holidays: list[HolidaySchema]
-    weekend_block: WeekendBlock
+    min_rest_hours: int
+    tally_start_month: int
+    balance_period: BalancePeriod
     min_days_between_calls: int
     avoids_time_off_eve: bool
     uses_observed_holidays: bool

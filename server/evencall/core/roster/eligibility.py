@@ -2,34 +2,22 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, update
 
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import list_current_eligibilities
 from evencall.core.roster.members import list_members
-from evencall.domain.dates import ONE_DAY, DateRange
+from evencall.core.schedule.reader import load_assigned_ranges
+from evencall.domain.dates import ONE_DAY
 from evencall.infrastructure.errors import NotFoundError
 from evencall.models.position import Eligibility
-from evencall.models.schedule import Assignment
-
-
-def load_assigned_ranges(
-    context: GroupContext, position_ids: Collection[str]
-) -> dict[str, DateRange]:
-    """Return the first to the last assigned date of each of `position_ids` that has any."""
-    rows = context.session.execute(
-        select(Assignment.position_id, func.min(Assignment.date), func.max(Assignment.date))
-        .where(Assignment.position_id.in_(position_ids), Assignment.member_id.is_not(None))
-        .group_by(Assignment.position_id)
-    )
-    return {position_id: DateRange(start, end) for position_id, start, end in rows}
 
 
 def grant_eligibility(
     context: GroupContext, position_ids: Collection[str], member_ids: Collection[str]
 ) -> None:
     """Make each member eligible for each position, owing nothing for days already assigned."""
-    ranges = load_assigned_ranges(context, position_ids)
+    ranges = load_assigned_ranges(context)
     start_dates = {position_id: dates.end + ONE_DAY for position_id, dates in ranges.items()}
     context.session.add_all(
         Eligibility(
@@ -73,12 +61,13 @@ def _end_periods(context: GroupContext, periods: list[Eligibility]) -> None:
     The member can get none of the days that are filled later, so they accrue no share of them.
     They still accrue in the months in which they hold a call.
     """
-    ranges = load_assigned_ranges(context, {period.position_id for period in periods})
+    ranges = load_assigned_ranges(context)
     is_ending = Eligibility.id.in_([period.id for period in periods])
     context.session.execute(
         delete(Eligibility).where(is_ending, Eligibility.position_id.not_in(ranges))
     )
-    for position_id, dates in ranges.items():
+    for position_id in {period.position_id for period in periods}.intersection(ranges):
+        dates = ranges[position_id]
         context.session.execute(
             update(Eligibility)
             .where(is_ending, Eligibility.position_id == position_id)

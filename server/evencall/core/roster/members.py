@@ -1,10 +1,10 @@
 """Member lookups that several features share."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from evencall.core.contexts import GroupContext, MemberContext, UserContext
@@ -14,8 +14,6 @@ from evencall.domain.permissions import PERMISSIONS_BY_ROLE, Permission
 from evencall.infrastructure.errors import NotFoundError
 from evencall.models.group import Group
 from evencall.models.member import CallShare, Member
-
-CallShareRow = tuple[str, date | None, int]
 
 
 def list_members(context: GroupContext) -> Sequence[Member]:
@@ -48,9 +46,10 @@ def list_member_contexts(context: UserContext) -> list[MemberContext]:
 
 
 def load_removal_dates(context: GroupContext) -> dict[str, date]:
-    """Return each member's removal date, which is date.max for an active member."""
+    """Return the group's day on which each member was removed; date.max for an active member."""
+    calendar = context.group.calendar
     return {
-        member.id: context.group.compute_removal_date(member.removed_at)
+        member.id: calendar.compute_shift_date(member.removed_at) if member.removed_at else date.max
         for member in list_members(context)
     }
 
@@ -78,18 +77,11 @@ def load_permitted_member_ids(
 
 def load_call_shares(context: GroupContext) -> defaultdict[str, list[DatedShare]]:
     """Return each member's call shares, ordered by start date."""
-    return group_call_shares(context.session.execute(select_call_shares(context.group.id)))
-
-
-def select_call_shares(group_id: str | ColumnElement[str]) -> Select[*CallShareRow]:
-    return (
+    rows = context.session.execute(
         select(CallShare.member_id, CallShare.start_date, CallShare.percent)
-        .where(CallShare.group_id == group_id)
+        .where(CallShare.group_id == context.group.id)
         .order_by(CallShare.start_date.nulls_first())
     )
-
-
-def group_call_shares(rows: Iterable[CallShareRow]) -> defaultdict[str, list[DatedShare]]:
     shares_by_member = defaultdict(list)
     for member_id, start_date, percent in rows:
         shares_by_member[member_id].append(DatedShare(start_date or date.min, percent))

@@ -15,3 +15,5 @@ class ConflictResponse(ApiModel):
     start_date: date | None
     end_date: date | None
     position_id: str | None
+    limit_id: str | None = None
+    amount: float | None = None

@@ -1,78 +1,70 @@
-"""The one function that writes assignments, and the history that it records."""
+"""The one writer of who is on call. History, closed swaps and events follow from each write.
 
-from collections.abc import Sequence
+The caller holds the group's lock and has checked the status of each month.
+"""
 
-from sqlalchemy import func, insert
+from collections.abc import Mapping, Sequence
+from dataclasses import asdict
+
+from sqlalchemy import bindparam, delete, func, insert
 from sqlalchemy.dialects import postgresql
 
 from evencall.core.contexts import GroupContext
-from evencall.core.schedule.queries import load_assignments
+from evencall.core.schedule.change_sets import publish_to_other_groups, record_change_set
+from evencall.core.schedule.reader import load_schedule
 from evencall.core.swaps.closing import close_swaps_for_slots
-from evencall.domain.dates import DateRange
+from evencall.domain.schedule import CoverUpdates, StoredCall
 from evencall.domain.slots import AssignmentUpdates, Slot
-from evencall.infrastructure.events import EventType
+from evencall.models.cover import Cover
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 from evencall.models.schedule import Assignment, AssignmentSource
-
-
-def record_change_set(
-    context: GroupContext,
-    kind: ChangeKind,
-    *,
-    month: str | None = None,
-    change_count: int = 0,
-    undone_change_set_id: int | None = None,
-) -> ChangeSet:
-    change_set = ChangeSet(
-        group_id=context.group.id,
-        kind=kind,
-        actor_member_id=context.actor_member_id,
-        month=month,
-        change_count=change_count,
-        undone_change_set_id=undone_change_set_id,
-        created_at=context.now,
-    )
-    context.session.add(change_set)
-    context.session.flush()
-    context.publish_change(EventType.SCHEDULE_CHANGED)
-    return change_set
 
 
 def write_assignments(
     context: GroupContext,
     updates: AssignmentUpdates,
     kind: ChangeKind,
-    *,
-    undone_change_set_id: int | None = None,
+    covers: CoverUpdates | None = None,
+    **details: object,
 ) -> ChangeSet | None:
-    """Write the `updates` that differ from the stored schedule; return None if none does.
+    """Write the `updates` and `covers` that differ from what is stored; return None if none does.
 
-    The caller holds the group's row lock and has checked the status of each month.
+    A slot that is not in `covers` keeps its covers. `details` are columns of the change set.
     """
-    if not updates:
-        return None
-    dates = [slot.date for slot in updates]
-    previous = load_assignments(context, DateRange(min(dates), max(dates)))
-    changes = {slot: new_id for slot, new_id in updates.items() if new_id != previous.get(slot)}
+    slots = list({**updates, **(covers or {})})
+    before = load_schedule(context, {slot.date for slot in slots})
+    after = before.apply_updates(updates, covers)
+    previous = {slot: before.stored_calls.get(slot, StoredCall()) for slot in slots}
+    changes = {
+        slot: after.stored_calls[slot]
+        for slot in slots
+        if after.stored_calls[slot] != previous[slot]
+    }
     if not changes:
         return None
 
-    change_set = record_change_set(
-        context, kind, change_count=len(changes), undone_change_set_id=undone_change_set_id
+    change_set = record_change_set(context, kind, change_count=len(changes), **details)
+    _insert_history(context, previous, changes, change_set)
+    _upsert_assignments(
+        context, {slot: call.member_id for slot, call in changes.items()}, change_set
     )
-    history_rows = [
+    _replace_covers(
+        context,
         {
-            "change_set_id": change_set.id,
-            "position_id": slot.position_id,
-            "date": slot.date,
-            "previous_member_id": previous.get(slot),
-            "new_member_id": member_id,
-        }
-        for slot, member_id in changes.items()
-    ]
-    context.session.connection().execute(insert(AssignmentChange), history_rows)
-    _upsert_assignments(context, changes, change_set)
-    close_swaps_for_slots(context, changes.keys())
+            slot: call.covers
+            for slot, call in changes.items()
+            if call.covers != previous[slot].covers
+        },
+    )
+    close_swaps_for_slots(
+        context,
+        {slot for slot, call in changes.items() if call.member_id != previous[slot].member_id},
+    )
+    calls = [call for slot in changes for call in (previous[slot], changes[slot])]
+    member_ids = {call.member_id for call in calls if call.member_id}
+    publish_to_other_groups(
+        context, member_ids | {cover.member_id for call in calls for cover in call.covers}
+    )
     return change_set
 
 
@@ -114,3 +106,41 @@ def _upsert_assignments(
     )
     rows = [{**slot._asdict(), "member_id": member_id} for slot, member_id in changes.items()]
     context.session.connection().execute(statement, rows)
+
+
+def _insert_history(
+    context: GroupContext,
+    previous: Mapping[Slot, StoredCall],
+    changes: Mapping[Slot, StoredCall],
+    change_set: ChangeSet,
+) -> None:
+    rows = [
+        {
+            "change_set_id": change_set.id,
+            **slot._asdict(),
+            "previous_member_id": previous[slot].member_id,
+            "new_member_id": call.member_id,
+            "previous_covers": previous[slot].covers,
+            "new_covers": call.covers,
+        }
+        for slot, call in changes.items()
+    ]
+    context.session.connection().execute(insert(AssignmentChange), rows)
+
+
+def _replace_covers(context: GroupContext, covers: CoverUpdates) -> None:
+    """A cover that has an id keeps it, and with it its order among the slot's covers."""
+    if not covers:
+        return
+    connection = context.session.connection()
+    is_in_slot = (Cover.position_id == bindparam("position_id")) & (Cover.date == bindparam("date"))
+    connection.execute(delete(Cover).where(is_in_slot), [slot._asdict() for slot in covers])
+    rows = [
+        {"group_id": context.group.id, **slot._asdict(), **asdict(cover)}
+        for slot, slot_covers in covers.items()
+        for cover in slot_covers
+    ]
+    if kept_rows := [row for row in rows if row["id"]]:
+        connection.execute(insert(Cover), kept_rows)
+    if new_rows := [row for row in rows if row.pop("id") is None]:
+        connection.execute(insert(Cover), new_rows)

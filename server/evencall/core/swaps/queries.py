@@ -72,6 +72,6 @@ def list_slots_with_open_requests(
     return {
         slot
         for swap, group in rows
-        if swap.is_open(group.compute_shift_date(now))
+        if swap.is_open(group.calendar.compute_shift_date(now))
         for slot in swap.slots
     }

@@ -1,11 +1,9 @@
-"""Builds a year's tallies table, for the Tallies screen and the workbook export."""
+"""Builds the tables of tally years, for the Tallies screen and the workbook export."""
 
-from collections import Counter
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from datetime import date
 
 from evencall.core.contexts import GroupContext
-from evencall.core.group.positions import list_positions
-from evencall.core.roster.members import list_members
 from evencall.core.roster.time_off import load_time_off_periods
 from evencall.core.tallies.inputs import load_tally_inputs
 from evencall.core.tallies.schemas import (
@@ -14,53 +12,77 @@ from evencall.core.tallies.schemas import (
     TalliesResponse,
     TallyRowResponse,
 )
-from evencall.domain.availability import TimeOffType
-from evencall.domain.dates import get_year_range
+from evencall.domain.availability import TimeOffPeriod, TimeOffType
+from evencall.domain.dates import DateRange, get_tally_year_range
 from evencall.domain.fair_shares import (
     FAIR_SHARE_DECIMAL_COUNT,
     compute_excess,
     is_above_fair_share,
 )
 from evencall.domain.out_days import count_out_days
+from evencall.domain.patterns import DAYS_PER_WEEK
 from evencall.domain.tallies import Tally, TallyInputs, compute_tallies
 
 
-def build_tallies_table(context: GroupContext, year: int) -> TalliesResponse:
-    """Retired positions and removed members are included only if they have a call in `year`."""
-    year_range = get_year_range(year)
-    inputs = load_tally_inputs(context, year, year)
-    members = list_members(context)
-    positions = list_positions(context)
-    periods = load_time_off_periods(context, year_range)
-    out_days = {member.id: count_out_days(periods[member.id], year_range) for member in members}
-    max_holiday_years = _compute_max_holiday_years(context, year)
+def build_tallies_tables(context: GroupContext, years: Sequence[int]) -> list[TalliesResponse]:
+    """`years` are consecutive tally years. The number of SQL statements does not depend on them."""
+    inputs = load_tally_inputs(context, years[0], years[-1])
+    first, last = (
+        get_tally_year_range(year, inputs.tally_start_month) for year in (years[0], years[-1])
+    )
+    periods = load_time_off_periods(
+        context.session, [context.group.id], DateRange(first.start, last.end)
+    )
+    return [_build_table(inputs, periods, year) for year in years]
 
-    def is_position_member(position_id: str, member_id: str) -> bool:
-        accrual_periods = inputs.accrual_periods.get((position_id, member_id), ())
-        return len(positions) == 1 or any(item.end >= year_range.start for item in accrual_periods)
+
+def _build_table(
+    inputs: TallyInputs, periods: Mapping[str, Sequence[TimeOffPeriod]], year: int
+) -> TalliesResponse:
+    """Retired positions and removed members are included only if they have a call in `year`."""
+    calendar, dates = inputs.schedule.calendar, get_tally_year_range(year, inputs.tally_start_month)
+    out_days = {
+        key: count_out_days(periods.get(key, ()), dates) for key in inputs.call_shares_by_member
+    }
+    definitions = calendar.group.list_holiday_definitions(dates)
+    # The year of the last occurrence that the table counts. An observed date, an offset or a tally
+    # year that starts after January can put an adjacent year's occurrence into `dates`.
+    max_holiday_years = {definition.key: year for definition in definitions}
+    max_holiday_years |= {item.key: item.year for item in inputs.holidays if item.date in dates}
+
+    def is_listed(position_ids: Sequence[str], member_id: str) -> bool:
+        keys = ((position_id, member_id) for position_id in position_ids)
+        end_dates = (item.end for key in keys for item in inputs.eligible_periods.get(key, ()))
+        is_eligible = len(calendar.positions) == 1 or any(end >= dates.start for end in end_dates)
+        return is_eligible and member_id not in inputs.removed_member_ids
 
     tables = []
-    for position in positions:
-        tallies = compute_tallies(inputs, position.id, year)
-        rows = []
-        for member in members:
-            tally = tallies[member.id]
-            is_listed = not member.removed_at and is_position_member(position.id, member.id)
-            if is_listed or tally.call_count:
-                holidays = _build_holiday_tallies(inputs, member.id, tally, max_holiday_years)
-                rows.append(_build_row(member.id, tally, holidays, out_days[member.id]))
-        if position.end_date is None or any(row.call_count for row in rows):
-            tables.append(PositionTalliesResponse(position_id=position.id, rows=rows))
-    return TalliesResponse(year=year, holidays=context.group.holidays, positions=tables)
-
-
-def _compute_max_holiday_years(context: GroupContext, year: int) -> dict[str, int]:
-    """Return, by holiday key, the year of the last occurrence that the table of `year` counts."""
-    max_years = {holiday["key"]: year for holiday in context.group.holidays}
-    # An observed date or an offset can put an adjacent year's occurrence last in `year`.
-    for occurrence in context.group.list_holiday_occurrences(get_year_range(year)):
-        max_years[occurrence.key] = occurrence.year
-    return max_years
+    for tally_id in dict.fromkeys(position.tally_id for position in calendar.positions.values()):
+        position_ids = inputs.list_position_ids(tally_id)
+        rows = [
+            _build_row(
+                member_id,
+                tally,
+                _build_holiday_tallies(inputs, member_id, tally, max_holiday_years),
+                out_days[member_id],
+            )
+            for member_id, tally in compute_tallies(inputs, tally_id, year).items()
+            if tally.fractions or tally.fair_share or is_listed(position_ids, member_id)
+        ]
+        is_active = any(
+            calendar.positions[key].active_dates.end == date.max for key in position_ids
+        )
+        if is_active or any(row.call_count for row in rows):
+            tables.append(
+                PositionTalliesResponse(position_id=tally_id, position_ids=position_ids, rows=rows)
+            )
+    return TalliesResponse(
+        year=year,
+        start_date=dates.start,
+        end_date=dates.end,
+        holidays=definitions,
+        positions=tables,
+    )
 
 
 def _build_holiday_tallies(
@@ -83,18 +105,25 @@ def _build_row(
     holidays: dict[str, HolidayTallyResponse],
     out_day_counts: dict[TimeOffType, int],
 ) -> TallyRowResponse:
-    weekday_counts = Counter(day.weekday() for day in tally.call_dates)
+    weekday_counts = [0.0] * DAYS_PER_WEEK
+    for definition, fraction in tally.fractions.items():
+        weekday_counts[definition.slot.date.weekday()] += fraction
     return TallyRowResponse(
         member_id=member_id,
-        call_count=tally.call_count,
-        fair_share=round(tally.fair_share, FAIR_SHARE_DECIMAL_COUNT),
-        excess=compute_excess(tally.call_count, tally.fair_share),
-        is_above_fair_share=is_above_fair_share(tally.call_count, tally.fair_share),
-        weekend_count=tally.weekend_count,
-        weekend_fair_share=round(tally.weekend_fair_share, FAIR_SHARE_DECIMAL_COUNT),
+        call_count=_round_amount(tally.call_count),
+        points=_round_amount(tally.points),
+        fair_share=_round_amount(tally.fair_share),
+        excess=compute_excess(tally.points, tally.fair_share),
+        is_above_fair_share=is_above_fair_share(tally.points, tally.fair_share),
+        weekend_count=_round_amount(tally.weekend_count),
+        weekend_fair_share=_round_amount(tally.weekend_fair_share),
         holiday_count=tally.holiday_count,
-        weekday_counts=[weekday_counts[weekday] for weekday in range(7)],
+        weekday_counts=list(map(_round_amount, weekday_counts)),
         holidays=holidays,
         out_day_count=sum(out_day_counts.values()),
         out_day_counts_by_type=out_day_counts,
     )
+
+
+def _round_amount(amount: float) -> float:
+    return round(amount, FAIR_SHARE_DECIMAL_COUNT)

@@ -4,11 +4,11 @@ from collections.abc import Iterator, Set
 from dataclasses import dataclass
 from datetime import date
 
+from evencall.domain.autofill.call_rules import CallRules, find_run
 from evencall.domain.autofill.contract import SolveRequest
 from evencall.domain.autofill.masks import MaskLayout
 from evencall.domain.autofill.terms import PatternTerm, Rule
 from evencall.domain.dates import ONE_DAY, DateRange
-from evencall.domain.rules import CallRules, find_run
 from evencall.domain.slots import Slot
 
 SPLIT_COST = 2

@@ -7,13 +7,13 @@ from typing import Annotated, Self
 
 from pydantic import Field, StringConstraints, model_validator
 
-from evencall.domain.dates import DateRange
-from evencall.domain.rules import (
+from evencall.domain.autofill.call_rules import (
     MAX_CONSECUTIVE_LIMIT,
     MIN_DAYS_BETWEEN_CALLS_LIMIT,
     CallRules,
     WeekendBlock,
 )
+from evencall.domain.dates import DateRange
 from evencall.domain.schemas import ApiModel, CalendarDate
 from evencall.domain.slots import Assignments, Slot
 

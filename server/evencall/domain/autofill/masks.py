@@ -6,8 +6,8 @@ from functools import reduce
 from itertools import count
 from operator import or_
 
+from evencall.domain.autofill.call_rules import RULE_MARGIN_DAYS
 from evencall.domain.autofill.contract import SolveRequest
-from evencall.domain.rules import RULE_MARGIN_DAYS
 from evencall.domain.slots import Slot
 
 Mask = int

@@ -16,8 +16,8 @@ class CandidateHolidayResponse(ApiModel):
 class DayCandidateResponse(ApiModel):
     member_id: str
     # The tallies of the position in the date's year.
-    call_count: int
-    weekend_count: int
+    call_count: float
+    weekend_count: float
     month_call_count: int
     holidays: list[CandidateHolidayResponse]
     conflicts: list[ConflictResponse]

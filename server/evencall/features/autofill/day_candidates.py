@@ -29,7 +29,7 @@ def build_candidates_response(
 ) -> DayCandidatesResponse:
     position = get_position(context, selection.position_id)
     slot, month = Slot(position.id, selection.date), format_month(selection.date)
-    block_slots = list_block_slots(context, position, slot)
+    block_slots = list_block_slots(context, slot)
     slots = block_slots if selection.includes_weekend_block else [slot]
     inputs = load_autofill_inputs(context, AutofillOptions(month=month, fills_past_days=True))
 
@@ -37,7 +37,7 @@ def build_candidates_response(
     assignee_id = inputs.snapshot.assignments.get(slot)
     if assignee_id and assignee_id not in member_ids:
         member_ids.append(assignee_id)
-    tallies = compute_tallies(inputs.tally_inputs, position.id, slot.date.year)
+    tallies = compute_tallies(inputs.tally_inputs, position.definition.tally_id, slot.date.year)
     candidates = [
         _build_candidate(inputs, month, slots, member_id, tallies[member_id])
         for member_id in member_ids
@@ -90,7 +90,7 @@ def _build_candidate(
         member_id=member_id,
         call_count=tally.call_count,
         weekend_count=tally.weekend_count,
-        month_call_count=sum(format_month(day) == month for day in tally.call_dates),
+        month_call_count=sum(format_month(item.slot.date) == month for item in tally.fractions),
         holidays=holidays,
         conflicts=inputs.snapshot.list_combined_conflicts(member_id, slots),
     )

@@ -9,13 +9,14 @@ from sqlalchemy import select
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import list_positions
 from evencall.core.roster.members import list_active_members
-from evencall.core.schedule.queries import find_complete_months
+from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.snapshot import load_snapshot
 from evencall.core.tallies.inputs import load_tally_inputs
-from evencall.domain.conflicts import ScheduleSnapshot
+from evencall.domain.autofill.call_rules import CallRules, WeekendBlock
 from evencall.domain.dates import DateRange, format_month, get_month_range
 from evencall.domain.holidays import HolidayOccurrence
-from evencall.domain.slots import Assignments, Slot, apply_updates
+from evencall.domain.slots import Assignments, Slot
+from evencall.domain.snapshot import ScheduleSnapshot
 from evencall.domain.tallies import TallyInputs
 from evencall.features.autofill.schemas import AutofillOptions
 from evencall.models.position import Position
@@ -40,12 +41,20 @@ class AutofillInputs:
 
     def apply_updates(self, updates: Mapping[Slot, str | None]) -> "AutofillInputs":
         """Return the inputs as they would be after `updates`."""
-        assignments = apply_updates(self.tally_inputs.assignments, dict(updates))
+        schedule = self.tally_inputs.schedule.apply_updates(dict(updates))
         return replace(
             self,
             snapshot=self.snapshot.apply_updates(dict(updates)),
-            tally_inputs=replace(self.tally_inputs, assignments=assignments),
+            tally_inputs=replace(self.tally_inputs, schedule=schedule),
         )
+
+    @property
+    def rules(self) -> CallRules:
+        blocks = self.positions[0].patterns.latest.blocks
+        block_by_length = {2: WeekendBlock.SATURDAY_TO_SUNDAY, 3: WeekendBlock.FRIDAY_TO_SUNDAY}
+        weekend_block = block_by_length.get(len(blocks[0].days) if blocks else 0, WeekendBlock.OFF)
+        rules = self.snapshot.rules
+        return CallRules(rules.max_consecutive, weekend_block, rules.min_days_between_calls)
 
     def list_holidays(self, dates: DateRange) -> list[HolidayOccurrence]:
         return [holiday for holiday in self.tally_inputs.holidays if holiday.date in dates]
@@ -56,7 +65,8 @@ class AutofillInputs:
     def is_fillable(self, position: Position, day: date) -> bool:
         """Return whether `position` may get a new assignment on `day` of a draft month."""
         is_past = day < self.current_shift_date
-        return position.is_active_on(day) and (self.options.fills_past_days or not is_past)
+        has_slot = bool(self.snapshot.schedule.calendar.find_slot(Slot(position.id, day)))
+        return has_slot and (self.options.fills_past_days or not is_past)
 
 
 def load_autofill_inputs(context: GroupContext, options: AutofillOptions) -> AutofillInputs:

@@ -65,7 +65,7 @@ def _build_day(
 def _generate_weekday_ranks(solved: SolvedMonth, position: Position) -> Iterator[int]:
     for slot, member_id in solved.new_assignments.items():
         ranks = solved.members[member_id].weekday_rank
-        is_weekend_day = solved.inputs.snapshot.rules.is_weekend_day(slot.date)
+        is_weekend_day = solved.inputs.rules.is_weekend_day(slot.date)
         if ranks and slot.position_id == position.id and not is_weekend_day:
             yield ranks[slot.date.weekday()]
 

@@ -126,8 +126,8 @@ class MonthProposal(ApiModel):
 
 
 class CallCounts(ApiModel):
-    call_count: int
-    weekend_count: int
+    call_count: float
+    weekend_count: float
     holiday_count: int
 
 

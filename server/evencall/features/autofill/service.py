@@ -1,5 +1,5 @@
 from evencall.core.contexts import GroupContext
-from evencall.core.schedule.queries import find_complete_months
+from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.writer import write_assignments
 from evencall.features.autofill.inputs import load_autofill_inputs
 from evencall.features.autofill.proposal_schemas import AutofillProposal

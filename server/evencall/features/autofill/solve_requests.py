@@ -22,7 +22,7 @@ from evencall.models.position import Position
 
 
 def build_solve_request(inputs: AutofillInputs, month: str) -> SolveRequest:
-    dates, rules = get_month_range(month), inputs.snapshot.rules
+    dates, rules = get_month_range(month), inputs.rules
     positions = [_build_position(inputs, item, dates) for item in _select_positions(inputs, dates)]
     candidate_ids = {row.member_id for position in positions for row in position.candidates}
     omitted_calls = _group_omitted_calls(inputs, {position.id for position in positions})
@@ -89,7 +89,9 @@ def _build_member(
     availability = snapshot.availability_by_member[member_id]
     # Availability is the same in every position that the member is eligible for.
     position_id = min(availability.position_ids)
-    external_call_dates = availability.external_call_dates.union(omitted_call_dates)
+    external_call_dates = {duty.date for duty in availability.external_duties}.union(
+        omitted_call_dates
+    )
     eve_dates = filter(availability.is_time_off_eve, dates)
     return SolveMember(
         id=member_id,

@@ -9,8 +9,8 @@ from fastapi import APIRouter, Depends, Query, Response
 from evencall.core.access import GroupCaller, ParticipateAccess
 from evencall.core.contexts import MemberContext
 from evencall.core.group.public_link import get_public_link
-from evencall.core.tallies.table import build_tallies_table
-from evencall.domain.dates import DateRange, get_month_range
+from evencall.core.tallies.table import build_tallies_tables
+from evencall.domain.dates import DateRange, compute_tally_year, get_month_range
 from evencall.domain.schemas import CalendarDate, Month
 from evencall.features.exports.csv_file import render_csv
 from evencall.features.exports.pdf.month_page import render_month_pdf
@@ -70,8 +70,12 @@ def export_csv(access: ParticipateAccess, dates: ExportDates) -> Response:
 def export_workbook(access: ParticipateAccess, dates: ExportDates) -> Response:
     with _open_export_context(access) as context:
         table = load_schedule_table(context, dates)
-        years = range(dates.start.year, dates.end.year + 1)
-        yearly_tallies = [build_tallies_table(context, year) for year in years]
+        start_month = context.group.tally_start_month
+        years = range(
+            compute_tally_year(dates.start, start_month),
+            compute_tally_year(dates.end, start_month) + 1,
+        )
+        yearly_tallies = build_tallies_tables(context, years)
     return _build_download(render_workbook(table, yearly_tallies), _format_file_stem(dates), "xlsx")
 
 

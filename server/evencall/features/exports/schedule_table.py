@@ -1,19 +1,18 @@
 """Loads the schedule that the PDF and the spreadsheets show."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, datetime
 
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import list_positions
-from evencall.core.roster.members import list_members, load_removal_dates
-from evencall.core.schedule.queries import (
+from evencall.core.roster.members import list_members
+from evencall.core.schedule.months import (
     find_complete_months,
-    group_holiday_labels,
-    load_assignments,
 )
+from evencall.core.schedule.reader import load_schedule
 from evencall.domain.dates import DateRange, format_month
-from evencall.domain.slots import Assignments, Slot
+from evencall.domain.schedule import Schedule
+from evencall.domain.slots import Slot
 from evencall.models.group import Group
 from evencall.models.member import Member
 from evencall.models.position import Position
@@ -27,9 +26,8 @@ class ScheduleTable:
     # These two include retired positions and removed members, in display order.
     position_by_id: dict[str, Position]
     member_by_id: dict[str, Member]
-    # Excludes the calls that a removed member left uncovered.
-    assignments: Assignments
-    holiday_labels: defaultdict[date, list[str]]
+    schedule: Schedule
+    holiday_labels: dict[date, list[str]]
     complete_months: set[str]
 
     def list_positions(self, dates: DateRange) -> list[Position]:
@@ -38,7 +36,8 @@ class ScheduleTable:
         return [position for position in positions if any(map(position.is_active_on, dates))]
 
     def find_assignee(self, position: Position, day: date) -> Member | None:
-        member_id = self.assignments.get(Slot(position.id, day))
+        call = self.schedule.find_call(Slot(position.id, day))
+        member_id = call.segments[-1].member_id if call else None
         return self.member_by_id[member_id] if member_id else None
 
     def is_draft(self, day: date) -> bool:
@@ -48,19 +47,13 @@ class ScheduleTable:
 def load_schedule_table(context: GroupContext, dates: DateRange) -> ScheduleTable:
     group, members = context.group, list_members(context)
     position_by_id = {position.id: position for position in list_positions(context)}
-    removal_dates = load_removal_dates(context)
     return ScheduleTable(
         group=group,
         dates=dates,
         loaded_at=context.now,
         position_by_id=position_by_id,
         member_by_id={member.id: member for member in members},
-        assignments={
-            slot: member_id
-            for slot, member_id in load_assignments(context, dates).items()
-            if slot.date < removal_dates[member_id]
-            and position_by_id[slot.position_id].is_active_on(slot.date)
-        },
-        holiday_labels=group_holiday_labels(group, dates),
+        schedule=load_schedule(context, dates),
+        holiday_labels=group.calendar.group_holiday_labels(dates),
         complete_months=find_complete_months(context, map(format_month, dates)),
     )

@@ -1,16 +1,11 @@
 """Loads the calendar that a subscription link serves."""
 
 from datetime import timedelta
-from typing import Any
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 
-from evencall.core.schedule.queries import (
-    HAS_OTHER_POSITION,
-    HORIZON,
-    IS_MONTH_COMPLETE,
-    group_holiday_labels,
-)
+from evencall.core.schedule.months import find_complete_months_by_group
+from evencall.core.schedule.reader import HORIZON, load_schedules
 from evencall.domain.dates import DateRange, format_month
 from evencall.features.feeds.serialization import Calendar, CalendarEvent
 from evencall.infrastructure.encryption import hash_token
@@ -20,8 +15,6 @@ from evencall.models.feed import Feed
 from evencall.models.group import Group
 from evencall.models.history import ChangeSet
 from evencall.models.member import Member
-from evencall.models.position import Position
-from evencall.models.schedule import Assignment
 
 HISTORY_WINDOW = timedelta(days=90)
 DRAFT_NOTE = "Draft: this month is not final yet."
@@ -34,26 +27,6 @@ MEMBERSHIPS_QUERY = (
     .where(Member.user_id == bindparam("user_id"))
 )
 NAMES_QUERY = select(Member.id, Member.display_name).where(Member.group_id == bindparam("group_id"))
-CALLS_QUERY = (
-    select(
-        Assignment.group_id,
-        Assignment.position_id,
-        Assignment.date,
-        Assignment.member_id,
-        Assignment.revision,
-        Member.removed_at,
-        Position.name.label("position_name"),
-        HAS_OTHER_POSITION.label("has_other_position"),
-        IS_MONTH_COMPLETE.label("is_month_complete"),
-    )
-    .join(Position, Position.id == Assignment.position_id)
-    .join(Member, Member.id == Assignment.member_id)
-    .where(
-        Assignment.member_id.in_(bindparam("member_ids")),
-        Assignment.date.between(bindparam("start"), bindparam("end")),
-    )
-    .order_by(Assignment.date, Position.sort_order, Position.id)
-)
 # Only the change sets that lock or unlock a month have one.
 STATUS_CHANGE_COUNTS_QUERY = (
     select(ChangeSet.group_id, ChangeSet.month, func.count())
@@ -86,49 +59,42 @@ def _load_events(
     transaction: Transaction, group_by_id: dict[str, Group], title_by_member: dict[str, str]
 ) -> list[CalendarEvent]:
     """Return an event for each call of the members in `title_by_member` that they still hold."""
-    connection, today = transaction.session.connection(), transaction.now.date()
+    session, today, groups = transaction.session, transaction.now.date(), list(group_by_id.values())
     dates = DateRange(today - HISTORY_WINDOW, today + HORIZON)
-    holiday_labels = {key: group_holiday_labels(group, dates) for key, group in group_by_id.items()}
-    count_rows = connection.execute(
+    schedules = load_schedules(session, groups, dates, title_by_member)
+    complete_months = find_complete_months_by_group(
+        session, list(group_by_id), map(format_month, dates)
+    )
+    count_rows = session.execute(
         STATUS_CHANGE_COUNTS_QUERY,
         {"group_ids": list(group_by_id), "month": format_month(dates.start)},
     )
     status_change_counts = {(group_id, month): count for group_id, month, count in count_rows}
-    calls = connection.execute(
-        CALLS_QUERY, {"member_ids": list(title_by_member), "start": dates.start, "end": dates.end}
-    )
-    return [
-        _build_event(
-            call,
-            group_by_id[call.group_id],
-            title_by_member[call.member_id],
-            holiday_labels[call.group_id][call.date],
-            status_change_counts.get((call.group_id, format_month(call.date)), 0),
-        )
-        for call in calls.all()
-        if call.date < group_by_id[call.group_id].compute_removal_date(call.removed_at)
-    ]
-
-
-def _build_event(
-    call: Row[*tuple[Any, ...]],
-    group: Group,
-    title: str,
-    holiday_labels: list[str],
-    status_change_count: int,
-) -> CalendarEvent:
-    is_draft = not call.is_month_complete
-    starts_at, ends_at = group.compute_shift_interval(call.date)
-    summary = f"{title} · {call.position_name}" if call.has_other_position else title
-    notes = [DRAFT_NOTE, DELAY_NOTE] if is_draft else [DELAY_NOTE]
-    return CalendarEvent(
-        uid=f"{call.position_id}-{call.date}@evencall",
-        sequence=call.revision + status_change_count + group.revision,
-        starts_at=starts_at,
-        ends_at=ends_at,
-        # Not every calendar shows STATUS:TENTATIVE.
-        summary=f"{summary} (draft)" if is_draft else summary,
-        location=group.site or group.name,
-        description="\n".join(holiday_labels + notes),
-        is_tentative=is_draft,
-    )
+    events = []
+    for group in groups:
+        schedule, holiday_labels = schedules[group.id], group.calendar.group_holiday_labels(dates)
+        for call in schedule.list_staffed_calls():
+            position_id, day = call.slot
+            is_draft = format_month(day) not in complete_months[group.id]
+            notes = [DRAFT_NOTE, DELAY_NOTE] if is_draft else [DELAY_NOTE]
+            status_change_count = status_change_counts.get((group.id, format_month(day)), 0)
+            position_label = schedule.calendar.find_position_label(call.slot)
+            for index, segment in enumerate(call.segments):
+                if segment.member_id not in title_by_member:
+                    continue
+                summary = " · ".join(
+                    filter(None, (title_by_member[segment.member_id], position_label))
+                )
+                event = CalendarEvent(
+                    uid=f"{position_id}-{day}{f'-{index}' if index else ''}@evencall",
+                    sequence=call.revision + status_change_count + group.revision,
+                    starts_at=segment.starts_at,
+                    ends_at=segment.ends_at,
+                    # Not every calendar shows STATUS:TENTATIVE.
+                    summary=f"{summary} (draft)" if is_draft else summary,
+                    location=group.site or group.name,
+                    description="\n".join(holiday_labels[day] + notes),
+                    is_tentative=is_draft,
+                )
+                events.append(event)
+    return sorted(events, key=lambda event: event.starts_at)

@@ -8,11 +8,13 @@ from datetime import date
 from sqlalchemy import case, func, select
 
 from evencall.core.contexts import GroupContext, MemberContext
-from evencall.core.group.positions import list_positions
 from evencall.core.roster.members import load_removal_dates
-from evencall.core.schedule.queries import find_complete_months
+from evencall.core.schedule.months import find_complete_months
+from evencall.core.schedule.reader import load_slot_calendar
 from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import format_month
+from evencall.domain.schedule import StoredCall
+from evencall.domain.segments import CoverPeriod
 from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.features.history.schemas import UndoResponse, UndoSkipReason, UndoSkipResponse
 from evencall.features.history.service import IS_UNDONE, UNDOABLE_KINDS, get_change_set
@@ -23,6 +25,7 @@ from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 @dataclass
 class UndoPlan:
     updates: AssignmentUpdates = field(default_factory=dict)
+    covers: dict[Slot, tuple[CoverPeriod, ...]] = field(default_factory=dict)
     skip_counts: Counter[UndoSkipReason] = field(default_factory=Counter)
 
 
@@ -35,7 +38,9 @@ def undo_change_set(context: MemberContext, change_set_id: int) -> UndoResponse:
     if not plan.updates:
         detail = f"change_set_id={change_set_id} has no restorable slot"
         raise ConflictError("nothing_to_undo", detail)
-    write_assignments(context, plan.updates, ChangeKind.UNDO, undone_change_set_id=change_set_id)
+    write_assignments(
+        context, plan.updates, ChangeKind.UNDO, plan.covers, undone_change_set_id=change_set_id
+    )
     return _build_response(context, plan)
 
 
@@ -51,17 +56,17 @@ def _get_undoable_change_set(context: GroupContext, change_set_id: int) -> Chang
 
 def _plan_undo(context: GroupContext, change_set_id: int) -> UndoPlan:
     change_set = _get_undoable_change_set(context, change_set_id)
-    previous_assignments = _load_previous_assignments(context, change_set)
-    dates = [slot.date for slot in previous_assignments]
+    previous_calls = _load_previous_calls(context, change_set)
+    dates = [slot.date for slot in previous_calls]
     changed_slots = _find_slots_changed_since(context, change_set, dates)
     complete_months = find_complete_months(context, map(format_month, dates))
-    positions_by_id = {position.id: position for position in list_positions(context)}
+    calendar = load_slot_calendar(context)
     removal_dates = load_removal_dates(context)
-    change_date = context.group.compute_shift_date(change_set.created_at)
+    change_date = context.group.calendar.compute_shift_date(change_set.created_at)
     today = context.current_shift_date
 
     plan = UndoPlan()
-    for slot, member_id in previous_assignments.items():
+    for slot, (member_id, covers, _) in previous_calls.items():
         if slot in changed_slots:
             plan.skip_counts[UndoSkipReason.CHANGED_SINCE] += 1
         elif _was_shift_worked(slot.date, change_date, today):
@@ -70,10 +75,10 @@ def _plan_undo(context: GroupContext, change_set_id: int) -> UndoPlan:
             plan.skip_counts[UndoSkipReason.MONTH_COMPLETE] += 1
         elif member_id and slot.date >= removal_dates[member_id]:
             plan.skip_counts[UndoSkipReason.MEMBER_REMOVED] += 1
-        elif member_id and not positions_by_id[slot.position_id].is_active_on(slot.date):
+        elif member_id and not calendar.find_slot(slot):
             plan.skip_counts[UndoSkipReason.POSITION_RETIRED] += 1
         else:
-            plan.updates[slot] = member_id
+            plan.updates[slot], plan.covers[slot] = member_id, covers
     return plan
 
 
@@ -85,13 +90,14 @@ def _was_shift_worked(shift_date: date, change_date: date, current_shift_date: d
     return change_date < current_shift_date and change_date <= shift_date <= current_shift_date
 
 
-def _load_previous_assignments(context: GroupContext, change_set: ChangeSet) -> AssignmentUpdates:
-    rows = context.session.execute(
-        select(
-            AssignmentChange.position_id, AssignmentChange.date, AssignmentChange.previous_member_id
-        ).where(AssignmentChange.change_set_id == change_set.id)
+def _load_previous_calls(context: GroupContext, change_set: ChangeSet) -> dict[Slot, StoredCall]:
+    changes = context.session.scalars(
+        select(AssignmentChange).filter_by(change_set_id=change_set.id)
     )
-    return {Slot(position_id, day): member_id for position_id, day, member_id in rows}
+    return {
+        Slot(item.position_id, item.date): StoredCall(item.previous_member_id, item.previous_covers)
+        for item in changes
+    }
 
 
 def _find_slots_changed_since(

@@ -9,7 +9,8 @@ from datetime import date
 from evencall.core.contexts import MemberContext
 from evencall.core.group.positions import list_positions
 from evencall.core.roster.members import list_members, load_removal_dates
-from evencall.core.schedule.queries import find_complete_months, load_assignments
+from evencall.core.schedule.months import find_complete_months
+from evencall.core.schedule.reader import load_schedule
 from evencall.domain.dates import DateRange, format_month
 from evencall.domain.permissions import Permission
 from evencall.domain.slots import Assignments, Slot
@@ -90,7 +91,9 @@ def build_plan(context: MemberContext, upload: ImportUpload, choices: ImportChoi
         tasks=tasks,
         names=sorted(names.values(), key=lambda item: item.name.casefold()),
         new_members=resolver.new_members,
-        stored=load_assignments(context, DateRange(content.rows[0][0], content.rows[-1][0])),
+        stored=load_schedule(
+            context, DateRange(content.rows[0][0], content.rows[-1][0])
+        ).assignments,
     )
     member_ids_by_slot = {
         slot: list(dict.fromkeys(filter(None, (names[index].member_id for index in indexes))))

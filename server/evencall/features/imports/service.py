@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from evencall.core.contexts import MemberContext
 from evencall.core.roster.creation import NewMember, create_members
 from evencall.core.schedule.writer import write_assignments
-from evencall.core.tallies.accruals import record_imported_accruals
 from evencall.domain.slots import AssignmentUpdates
 from evencall.features.imports.plan import build_plan
 from evencall.features.imports.responses import build_preview_response
@@ -49,7 +48,6 @@ def apply_import(
     }
     change_set = write_assignments(context, updates, ChangeKind.IMPORT)
     assert change_set, "every slot of plan.writes differs from the stored schedule"
-    record_imported_accruals(context, change_set.id, plan.compute_position_ranges())
     context.session.delete(upload)
     dates = [slot.date for slot in updates]
     return AppliedImportResponse(

@@ -32,20 +32,20 @@ def render_public_page(runtime: Runtime, token: str) -> HTMLResponse:
 
 def _render_schedule_page(schedule: PublicSchedule) -> HTMLResponse:
     group, today = schedule.group, schedule.listed_dates.start
-    _, shift_end = group.compute_shift_interval(schedule.shift_date)
-    local_shift_end = shift_end.astimezone(group.zone)
+    _, shift_end = group.calendar.compute_shift_interval(schedule.shift_date)
+    local_shift_end = group.calendar.compute_local_time(shift_end)
     response = render_page(
         "public_schedule.html",
         group_name=group.name,
         date_label=f"{today:%A, %B} {today.day}",
-        time_zone_label=format_time_zone(group.time_zone, today.year),
-        render_time=format_time(schedule.now.astimezone(group.zone)),
+        time_zone_label=format_time_zone(group.calendar.get_zone(today).key, today.year),
+        render_time=format_time(group.calendar.compute_local_time(schedule.now)),
         hand_off_time=format_time(local_shift_end),
         is_hand_off_today=local_shift_end.date() == today,
         call_in_line=group.call_in_line,
         phone_uri=group.call_in_line and build_phone_uri(group.call_in_line),
         position_count=len(schedule.positions),
-        current_calls=schedule.list_calls(schedule.shift_date),
+        current_calls=schedule.list_current_calls(),
         days=[(_format_date(day), schedule.list_calls(day)) for day in schedule.listed_dates],
     )
     seconds_to_hand_off = ceil((shift_end - schedule.now).total_seconds())

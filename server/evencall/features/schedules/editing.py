@@ -9,7 +9,8 @@ from sqlalchemy import select
 from evencall.core.contexts import MemberContext
 from evencall.core.group.positions import get_position
 from evencall.core.roster.members import get_active_member
-from evencall.core.schedule.queries import require_draft_months
+from evencall.core.schedule.months import require_draft_months
+from evencall.core.schedule.reader import load_slot_calendar
 from evencall.core.schedule.selection import list_block_slots
 from evencall.core.schedule.writer import record_manual_save, write_assignments
 from evencall.domain.dates import format_month
@@ -36,12 +37,12 @@ def update_assignment(context: MemberContext, body: AssignmentInput) -> None:
     require_draft_months(context, [format_month(body.date)])
     if body.member_id:
         get_active_member(context, body.member_id)
-        if not position.is_active_on(body.date):
-            detail = f"position_id={position.id} is not active on date={body.date}"
+        if not load_slot_calendar(context).find_slot(Slot(position.id, body.date)):
+            detail = f"position_id={position.id} has no slot on date={body.date}"
             raise ConflictError("position_inactive", detail)
 
     slot = Slot(position.id, body.date)
-    slots = list_block_slots(context, position, slot) if body.includes_weekend_block else [slot]
+    slots = list_block_slots(context, slot) if body.includes_weekend_block else [slot]
     replaced = _list_replaced_assignments(context, slots, body.member_id)
     _require_no_later_change(context, body, replaced)
     write_assignments(context, dict.fromkeys(slots, body.member_id), ChangeKind.MANUAL)

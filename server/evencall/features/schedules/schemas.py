@@ -2,24 +2,29 @@ import datetime as dt
 
 from evencall.core.schedule.conflict_schema import ConflictResponse
 from evencall.core.schedule.selection import SlotSelection
-from evencall.core.schedule.shift_schema import ShiftResponse
+from evencall.core.schedule.shift_schema import SegmentResponse, ShiftResponse
 from evencall.domain.schemas import ApiModel, Id
 from evencall.models.schedule import MonthStatus
 
 
 class DayAssignmentResponse(ApiModel):
     position_id: str
-    # Null for an open slot.
+    # The holder; null if there is none. `segments` says who is on call at each moment.
     member_id: str | None
+    shift: ShiftResponse
+    segments: list[SegmentResponse]
+    # The slots of one position that have the same value are one block.
+    block_start_date: dt.date | None
     conflicts: list[ConflictResponse]
 
 
 class DayResponse(ApiModel):
     date: dt.date
+    # The group's day, from its hand-off to the next.
     shift: ShiftResponse
     holiday_labels: list[str]
     out_member_ids: list[str]
-    # One for each position that is active or assigned on the date, in display order.
+    # One for each slot that exists on the date, in the positions' display order.
     assignments: list[DayAssignmentResponse]
 
 

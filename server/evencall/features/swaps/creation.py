@@ -5,8 +5,8 @@ from evencall.core.group.positions import get_position
 from evencall.core.roster.members import get_active_member
 from evencall.core.swaps.closing import close_swaps_for_started_shifts, publish_swap_change
 from evencall.core.swaps.queries import list_open_swaps
-from evencall.domain.conflicts import ScheduleSnapshot
 from evencall.domain.notices import NoticeKind
+from evencall.domain.snapshot import ScheduleSnapshot
 from evencall.domain.swaps import Call, list_movable_calls
 from evencall.features.swaps.policy import SwapPolicy, load_swap_policy
 from evencall.features.swaps.schemas import SwapInput

@@ -19,7 +19,9 @@ def close_started_swaps(runtime: Runtime) -> None:
             .group_by(Group.id)
         )
         group_ids = [
-            group.id for group, day in rows if day <= group.compute_shift_date(transaction.now)
+            group.id
+            for group, day in rows
+            if day <= group.calendar.compute_shift_date(transaction.now)
         ]
     for group_id in group_ids:
         with runtime.begin_transaction() as transaction:

@@ -8,11 +8,11 @@ from sqlalchemy.orm import Session
 
 from evencall.core.contexts import GroupContext
 from evencall.core.roster.members import load_permitted_member_ids
-from evencall.core.schedule.queries import find_complete_months_by_group
+from evencall.core.schedule.months import find_complete_months_by_group
 from evencall.core.schedule.snapshot import load_snapshots
-from evencall.domain.conflicts import ScheduleSnapshot
 from evencall.domain.dates import format_month
 from evencall.domain.permissions import Permission
+from evencall.domain.snapshot import ScheduleSnapshot
 from evencall.domain.swaps import (
     Call,
     Transfer,

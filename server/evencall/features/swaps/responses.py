@@ -7,8 +7,8 @@ from evencall.core.swaps.queries import (
     list_recently_resolved_swaps,
     list_unresolved_swaps,
 )
-from evencall.domain.conflicts import ScheduleSnapshot
 from evencall.domain.permissions import Permission
+from evencall.domain.snapshot import ScheduleSnapshot
 from evencall.domain.swaps import Call, Transfer, list_transfer_conflicts
 from evencall.features.swaps.policy import SwapAction, SwapPolicy, load_swap_policy
 from evencall.features.swaps.schemas import (
@@ -73,7 +73,7 @@ def _add_open_swap_fields(
 
 
 def build_call_response(context: GroupContext, call: Call) -> SwapCallResponse:
-    holidays = context.group.list_holiday_occurrences(call.dates)
+    holidays = context.group.calendar.list_holidays(call.dates)
     return SwapCallResponse(
         position_id=call.position_id,
         start_date=call.start_date,

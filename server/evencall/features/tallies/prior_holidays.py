@@ -13,9 +13,11 @@ def set_prior_holiday_year(
     context: GroupContext, member_id: str, holiday_key: str, year: int | None
 ) -> None:
     member = get_active_member(context, member_id)
-    if all(holiday["key"] != holiday_key for holiday in context.group.holidays):
+    if all(
+        holiday.key != holiday_key for holiday in context.group.calendar_settings.latest.holidays
+    ):
         raise NotFoundError("holiday_not_tracked", f"group has no holiday_key={holiday_key!r}")
-    current_year = context.now.astimezone(context.group.zone).year
+    current_year = context.group.calendar.compute_local_time(context.now).year
     if year is not None and year > current_year:
         detail = f"year={year}; expected at most {current_year}"
         raise InvalidInputError("prior_year_in_future", detail)

@@ -40,7 +40,7 @@ def _list_visible_entries(context: MemberContext, year: int | None) -> list[Time
     is_in_period: ColumnElement[bool]
     if year is None:
         is_pending = TimeOff.status == ApprovalStatus.PENDING
-        is_in_period = is_pending | (TimeOff.end_date >= context.current_shift_date)
+        is_in_period = is_pending | (build_overlap_filter(context.current_shift_date, date.max))
     else:
         dates = get_year_range(year)
         is_in_period = build_overlap_filter(dates.start, dates.end)

@@ -1,10 +1,11 @@
 from datetime import date
 from typing import Annotated, Literal, Self
 
-from pydantic import model_validator
+from pydantic import Field, model_validator
 
 from evencall.domain.availability import TimeOffType
 from evencall.domain.dates import DateRange
+from evencall.domain.pattern_schemas import WeekdayList
 from evencall.domain.schemas import MULTILINE_PATTERN, ApiModel, CalendarDate, Id, constrain_text
 from evencall.models.time_off import ApprovalStatus
 
@@ -17,6 +18,10 @@ class TimeOffInput(ApiModel):
     end_date: CalendarDate
     type: TimeOffType
     note: Annotated[str, constrain_text(0, MAX_NOTE_LENGTH, MULTILINE_PATTERN)] = ""
+    # An empty list selects every position, weekday or week of the month.
+    position_ids: list[Id] = Field(default=[], max_length=60)
+    days: WeekdayList = Field(default=[])
+    weeks_of_month: list[Annotated[int, Field(ge=1, le=5)]] = Field(default=[], max_length=5)
 
     @model_validator(mode="after")
     def validate_day_count(self) -> Self:

@@ -82,3 +82,6 @@ def _copy_input(body: TimeOffInput, entry: TimeOff) -> None:
     entry.end_date = body.end_date
     entry.type = body.type
     entry.note = body.note
+    entry.position_ids = body.position_ids
+    entry.days = list(body.days)
+    entry.weeks_of_month = body.weeks_of_month

@@ -5,16 +5,17 @@ from datetime import date
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from evencall.domain.autofill.call_rules import WeekendBlock
 from evencall.domain.autofill.contract import build_response, collect_new_assignments
 from evencall.domain.autofill.greedy import solve_greedy
 from evencall.domain.autofill.terms import Rule
 from evencall.domain.autofill.validation import list_violations, score_proposal
 from evencall.domain.availability import Availability, TimeOffPeriod, TimeOffType
 from evencall.domain.call_shares import FULL_SHARE_PERCENT, DatedShare
-from evencall.domain.conflicts import ConflictKind, ScheduleSnapshot
+from evencall.domain.conflicts import ConflictKind
 from evencall.domain.dates import DateRange
-from evencall.domain.rules import WeekendBlock
 from evencall.domain.slots import Slot
+from evencall.domain.snapshot import ScheduleSnapshot
 from tests.support.solve_requests import build_request, parse_schedule
 from tests.support.solve_strategies import REMOVED_MEMBER_ID, generate_requests
 

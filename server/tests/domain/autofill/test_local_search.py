@@ -1,9 +1,9 @@
 from collections import Counter
 
+from evencall.domain.autofill.call_rules import WeekendBlock
 from evencall.domain.autofill.contract import collect_new_assignments
 from evencall.domain.autofill.greedy import improve_assignments
 from evencall.domain.autofill.problem import Problem
-from evencall.domain.rules import WeekendBlock
 from tests.support.solve_requests import build_request, parse_schedule
 
 

@@ -1,5 +1,5 @@
+from evencall.domain.autofill.call_rules import WeekendBlock
 from evencall.domain.autofill.relaxations import Relaxation, RelaxationKind, list_relaxations
-from evencall.domain.rules import WeekendBlock
 from tests.support.solve_requests import build_holiday, build_request, list_dates, parse_schedule
 
 

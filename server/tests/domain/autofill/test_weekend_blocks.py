@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from evencall.domain.rules import WeekendBlock
+from evencall.domain.autofill.call_rules import WeekendBlock
 from tests.support.solve_requests import build_holiday, build_position, build_request, list_dates
 
 THURSDAY, FRIDAY, SATURDAY, SUNDAY, MONDAY = range(4, 9)

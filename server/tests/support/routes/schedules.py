@@ -17,5 +17,7 @@ ROUTES = [
 
 
 def create_rows(population):
+    group = population.group
+    group.add_cover("2027-01-31", group.owner_member_id, "2027-01-31T13:00-06:00")
     population.send_as_owner("POST", "/months/2027-01/complete")
     return {}

@@ -5,6 +5,7 @@ from datetime import date
 from reportlab.lib.colors import HexColor, linearlyInterpolatedColor, white
 from reportlab.pdfgen.canvas import Canvas
 
+from evencall.domain.slots import Slot
 from evencall.features.exports.pdf.drawing import Box, draw_lines, fill_box, outline_box
 from evencall.features.exports.pdf.month_layout import (
     CONTENT_BOX,
@@ -91,7 +92,7 @@ def _draw_calls(
     for position, row in rows:
         if member := table.find_assignee(position, day):
             _draw_name(canvas, layout.label_by_member[member.id], member.color, row)
-        elif position.is_active_on(day):
+        elif table.schedule.find_call(Slot(position.id, day)):
             draw_lines(canvas, ["Not assigned"], OPEN_DAY_STYLE, row.apply_inset(*NAME_INSET))
 
 

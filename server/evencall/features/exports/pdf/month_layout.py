@@ -56,7 +56,15 @@ def compute_month_layout(table: ScheduleTable) -> MonthLayout:
     row_count = sum(max(len(week.positions), 1) for week in weeks)
     position_width = _measure_position_column(table.list_positions(table.dates))
     day_width = (CONTENT_BOX.width - position_width) / 7
-    names = {key: table.member_by_id[key].display_name for key in table.assignments.values()}
+    names = {
+        key: table.member_by_id[key].display_name
+        for key in (
+            item.member_id
+            for call in table.schedule.staffed_calls.values()
+            for item in call.segments
+            if item.member_id
+        )
+    }
 
     # Footnotes reduce the row height, which can give more names a footnote.
     footnote_line_count = 0

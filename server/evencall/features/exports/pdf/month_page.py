@@ -68,11 +68,12 @@ def _draw_header(canvas: Canvas, table: ScheduleTable) -> None:
 
 def _draw_footer(canvas: Canvas, table: ScheduleTable) -> None:
     group = table.group
-    hand_off_time = format_time(group.shift_start)
-    zone_label = format_time_zone(group.time_zone, table.dates.start.year)
+    settings = group.calendar_settings.get_value(table.dates.end)
+    hand_off_time = format_time(settings.shift_start)
+    zone_label = format_time_zone(settings.time_zone, table.dates.start.year)
     hours = f"Call runs from {hand_off_time} to {hand_off_time} the next day, {zone_label}."
     draw_lines(canvas, [hours], FOOTER_STYLE, FOOTER_BOX)
-    local_time = table.loaded_at.astimezone(group.zone)
+    local_time = group.calendar.compute_local_time(table.loaded_at)
     timestamp = f"{format_full_date(local_time)} at {format_time(local_time)}"
     notice = f"As of {timestamp}. Check Evencall for later changes."
     draw_lines(canvas, [notice], FOOTER_STYLE, FOOTER_BOX, "right")

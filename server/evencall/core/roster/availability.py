@@ -1,0 +1,112 @@
+"""Loads each member's call shares, eligibility, requests and calls in other groups."""
+
+from collections.abc import Mapping, Sequence
+from datetime import date
+
+from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy.orm import Session, aliased
+
+from evencall.core.roster.time_off import load_time_off_periods
+from evencall.core.schedule.reader import load_schedules
+from evencall.domain.availability import Availability
+from evencall.domain.call_shares import DatedShare
+from evencall.domain.dates import DateRange
+from evencall.domain.group_calendar import GroupCalendar
+from evencall.domain.rules import Duty
+from evencall.models.group import Group
+from evencall.models.member import CallShare, Member
+from evencall.models.position import Eligibility
+from evencall.models.time_off import ApprovalStatus, WeekdayExclusion
+
+# Time zones and hand-offs move another group's date by at most this much.
+MAX_DATE_OFFSET_DAYS = 3
+
+OtherMember = aliased(Member)
+IS_SAME_USER = (OtherMember.user_id == Member.user_id) & (OtherMember.id != Member.id)
+POSITION_IDS = select(func.array_agg(Eligibility.position_id)).where(
+    Eligibility.member_id == Member.id, Eligibility.accrual_end_date.is_(None)
+)
+# One row for each call share of a member.
+MEMBERS_QUERY = (
+    select(
+        Member.id,
+        Member.group_id,
+        Member.removed_at,
+        POSITION_IDS.scalar_subquery().label("position_ids"),
+        exists().where(IS_SAME_USER).label("has_other_group"),
+        CallShare.start_date,
+        CallShare.percent,
+    )
+    .join(CallShare, CallShare.member_id == Member.id)
+    .where(Member.group_id.in_(bindparam("group_ids")))
+    .order_by(Member.sort_order, CallShare.start_date.nulls_first())
+)
+EXCLUSIONS_QUERY = select(
+    WeekdayExclusion.member_id, WeekdayExclusion.weekday, WeekdayExclusion.start_date
+).where(
+    WeekdayExclusion.group_id.in_(bindparam("group_ids")),
+    WeekdayExclusion.status != ApprovalStatus.DECLINED,
+)
+OTHER_MEMBERSHIPS_QUERY = (
+    select(Member.id, OtherMember.id.label("other_member_id"), Group)
+    .join(OtherMember, IS_SAME_USER)
+    .join(Group, Group.id == OtherMember.group_id)
+    .where(Member.id.in_(bindparam("member_ids")))
+    .order_by(OtherMember.id)
+)
+
+
+def load_availabilities(
+    session: Session, groups: Sequence[Group], dates: DateRange
+) -> dict[str, dict[str, Availability]]:
+    """Return every member's availability on `dates`, by group id and then by member id."""
+    calendars = {group.id: group.calendar for group in groups}
+    parameters = {"group_ids": list(calendars)}
+    availabilities_by_group: dict[str, dict[str, Availability]] = {key: {} for key in calendars}
+    availabilities: dict[str, Availability] = {}
+    calendar_by_shared_member = {}
+    session.flush()
+    for row in session.connection().execute(MEMBERS_QUERY, parameters):
+        if row.id not in availabilities:
+            availability = Availability(
+                position_ids=set(row.position_ids or ()), removed_at=row.removed_at
+            )
+            availabilities[row.id] = availabilities_by_group[row.group_id][row.id] = availability
+        availabilities[row.id].call_shares.append(
+            DatedShare(row.start_date or date.min, row.percent)
+        )
+        if row.has_other_group:
+            calendar_by_shared_member[row.id] = calendars[row.group_id]
+    for member_id, periods in load_time_off_periods(session, calendars, dates).items():
+        availabilities[member_id].time_off = [item for item in periods if not item.is_wish]
+        availabilities[member_id].wishes = [item for item in periods if item.is_wish]
+    for member_id, weekday, start_date in session.connection().execute(
+        EXCLUSIONS_QUERY, parameters
+    ):
+        availabilities[member_id].exclusion_start_by_weekday[weekday] = start_date
+    if calendar_by_shared_member:
+        duties = _load_external_duties(session, calendar_by_shared_member, dates)
+        for member_id, member_duties in duties.items():
+            availabilities[member_id].external_duties = member_duties
+    return availabilities_by_group
+
+
+def _load_external_duties(
+    session: Session, calendar_by_member: Mapping[str, GroupCalendar], dates: DateRange
+) -> dict[str, list[Duty]]:
+    """A duty counts on the date of the member's own group that contains its midpoint."""
+    rows = session.execute(OTHER_MEMBERSHIPS_QUERY, {"member_ids": list(calendar_by_member)}).all()
+    schedules = load_schedules(
+        session,
+        list({row.Group for row in rows}),
+        dates.add_margin(MAX_DATE_OFFSET_DAYS),
+        [row.other_member_id for row in rows],
+    )
+    duties_by_member: dict[str, list[Duty]] = {member_id: [] for member_id in calendar_by_member}
+    for member_id, other_member_id, other_group in rows:
+        for call, segment in schedules[other_group.id].list_member_segments(other_member_id):
+            midpoint = segment.starts_at + (segment.ends_at - segment.starts_at) / 2
+            day = calendar_by_member[member_id].compute_shift_date(midpoint)
+            duty = Duty(day, segment.starts_at, segment.ends_at, call.definition.is_full_day)
+            duties_by_member[member_id].append(duty)
+    return duties_by_member

@@ -1,0 +1,39 @@
+"""Records an action in History, and tells the open apps that it affects."""
+
+from collections.abc import Collection
+
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
+
+from evencall.core.contexts import GroupContext
+from evencall.infrastructure.events import Event, EventType
+from evencall.models.history import ChangeKind, ChangeSet
+from evencall.models.member import Member
+
+
+def record_change_set(context: GroupContext, kind: ChangeKind, **details: object) -> ChangeSet:
+    """`details` are further columns of ChangeSet."""
+    change_set = ChangeSet(
+        group_id=context.group.id,
+        kind=kind,
+        actor_member_id=context.actor_member_id,
+        created_at=context.now,
+        **details,
+    )
+    context.session.add(change_set)
+    context.session.flush()
+    context.publish_change(EventType.SCHEDULE_CHANGED)
+    return change_set
+
+
+def publish_to_other_groups(context: GroupContext, member_ids: Collection[str]) -> None:
+    """Update the other groups of `member_ids`, whose conflicts depend on these members' calls."""
+    other_member = aliased(Member)
+    group_ids = context.session.scalars(
+        select(other_member.group_id)
+        .distinct()
+        .join(Member, Member.user_id == other_member.user_id)
+        .where(Member.id.in_(member_ids), other_member.group_id != context.group.id)
+    )
+    for group_id in group_ids:
+        context.transaction.publish_event(Event(type=EventType.SCHEDULE_CHANGED, group_id=group_id))

@@ -1,0 +1,171 @@
+"""The one reader of who is on call."""
+
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import ARRAY, ColumnElement, Date, any_, bindparam, exists, func, select
+from sqlalchemy.orm import Session, aliased
+
+from evencall.core.contexts import GroupContext
+from evencall.domain.dates import ONE_DAY, DateRange
+from evencall.domain.schedule import Schedule, StoredCall
+from evencall.domain.segments import CoverPeriod
+from evencall.domain.slot_calendar import PositionDefinition, SlotCalendar
+from evencall.domain.slots import Slot
+from evencall.models.cover import Cover
+from evencall.models.group import Group
+from evencall.models.member import Member
+from evencall.models.position import Position
+from evencall.models.schedule import Assignment
+
+# How far ahead My schedule and the feeds read.
+HORIZON = timedelta(days=730)
+
+Holder, CoveringMember, MemberCover = aliased(Member), aliased(Member), aliased(Cover)
+
+# Built once: constructing a statement costs more CPU time than executing it.
+POSITIONS_QUERY = (
+    select(Position)
+    .where(Position.group_id.in_(bindparam("group_ids")))
+    .order_by(Position.sort_order, Position.id)
+)
+# One row for each cover of a slot, or one for a slot without a cover.
+CALLS_QUERY = (
+    select(
+        Assignment.position_id,
+        Assignment.date,
+        Assignment.member_id,
+        Assignment.revision,
+        Holder.removed_at,
+        Cover.id.label("cover_id"),
+        Cover.member_id.label("cover_member_id"),
+        Cover.starts_at,
+        Cover.ends_at,
+        CoveringMember.removed_at.label("cover_member_removed_at"),
+    )
+    .select_from(Assignment)
+    .outerjoin(Holder, Holder.id == Assignment.member_id)
+    .outerjoin(Cover)
+    .outerjoin(CoveringMember, CoveringMember.id == Cover.member_id)
+    .where(Assignment.group_id.in_(bindparam("group_ids")))
+    .order_by(Assignment.date, Assignment.position_id, Cover.id)
+)
+RANGE_QUERY = CALLS_QUERY.where(Assignment.date.between(bindparam("start"), bindparam("end")))
+DATES_QUERY = CALLS_QUERY.where(Assignment.date == any_(bindparam("dates", type_=ARRAY(Date))))
+IS_MEMBERS_CALL = Assignment.member_id.in_(bindparam("member_ids")) | exists().where(
+    MemberCover.position_id == Assignment.position_id,
+    MemberCover.date == Assignment.date,
+    MemberCover.member_id.in_(bindparam("member_ids")),
+)
+
+
+def load_schedule(
+    context: GroupContext,
+    dates: DateRange | Collection[date],
+    member_ids: Collection[str] | None = None,
+) -> Schedule:
+    return load_schedules(context.session, [context.group], dates, member_ids)[context.group.id]
+
+
+def load_schedules(
+    session: Session,
+    groups: Sequence[Group],
+    dates: DateRange | Collection[date],
+    member_ids: Collection[str] | None = None,
+) -> dict[str, Schedule]:
+    """Return the schedules by group id, using two SQL statements.
+
+    With `member_ids`, only the slots that those members hold or cover are loaded.
+    """
+    return load_calls(session, load_slot_calendars(session, groups), dates, member_ids)
+
+
+def load_slot_calendar(context: GroupContext) -> SlotCalendar:
+    return load_slot_calendars(context.session, [context.group])[context.group.id]
+
+
+def load_slot_calendars(session: Session, groups: Sequence[Group]) -> dict[str, SlotCalendar]:
+    positions_by_group: dict[str, dict[str, PositionDefinition]] = defaultdict(dict)
+    for position in session.scalars(POSITIONS_QUERY, {"group_ids": [item.id for item in groups]}):
+        positions_by_group[position.group_id][position.id] = position.definition
+    return {
+        group.id: SlotCalendar(group.calendar, positions_by_group[group.id]) for group in groups
+    }
+
+
+def load_calls(
+    session: Session,
+    calendars: Mapping[str, SlotCalendar],
+    dates: DateRange | Collection[date],
+    member_ids: Collection[str] | None = None,
+) -> dict[str, Schedule]:
+    """Return the schedule of each of `calendars`, which are keyed by group id."""
+    parameters: dict[str, object] = {"group_ids": list(calendars)}
+    if isinstance(dates, DateRange):
+        query, parameters = RANGE_QUERY, parameters | {"start": dates.start, "end": dates.end}
+    else:
+        query, parameters = DATES_QUERY, parameters | {"dates": list(dates)}
+    if member_ids is not None:
+        query, parameters = (
+            query.where(IS_MEMBERS_CALL),
+            parameters | {"member_ids": list(member_ids)},
+        )
+
+    stored_calls: dict[str, dict[Slot, StoredCall]] = {group_id: {} for group_id in calendars}
+    calls_by_position = {
+        position_id: stored_calls[group_id]
+        for group_id, calendar in calendars.items()
+        for position_id in calendar.positions
+    }
+    removal_times: dict[str, datetime] = {}
+    session.flush()
+    for row in session.connection().execute(query, parameters):
+        calls, slot = calls_by_position[row.position_id], Slot(row.position_id, row.date)
+        call = calls.setdefault(slot, StoredCall(row.member_id, (), row.revision))
+        if row.removed_at:
+            removal_times[row.member_id] = row.removed_at
+        if row.cover_id:
+            cover = CoverPeriod(row.cover_member_id, row.starts_at, row.ends_at, row.cover_id)
+            calls[slot] = call._replace(covers=(*call.covers, cover))
+            if row.cover_member_removed_at:
+                removal_times[cover.member_id] = row.cover_member_removed_at
+    return {key: Schedule(calendars[key], stored_calls[key], removal_times) for key in calendars}
+
+
+def compute_unfinished_dates(now: datetime) -> DateRange:
+    """Return the dates of every shift, in any time zone, that may end after `now`."""
+    return DateRange(now.date() - 2 * ONE_DAY, date.max)
+
+
+def load_assigned_ranges(context: GroupContext) -> dict[str, DateRange]:
+    """Return the first to the last assigned date of each position that has any."""
+
+    def select_date(aggregate: ColumnElement[date]) -> ColumnElement[date]:
+        is_assigned = (Assignment.position_id == Position.id) & Assignment.member_id.is_not(None)
+        return select(aggregate).where(is_assigned).scalar_subquery()
+
+    first_date, last_date = func.min(Assignment.date), func.max(Assignment.date)
+    rows = context.session.execute(
+        select(Position.id, select_date(first_date), select_date(last_date)).where(
+            Position.group_id == context.group.id
+        )
+    )
+    return {position_id: DateRange(start, end) for position_id, start, end in rows if start}
+
+
+def load_call_spans(
+    context: GroupContext, position_ids: Collection[str]
+) -> dict[tuple[str, str], DateRange]:
+    """Return each member's first to last assigned date, by (position_id, member_id)."""
+    key_columns = (Assignment.position_id, Assignment.member_id)
+    rows = context.session.execute(
+        select(*key_columns, func.min(Assignment.date), func.max(Assignment.date))
+        .where(Assignment.position_id.in_(position_ids))
+        .group_by(*key_columns)
+    )
+    return {
+        (position_id, member_id): DateRange(start, end)
+        for position_id, member_id, start, end in rows
+        if member_id
+    }
