@@ -4,6 +4,7 @@ import os
 import shutil
 import signal
 import subprocess
+from contextlib import suppress
 from pathlib import Path
 
 import psycopg
@@ -22,6 +23,20 @@ class PostgresProcess(ServiceProcess):
     @property
     def url(self) -> str:
         return f"postgresql://evencall@127.0.0.1:{self.port}/postgres"
+
+    def send_signal(self, signal_number: signal.Signals) -> None:
+        """Backends leave the process group, so a freeze has to signal each one."""
+        super().send_signal(signal_number)
+        if self._process is not None and signal_number in (signal.SIGSTOP, signal.SIGCONT):
+            children = subprocess.run(["pgrep", "-P", str(self._process.pid)], capture_output=True)
+            for pid in children.stdout.split():
+                with suppress(ProcessLookupError):
+                    os.kill(int(pid), signal_number)
+
+    def kill_process(self) -> None:
+        """A frozen server would not act on `kill_signal`."""
+        self.send_signal(signal.SIGCONT)
+        super().kill_process()
 
     def is_ready(self) -> bool:
         """PostgreSQL opens its port before it has finished recovery."""

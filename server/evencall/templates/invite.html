@@ -3,6 +3,7 @@
 {% block style %}
 .message { padding-top: 10vh; }
 .card { width: 100%; margin: 0.75rem 0 0.25rem; text-align: left; }
+.store { background: var(--card); color: var(--tint); }
 small { display: block; font-size: 0.8125rem; }
 {% endblock %}
 {% block content %}
@@ -17,5 +18,11 @@ small { display: block; font-size: 0.8125rem; }
 </p>
 <a class="button" href="{{ app_link }}">Open in Evencall</a>
 <small class="muted">Nothing opens? Install Evencall on your phone, then open the link in your e-mail on that phone.</small>
+{% if settings.app_store_url %}
+<a class="button store" href="{{ settings.app_store_url }}">Get it for iPhone</a>
+{% endif %}
+{% if settings.play_store_url %}
+<a class="button store" href="{{ settings.play_store_url }}">Get it for Android</a>
+{% endif %}
 </div>
 {% endblock %}

@@ -23,3 +23,12 @@ def test_page_reports_used_invite(client, invitee, token):
 
 def test_page_reports_unknown_token(client):
     assert "Invite not found" in client.get("/invites/unknown").text
+
+
+def test_page_links_to_configured_store_only(client, settings, token):
+    settings.play_store_url = "https://store.example/evencall"
+
+    page = client.get(f"/invites/{token}").text
+
+    assert 'href="https://store.example/evencall">Get it for Android' in page
+    assert "iPhone" not in page
