@@ -13,17 +13,20 @@ const FORMATTERS = {
 	not_eligible: () => 'Doesn’t take this position',
 	no_call_share: () => 'Not taking call on this date',
 	time_off: ({ timeOffType, startDate, endDate }) =>
-		`${TIME_OFF_PREFIXES[timeOffType]} ${formatDateRange(startDate, endDate)}`,
+		`${TIME_OFF_PREFIXES[timeOffType]} ${endDate ? formatDateRange(startDate, endDate) : 'on this day'}`,
 	excluded_weekday: () => 'Never takes call on this weekday',
 	external_call: () => 'On call at another site',
 	other_position: ({ positionId }, { positionsById, isAssigned }) =>
 		`${isAssigned ? 'Also' : 'Already'} ${positionsById[positionId]?.name ?? 'on call'} on this day`,
+	rest_hours: ({ amount, limit, positionId }, { positionsById }) =>
+		`Only ${formatCount(amount, 'hour')} between this and ${positionsById[positionId]?.name ?? 'a call at another site'} (minimum\u00A0${limit})`,
 	consecutive_limit: ({ dayCount, limit }, { isAssigned }) =>
 		`${isAssigned ? '' : 'Would be '}${dayCount} days in a row (limit\u00A0${limit})`,
+	limit_exceeded: (conflict, { isAssigned }) => `${isAssigned ? 'Over' : 'Would go over'} a limit`,
 	short_rest: ({ dayCount, limit }) =>
 		`Only ${formatCount(dayCount, 'day')} between calls (minimum\u00A0${limit})`,
 	time_off_eve: () => 'Time out starts the next morning',
-	split_block: () => 'Splits the weekend block',
+	split_block: () => 'Splits the block',
 };
 
 /**

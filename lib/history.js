@@ -8,6 +8,9 @@ export const CHANGE_KIND_LABELS = {
 	swap: 'Swap',
 	import: 'Import',
 	removal: 'Removal',
+	retirement: 'Position retired',
+	settings: 'Settings changed',
+	cover: 'Cover',
 };
 
 const SKIP_REASON_PHRASES = {

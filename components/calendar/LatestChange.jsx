@@ -12,7 +12,10 @@ const VERBS = {
 	swap: 'Swap applied',
 	import: 'Imported',
 	removal: 'Opened after a removal',
-	undo: 'Auto-fill undone',
+	retirement: 'Opened when the position was retired',
+	settings: 'Opened after a change of settings',
+	cover: 'Cover changed',
+	undo: 'Restored with Undo',
 };
 
 export default function LatestChange({ change: { kind, actorMemberId, createdAt } }) {

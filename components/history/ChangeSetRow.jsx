@@ -1,8 +1,11 @@
+import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import FileUp from 'lucide-react-native/icons/file-up';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Settings from 'lucide-react-native/icons/settings';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -29,6 +32,9 @@ const ICONS_BY_KIND = {
 	swap: ArrowLeftRight,
 	import: FileUp,
 	removal: UserMinus,
+	retirement: Archive,
+	settings: Settings,
+	cover: LifeBuoy,
 	undo: Undo2,
 	lock: Lock,
 	unlock: LockOpen,

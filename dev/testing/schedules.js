@@ -5,16 +5,38 @@ import { InMemoryApi } from './InMemoryApi';
 
 export const ASSIGNMENTS_PATH = `${GROUP_PATH}/assignments`;
 
-/** Returns the ShiftResponse of a 07:00 shift in Central Standard Time. */
-export const buildShift = (date) => ({
-	startsAt: `${date}T13:00:00Z`,
-	endsAt: `${addDaysToDate(date, 1)}T13:00:00Z`,
-	startTime: '07:00',
-	endTime: '07:00',
-	startZone: 'CST',
-	endZone: 'CST',
-	dateStartsAt: `${date}T06:00:00Z`,
-});
+const buildInstant = (date, time) =>
+	new Date(`${date}T${time}:00-06:00`).toISOString().replace('.000', '');
+
+/** Returns a ShiftResponse in Central Standard Time. An `endTime` up to `startTime` is on the next day. */
+export function buildShift(date, startTime = '07:00', endTime = startTime) {
+	const endDate = endTime <= startTime ? addDaysToDate(date, 1) : date;
+	return {
+		startsAt: buildInstant(date, startTime),
+		endsAt: buildInstant(endDate, endTime),
+		startTime,
+		endTime,
+		startZone: 'CST',
+		endZone: 'CST',
+		endDate,
+		dateStartsAt: buildInstant(date, '00:00'),
+	};
+}
+
+/** Returns a SegmentResponse that begins on `startDate`, with the hours of `buildShift`. */
+export function buildSegment(memberId, startDate, { startTime, endTime, coverId = null } = {}) {
+	const shift = buildShift(startDate, startTime, endTime);
+	return {
+		memberId,
+		coverId,
+		startsAt: shift.startsAt,
+		endsAt: shift.endsAt,
+		startDate,
+		startTime: shift.startTime,
+		endDate: shift.endDate,
+		endTime: shift.endTime,
+	};
+}
 
 export const buildConflict = (kind, fields) => ({
 	kind,
@@ -27,22 +49,31 @@ export const buildConflict = (kind, fields) => ({
 	...fields,
 });
 
+/** `fields` can set `startTime` and `endTime`, from which the shift and its one segment follow. */
 export const buildAssignment = (memberId, fields) => ({
 	positionId: 'primary',
 	memberId,
+	blockStartDate: null,
 	conflicts: [],
 	...fields,
 });
 
+const addShift = (date, { startTime, endTime, ...assignment }) => ({
+	shift: buildShift(date, startTime, endTime),
+	segments: [buildSegment(assignment.memberId, date, { startTime, endTime })],
+	...assignment,
+});
+
 function buildMonth(month, { status = 'draft', days = {}, positionIds = ['primary'] }) {
 	const dates = Array.from({ length: 31 }, (_, index) => addDaysToDate(`${month}-01`, index));
+	const openAssignments = positionIds.map((positionId) => buildAssignment(null, { positionId }));
 	const buildDay = (date) => ({
 		date,
 		shift: buildShift(date),
 		holidayLabels: [],
 		outMemberIds: [],
-		assignments: positionIds.map((positionId) => buildAssignment(null, { positionId })),
 		...days[date],
+		assignments: (days[date]?.assignments ?? openAssignments).map((item) => addShift(date, item)),
 	});
 	return { month, status, days: dates.filter((date) => date.startsWith(month)).map(buildDay) };
 }
