@@ -37,7 +37,6 @@ export const customHolidaySchema = z.object({
 });
 
 export const rulesSchema = z.object({
-	weekendBlock: z.string(),
 	minDaysBetweenCalls: z.number(),
 	avoidsTimeOffEve: z.boolean(),
 	usesObservedHolidays: z.boolean(),

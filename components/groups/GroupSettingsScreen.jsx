@@ -44,7 +44,7 @@ function OwnerSettings({ onRefresh }) {
 						/>
 						<ListRow
 							title="Rules"
-							subtitle="Weekend blocks, rest between calls, holiday limit and swap approval"
+							subtitle="Rest between calls, holiday limit and swap approval"
 							leading={<IconCircle icon={SlidersHorizontal} />}
 							hasChevron
 							onPress={() => setOpenDialog('rules')}

@@ -3,7 +3,6 @@ import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
 import { OptionPickerRow } from '@/components/ui/option-picker';
 import { Section } from '@/components/ui/section';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { StepperRow } from '@/components/ui/stepper-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
@@ -12,11 +11,6 @@ import { useSchemaForm } from '@/hooks/schemaForm';
 import { showToast } from '@/lib/toasts';
 import { MIN_DAYS_BETWEEN_CALLS_LIMIT, rulesSchema } from '@/schemas/group';
 
-const WEEKEND_BLOCK_OPTIONS = [
-	{ value: 'off', label: 'Off' },
-	{ value: 'saturday_to_sunday', label: 'Sat – Sun' },
-	{ value: 'friday_to_sunday', label: 'Fri – Sun' },
-];
 const SWAP_APPROVAL_OPTIONS = [
 	{
 		value: 'by_month_status',
@@ -58,18 +52,6 @@ export default function RulesSheet({ onClose }) {
 			onSubmit={saveRules}
 			onClose={onClose}
 		>
-			<Section
-				title="Weekend blocks"
-				hint="One member takes the whole block, even if it is longer than your limit of days in a row."
-			>
-				<FormField
-					as={SegmentedControl}
-					form={form}
-					name="weekendBlock"
-					label="Weekend blocks"
-					options={WEEKEND_BLOCK_OPTIONS}
-				/>
-			</Section>
 			<Section title="Rest">
 				<RowGroup>
 					<FormField

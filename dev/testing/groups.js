@@ -37,6 +37,26 @@ export function buildPosition(name, fields) {
 		startDate: null,
 		endDate: null,
 		eligibleMemberIds: ['amara', 'ben', 'carmen'],
+		shifts: [],
+		skipsHolidays: false,
+		blocks: [],
+		points: {},
+		tallyPositionId: null,
+		...fields,
+	};
+}
+
+/** Returns a LimitResponse: everyone takes at most 1 weekend a month. */
+export function buildLimit(fields) {
+	return {
+		id: 'limit',
+		maxCount: 1,
+		unit: 'weekends',
+		period: 'month',
+		periodLength: null,
+		memberIds: [],
+		positionIds: [],
+		days: [],
 		...fields,
 	};
 }
@@ -51,7 +71,9 @@ export function buildGroup(fields) {
 		maxConsecutive: 2,
 		shiftStart: '07:00',
 		holidays: [{ key: 'thanksgiving', label: 'Thanksgiving', rule: '11-THU-4' }],
-		weekendBlock: 'off',
+		minRestHours: 8,
+		tallyStartMonth: 1,
+		balancePeriod: 'month',
 		minDaysBetweenCalls: 0,
 		avoidsTimeOffEve: false,
 		usesObservedHolidays: false,
@@ -65,6 +87,8 @@ export function buildGroup(fields) {
 			buildMember('Carmen Ruiz', { hasAccount: false }),
 		],
 		positions: [buildPosition('Primary')],
+		limits: [],
+		upcomingChanges: [],
 		...fields,
 	};
 }

@@ -19,12 +19,12 @@ it('sends the changed rule with the stored values of the others', async () => {
 	await renderScreen(<GroupSettingsScreen />, { api, group });
 
 	fireEvent.press(screen.getByRole('button', { name: /^Rules/ }));
-	fireEvent.press(screen.getByRole('radio', { name: 'Fri – Sun' }));
+	fireEvent.press(screen.getByRole('button', { name: 'Increase Days between calls' }));
 	fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
 	await waitFor(() =>
 		expect(api.listRequests('PUT', `${GROUP_PATH}/rules`)).toMatchObject([
-			{ body: { weekendBlock: 'friday_to_sunday', minDaysBetweenCalls: 3 } },
+			{ body: { hasHolidayCap: true, minDaysBetweenCalls: 4 } },
 		]),
 	);
 });

@@ -15,6 +15,7 @@ function buildRow(callCount) {
 	return {
 		memberId: 'ben',
 		callCount,
+		points: callCount,
 		fairShare: 1.5,
 		excess: callCount - 1.5,
 		isAboveFairShare: true,
@@ -31,9 +32,13 @@ function buildRow(callCount) {
 async function renderTallies(group = buildGroup()) {
 	const api = new InMemoryApi().setResponse('GET', PATH, ({ params }) => ({
 		year: params.year,
+		startDate: `${params.year}-01-01`,
+		endDate: `${params.year}-12-31`,
+		totals: [],
 		holidays: group.holidays,
 		positions: group.positions.map(({ id }) => ({
 			positionId: id,
+			positionIds: [id],
 			rows: [buildRow(CALL_COUNT_BY_POSITION[id])],
 		})),
 	}));

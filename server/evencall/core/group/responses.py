@@ -1,8 +1,10 @@
 """Builds the group response, which carries the members and positions that other responses name."""
 
+from collections.abc import Sequence
 from datetime import date
 
 from evencall.core.contexts import GroupContext, MemberContext
+from evencall.core.group.limits import list_limits
 from evencall.core.group.positions import list_current_eligibilities, list_positions
 from evencall.core.group.schemas import (
     CallShareResponse,
@@ -10,14 +12,17 @@ from evencall.core.group.schemas import (
     MemberResponse,
     PositionResponse,
 )
+from evencall.core.group.upcoming_changes import list_upcoming_changes
 from evencall.core.roster.members import compute_initials, list_members, load_call_shares
 from evencall.domain.call_shares import get_share_percent
 from evencall.domain.pattern_schemas import build_shift_schemas
 from evencall.domain.permissions import PERMISSIONS_BY_ROLE
+from evencall.models.position import Position
 
 
 def build_group_response(context: MemberContext) -> GroupResponse:
     group, settings = context.group, context.group.calendar_settings.latest
+    positions = list_positions(context)
     return GroupResponse(
         id=group.id,
         name=group.name,
@@ -37,7 +42,9 @@ def build_group_response(context: MemberContext) -> GroupResponse:
         viewer_member_id=context.actor.id,
         permissions=PERMISSIONS_BY_ROLE[context.actor.role],
         members=_build_member_responses(context),
-        positions=_build_position_responses(context),
+        positions=_build_position_responses(context, positions),
+        limits=list_limits(context),
+        upcoming_changes=list_upcoming_changes(context, positions),
     )
 
 
@@ -67,7 +74,9 @@ def _build_member_responses(context: GroupContext) -> list[MemberResponse]:
     ]
 
 
-def _build_position_responses(context: GroupContext) -> list[PositionResponse]:
+def _build_position_responses(
+    context: GroupContext, positions: Sequence[Position]
+) -> list[PositionResponse]:
     eligibilities = list_current_eligibilities(context)
     return [
         PositionResponse(
@@ -86,5 +95,5 @@ def _build_position_responses(context: GroupContext) -> list[PositionResponse]:
                 row.member_id for row in eligibilities if row.position_id == position.id
             ),
         )
-        for position in list_positions(context)
+        for position in positions
     ]

@@ -2,6 +2,8 @@
 
 from datetime import date
 
+from evencall.core.group.limits import LimitResponse
+from evencall.core.group.upcoming_changes import UpcomingChangeResponse
 from evencall.domain.holiday_catalog import HolidaySchema
 from evencall.domain.pattern_schemas import BlockSchema, ShiftSchema
 from evencall.domain.patterns import DayType
@@ -69,3 +71,5 @@ class GroupResponse(ApiModel):
     # Both lists include removed and retired entries, which past days refer to.
     members: list[MemberResponse]
     positions: list[PositionResponse]
+    limits: list[LimitResponse]
+    upcoming_changes: list[UpcomingChangeResponse]

@@ -1,8 +1,9 @@
 from fastapi import APIRouter
 
 from evencall.core.access import ManageGroupAccess
+from evencall.core.group.limits import LimitResponse
 from evencall.features.limits import service
-from evencall.features.limits.schemas import LimitInput, LimitResponse
+from evencall.features.limits.schemas import LimitInput
 
 router = APIRouter(prefix="/groups/{group_id}", tags=["limits"])
 

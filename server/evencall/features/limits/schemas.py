@@ -33,7 +33,3 @@ class LimitInput(ApiModel):
                 f"expected periodLength from 1 to {max_length} for period={self.period}"
             )
         return self
-
-
-class LimitResponse(LimitInput):
-    id: str
