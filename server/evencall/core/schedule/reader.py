@@ -46,7 +46,9 @@ CALLS_QUERY = (
     )
     .select_from(Assignment)
     .outerjoin(Holder, Holder.id == Assignment.member_id)
-    .outerjoin(Cover)
+    .outerjoin(
+        Cover, (Cover.position_id == Assignment.position_id) & (Cover.date == Assignment.date)
+    )
     .outerjoin(CoveringMember, CoveringMember.id == Cover.member_id)
     .where(Assignment.group_id.in_(bindparam("group_ids")))
     .order_by(Assignment.date, Assignment.position_id, Cover.id)
