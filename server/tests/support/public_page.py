@@ -18,6 +18,12 @@ class PublicPage:
         assert self.response.status_code == 200
         self.html = self.response.text
         self.on_call_now = self.list_texts("section")[0]
+        self.current_names = [
+            unescape(name)
+            for name in re.findall(
+                r'<(?:dd|p class="name")>([^<]+)', self.html.split("</section>")[0]
+            )
+        ]
         self.days = self.list_texts("li")
 
     def list_texts(self, tag_name):

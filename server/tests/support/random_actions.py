@@ -4,7 +4,7 @@ from datetime import timedelta
 from itertools import count
 
 from evencall.bootstrap.jobs import SCHEDULED_JOBS
-from tests.support.autofill import send_apply
+from tests.support.autofill import apply_autofill, send_apply
 from tests.support.calendars import EVERY_DAY, WORKDAYS, build_shift
 from tests.support.history import list_change_sets
 from tests.support.imports import fetch_preview, send_import, upload_rows
@@ -33,6 +33,7 @@ class RandomActions:
 
     def run_action(self):
         actions = [
+            *[self._add_cover] * 2,
             *[self._edit_day, self._request_swap, self._answer_swaps, self._autofill_month] * 3,
             *[self._advance_time, self._undo_change, self._change_month_status] * 2,
             *[self._add_member, self._end_membership, self._import_days],
@@ -44,6 +45,12 @@ class RandomActions:
             ],
         ]
         self.random.choice(actions)()
+
+    def fill_months(self):
+        apply_autofill(self.group, MONTHS[0], monthCount=len(MONTHS))
+
+    def change_settings(self):
+        self.random.choice([self._change_shift_hours, self._change_rules, self._change_pattern])()
 
     def _send_request(self, method, path, body=None):
         return self.group.owner.send(method, self.group.path + path, body)
@@ -61,8 +68,19 @@ class RandomActions:
 
     def _edit_day(self):
         member_id = self.random.choice([None, *(member.id for member in self.members)])
-        fields = {"positionId": self._choose_position()["id"], "includesWeekendBlock": True}
+        fields = {"positionId": self._choose_position()["id"], "includesBlock": True}
         send_assignment(self.group, self._choose_date(), member_id, **fields)
+
+    def _add_cover(self):
+        start_time, end_time = self.random.choice([("13:00", None), (None, "18:00"), (None, None)])
+        body = {
+            "positionId": self._choose_position()["id"],
+            "date": self._choose_date(),
+            "memberId": self.random.choice(self.members).id,
+            "startTime": start_time,
+            "endTime": end_time,
+        }
+        self._send_request("POST", "/covers", body)
 
     def _autofill_month(self):
         month = self.random.choice(MONTHS)
