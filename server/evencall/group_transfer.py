@@ -2,7 +2,7 @@
 
 from argparse import ArgumentParser
 
-from sqlalchemy import Text, cast, select
+from sqlalchemy import Text, cast, func, select
 
 from evencall.bootstrap.production import build_production_adapters, load_production_settings
 from evencall.core.accounts.addresses import hash_verified_addresses
@@ -39,10 +39,12 @@ def transfer_group(runtime: Runtime, group_name_or_id: str, address: str) -> str
 
 
 def _find_member(transaction: Transaction, group_name_or_id: str, address: str) -> Member:
+    """The members of a deleted group have their accounts in former_user_id."""
     rows = transaction.session.execute(
         select(Member, User, Group.site)
-        .join(User, User.id == Member.user_id)
+        .join(User, User.id == func.coalesce(Member.user_id, Member.former_user_id))
         .join(Group, Group.id == Member.group_id)
+        .where(Member.removed_at.is_(None))
         .where((Group.name == group_name_or_id) | (cast(Group.id, Text) == group_name_or_id))
     )
     settings = transaction.settings

@@ -18,11 +18,13 @@ class FreezableProxy:
         self.is_frozen = False
         self._host, self._port = host, port
         self.loop = asyncio.new_event_loop()
-        server = self.loop.run_until_complete(asyncio.start_server(self._serve, "127.0.0.1"))
+        server = self.loop.run_until_complete(
+            asyncio.start_server(self._handle_connection, "127.0.0.1")
+        )
         self.port = server.sockets[0].getsockname()[1]
         Thread(target=self.loop.run_forever, daemon=True).start()
 
-    async def _serve(self, client_reader, client_writer):
+    async def _handle_connection(self, client_reader, client_writer):
         if self._host.startswith("/"):
             path = f"{self._host}/.s.PGSQL.{self._port}"
             reader, writer = await asyncio.open_unix_connection(path)

@@ -107,3 +107,16 @@ def test_duplicate_job_sends_nothing(group, member, runtime, push_service, maile
     deliver_notice(runtime, list_pending_notices(member.user)[0]["id"])
 
     assert (len(push_service.messages), len(mailer.messages)) == (1, 1)
+
+
+def test_slow_send_is_not_repeated_by_sweep(group, member, runtime, mailer, clock, monkeypatch):
+    def send_slowly(message):
+        mailer.messages.append(message)
+        clock.advance_time(minutes=3)
+        process_stale_notices(runtime)
+
+    monkeypatch.setattr(mailer, "send_email", send_slowly)
+
+    notify_members(group, member)
+
+    assert len(mailer.messages) == 1

@@ -29,3 +29,11 @@ def test_transfer_lists_group_ids_for_ambiguous_name(runtime, group, owner):
 
     with pytest.raises(TransferError, match=other_group.id):
         transfer_group(runtime, "Cardiology", owner.email)
+
+
+def test_transfer_refuses_removed_member(runtime, group, owner):
+    member = group.add_signed_in_member()
+    owner.fetch_json("DELETE", f"{group.path}/members/{member.id}")
+
+    with pytest.raises(TransferError, match="0 members"):
+        transfer_group(runtime, "Cardiology", member.user.email)
