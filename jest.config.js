@@ -37,5 +37,7 @@ function buildProject(platform, testMatch) {
 module.exports = {
 	projects: [buildProject('ios', ALL_TESTS), buildProject('android', PLATFORM_SPECIFIC_TESTS)],
 	globalSetup: '<rootDir>/dev/testing/compileStylesheet.js',
+	// A worker retains about 100 MB for each file; one with a large heap misses Jest's exit deadline.
+	workerIdleMemoryLimit: '700MB',
 	testTimeout: 60_000,
 };

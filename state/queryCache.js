@@ -8,9 +8,10 @@ import {
 
 import { clearIdempotencyKeys } from '@/api/idempotency';
 import { upgradeQueries } from '@/lib/offlineUpgrades';
+import { UPGRADES } from '@/lib/upgrades';
 
 const STORAGE_KEY = 'evencall.queries';
-// Increase in a release that changes a persisted response, and rewrite lib/offlineUpgrades.js.
+// Increase in a release that changes a persisted response, and rewrite lib/upgrades/.
 // A copy that is older than the previous format is discarded and fetched again.
 const FORMAT_VERSION = 2;
 const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
@@ -77,7 +78,7 @@ function deserializeClient(text, userId) {
 	if (client.buster !== buildBuster(userId, FORMAT_VERSION - 1)) {
 		return client;
 	}
-	const queries = upgradeQueries(client.clientState.queries);
+	const queries = upgradeQueries(client.clientState.queries, UPGRADES);
 	return { ...client, buster: buildBuster(userId), clientState: { mutations: [], queries } };
 }
 

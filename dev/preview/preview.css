@@ -5,12 +5,6 @@ textarea {
 	outline: none;
 }
 
-/* Tailwind's base styles replace placeholderTextColor. */
-input::placeholder,
-textarea::placeholder {
-	color: var(--muted) !important;
-}
-
 /* A multiline TextInput grows with its text. */
 textarea[aria-label='Message'] {
 	field-sizing: content;

@@ -6,6 +6,8 @@ import releasedCache from '@/dev/testing/releasedQueryCache.json';
 import { renderApp } from '@/dev/testing/rendering';
 
 import { getQueryName, upgradeQueries } from '../offlineUpgrades';
+import { UPGRADES } from '../upgrades';
+import { upgradeMonth } from '../upgrades/month';
 
 const RELEASED_QUERIES = releasedCache.clientState.queries;
 const PATHS_BY_QUERY_NAME = {
@@ -22,14 +24,13 @@ const PATHS_BY_QUERY_NAME = {
 const findData = (queries, name) =>
 	queries.find(({ queryKey }) => getQueryName(queryKey) === name)?.state.data;
 
-it.each(upgradeQueries(RELEASED_QUERIES).map((query) => [getQueryName(query.queryKey), query]))(
-	'converts the released %s query to the schema in openapi.json',
-	(name, { state }) => {
-		const operation = findOperation('GET', PATHS_BY_QUERY_NAME[name]);
+it.each(
+	upgradeQueries(RELEASED_QUERIES, UPGRADES).map((query) => [getQueryName(query.queryKey), query]),
+)('converts the released %s query to the schema in openapi.json', (name, { state }) => {
+	const operation = findOperation('GET', PATHS_BY_QUERY_NAME[name]);
 
-		expect(() => validateResponseBody(operation, state.data)).not.toThrow();
-	},
-);
+	expect(() => validateResponseBody(operation, state.data)).not.toThrow();
+});
 
 it('passes the stored group to the upgrade of its queries', () => {
 	const upgrades = { month: ({ month }, group) => `${group.name} ${month}` };
@@ -41,6 +42,22 @@ it('drops a query whose upgrade returns undefined', () => {
 	const queries = upgradeQueries(RELEASED_QUERIES, { tallies: () => undefined });
 
 	expect(queries).toHaveLength(RELEASED_QUERIES.length - 1);
+});
+
+it('gives each call one segment that spans its shift', () => {
+	const month = upgradeMonth(findData(RELEASED_QUERIES, 'month'), { weekendBlock: 'off' });
+	const [{ memberId, segments }] = month.days[14].assignments;
+
+	expect(segments).toMatchObject([
+		{ memberId, startsAt: '2027-01-15T13:00:00Z', endDate: '2027-01-16', endTime: '07:00' },
+	]);
+});
+
+it('starts the block of a Sunday on its Friday', () => {
+	const group = { weekendBlock: 'friday_to_sunday' };
+	const month = upgradeMonth(findData(RELEASED_QUERIES, 'month'), group);
+
+	expect(month.days[16].assignments[0].blockStartDate).toBe('2027-01-15');
 });
 
 it.each([

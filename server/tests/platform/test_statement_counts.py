@@ -58,6 +58,8 @@ def create_group_with_offer(owner):
 @pytest.mark.parametrize("path", ["/groups", "/me/notices", "/me/schedule", "/me/swap-counts"])
 def test_statement_count_does_not_grow_with_groups(owner, path):
     request = {"method": "GET", "url": path}
+    # Calls in other groups are read only for a user who has at least two.
+    create_group_with_offer(owner)
     create_group_with_offer(owner)
     expected = count_statements(owner, request)
 
