@@ -12,7 +12,7 @@ config.resolver.blockList = [
 
 module.exports = withNativeWind(config, {
 	input: path.join(rootDirectory, 'global.css'),
-	configPath: path.join(__dirname, 'tailwind.config.js'),
+	configPath: path.join(rootDirectory, 'tailwind.config.js'),
 	inlineRem: 16,
 	disableTypeScriptGeneration: true,
 });
