@@ -21,6 +21,7 @@ export function upgradeGroup({ weekendBlock, ...group }) {
 		tallyStartMonth: 1,
 		balancePeriod: 'month',
 		limits: [],
+		upcomingChanges: [],
 		positions: group.positions.map(upgradePosition),
 	};
 }
