@@ -5,15 +5,14 @@ const isRemoval = ({ kind }) => kind === 'member_removed';
 
 function upgradeDay(day) {
 	const shift = { ...day.shift, endDate: addDaysToDate(day.date, 1) };
-	const { startsAt, endsAt, startTime, endTime, endDate } = shift;
-	const interval = { startsAt, endsAt, startDate: day.date, startTime, endDate, endTime };
+	const { dateStartsAt, ...interval } = shift;
 	const assignments = day.assignments.map(({ positionId, memberId: storedId, conflicts }) => {
 		const memberId = conflicts.some(isRemoval) ? null : storedId;
 		return {
 			positionId,
 			memberId,
 			shift,
-			segments: [{ memberId, coverId: null, ...interval }],
+			segments: [{ memberId, coverId: null, startDate: day.date, ...interval }],
 			blockStartDate: null,
 			conflicts: memberId ? conflicts : [],
 		};

@@ -7,7 +7,7 @@ export const fetchMonth = (groupId, month) =>
 	sendRequest('GET', `/groups/${groupId}/assignments`, { params: { month } });
 
 /**
- * @param {{ positionId: string, date: string, includesWeekendBlock: boolean }} params
+ * @param {{ positionId: string, date: string, includesBlock: boolean }} params
  * @returns {Promise<Schemas['DayCandidatesResponse']>}
  */
 export const fetchCandidates = (groupId, params) =>

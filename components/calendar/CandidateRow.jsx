@@ -19,7 +19,8 @@ export default function CandidateRow({
 	otherChosenPositionId,
 	onPress,
 }) {
-	const { getMember, positionsById } = useCurrentGroup();
+	const currentGroup = useCurrentGroup();
+	const { getMember, positionsById } = currentGroup;
 	const { memberId, callCount, weekendCount, monthCallCount, holidays, conflicts } = candidate;
 	const member = getMember(memberId);
 	return (
@@ -43,7 +44,7 @@ export default function CandidateRow({
 			{conflicts.map((conflict, index) => (
 				<InlineWarning
 					key={index}
-					message={formatConflict(conflict, positionsById, { isAssigned })}
+					message={formatConflict(conflict, positionsById, { isAssigned, currentGroup })}
 				/>
 			))}
 			{otherChosenPositionId && (

@@ -29,10 +29,10 @@ function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
 	const [positionId, setPositionId] = useState(
 		(assignments.find(isOpen) ?? assignments.find(hasConflict) ?? assignments[0]).positionId,
 	);
-	const [includesWeekendBlock, setIncludesWeekendBlock] = useState(true);
+	const [includesBlock, setIncludesBlock] = useState(true);
 	// The unsaved member id of each position that the editor has touched; null leaves it open.
 	const [choices, setChoices] = useState({});
-	const query = useCandidates({ positionId, date, includesWeekendBlock });
+	const query = useCandidates({ positionId, date, includesBlock });
 	const positionName = assignments.length > 1 && positionsById[positionId]?.name;
 	const isOverwritten = update.error?.code === 'later_save_won';
 
@@ -48,7 +48,7 @@ function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
 			positionId: chosenPositionId,
 			date,
 			memberId,
-			includesWeekendBlock,
+			includesBlock,
 		}));
 		update.mutate(inputs, { onSuccess: () => onClose(), onError: handleSaveError });
 	}
@@ -93,8 +93,8 @@ function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
 							blockDates.length > 1 && (
 								<WeekendBlockSwitch
 									blockDates={blockDates}
-									value={includesWeekendBlock}
-									onChange={setIncludesWeekendBlock}
+									value={includesBlock}
+									onChange={setIncludesBlock}
 								/>
 							)
 						}
@@ -103,7 +103,7 @@ function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
 						candidates={candidates}
 						latestChange={latestChange}
 						choices={choices}
-						isBlock={includesWeekendBlock && blockDates.length > 1}
+						isBlock={includesBlock && blockDates.length > 1}
 						onChoose={(memberId) => setChoices({ ...choices, [positionId]: memberId })}
 					/>
 				)}

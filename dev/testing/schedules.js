@@ -25,17 +25,8 @@ export function buildShift(date, startTime = '07:00', endTime = startTime) {
 
 /** Returns a SegmentResponse that begins on `startDate`, with the hours of `buildShift`. */
 export function buildSegment(memberId, startDate, { startTime, endTime, coverId = null } = {}) {
-	const shift = buildShift(startDate, startTime, endTime);
-	return {
-		memberId,
-		coverId,
-		startsAt: shift.startsAt,
-		endsAt: shift.endsAt,
-		startDate,
-		startTime: shift.startTime,
-		endDate: shift.endDate,
-		endTime: shift.endTime,
-	};
+	const { dateStartsAt, ...interval } = buildShift(startDate, startTime, endTime);
+	return { memberId, coverId, startDate, ...interval };
 }
 
 export const buildConflict = (kind, fields) => ({

@@ -99,13 +99,13 @@ it('filters a long list of candidates by the search text', async () => {
 	expect(screen.getByRole('radio')).toHaveTextContent(/Ben Lindqvist/);
 });
 
-it.each([true, false])('saves the weekend block switch as %s', async (includesWeekendBlock) => {
+it.each([true, false])('saves the weekend block switch as %s', async (includesBlock) => {
 	const sheet = await renderDaySheet({ blockDates: [DATE, '2027-11-28'] });
 	await pressText('Ben Lindqvist');
 
-	fireEvent(screen.getByLabelText('Whole weekend block'), 'valueChange', includesWeekendBlock);
+	fireEvent(screen.getByLabelText('Whole weekend block'), 'valueChange', includesBlock);
 
-	expect(await saveAndListBodies(sheet)).toMatchObject([{ includesWeekendBlock }]);
+	expect(await saveAndListBodies(sheet)).toMatchObject([{ includesBlock }]);
 });
 
 it('keeps the choice and shows the error when the save fails', async () => {

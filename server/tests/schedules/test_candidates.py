@@ -111,7 +111,7 @@ class TestWeekendBlock:
     def test_conflict_on_other_days_of_the_block_is_listed_once(self, group, ben_id):
         group.add_time_off(ben_id, "2027-05-01", "2027-05-05")
 
-        candidates = fetch_candidates(group, "2027-04-30", includesWeekendBlock=True)
+        candidates = fetch_candidates(group, "2027-04-30", includesBlock=True)
 
         assert list_conflict_kinds(candidates[ben_id]) == ["time_off"]
 
@@ -120,10 +120,10 @@ class TestWeekendBlock:
         block_dates = ["2027-03-12", "2027-03-13", "2027-03-14"]
         group.assign_days(dict.fromkeys(block_dates, group.owner_member_id))
 
-        candidates = fetch_candidates(group, "2027-03-13", includesWeekendBlock=is_whole)
+        candidates = fetch_candidates(group, "2027-03-13", includesBlock=is_whole)
 
         assert list_conflict_kinds(candidates[ben_id]) == expected
 
     @pytest.mark.parametrize("date", ["2000-01-01", "2099-12-31"])
     def test_first_and_last_supported_dates_have_candidates(self, group, date):
-        assert len(fetch_candidates(group, date, includesWeekendBlock=True)) == 1
+        assert len(fetch_candidates(group, date, includesBlock=True)) == 1

@@ -51,9 +51,9 @@ def test_overwritten_editor_receives_an_event_with_the_change(group, editor, ben
 
 @pytest.mark.usefixtures("weekend_blocks")
 def test_overwritten_block_publishes_one_event(group, editor, ben_id, event_bus):
-    send_assignment(group, DATE, editor.id, editor.user, includesWeekendBlock=True)
+    send_assignment(group, DATE, editor.id, editor.user, includesBlock=True)
 
-    send_assignment(group, DATE, ben_id, includesWeekendBlock=True)
+    send_assignment(group, DATE, ben_id, includesBlock=True)
 
     assert len(list_overwrite_events(event_bus)) == 1
 

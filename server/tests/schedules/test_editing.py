@@ -69,10 +69,15 @@ def test_save_is_refused_on_a_date_on_which_the_position_is_inactive(group, ben_
 @pytest.mark.usefixtures("weekend_blocks")
 class TestWeekendBlock:
     def test_save_assigns_the_whole_block_across_a_month_end(self, group, ben_id):
-        send_assignment(group, "2027-05-01", ben_id, includesWeekendBlock=True)
+        send_assignment(group, "2027-05-01", ben_id, includesBlock=True)
 
         assignees = group.get_assignees("2027-04") | group.get_assignees("2027-05")
         assert assignees == dict.fromkeys(["2027-04-30", "2027-05-01", "2027-05-02"], ben_id)
+
+    def test_save_accepts_the_field_name_of_the_first_release(self, group, ben_id):
+        send_assignment(group, "2027-03-13", ben_id, includesWeekendBlock=True)
+
+        assert len(group.get_assignees("2027-03")) == 3
 
     def test_save_assigns_one_day_by_default(self, group, ben_id):
         send_assignment(group, "2027-03-13", ben_id)
@@ -82,13 +87,13 @@ class TestWeekendBlock:
     def test_save_skips_block_days_in_a_complete_month(self, group, ben_id):
         group.mark_complete("2027-04")
 
-        response = send_assignment(group, "2027-05-01", ben_id, includesWeekendBlock=True)
+        response = send_assignment(group, "2027-05-01", ben_id, includesBlock=True)
 
         assert (response.status_code, group.get_assignees("2027-04")) == (204, {})
 
     def test_save_skips_earlier_block_days_whose_shift_has_begun(self, group, ben_id, clock):
         clock.set_time("2027-03-12T12:00-06:00")
 
-        send_assignment(group, "2027-03-14", ben_id, includesWeekendBlock=True)
+        send_assignment(group, "2027-03-14", ben_id, includesBlock=True)
 
         assert list(group.get_assignees("2027-03")) == ["2027-03-13", "2027-03-14"]

@@ -1,5 +1,7 @@
 """Resolves the slots that the Day Sheet reads and writes."""
 
+from pydantic import model_validator
+
 from evencall.core.contexts import GroupContext
 from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.reader import load_slot_calendar
@@ -29,4 +31,12 @@ class SlotSelection(ApiModel):
     position_id: Id
     date: CalendarDate
     # Extends the selection to the editable days of the date's block, if it has one.
-    includes_weekend_block: bool = False
+    includes_block: bool = False
+
+    @model_validator(mode="before")
+    @classmethod
+    def rename_released_field(cls, values: object) -> object:
+        """Installed apps of the first release would otherwise save one day of the block shown."""
+        if isinstance(values, dict) and "includesWeekendBlock" in values:
+            return values | {"includesBlock": values["includesWeekendBlock"]}
+        return values

@@ -42,8 +42,10 @@ class SegmentResponse(ApiModel):
     # The same two instants in the group's time zone.
     start_date: date
     start_time: str
+    start_zone: str
     end_date: date
     end_time: str
+    end_zone: str
 
 
 @lru_cache(CACHED_RESPONSE_COUNT)
@@ -79,6 +81,8 @@ def _build_segment_response(segment: Segment, zone: ZoneInfo) -> SegmentResponse
         **segment._asdict(),
         start_date=local_start.date(),
         start_time=f"{local_start:%H:%M}",
+        start_zone=f"{local_start:%Z}",
         end_date=local_end.date(),
         end_time=f"{local_end:%H:%M}",
+        end_zone=f"{local_end:%Z}",
     )

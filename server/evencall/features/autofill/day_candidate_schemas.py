@@ -30,7 +30,7 @@ class LatestChangeResponse(ApiModel):
 
 
 class DayCandidatesResponse(ApiModel):
-    # The dates that a save with includesWeekendBlock writes.
+    # The dates that a save with includesBlock writes.
     block_dates: list[dt.date]
     latest_change: LatestChangeResponse | None
     # Those without a conflict come first, each part with the best fit first.

@@ -30,7 +30,7 @@ def build_candidates_response(
     position = get_position(context, selection.position_id)
     slot, month = Slot(position.id, selection.date), format_month(selection.date)
     block_slots = list_block_slots(context, slot)
-    slots = block_slots if selection.includes_weekend_block else [slot]
+    slots = block_slots if selection.includes_block else [slot]
     inputs = load_autofill_inputs(context, AutofillOptions(month=month, fills_past_days=True))
 
     member_ids = _rank_members(inputs, month, slots) if position.is_active_on(slot.date) else []

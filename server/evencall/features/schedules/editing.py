@@ -42,7 +42,7 @@ def update_assignment(context: MemberContext, body: AssignmentInput) -> None:
             raise ConflictError("position_inactive", detail)
 
     slot = Slot(position.id, body.date)
-    slots = list_block_slots(context, slot) if body.includes_weekend_block else [slot]
+    slots = list_block_slots(context, slot) if body.includes_block else [slot]
     replaced = _list_replaced_assignments(context, slots, body.member_id)
     _require_no_later_change(context, body, replaced)
     write_assignments(context, dict.fromkeys(slots, body.member_id), ChangeKind.MANUAL)
