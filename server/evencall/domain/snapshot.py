@@ -7,7 +7,6 @@ from datetime import date, timedelta
 from evencall.domain.availability import Availability
 from evencall.domain.call_shares import get_share_percent
 from evencall.domain.conflicts import Conflict, ConflictKind
-from evencall.domain.dates import DateRange
 from evencall.domain.limits import Limit
 from evencall.domain.rules import CallRules, Duty, build_duty, find_run
 from evencall.domain.schedule import CoverUpdates, Schedule
@@ -16,7 +15,7 @@ from evencall.domain.slot_calendar import SlotDefinition
 from evencall.domain.slots import Assignments, AssignmentUpdates, Slot
 
 # A shift and its rest hours reach no further than this from its date.
-DUTY_MARGIN_DAYS = 2
+NEARBY_DAY_OFFSETS = [timedelta(day_count) for day_count in range(-2, 3)]
 AMOUNT_DECIMAL_COUNT = 2
 
 
@@ -116,16 +115,16 @@ class ScheduleSnapshot:
     def _find_pattern_conflicts(self, member_id: str, slot: Slot, duty: Duty) -> Iterator[Conflict]:
         rules, duties_by_date = self.rules, self._group_duties(member_id)
 
-        def list_duties(dates: DateRange) -> list[Duty]:
-            return [item for day in dates for item in duties_by_date.get(day, ())]
-
-        nearby_duties = list_duties(DateRange(slot.date, slot.date).add_margin(DUTY_MARGIN_DAYS))
         others = [
-            item for item in nearby_duties if item.definition and item.definition.slot != slot
+            other
+            for offset in NEARBY_DAY_OFFSETS
+            for other in duties_by_date.get(slot.date + offset, ())
+            if other.definition and other.definition.slot != slot
         ]
         yield from self._find_duty_conflicts(duty, others)
         run = find_run(duties_by_date, slot.date)
-        if not rules.is_run_allowed([duty, *list_duties(run)]):
+        run_duties = (other for day in run for other in duties_by_date.get(day, ()))
+        if len(run) > rules.max_consecutive and not rules.is_run_allowed([duty, *run_duties]):
             yield Conflict(ConflictKind.CONSECUTIVE_LIMIT, len(run), rules.max_consecutive)
         if free_day_count := rules.find_short_rest(duties_by_date, slot.date):
             yield Conflict(ConflictKind.SHORT_REST, free_day_count, rules.min_days_between_calls)

@@ -24,7 +24,10 @@ class Timeline(Generic[Value]):
         return self.versions[-1].value
 
     def get_value(self, day: date) -> Value:
-        return next(item.value for item in reversed(self.versions) if item.effective_date <= day)
+        for version in reversed(self.versions):
+            if version.effective_date <= day:
+                break
+        return version.value
 
     def apply_change(
         self, effective_date: date, change_value: Callable[[Value], Value]

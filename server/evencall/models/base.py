@@ -9,6 +9,8 @@ from enum import StrEnum
 from typing import Any
 from uuid import uuid4
 
+import psycopg
+from psycopg.types.string import TextLoader
 from sqlalchemy import (
     BigInteger,
     DateTime,
@@ -23,6 +25,8 @@ from sqlalchemy import (
 from sqlalchemy.orm import DeclarativeBase, Mapped, MappedColumn, mapped_column
 
 ID_TYPE = Uuid(as_uuid=False)
+# Ids are strings, so psycopg need not parse each into a UUID that SQLAlchemy would format again.
+psycopg.adapters.register_loader("uuid", TextLoader)
 
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:

@@ -55,10 +55,13 @@ CALLS_QUERY = (
 )
 RANGE_QUERY = CALLS_QUERY.where(Assignment.date.between(bindparam("start"), bindparam("end")))
 DATES_QUERY = CALLS_QUERY.where(Assignment.date == any_(bindparam("dates", type_=ARRAY(Date))))
-IS_MEMBERS_CALL = Assignment.member_id.in_(bindparam("member_ids")) | exists().where(
-    MemberCover.position_id == Assignment.position_id,
-    MemberCover.date == Assignment.date,
-    MemberCover.member_id.in_(bindparam("member_ids")),
+MEMBERS_RANGE_QUERY = RANGE_QUERY.where(
+    Assignment.member_id.in_(bindparam("member_ids"))
+    | exists().where(
+        MemberCover.position_id == Assignment.position_id,
+        MemberCover.date == Assignment.date,
+        MemberCover.member_id.in_(bindparam("member_ids")),
+    )
 )
 
 
@@ -104,15 +107,12 @@ def load_calls(
 ) -> dict[str, Schedule]:
     """Return the schedule of each of `calendars`, which are keyed by group id."""
     parameters: dict[str, object] = {"group_ids": list(calendars)}
-    if isinstance(dates, DateRange):
-        query, parameters = RANGE_QUERY, parameters | {"start": dates.start, "end": dates.end}
+    if not isinstance(dates, DateRange):
+        assert member_ids is None, "member_ids requires dates to be a DateRange"
+        query, parameters["dates"] = DATES_QUERY, list(dates)
     else:
-        query, parameters = DATES_QUERY, parameters | {"dates": list(dates)}
-    if member_ids is not None:
-        query, parameters = (
-            query.where(IS_MEMBERS_CALL),
-            parameters | {"member_ids": list(member_ids)},
-        )
+        query = RANGE_QUERY if member_ids is None else MEMBERS_RANGE_QUERY
+        parameters |= {"start": dates.start, "end": dates.end, "member_ids": list(member_ids or ())}
 
     stored_calls: dict[str, dict[Slot, StoredCall]] = {group_id: {} for group_id in calendars}
     calls_by_position = {
@@ -122,13 +122,14 @@ def load_calls(
     }
     removal_times: dict[str, datetime] = {}
     session.flush()
-    for row in session.connection().execute(query, parameters):
-        calls, slot = calls_by_position[row.position_id], Slot(row.position_id, row.date)
-        call = calls.setdefault(slot, StoredCall(row.member_id, (), row.revision))
-        if row.removed_at:
-            removal_times[row.member_id] = row.removed_at
-        if row.cover_id:
-            cover = CoverPeriod(row.cover_member_id, row.starts_at, row.ends_at, row.cover_id)
+    for row in session.connection().execute(query, parameters).all():
+        position_id, day, member_id, revision, removed_at, cover_id = row[:6]
+        calls, slot = calls_by_position[position_id], Slot(position_id, day)
+        call = calls.setdefault(slot, StoredCall(member_id, (), revision))
+        if removed_at:
+            removal_times[member_id] = removed_at
+        if cover_id:
+            cover = CoverPeriod(row.cover_member_id, row.starts_at, row.ends_at, cover_id)
             calls[slot] = call._replace(covers=(*call.covers, cover))
             if row.cover_member_removed_at:
                 removal_times[cover.member_id] = row.cover_member_removed_at
