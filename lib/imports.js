@@ -1,12 +1,16 @@
 // The editor's choices for an import, and the wording of its preview.
-import { formatDate } from './dates';
-import { formatCount } from './text';
+import { formatDate, formatTimeOfDay } from './dates';
+import { formatDays } from './dayTypes';
+import { formatSlotCount } from './history';
+import { formatCount, formatList } from './text';
 
 export const EMPTY_CHOICES = { tasks: [], names: [], duplicates: [], overwritesAssigned: false };
 
 export const SKIP_REASON_LABELS = {
 	month_complete: 'In a final month',
 	position_retired: 'After the position was retired',
+	no_slot: 'The position has no call on these dates',
+	cover_outside_shift: 'A time in the file is outside the shift',
 	name_skipped: 'You skipped the name',
 	member_removed: 'A past member can’t take call after leaving',
 };
@@ -47,3 +51,32 @@ export function formatMemberStatus({ isRemoved, isPast }) {
 }
 
 export const listUndecidedNames = (preview) => preview.names.filter((name) => !name.action);
+
+/** Returns "61 days and 3 Time Out entries" for a preview or an applied import. */
+export const formatImportCounts = ({ writeCount, timeOffCount }, currentGroup) =>
+	formatList(
+		[
+			writeCount > 0 && formatSlotCount(writeCount, currentGroup),
+			timeOffCount > 0 && formatTimeOffCount(timeOffCount),
+		].filter(Boolean),
+	);
+
+export const formatTimeOffCount = (count) =>
+	formatCount(count, 'Time Out entry', 'Time Out entries');
+
+/** Returns "Ben Lund covers from 12:00 PM until 3:00 PM". */
+export function formatImportedCover({ memberId, startTime, endTime }, { getMember }) {
+	return [
+		`${getMember(memberId).displayName} covers`,
+		startTime && `from ${formatTimeOfDay(startTime)}`,
+		endTime && `until ${formatTimeOfDay(endTime)}`,
+	]
+		.filter(Boolean)
+		.join(' ');
+}
+
+/** Returns "Mon to Fri: 5:00 PM – 7:00 AM" for a shift that the file's times suggest. */
+export const formatImportedShift = ({ days, startTime, endTime }) =>
+	`${formatDays(days)}: ${formatTimeOfDay(startTime)} – ${formatTimeOfDay(endTime)}`;
+
+export const isTaskImported = (task) => Boolean(task.positionId ?? task.timeOffType);

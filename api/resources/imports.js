@@ -8,7 +8,7 @@ const MAX_FILE_SIZE = 10 * 1024 * 1024;
 const IMPORT_TIMEOUT_MS = 120_000;
 
 /** @returns {Promise<Schemas['ImportUploadResponse']>} */
-export async function uploadScheduleFile(groupId, { file, dateOrder }) {
+export async function uploadScheduleFile(groupId, file) {
 	// The server can refuse a file only after receiving it.
 	if (file.size > MAX_FILE_SIZE) {
 		throw new ApiError({
@@ -21,11 +21,21 @@ export async function uploadScheduleFile(groupId, { file, dateOrder }) {
 	data.append('file', file);
 	return sendRequest('POST', `/groups/${groupId}/imports`, {
 		data,
-		params: { dateOrder },
 		headers: { 'Content-Type': 'multipart/form-data' },
 		timeout: IMPORT_TIMEOUT_MS,
 	});
 }
+
+/** @returns {Promise<Schemas['ImportUploadResponse']>} */
+export const fetchImportUpload = (groupId, uploadId) =>
+	sendRequest('GET', `/groups/${groupId}/imports/${uploadId}`);
+
+/**
+ * @param {Schemas['ReadingOptions']} data
+ * @returns {Promise<Schemas['ImportUploadResponse']>}
+ */
+export const correctImportReading = (groupId, uploadId, data) =>
+	sendRequest('PUT', `/groups/${groupId}/imports/${uploadId}/options`, { data });
 
 /**
  * @param {Schemas['ImportChoices']} data

@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Plane from 'lucide-react-native/icons/plane';
 import Replace from 'lucide-react-native/icons/replace';
 import Users from 'lucide-react-native/icons/users';
 
@@ -10,18 +10,27 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { TIME_OFF_TYPES } from '@/constants/timeOff';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatDate } from '@/lib/dates';
 import { formatChangedSlot, formatReassignment, formatSlotCount } from '@/lib/history';
-import { SKIP_REASON_LABELS, getSlotKey, includeNewMembers, mergeChoices } from '@/lib/imports';
+import {
+	formatImportRange,
+	formatImportedCover,
+	formatTimeOffCount,
+	getSlotKey,
+	includeNewMembers,
+	mergeChoices,
+} from '@/lib/imports';
+import { joinParts } from '@/lib/text';
 
 import DuplicateRow from './DuplicateRow';
 import ListSheetRow from './ListSheetRow';
 
 export default function ChangeSummary({ preview, choices, onChange }) {
 	const group = includeNewMembers(useCurrentGroup(), preview);
-	const { additionCount, overwriteCount, duplicateCount, unchangedCount } = preview;
-	if (preview.names.length === 0) {
+	const { additionCount, overwriteCount, duplicateCount, unchangedCount, timeOffCount } = preview;
+	if (additionCount + overwriteCount + duplicateCount + unchangedCount + timeOffCount === 0) {
 		return null;
 	}
 
@@ -29,7 +38,21 @@ export default function ChangeSummary({ preview, choices, onChange }) {
 		<ListRow
 			accessible
 			title={formatChangedSlot(change, group)}
-			subtitle={formatReassignment(change, group)}
+			subtitle={[
+				formatReassignment(change, group),
+				...change.covers.map((cover) => formatImportedCover(cover, group)),
+				change.removedCoverCount > 0 && 'Its present cover is removed',
+			]
+				.filter(Boolean)
+				.join('\n')}
+		/>
+	);
+
+	const renderTimeOff = (entry) => (
+		<ListRow
+			accessible
+			title={group.getMember(entry.memberId).displayName}
+			subtitle={joinParts(TIME_OFF_TYPES[entry.type].label, formatImportRange(entry))}
 		/>
 	);
 
@@ -94,14 +117,17 @@ export default function ChangeSummary({ preview, choices, onChange }) {
 						subtitle="The calendar already has the same name"
 					/>
 				)}
-				{preview.skips.map(({ reason, slotCount }) => (
-					<ListRow
-						key={reason}
-						leading={<IconCircle icon={CalendarX} color="muted" />}
-						title={`${formatSlotCount(slotCount, group)} left out`}
-						subtitle={SKIP_REASON_LABELS[reason]}
+				{timeOffCount > 0 && (
+					<ListSheetRow
+						leading={<IconCircle icon={Plane} color="success" />}
+						title={`${formatTimeOffCount(timeOffCount)} added`}
+						subtitle="Days in a row become one entry"
+						items={preview.timeOff}
+						totalCount={timeOffCount}
+						keyExtractor={({ memberId, startDate, type }) => memberId + startDate + type}
+						renderRow={renderTimeOff}
 					/>
-				))}
+				)}
 				{preview.earlierPositionStarts.map(({ positionId, startDate }) => (
 					<ListRow
 						key={positionId}

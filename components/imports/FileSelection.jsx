@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import List from 'lucide-react-native/icons/list';
+import Table from 'lucide-react-native/icons/table';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -17,8 +18,9 @@ import { formatApiError } from '@/lib/errors';
 import { showErrorToast } from '@/lib/toasts';
 
 const LAYOUTS = [
-	{ icon: List, title: 'A list', subtitle: 'A date in each row, with names beside it' },
+	{ icon: List, title: 'A list', subtitle: 'A date or a week in each row, and names' },
 	{ icon: CalendarDays, title: 'A wall calendar', subtitle: 'Names under the days of each month' },
+	{ icon: Table, title: 'A staff grid', subtitle: 'People, dates, and a task in each cell' },
 	{ icon: FileSpreadsheet, title: 'Amion or QGenda', subtitle: 'A report or a calendar export' },
 ];
 
@@ -28,7 +30,7 @@ export default function FileSelection({ uploadRequest }) {
 	async function chooseFile() {
 		const file = await spreadsheetPicker.pickFile();
 		if (file) {
-			uploadRequest.mutate({ file });
+			uploadRequest.mutate(file);
 		}
 	}
 
@@ -42,7 +44,7 @@ export default function FileSelection({ uploadRequest }) {
 				/>
 				<Section
 					title="What Evencall reads"
-					hint="Excel (.xlsx), CSV or tab-separated, up to 10 MB and 100,000 rows. The file is not kept."
+					hint="Excel, CSV or tab-separated, up to 10 MB and 100,000 rows. The file is deleted within an hour."
 				>
 					<RowGroup>
 						{LAYOUTS.map(({ icon, ...texts }) => (
@@ -56,7 +58,7 @@ export default function FileSelection({ uploadRequest }) {
 					<Callout variant="error" message={formatApiError(uploadRequest.error)} />
 				)}
 				<Button
-					label={uploadRequest.isPending ? 'Reading the file' : 'Choose a file'}
+					label={uploadRequest.isPending ? 'Sending the file' : 'Choose a file'}
 					requiresNetwork
 					isLoading={uploadRequest.isPending}
 					onPress={() => chooseFile().catch(showErrorToast)}

@@ -1,21 +1,20 @@
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { listUndecidedNames, mergeChoices } from '@/lib/imports';
 
 import ChangeSummary from './ChangeSummary';
 import NameSection from './NameSection';
+import ScheduleChecks from './ScheduleChecks';
 import TaskSection from './TaskSection';
 import UnknownNameActions from './UnknownNameActions';
 
 /** `onChange` receives the new `choices`. */
-export default function ImportPreview({ preview, choices, header, onChange }) {
+export default function ImportPreview({ preview, choices, onChange }) {
 	const undecidedNames = listUndecidedNames(preview);
 	const decidedNames = preview.names.filter((name) => name.action);
 	const chooseTask = (choice) => onChange(mergeChoices(choices, 'tasks', [choice]));
 	const chooseNames = (newChoices) => onChange(mergeChoices(choices, 'names', newChoices));
 	const nameProps = { preview, onChoose: (choice) => chooseNames([choice]) };
 	return (
-		<ScrollContent>
-			{header}
+		<>
 			<TaskSection tasks={preview.tasks} onChoose={chooseTask} />
 			<UnknownNameActions
 				names={undecidedNames.filter((name) => name.isUnknown)}
@@ -23,9 +22,12 @@ export default function ImportPreview({ preview, choices, header, onChange }) {
 			/>
 			<NameSection title="Who is this?" names={undecidedNames} {...nameProps} />
 			{undecidedNames.length === 0 && (
-				<ChangeSummary preview={preview} choices={choices} onChange={onChange} />
+				<>
+					<ChangeSummary preview={preview} choices={choices} onChange={onChange} />
+					<ScheduleChecks preview={preview} />
+				</>
 			)}
 			<NameSection title="Names in the file" names={decidedNames} {...nameProps} />
-		</ScrollContent>
+		</>
 	);
 }

@@ -1,55 +1,57 @@
+import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Callout, InlineWarning } from '@/components/ui/callout';
+import { Callout } from '@/components/ui/callout';
 import { DiscardAlert } from '@/components/ui/discard-alert';
+import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
+import { ScrollContent } from '@/components/ui/scroll-content';
 import { Sheet } from '@/components/ui/sheet';
-import { ListSkeleton } from '@/components/ui/skeleton';
-import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { useApplyImport, useImportPreview } from '@/hooks/imports';
+import { useApplyImport, useImportPreview, useImportReading } from '@/hooks/imports';
 import { formatApiError } from '@/lib/errors';
-import { formatSlotCount } from '@/lib/history';
-import { EMPTY_CHOICES, listUndecidedNames } from '@/lib/imports';
-import { formatCount } from '@/lib/text';
+import { EMPTY_CHOICES } from '@/lib/imports';
 
 import FileSummary from './FileSummary';
+import ImportFooter from './ImportFooter';
 import ImportPreview from './ImportPreview';
+import ReadingProgress from './ReadingProgress';
 
-function formatApplyLabel(preview, currentGroup) {
-	const undecidedCount = listUndecidedNames(preview).length;
-	if (undecidedCount > 0) {
-		return `${formatCount(undecidedCount, 'name')} to decide`;
-	}
-	return preview.canApply
-		? `Import ${formatSlotCount(preview.writeCount, currentGroup)}`
-		: 'Nothing to import';
-}
-
-function DuplicateWarning({ preview }) {
-	const currentGroup = useCurrentGroup();
-	const chosenCount = preview.duplicates.filter((duplicate) => duplicate.chosenMemberId).length;
-	const slotCount = preview.duplicateCount - chosenCount;
-	const message = `${formatSlotCount(slotCount, currentGroup)} with several names will be left out.`;
-	return slotCount > 0 && <InlineWarning message={message} />;
-}
+// After these errors the server has no usable copy of the file.
+const UPLOAD_AGAIN_CODES = ['import_not_found', 'import_reading_failed'];
 
 export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, onClose }) {
-	const currentGroup = useCurrentGroup();
 	const [choices, setChoices] = useState(EMPTY_CHOICES);
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 	const applyRequest = useApplyImport();
-	// Apply deletes the upload, so the refetch that follows every write would fail.
-	const previewQuery = useImportPreview(upload.id, choices, {
-		enabled: applyRequest.isIdle || applyRequest.isError,
+	// Apply deletes the upload, so a refetch after it would fail.
+	const isUploadStored = applyRequest.isIdle || applyRequest.isError;
+	const readingState = useImportReading(upload, { enabled: isUploadStored });
+	const { reading, correction, isReading, query: readingQuery } = readingState;
+	const hasEntries = reading.rowCount > 0;
+	const previewQuery = useImportPreview(reading, choices, {
+		enabled: isUploadStored && hasEntries && reading.status === 'ready',
 	});
-	const preview = previewQuery.data;
-	const error = uploadRequest.error ?? applyRequest.error ?? (preview && previewQuery.error);
-	const isExpired = previewQuery.error?.code === 'import_not_found';
+	const preview = hasEntries ? previewQuery.data : undefined;
+	const isRead = reading.sheets.length > 0;
+	const errors = [uploadRequest, applyRequest, correction, readingQuery, previewQuery].map(
+		(request) => request.error,
+	);
+	const needsUpload = errors.some((error) => UPLOAD_AGAIN_CODES.includes(error?.code));
+	// Without data, the body of the sheet shows the error of a query.
+	const footerError = errors.find(
+		(error) =>
+			error &&
+			(isRead || error !== readingQuery.error) &&
+			(preview || error !== previewQuery.error),
+	);
 
-	function uploadAgain(dateOrder) {
-		applyRequest.reset();
-		uploadRequest.mutate({ file: upload.file, dateOrder });
+	function correctReading(options) {
+		if (!isReading) {
+			applyRequest.reset();
+			// The choices refer to names and tasks by index, which another reading can change.
+			correction.mutate(options, { onSuccess: () => setChoices(EMPTY_CHOICES) });
+		}
 	}
 
 	function applyPreview() {
@@ -62,51 +64,72 @@ export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, o
 		if (applyRequest.isPending || uploadRequest.isPending) {
 			return;
 		}
-		if (choices === EMPTY_CHOICES) {
+		if (choices === EMPTY_CHOICES && correction.isIdle) {
 			onClose();
 		} else {
 			setIsConfirmingDiscard(true);
 		}
 	}
 
-	const footer = (
-		<>
-			{error && <Callout variant="error" message={formatApiError(error)} />}
-			{preview?.canApply && <DuplicateWarning preview={preview} />}
-			{preview?.changesCurrentShift && (
-				<Callout variant="warning" message="This changes who is on call right now." />
-			)}
-			{isExpired ? (
+	function renderAction() {
+		if (needsUpload || (readingQuery.isError && !isRead && readingQuery.error.status !== 422)) {
+			return (
 				<Button
 					label="Read the file again"
 					requiresNetwork
 					isLoading={uploadRequest.isPending}
-					onPress={() => uploadAgain(upload.dateOrder)}
+					onPress={() => uploadRequest.mutate(upload.file)}
 				/>
-			) : (
-				<Button
-					label={preview ? formatApplyLabel(preview, currentGroup) : 'Import'}
-					requiresNetwork
-					disabled={!preview?.canApply || previewQuery.isPlaceholderData}
-					isLoading={applyRequest.isPending || uploadRequest.isPending}
-					onPress={applyPreview}
-				/>
-			)}
+			);
+		}
+		if (!isRead) {
+			const label = readingQuery.isError ? 'Back' : 'Cancel';
+			return <Button label={label} variant="secondary" onPress={onClose} />;
+		}
+		return (
+			<ImportFooter
+				preview={preview}
+				reading={reading}
+				isOutdated={previewQuery.isPlaceholderData || reading.status !== 'ready'}
+				isLoading={applyRequest.isPending || isReading}
+				onApply={applyPreview}
+			/>
+		);
+	}
+
+	const footer = (
+		<>
+			{footerError && <Callout variant="error" message={formatApiError(footerError)} />}
+			{renderAction()}
 		</>
 	);
 
 	return (
 		<Sheet title="Import preview" footer={footer} isFullHeight onClose={requestClose}>
-			<QueryView query={previewQuery} skeleton={<ListSkeleton className="grow p-4" />}>
-				{() => (
-					<ImportPreview
-						preview={preview}
-						choices={choices}
-						header={<FileSummary upload={upload} onDateOrderChange={uploadAgain} />}
-						onChange={setChoices}
+			{!isRead && readingQuery.isError && (
+				<EmptyState
+					icon={FileX}
+					title="This file wasn’t read"
+					message={formatApiError(readingQuery.error)}
+				/>
+			)}
+			{!isRead && !readingQuery.isError && (
+				<ReadingProgress fileName={upload.file.name} percent={reading.progressPercent} />
+			)}
+			{isRead && (
+				<ScrollContent>
+					<FileSummary
+						fileName={upload.file.name}
+						readingState={readingState}
+						onCorrect={correctReading}
 					/>
-				)}
-			</QueryView>
+					{hasEntries && (
+						<QueryView query={previewQuery}>
+							{() => <ImportPreview preview={preview} choices={choices} onChange={setChoices} />}
+						</QueryView>
+					)}
+				</ScrollContent>
+			)}
 			{isConfirmingDiscard && (
 				<DiscardAlert onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
 			)}

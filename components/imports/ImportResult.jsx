@@ -7,19 +7,18 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { getMonthOfDate } from '@/lib/dates';
-import { formatSlotCount } from '@/lib/history';
-import { formatImportRange } from '@/lib/imports';
+import { formatImportCounts, formatImportRange } from '@/lib/imports';
 import { formatCount } from '@/lib/text';
 
 export default function ImportResult({ result, onClose }) {
 	const currentGroup = useCurrentGroup();
-	const { changeSetId, writeCount, newMemberCount, endDate } = result;
+	const { changeSetId, newMemberCount, endDate } = result;
 	const memberNote = newMemberCount > 0 ? `\n${formatCount(newMemberCount, 'member')} added` : '';
 	return (
 		<ScrollContent className="gap-2 pb-3">
 			<EmptyState
 				icon={CircleCheck}
-				title={`${formatSlotCount(writeCount, currentGroup)} imported`}
+				title={`${formatImportCounts(result, currentGroup)} imported`}
 				message={formatImportRange(result) + memberNote}
 			/>
 			<Button

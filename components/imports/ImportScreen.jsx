@@ -27,6 +27,7 @@ function ImportSteps() {
 			<FileSelection uploadRequest={uploadRequest} />
 			{upload && (
 				<ImportPreviewSheet
+					key={upload.id}
 					upload={upload}
 					uploadRequest={uploadRequest}
 					onApplied={showResult}

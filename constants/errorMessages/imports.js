@@ -23,27 +23,22 @@ const buildRowMessage =
 export default {
 	import_file_unreadable:
 		'This file can’t be read. Save it as an Excel workbook (.xlsx) without a password, or as CSV UTF-8.',
-	import_no_schedule:
-		'No calls were found. The file needs dates with names beside them, or a calendar with weekday headings.',
+	import_no_schedule: 'This file is empty.',
 	import_limit_exceeded: ({ name, limit }) =>
 		`This file ${LIMIT_PHRASES[name]?.(limit) ?? 'has too much content'}. Copy just the schedule into a new file, or import fewer years at a time.`,
 	import_year_ambiguous: 'The years in this file are unclear. Write them with four digits.',
 	import_date_invalid: buildRowMessage((value) => `“${value}” is not a date.`),
 	import_date_missing: buildRowMessage(() => 'there is a name without a date.'),
 	import_date_out_of_range: buildRowMessage((value) => `“${value}” is not between 2000 and 2099.`),
-	import_year_missing: buildRowMessage(
-		(value) => `“${value}” has no year. Add the year to every date.`,
-	),
+	import_year_missing: buildRowMessage((value) => `“${value}” has no year.`),
 	import_date_range: buildRowMessage(
-		() => 'a row covers more than one date. Give each day of call its own row, with one date.',
+		() => 'the last day is before the first, or more than a year after it.',
 	),
 	import_weekday_mismatch: buildRowMessage(
 		(value) =>
 			`${formatDate(value, "MMM d, yyyy 'is a' EEEE")}, but the file names another weekday. Check the date and its year.`,
 	),
-	import_month_missing: buildRowMessage(
-		() => 'this calendar needs a title above it with its month and year.',
-	),
+	import_month_missing: buildRowMessage(() => 'these days have no month.'),
 	import_calendar_mismatch: buildRowMessage(
 		(value) => `these days don’t fit ${formatMonth(value)}. Check them and the calendar’s title.`,
 	),
@@ -51,6 +46,8 @@ export default {
 		() => 'each day needs its weekday above it, in the order of the week.',
 	),
 	import_quote_unbalanced: buildRowMessage(() => 'a quotation mark is missing or misplaced.'),
+	import_reading_failed: 'Something went wrong while reading this file. Try again.',
+	import_pending: 'The file is still being read. Try again in a moment.',
 	import_not_found: 'This preview is no longer available. Read the file again to continue.',
 	import_stale: 'The group changed since this preview, so nothing was imported. Check it again.',
 	import_incomplete: 'Some names still need a decision, so nothing was imported.',

@@ -17,9 +17,10 @@ test('a QGenda export is imported with a new position and new members, then undo
 	await openApp(page, group, '/more/import');
 
 	await chooseFile(page, 'server/tests/imports/samples/qgenda.xlsx');
-	await tapButton(page, 'Add a position');
-	await page.getByLabel('Position name').fill('Backup');
-	await tapButton(page, 'Save');
+	await tapButton(page, /^Backup/);
+	await page.getByRole('radio', { name: 'A new position' }).tap();
+	await tapButton(page, 'Add position');
+	await expect(page.getByRole('button', { name: /^Backup.*Backup/ })).toBeVisible();
 	await tapButton(page, 'All new');
 	await tapButton(page, 'Import 122 calls');
 	await expect(page.getByText('122 calls imported')).toBeVisible();
@@ -39,12 +40,36 @@ test('the editor decides an ambiguous name and date order, and overwrites a day'
 	await openApp(page, group, '/more/import');
 
 	await chooseFile(page, buildTabSeparatedFile([['3/4/2025', 'Dr. Doe']]));
+	await page.getByRole('switch', { name: 'Day comes first' }).tap();
+	await expect(page.getByText('Apr 3, 2025')).toBeVisible();
 	await tapButton(page, /^Dr. Doe/);
 	await page.getByRole('radio', { name: /^John Doe/ }).tap();
-	await page.getByRole('switch', { name: 'Day comes first' }).tap();
 	await page.getByRole('switch', { name: /^Overwrite/ }).tap();
 	await tapButton(page, 'Import 1 day');
 
 	await expect(page.getByText('1 day imported')).toBeVisible();
 	expect(await listAssigneeIds(group, '2025-04')).toEqual([group.colleagueIds[1]]);
+});
+
+test('the editor supplies the year and corrects a column', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe'] });
+	await openApp(page, group, '/more/import');
+	const rows = [
+		['Date', 'Status'],
+		['Apr 3', 'Doe'],
+	];
+
+	await chooseFile(page, buildTabSeparatedFile(rows));
+	await tapButton(page, /^Year of the first date/);
+	await page.getByRole('radio', { name: '2025' }).tap();
+	await expect(page.getByText(/No calls were found yet/)).toBeVisible();
+	await tapButton(page, /^How it was read/);
+	await tapButton(page, /^B · Status/);
+	await page.getByRole('radio', { name: /^Name/ }).tap();
+	await expect(page.getByText('Apr 3, 2025 · Doe')).toBeVisible();
+	await tapButton(page, 'Done');
+	await tapButton(page, 'Import 1 day');
+
+	await expect(page.getByText('1 day imported')).toBeVisible();
+	expect(await listAssigneeIds(group, '2025-04')).toEqual(group.colleagueIds);
 });

@@ -14,6 +14,17 @@ const DEPARTMENT_FILE = buildTabSeparatedFile([
 	['2025-01-03', 'C. Ruiz'],
 	...FILE_NAMES.map((name, index) => [addDaysToDate('2025-01-01', index), name, 'Dr. Tran', 'EP']),
 ]);
+const HAND_MADE_FILE = buildTabSeparatedFile([
+	['Cardiology call'],
+	['Date', 'Doctor', 'Task', 'Start', 'End', 'Notes'],
+	['11/3/2025', 'Doe / Chen (from 12:00)', 'Call', '', '', 'Traded with Chen'],
+	['11/4/2025', 'Chen', 'Call'],
+	['11/5/2025', '#N/A', 'Call'],
+	['11/6/2025', 'Doe*', 'Call'],
+	['11/13/2025', 'Chen', 'Vacation'],
+	['11/14/2025', 'Chen', 'Night', '1900', '0700'],
+	['11/31/2025', 'Doe', 'Call'],
+]);
 
 test('Import', async ({ page }) => {
 	const group = await createOwnedGroup({ colleagueNames: DEPARTMENT_NAMES });
@@ -47,12 +58,40 @@ test('Import', async ({ page }) => {
 	await captureScreen(page, 'import-result');
 });
 
+test('Import reading', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe', 'Wei Chen'] });
+	await openApp(page, group, '/more/import');
+	await chooseFile(page, HAND_MADE_FILE);
+	await expect(page.getByText(/will be left out/)).toBeVisible();
+	await captureScreen(page, 'import-summary');
+	await page.getByText('Worth a look').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'import-checks');
+
+	await tapButton(page, /^How it was read/);
+	await captureScreen(page, 'import-reading');
+	await page.getByText('Nov 4, 2025 · Call · Chen').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'import-first-rows');
+	await tapButton(page, 'Done');
+	await tapButton(page, /cells not used/);
+	await captureScreen(page, 'import-unused');
+	await tapButton(page, 'Close');
+	await tapButton(page, /^Night/);
+	await page.getByRole('radio', { name: 'A new position' }).tap();
+	await captureScreen(page, 'import-new-position');
+});
+
 test('Import states', async ({ page }) => {
 	const openPreview = () => chooseFile(page, buildTabSeparatedFile([['3/4/2025', 'Okafor']]));
 	await openApp(page, await createOwnedGroup(), '/more/import');
-	await chooseFile(page, 'server/tests/imports/samples/error-invalid-date.csv');
-	await expect(page.getByText('Row 3: “11/31/2026” is not a date.')).toBeVisible();
+	await chooseFile(page, buildTabSeparatedFile([]));
+	await expect(page.getByText('This file is empty.')).toBeVisible();
 	await captureScreen(page, 'import-refused');
+	await tapButton(page, 'Close');
+
+	await chooseFile(page, 'server/tests/imports/samples/error-no-year.csv');
+	await expect(page.getByText('Year of the first date')).toBeVisible();
+	await captureScreen(page, 'import-year');
+	await tapButton(page, 'Close');
 
 	await openPreview();
 	await expect(page.getByText('Import 1 day')).toBeVisible();

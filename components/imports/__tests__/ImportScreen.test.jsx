@@ -9,15 +9,58 @@ import ImportScreen from '../ImportScreen';
 const IMPORTS_PATH = `${GROUP_PATH}/imports`;
 const UPLOAD_PATH = `${IMPORTS_PATH}/upload`;
 const DATES = { startDate: '2026-11-01', endDate: '2026-12-31' };
-const UPLOAD = {
+const OPTIONS = { dateOrder: 'month_first', year: null, sheets: [] };
+const SHEET = {
+	sheetIndex: 0,
+	name: '',
+	layout: 'list',
+	entryCount: 61,
+	needsMonth: false,
+	columns: [{ columnIndex: 1, letter: 'B', samples: ['Status'], role: 'ignore' }],
+	firstRows: [
+		{
+			rowNumber: 2,
+			cells: [{ text: '11/1/26', use: 'date' }],
+			entries: [{ date: '2026-11-01', task: '', name: 'Lund' }],
+			entryCount: 1,
+		},
+	],
+};
+const PENDING_UPLOAD = {
 	id: 'upload',
-	...DATES,
-	rowCount: 61,
+	status: 'pending',
+	progressPercent: 0,
+	options: OPTIONS,
+	startDate: null,
+	endDate: null,
+	rowCount: 0,
 	dateOrder: 'month_first',
 	isDateOrderAmbiguous: false,
 	skippedSheetNames: [],
+	needsYear: false,
+	year: null,
+	sheets: [],
+	problems: [],
+	problemCount: 0,
+	unused: [],
 };
-const RESULT = { changeSetId: 7, writeCount: 61, newMemberCount: 0, ...DATES };
+const READING = {
+	...PENDING_UPLOAD,
+	...DATES,
+	status: 'ready',
+	progressPercent: 100,
+	rowCount: 61,
+	sheets: [SHEET],
+};
+const RESULT = { changeSetId: 7, writeCount: 61, timeOffCount: 0, newMemberCount: 0, ...DATES };
+const TASK = {
+	taskIndex: 0,
+	name: null,
+	rowCount: 61,
+	positionId: 'primary',
+	timeOffType: null,
+	shifts: [],
+};
 const MATCHED_NAME = {
 	nameIndex: 0,
 	name: 'Lund',
@@ -29,7 +72,7 @@ const MATCHED_NAME = {
 	newDisplayName: 'Lund',
 };
 const PREVIEW = {
-	tasks: [{ taskIndex: 0, name: null, rowCount: 61, positionId: 'primary' }],
+	tasks: [TASK],
 	names: [MATCHED_NAME],
 	newMembers: [],
 	additions: [],
@@ -38,6 +81,12 @@ const PREVIEW = {
 	overwriteCount: 0,
 	duplicates: [],
 	duplicateCount: 0,
+	timeOff: [],
+	timeOffCount: 0,
+	conflicts: [],
+	conflictCount: 0,
+	openSlots: [],
+	openSlotCount: 0,
 	unchangedCount: 0,
 	skips: [],
 	earlierPositionStarts: [],
@@ -53,13 +102,17 @@ const UNDECIDED_FIELDS = {
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
-const buildApi = (previewFields) =>
+const buildApi = (previewFields, readingFields) =>
 	new InMemoryApi()
-		.setResponse('POST', IMPORTS_PATH, UPLOAD)
+		.setResponse('POST', IMPORTS_PATH, PENDING_UPLOAD)
+		.setResponse('GET', UPLOAD_PATH, { ...READING, ...readingFields })
+		.setResponse('PUT', `${UPLOAD_PATH}/options`, PENDING_UPLOAD)
 		.setResponse('POST', `${UPLOAD_PATH}/preview`, { ...PREVIEW, ...previewFields })
 		.setResponse('POST', `${UPLOAD_PATH}/apply`, RESULT);
 
 const getLastChoices = (api) => api.listRequests('POST', `${UPLOAD_PATH}/preview`).at(-1).body;
+
+const getLastOptions = (api) => api.listRequests('PUT', `${UPLOAD_PATH}/options`).at(-1)?.body;
 
 async function chooseFile(api, { group, size = 100 } = {}) {
 	const spreadsheetPicker = { pickFile: async () => ({ name: 'call.csv', size }) };
@@ -82,14 +135,100 @@ it('disables the file button while offline', async () => {
 	expect(screen.getByRole('button', { name: 'Choose a file' })).toBeDisabled();
 });
 
-it('shows the sheet, row and value of an invalid date', async () => {
-	const parameters = { sheet: 'Nov', row: 3, value: '11/31/2026' };
+it('shows the progress of the reading, and then the preview', async () => {
+	const pendingUpload = { ...PENDING_UPLOAD, progressPercent: 20 };
+	const api = await chooseFile(buildApi().setResponse('GET', UPLOAD_PATH, pendingUpload));
+	await screen.findByRole('progressbar', { value: { now: 20 } });
 
-	await chooseFile(
-		buildApi().setError('POST', IMPORTS_PATH, 422, 'import_date_invalid', parameters),
+	api.setResponse('GET', UPLOAD_PATH, READING);
+
+	expect(await screen.findByText('Import 61 days')).toBeVisible();
+});
+
+it('shows why the worker refused the file', async () => {
+	await chooseFile(buildApi().setError('GET', UPLOAD_PATH, 422, 'import_file_unreadable'));
+
+	expect(await screen.findByText(/This file can’t be read/)).toBeVisible();
+});
+
+it('lists the cells of a row with an invalid date, and warns of them', async () => {
+	const parameters = { sheet: 'Nov', row: 3, value: '11/31/2026' };
+	const cells = [{ sheetName: 'Nov', rowNumber: 3, columnLetter: 'B', text: 'Ruiz' }];
+	const readingFields = {
+		problems: [{ code: 'import_date_invalid', parameters }],
+		problemCount: 1,
+		unused: [{ reason: 'date_unreadable', cells, cellCount: 1 }],
+	};
+	await chooseFile(buildApi({}, readingFields));
+	await screen.findByText('1 unreadable cell will be left out.');
+
+	await pressButton(/row 3: “11\/31\/2026” is not a date/);
+
+	expect(await screen.findByText('Nov · Row 3, column B')).toBeVisible();
+});
+
+it('asks for the year that the dates lack', async () => {
+	const api = await chooseFile(buildApi({}, { rowCount: 0, needsYear: true }));
+
+	await pressButton(/^Year of the first date/);
+	fireEvent.press(await screen.findByText('2026'));
+
+	await waitFor(() => expect(getLastOptions(api)).toEqual({ ...OPTIONS, year: 2026 }));
+});
+
+it('shows the first rows, and sends the corrected role of a column', async () => {
+	const api = await chooseFile(buildApi());
+
+	await pressButton(/^How it was read/);
+	await screen.findByText('Nov 1, 2026 · Lund');
+	await pressButton(/^B · Status/);
+	fireEvent.press(await screen.findByText('Name'));
+
+	await waitFor(() =>
+		expect(getLastOptions(api)?.sheets).toEqual([
+			{ sheetIndex: 0, columns: [{ columnIndex: 1, role: 'name' }] },
+		]),
+	);
+});
+
+it('sends a task to Time Out', async () => {
+	const api = await chooseFile(buildApi({ tasks: [{ ...TASK, name: 'Away', positionId: null }] }));
+
+	await pressButton(/^Away/);
+	fireEvent.press(await screen.findByText('Time Out: CME'));
+
+	await waitFor(() =>
+		expect(getLastChoices(api).tasks).toEqual([
+			{ taskIndex: 0, positionId: null, timeOffType: 'cme' },
+		]),
+	);
+});
+
+it('adds a position with the hours of its task', async () => {
+	const shifts = [{ days: ['mon'], startTime: '17:00', endTime: '07:00' }];
+	const api = await chooseFile(
+		buildApi({ tasks: [{ ...TASK, name: 'Night', positionId: null, shifts }] }),
 	);
 
-	expect(await screen.findByText('Sheet “Nov”, row 3: “11/31/2026” is not a date.')).toBeVisible();
+	await pressButton(/^Night/);
+	fireEvent.press(await screen.findByText('A new position'));
+	await pressButton('Add position');
+
+	await waitFor(() =>
+		expect(api.listRequests('POST', `${GROUP_PATH}/positions`)[0]?.body).toEqual({
+			name: 'Night',
+			shifts,
+		}),
+	);
+});
+
+it('lists the dates that stay open', async () => {
+	const openSlots = [{ positionId: 'primary', date: '2026-11-03' }];
+	await chooseFile(buildApi({ openSlots, openSlotCount: 1 }));
+
+	await pressButton(/^1 day still open/);
+
+	expect(await screen.findByText('Tue, Nov 3, 2026')).toBeVisible();
 });
 
 it('does not upload a file above the size limit', async () => {
@@ -97,13 +236,6 @@ it('does not upload a file above the size limit', async () => {
 
 	await screen.findByText(/larger than 10 MB/);
 	expect(api.listRequests('POST', IMPORTS_PATH)).toEqual([]);
-});
-
-it('omits tasks for one task and one position', async () => {
-	await chooseFile(buildApi());
-
-	await screen.findByText('Nov 1, 2026 – Dec 31, 2026');
-	expect(screen.queryByText('Tasks in the file')).toBeNull();
 });
 
 it('disables Import while a name is undecided', async () => {

@@ -14,7 +14,7 @@ from evencall.features.auth.jobs import (
     recheck_accounts,
 )
 from evencall.features.autofill.jobs import process_stale_runs, run_autofill
-from evencall.features.imports.jobs import delete_expired_uploads
+from evencall.features.imports.jobs import parse_import, process_stale_uploads
 from evencall.features.invites.jobs import process_stale_invites, send_invite
 from evencall.features.notifications.jobs import deliver_notice, process_stale_notices
 from evencall.features.swaps.jobs import close_started_swaps
@@ -22,6 +22,7 @@ from evencall.features.users.jobs import erase_due_accounts
 from evencall.infrastructure.job_names import JobName
 from evencall.infrastructure.runtime import Runtime
 from evencall.models.autofill_run import AutofillRun
+from evencall.models.schedule_import import ImportUpload
 
 logger = logging.getLogger(__name__)
 
@@ -29,6 +30,7 @@ SCHEDULE_INTERVAL_SECONDS = 10
 
 QUEUED_JOBS: dict[JobName, Callable[[Runtime, str], None]] = {
     JobName.RUN_AUTOFILL: run_autofill,
+    JobName.PARSE_IMPORT: parse_import,
     JobName.SEND_INVITE: send_invite,
     JobName.DELIVER_NOTICE: deliver_notice,
 }
@@ -36,6 +38,7 @@ QUEUED_JOBS: dict[JobName, Callable[[Runtime, str], None]] = {
 # For each computation, the column that names the group of the row that it processes.
 COMPUTATION_GROUP_COLUMNS: dict[JobName, InstrumentedAttribute[str]] = {
     JobName.RUN_AUTOFILL: AutofillRun.group_id,
+    JobName.PARSE_IMPORT: ImportUpload.group_id,
 }
 
 SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [
@@ -44,7 +47,7 @@ SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [
     process_stale_notices,
     close_started_swaps,
     erase_due_accounts,
-    delete_expired_uploads,
+    process_stale_uploads,
     delete_expired_credentials,
     delete_disallowed_sessions,
     delete_old_attempts,

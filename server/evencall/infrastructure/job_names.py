@@ -5,6 +5,7 @@ from enum import StrEnum
 
 class JobName(StrEnum):
     RUN_AUTOFILL = "run_autofill"
+    PARSE_IMPORT = "parse_import"
     SEND_INVITE = "send_invite"
     DELIVER_NOTICE = "deliver_notice"
 

@@ -44,14 +44,17 @@ def test_csv_prefixes_formula_with_apostrophe(group, name):
     assert [row[-1] for row in fetch_csv_rows(group)] == [f"'{name}", f"'{name}", ""]
 
 
-def test_csv_omits_uncovered_call_of_removed_member(group, clock):
+def test_csv_keeps_only_worked_hours_of_removed_member(group, clock):
     member_id = group.add_member("Ben Lindqvist")
     group.assign_days(dict.fromkeys(DATES.values(), member_id))
     clock.set_time("2027-06-01T12:00-05:00")
 
     remove_member(group, member_id)
 
-    assert [row[-1] for row in fetch_csv_rows(group)[1:]] == ["Ben Lindqvist", ""]
+    assert [row[-1] for row in fetch_csv_rows(group)[1:]] == [
+        "Ben Lindqvist",
+        "Ben Lindqvist\nOpen (from 12:00)",
+    ]
 
 
 def test_csv_omits_position_retired_before_range(group):

@@ -13,9 +13,17 @@ from tests.support.imports import (
 )
 
 ROWS = [("2026-11-30", "Okafor"), ("2026-12-01", "Okafor")]
+# The samples that do not hold the calls of list.csv in a task that is evidently call.
+OTHER_SCHEDULES = {
+    "week-rows.csv",
+    "labeled-calendar.xlsx",
+    "id-column.csv",
+    "system-export.csv",
+    "ditto.csv",
+}
 
 
-@pytest.mark.parametrize("sample_name", VALID_SAMPLE_NAMES)
+@pytest.mark.parametrize("sample_name", sorted(set(VALID_SAMPLE_NAMES) - OTHER_SCHEDULES))
 def test_sample_imports_without_choices(group, sample_name):
     rows = EXPECTED_BY_SAMPLE["list.csv"]
     colleague_names = {name for _, _, name in rows} - {"Amara Okafor"}

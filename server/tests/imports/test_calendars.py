@@ -14,6 +14,13 @@ LAST_WEEK = list(range(27, 32))
     "rows",
     [
         [["Cardiology call, Dec. 2026"], HEADER, SECOND_WEEK, ["Doe"]],
+        [["Call 2026"], ["December"], HEADER, SECOND_WEEK, ["Doe"]],
+        [TITLE, HEADER, ["6 St Nicholas", *SECOND_WEEK[1:]], ["Doe", "-"]],
+        [TITLE, HEADER, ["6 St Nicholas\nDoe", *SECOND_WEEK[1:]]],
+        [TITLE, HEADER, ["6 Doe", *SECOND_WEEK[1:]]],
+        [TITLE, HEADER, SECOND_WEEK, ["Christmas Eve"], ["Doe"]],
+        [HEADER, ["12/6/26\nDoe", *(f"12/{day}/26" for day in SECOND_WEEK[1:])]],
+        [["Week of", *HEADER], ["12/6/26", "Doe"]],
         [[date(2026, 12, 1)], HEADER, SECOND_WEEK, ["Doe"]],
         [["Dec-26"], list("SMTWTFS"), SECOND_WEEK, ["Doe"]],
         [TITLE, HEADER, ["6\nDoe", *SECOND_WEEK[1:]]],
@@ -63,7 +70,8 @@ def test_qgenda_export_with_merged_headings_is_read():
 @pytest.mark.parametrize(
     ("rows", "expected_code"),
     [
-        ([["December"], HEADER, SECOND_WEEK], "import_month_missing"),
+        ([HEADER, SECOND_WEEK], "import_month_missing"),
+        ([["December"], HEADER, SECOND_WEEK], "import_year_missing"),
         ([["December 2025"], HEADER, SECOND_WEEK], "import_calendar_mismatch"),
         ([TITLE, HEADER, [*LAST_WEEK, 32]], "import_calendar_mismatch"),
         ([TITLE, HEADER, LAST_WEEK, range(10, 17)], "import_calendar_mismatch"),
@@ -73,3 +81,32 @@ def test_qgenda_export_with_merged_headings_is_read():
 )
 def test_inconsistent_calendar_is_refused(rows, expected_code):
     assert capture_parse_error(build_csv([*rows, ["Doe"]])).code == expected_code
+
+
+def test_months_side_by_side_keep_their_names():
+    rows = [
+        ["November 2026", *[""] * 7, "December 2026"],
+        [*HEADER, "", *HEADER],
+        [*range(8, 15), "", *SECOND_WEEK],
+        ["Doe", *[""] * 7, "Roe"],
+    ]
+
+    assert parse_rows(build_csv(rows)) == {("2026-11-08", None, "Doe"), ("2026-12-06", None, "Roe")}
+
+
+def test_unlabelled_second_row_is_its_own_task_even_below_blank_cell():
+    rows = [TITLE, HEADER, SECOND_WEEK, ["", *["Doe"] * 6], ["Roe"] * 7]
+
+    assert {row[1:] for row in parse_rows(build_csv(rows))} == {(None, "Doe"), ("Line 2", "Roe")}
+
+
+def test_staff_grid_with_day_numbers_takes_month_from_title():
+    rows = [TITLE, ["", *range(1, 32)], ["Doe", "", "Call"]]
+
+    assert parse_rows(build_csv(rows)) == {("2026-12-02", "Call", "Doe")}
+
+
+def test_arrow_repeats_name_of_day_before():
+    rows = [TITLE, HEADER, SECOND_WEEK, ["Doe", "→"]]
+
+    assert parse_rows(build_csv(rows)) == {("2026-12-06", None, "Doe"), ("2026-12-07", None, "Doe")}

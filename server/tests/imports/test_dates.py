@@ -67,3 +67,9 @@ def test_leading_two_digit_year_is_not_read_as_day():
     content = build_list(*(f"26-11-{day:02}" for day in range(1, 31)))
 
     assert capture_parse_error(content).code == "import_year_ambiguous"
+
+
+def test_dates_without_year_continue_from_title_into_next_year():
+    content = b"Call 2026-27\nDate,Name\nDec 31,Doe\nJan 1,Doe"
+
+    assert {day for day, _, _ in parse_rows(content)} == {"2026-12-31", "2027-01-01"}

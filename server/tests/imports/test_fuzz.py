@@ -3,16 +3,12 @@
 import io
 from zipfile import ZipFile
 
-import pytest
-from hypothesis import given
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from evencall.features.imports.errors import ScheduleFileError
 from evencall.features.imports.parser import parse_schedule_file
 from tests.support.imports import VALID_SAMPLE_NAMES, build_csv, read_sample, rewrite_archive_entry
-
-# openpyxl warns about each damaged part that it skips.
-pytestmark = pytest.mark.filterwarnings("ignore::UserWarning")
 
 KEYWORDS = ["", "Date", "Day", "Task", "Last name", "Total", "Mon", "Doe", "P: Doe", "May 2026"]
 cells = st.one_of(
@@ -69,6 +65,8 @@ def test_edited_bytes_have_valid_outcome(name, edit_list):
     assert_valid_outcome(apply_edits(read_sample(name), edit_list))
 
 
+# Each example starts a process.
+@settings(max_examples=25)
 @given(st.sampled_from(["columns.xlsx", "month-grid.xlsx", "qgenda.xlsx"]), edits, st.data())
 def test_edited_workbook_xml_has_valid_outcome(name, edit_list, data):
     content = read_sample(name)

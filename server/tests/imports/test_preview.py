@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.factories import GroupFixture
 from tests.support.imports import fetch_preview, read_sample, upload_file, upload_rows
 
@@ -98,3 +100,20 @@ def test_preview_flags_change_to_current_shift(group):
     path = upload_rows(group, [("2027-01-15", "Okafor")])
 
     assert fetch_preview(group, path)["changesCurrentShift"]
+
+
+@pytest.mark.parametrize("name", ["Carl Diaz*", "Carl Diaz (swap)", "Diaz, Carl (Diaz, C)"])
+def test_annotated_name_matches_member(group, name):
+    member_id = group.add_member("Carl Diaz")
+
+    preview = fetch_preview(group, upload_names(group, name))
+
+    assert get_name_field(preview, "memberId") == {name: member_id}
+
+
+def test_member_named_like_open_day_marker_is_name(group):
+    member_id = group.add_member("Open")
+
+    preview = fetch_preview(group, upload_names(group, "Open", "TBD"))
+
+    assert get_name_field(preview, "memberId") == {"Open": member_id}

@@ -10,7 +10,8 @@ import pytest
 from openpyxl import Workbook
 
 from evencall.features.imports.errors import ScheduleFileError
-from evencall.features.imports.parser import parse_schedule_file
+from evencall.features.imports.options import KnownNames, ReadingOptions
+from evencall.features.imports.parser import parse_schedule, parse_schedule_file
 
 SAMPLE_DIRECTORY = Path(__file__).parents[1] / "imports" / "samples"
 EXPECTED_BY_SAMPLE = json.loads((SAMPLE_DIRECTORY / "expected.json").read_text("utf-8"))
@@ -46,14 +47,22 @@ def parse_rows(content, filename="schedule"):
     return {(str(day), *names) for day, *names in parse_schedule_file(filename, content)}
 
 
+def read_schedule(content, **options):
+    return parse_schedule(content, ReadingOptions.model_validate(options), KnownNames())
+
+
+def list_unused_cells(schedule):
+    return [cell for reading in schedule.readings for cell in reading.list_unused_cells()]
+
+
 def send_upload(group, content, **params):
     files = {"file": ("schedule.csv", content)}
     return group.owner.send("POST", f"{group.path}/imports", files=files, params=params)
 
 
-def upload_file(group, content):
+def upload_file(group, content, **params):
     """Return the API path of the upload."""
-    response = send_upload(group, content)
+    response = send_upload(group, content, **params)
     assert response.is_success, response.text
     return f"{group.path}/imports/{response.json()['id']}"
 
@@ -69,6 +78,10 @@ def fetch_preview(group, upload_path, **choices):
 def send_import(group, upload_path, preview, **choices):
     body = {**choices, "planHash": preview["planHash"]}
     return group.owner.send("POST", f"{upload_path}/apply", body)
+
+
+def undo_import(group, result):
+    return group.owner.fetch_json("POST", f"{group.path}/history/{result['changeSetId']}/undo")
 
 
 def apply_import(group, upload_path, **choices):

@@ -5,6 +5,9 @@ from collections.abc import Sequence
 from datetime import date
 
 from evencall.core.tallies.schemas import TalliesResponse
+from evencall.domain.position_labels import label_positions
+from evencall.domain.schedule import ResolvedCall
+from evencall.domain.slots import Slot
 from evencall.features.exports.schedule_table import ScheduleTable
 
 CellValue = str | float | date | None
@@ -13,13 +16,31 @@ Rows = list[list[CellValue]]
 
 def build_schedule_rows(table: ScheduleTable) -> Rows:
     positions = table.list_positions(table.dates)
-    rows: Rows = [["Date", "Day", "Holiday", *(position.name for position in positions)]]
+    labels = label_positions(table.schedule.calendar)
+    rows: Rows = [["Date", "Day", "Holiday", *(labels[position.id] for position in positions)]]
     for day in table.dates:
         holiday_label = ", ".join(table.holiday_labels[day]) or None
-        assignees = (table.find_assignee(position, day) for position in positions)
-        names = (member.display_name if member else None for member in assignees)
-        rows.append([day, f"{day:%A}", holiday_label, *names])
+        calls = (table.schedule.staffed_calls.get(Slot(item.id, day)) for item in positions)
+        cells = (_format_call(table, call) if call else None for call in calls)
+        rows.append([day, f"{day:%A}", holiday_label, *cells])
     return rows
+
+
+def _format_call(table: ScheduleTable, call: ResolvedCall) -> str:
+    """The holder, then a line such as `Ben Lund (from 12:00 until 15:00)` for others' hours.
+
+    The importer reads this form.
+    """
+    compute_local_time = table.schedule.calendar.group.compute_local_time
+    lines = [table.member_by_id[call.member_id].display_name] if call.member_id else []
+    for member_id, starts_at, ends_at, _ in call.segments:
+        if member_id != call.member_id:
+            name = table.member_by_id[member_id].display_name if member_id else "Open"
+            times = f"from {compute_local_time(starts_at):%H:%M}"
+            if ends_at < call.definition.ends_at:
+                times += f" until {compute_local_time(ends_at):%H:%M}"
+            lines.append(f"{name} ({times})")
+    return "\n".join(lines)
 
 
 def build_tally_rows(table: ScheduleTable, yearly_tallies: Sequence[TalliesResponse]) -> Rows:

@@ -7,7 +7,7 @@ from io import BytesIO
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font, PatternFill
+from openpyxl.styles import Alignment, Font, PatternFill
 from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.properties import PageSetupProperties
 from openpyxl.worksheet.worksheet import Worksheet
@@ -59,7 +59,7 @@ def _add_sheet(workbook: Workbook, name: str, title: str, rows: Rows) -> Workshe
     for cell in sheet[HEADER_ROW_NUMBER]:
         cell.font, cell.fill = HEADER_FONT, HEADER_FILL
     for column_number, values in enumerate(zip(*rows, strict=True), start=1):
-        text_length = max(len(str(value)) for value in values)
+        text_length = max(len(line) for value in values for line in str(value).split("\n"))
         dimension = sheet.column_dimensions[get_column_letter(column_number)]
         dimension.width = text_length + COLUMN_PADDING
     last_cell = sheet.cell(sheet.max_row, sheet.max_column)
@@ -79,4 +79,6 @@ def _create_cell(sheet: Worksheet, value: CellValue) -> Cell | float | date | No
     cell.data_type = "s"
     # Keeps the cell text after a user edits it in Excel.
     cell.quotePrefix = True
+    if "\n" in value:
+        cell.alignment = Alignment(wrap_text=True)
     return cell

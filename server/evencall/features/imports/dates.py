@@ -1,4 +1,4 @@
-"""Parses dates, weekdays and month titles.
+"""Recognizes dates, ranges, weekdays and month titles in text.
 
 dateutil's parser is unsuitable: it fills in a missing year, and swaps day and month per value.
 """
@@ -7,9 +7,6 @@ import re
 from datetime import date, timedelta
 from enum import StrEnum
 from typing import NamedTuple
-
-from evencall.domain.schemas import MAX_YEAR, MIN_YEAR
-from evencall.features.imports.sheets import Row
 
 MONTH_PREFIXES = (
     "jan",
@@ -52,13 +49,27 @@ DATE_PATTERNS = (
 )
 DECIMAL_PATTERN = re.compile(r"-?\d+[.,]\d+")
 SERIAL_DATE_PATTERN = re.compile(r"(\d{5})(?:[.,]\d+)?")
-MONTH_TITLE_PATTERNS = (
-    re.compile(rf"(?<!\d[- ])\b{MONTH_NAME}(?:{SEPARATOR})?(?P<year>20\d\d)\b"),
-    re.compile(rf"^{MONTH_NAME}(?:-| ?['’])(?P<year>\d\d)$"),
-    re.compile(rf"^(?P<year>20\d\d){SEPARATOR}{MONTH_NAME}$"),
-    re.compile(r"^(?P<year>20\d\d)[-/](?P<month>0?[1-9]|1[0-2])$"),
-    re.compile(r"^(?P<month>0?[1-9]|1[0-2])[-/](?P<year>20\d\d)$"),
+RANGE_SEPARATOR_PATTERN = re.compile(r" ?[-–—] ?| (?:to|through|thru|until) ")
+DAY_NUMBER = r"\d{1,2}(?:st|nd|rd|th)?"
+MONTH_FIRST_RANGE_PATTERN = re.compile(
+    rf"(?P<prefix>{MONTH_NAME}\.? |\d{{1,2}}/)(?P<first>{DAY_NUMBER})"
+    rf"(?:{RANGE_SEPARATOR_PATTERN.pattern})(?P<last>{DAY_NUMBER}(?:,? \d{{4}})?)"
 )
+DAY_FIRST_RANGE_PATTERN = re.compile(
+    rf"(?P<first>{DAY_NUMBER})(?:{RANGE_SEPARATOR_PATTERN.pattern})(?P<last>{DAY_NUMBER})"
+    rf"(?P<suffix> {MONTH_NAME}(?:,? \d{{4}})?)"
+)
+SHORT_MONTH_TITLE_PATTERNS = (
+    re.compile(rf"{MONTH_NAME}(?:-| ?['’])(?P<year>\d\d)"),
+    re.compile(r"(?P<year>20\d\d)[-/](?P<month>0?[1-9]|1[0-2])"),
+    re.compile(r"(?P<month>0?[1-9]|1[0-2])[-/](?P<year>20\d\d)"),
+)
+MONTH_WORD_PATTERN = re.compile(rf"\b{MONTH_NAME}(?![a-z])")
+DAY_OF_MONTH_PATTERN = re.compile(
+    rf"\b{MONTH_NAME}{SEPARATOR}{DAY_NUMBER}\b|\b{DAY_NUMBER}[- ](?:{'|'.join(MONTH_PREFIXES)})"
+)
+EMBEDDED_DATE_PATTERN = re.compile(r"\d[-/.]\d{1,2}[-/.]\d")
+FULL_YEAR_PATTERN = re.compile(r"(?<![\d/-])20\d\d(?!\d)")
 
 
 class DateOrder(StrEnum):
@@ -73,6 +84,11 @@ class DateParts(NamedTuple):
     day: int
     # True if DAY_FIRST swaps `month` and `day`.
     depends_on_order: bool
+
+
+class MonthTitle(NamedTuple):
+    month: int
+    year: int | None
 
 
 def split_date(text: str) -> DateParts | None:
@@ -90,27 +106,40 @@ def split_date(text: str) -> DateParts | None:
     return None
 
 
+def split_date_range(text: str) -> tuple[str, str] | None:
+    """Return the texts of the first and the last date of a range such as `Nov 2-6, 2026`."""
+    if len(text) > 2 * MAX_DATE_LENGTH:
+        return None
+    text = text.lower().replace("\n", " ").removeprefix("week of ")
+    if match := MONTH_FIRST_RANGE_PATTERN.fullmatch(text):
+        return match["prefix"] + match["first"], match["prefix"] + match["last"]
+    if match := DAY_FIRST_RANGE_PATTERN.fullmatch(text):
+        return match["first"] + match["suffix"], match["last"] + match["suffix"]
+    if split_date(text):
+        return None
+    for match in RANGE_SEPARATOR_PATTERN.finditer(text):
+        first, last = text[: match.start()], text[match.end() :]
+        if split_date(first) and split_date(last):
+            return first, last
+    return None
+
+
+def is_written_date(text: str) -> bool:
+    """Return whether `text` has the form of a date or of a range."""
+    return bool(split_date(text)) or (
+        any(map(str.isdigit, text)) and split_date_range(text) is not None
+    )
+
+
 def has_date_form(text: str) -> bool:
-    """Unlike `split_date`, accept a serial number; for cells in which a date is expected."""
-    return bool(split_date(text) or _split_serial_date(text))
+    """Unlike `is_written_date`, accept a serial number; for cells in which a date is expected."""
+    return is_written_date(text) or bool(split_serial_date(text))
 
 
-def parse_date(row: Row, text: str, order: DateOrder) -> date:
-    """Return the date in `text`, a cell of `row` that is required to hold one."""
-    if not text:
-        raise row.build_error("import_date_missing", "name has no date")
-    parts = split_date(text) or _split_serial_date(text)
-    if parts and not parts.year:
-        raise row.build_error("import_year_missing", "dates have no year; value={value}", text)
-    day = _build_date(parts, order) if parts else None
-    if day is None:
-        raise row.build_error("import_date_invalid", "{value} is not a date", text)
-    if not MIN_YEAR <= day.year <= MAX_YEAR:
-        cause = f"{{value}} is outside the years {MIN_YEAR} to {MAX_YEAR}"
-        raise row.build_error("import_date_out_of_range", cause, text)
-    if weekday_match := WEEKDAY_PATTERN.search(text.lower()):
-        require_weekday(row, day, parse_weekday(weekday_match[1]))
-    return day
+def is_weekday_prefix(text: str) -> bool:
+    """Unlike `parse_weekday`, accept a single letter."""
+    prefix = text.lower().rstrip(".")
+    return bool(prefix) and any(name.startswith(prefix) for name in WEEKDAY_NAMES)
 
 
 def parse_weekday(text: str) -> int | None:
@@ -120,31 +149,30 @@ def parse_weekday(text: str) -> int | None:
     return next(indexes, None) if len(prefix) > 1 else None
 
 
-def require_weekday(row: Row, day: date, weekday: int | None) -> None:
-    """A weekday that contradicts its date reveals a wrong year or a wrong date order."""
-    if weekday is not None and weekday != day.weekday():
-        cause = f"{{value}} is not a {WEEKDAY_NAMES[weekday].title()}"
-        raise row.build_error("import_weekday_mismatch", cause, day.isoformat())
-
-
-def parse_month_title(text: str) -> date | None:
-    """Return the first day of the month in a title such as `Call schedule, November 2026`."""
-    for pattern in MONTH_TITLE_PATTERNS:
-        if match := pattern.search(text.lower()):
-            return date(_parse_year(match["year"]), _parse_month(match["month"]), 1)
-    return None
-
-
-def _build_date(parts: DateParts, order: DateOrder) -> date | None:
-    is_swapped = parts.depends_on_order and order is DateOrder.DAY_FIRST
-    month, day = (parts.day, parts.month) if is_swapped else (parts.month, parts.day)
-    try:
-        return date(_parse_year(parts.year), month, day)
-    except ValueError:
+def parse_month_title(text: str) -> MonthTitle | None:
+    """Return the month that a title such as `November Call Schedule 2026` or `Nov` names."""
+    text = text.lower()
+    for pattern in SHORT_MONTH_TITLE_PATTERNS:
+        if match := pattern.fullmatch(text):
+            return MonthTitle(_parse_month(match["month"]), parse_year(match["year"]))
+    months = {_parse_month(name) for name in MONTH_WORD_PATTERN.findall(text)}
+    if len(months) != 1 or DAY_OF_MONTH_PATTERN.search(text):
         return None
+    return MonthTitle(months.pop(), find_year(text))
 
 
-def _split_serial_date(text: str) -> DateParts | None:
+def is_title_text(text: str) -> bool:
+    return "\n" not in text and bool(parse_month_title(text) or find_year(text))
+
+
+def find_year(text: str) -> int | None:
+    """Return the first year in a title, as 2026 in `Call 2026-27`, but not that of a date."""
+    has_date = DAY_OF_MONTH_PATTERN.search(text.lower()) or EMBEDDED_DATE_PATTERN.search(text)
+    match = None if has_date else FULL_YEAR_PATTERN.search(text)
+    return int(match[0]) if match else None
+
+
+def split_serial_date(text: str) -> DateParts | None:
     """A date cell that lost its number format holds the days since EXCEL_EPOCH."""
     if match := SERIAL_DATE_PATTERN.fullmatch(text):
         day = EXCEL_EPOCH + timedelta(days=int(match[1]))
@@ -156,5 +184,5 @@ def _parse_month(text: str) -> int:
     return int(text) if text.isdigit() else MONTH_PREFIXES.index(text[:3]) + 1
 
 
-def _parse_year(text: str) -> int:
+def parse_year(text: str) -> int:
     return int(text) + (2000 if len(text) == 2 else 0)

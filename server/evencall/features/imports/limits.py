@@ -14,16 +14,17 @@ class Limit:
 
     def check_value(self, value: int) -> None:
         if value > self.maximum:
-            detail = f"{self.name}={value} exceeds maximum={self.maximum}"
-            parameters: dict[str, str | int] = {"name": self.name, "limit": self.maximum}
-            raise ScheduleFileError("import_limit_exceeded", detail, parameters)
+            raise self.build_error(f"{self.name}={value} exceeds maximum={self.maximum}")
+
+    def build_error(self, detail: str) -> ScheduleFileError:
+        parameters: dict[str, str | int] = {"name": self.name, "limit": self.maximum}
+        return ScheduleFileError("import_limit_exceeded", detail, parameters)
 
 
 FILE_SIZE = Limit("file_size", 10 * MEGABYTE)
 UNPACKED_SIZE = Limit("unpacked_size", 30 * MEGABYTE)
-ARCHIVE_ENTRY_COUNT = Limit("archive_entry_count", 2_000)
-DATA_ELEMENT_COUNT = Limit("data_element_count", 1_200_000)
-FORMAT_ELEMENT_COUNT = Limit("format_element_count", 150_000)
+WORKBOOK_MEMORY_SIZE = Limit("workbook_memory_size", 512 * MEGABYTE)
+WORKBOOK_CPU_SECONDS = Limit("workbook_cpu_seconds", 10)
 SHEET_COUNT = Limit("sheet_count", 300)
 ROW_COUNT = Limit("row_count", 100_000)
 CELL_COUNT = Limit("cell_count", 500_000)

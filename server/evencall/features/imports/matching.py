@@ -1,7 +1,7 @@
-"""Matches a file's names to members and its tasks to positions."""
+"""Matches a file's names to members."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterator, Mapping
 from typing import NamedTuple
 
 from evencall.core.roster.names import normalize_display_name
@@ -11,8 +11,6 @@ from evencall.domain.person_names import (
     format_person_name,
     split_words,
 )
-from evencall.features.imports.layouts.table_columns import normalize_heading
-from evencall.models.position import Position
 
 
 class NameMatch(NamedTuple):
@@ -92,30 +90,3 @@ def _list_partial_forms(words: Words) -> Iterator[Words]:
     yield words[:1]
     for word in words[1:]:
         yield from ((word,), (words[0], word), (words[0][0], word), (words[0][0] + word[0],))
-
-
-def match_tasks(tasks: Sequence[str], positions: Sequence[Position]) -> list[str | None]:
-    """Return the id of the position that each task evidently is, or None."""
-    active_positions = [position for position in positions if position.end_date is None]
-    # An active position replaces a retired one of the same name.
-    id_by_name = {
-        normalize_display_name(item.name): item.id for item in [*positions, *active_positions]
-    }
-    position_ids = [id_by_name.get(normalize_display_name(task)) for task in tasks]
-    if position_ids == [None] and len(active_positions) == 1:
-        return [active_positions[0].id]
-    unmatched_positions = [item for item in active_positions if item.id not in position_ids]
-    for index, task in enumerate(tasks):
-        if position_ids[index] is None and (prefix := _normalize_task(task)):
-            matches = [
-                item.id
-                for item in unmatched_positions
-                if _normalize_task(item.name).startswith(prefix)
-            ]
-            position_ids[index] = matches[0] if len(matches) == 1 else None
-    return position_ids
-
-
-def _normalize_task(name: str) -> str:
-    """Return `backup` for `Back-up call`."""
-    return "".join(word for word in normalize_heading(name).split() if word not in ("on", "call"))

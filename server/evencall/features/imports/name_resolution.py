@@ -1,5 +1,6 @@
 """Decides who each name in a file is, from the editor's choices and then by matching."""
 
+import re
 from collections.abc import Mapping, Sequence
 
 from evencall.core.roster.names import normalize_display_name
@@ -18,6 +19,8 @@ from evencall.models.member import Member
 NEW_MEMBER_ID_PREFIX = "new-"
 ADD_ACTIONS = (NameAction.ADD_MEMBER, NameAction.ADD_PAST_MEMBER)
 MAX_CANDIDATE_COUNT = 20
+# A footnote mark or a remark such as `(swap)`. One with a digit may be a time, and is kept.
+ANNOTATION_PATTERN = re.compile(r"[*†‡]+|\([^()\d]*\)|\[[^\[\]\d]*\]")
 
 
 class NameResolver:
@@ -25,7 +28,12 @@ class NameResolver:
         self, names: Sequence[str], members: Sequence[Member], choices: Mapping[int, NameChoice]
     ) -> None:
         """`choices` is keyed by index in `names`."""
-        self._names = names
+        self._written_names = names
+        member_names = {normalize_display_name(item.display_name) for item in members}
+        self._names = names = [
+            name if normalize_display_name(name) in member_names else _remove_annotations(name)
+            for name in names
+        ]
         self._display_names = [format_person_name(name) for name in names]
         self._choices = choices
         self._taken_names = {
@@ -55,7 +63,7 @@ class NameResolver:
         action, member_id = self._apply_choice(index) or self._apply_match(index)
         return ImportNameResponse(
             name_index=index,
-            name=name,
+            name=self._written_names[index],
             row_count=row_counts[index],
             action=action,
             member_id=member_id,
@@ -115,3 +123,7 @@ class NameResolver:
 
         others = map(int, self._unmatched_index.match_inexactly(self._names[index]).candidate_ids)
         return [other for other in others if compute_rank(other) > compute_rank(index)]
+
+
+def _remove_annotations(name: str) -> str:
+    return " ".join(ANNOTATION_PATTERN.sub(" ", name).split()) or name

@@ -1,125 +1,184 @@
-"""Turns an uploaded file into assignments, or raises ScheduleFileError with the cause."""
+"""Turns an uploaded file into entries, and accounts for every cell that is not part of one."""
 
+import datetime as dt
 import re
 from collections import Counter
-from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from collections.abc import Callable, Iterator, Sequence
+from dataclasses import dataclass, replace
 from pathlib import PurePath
+from typing import NamedTuple
 
 from evencall.features.imports import limits
-from evencall.features.imports.dates import MONTH_NAME, DateOrder, split_date
-from evencall.features.imports.errors import ScheduleFileError, UnreadableFileError
+from evencall.features.imports.date_reader import DateReader
+from evencall.features.imports.dates import (
+    MONTH_NAME,
+    DateOrder,
+    MonthTitle,
+    parse_month_title,
+    split_date,
+    split_date_range,
+)
+from evencall.features.imports.errors import ScheduleFileError, SerializedError, UnreadableFileError
 from evencall.features.imports.files.delimited import read_delimited_text
-from evencall.features.imports.files.workbook import read_workbook
-from evencall.features.imports.layouts.amion import find_amion_columns, read_amion_report
-from evencall.features.imports.layouts.entries import ImportedAssignment
-from evencall.features.imports.layouts.qgenda import is_qgenda_export, read_qgenda_export
+from evencall.features.imports.files.workbook import is_workbook, read_workbook
+from evencall.features.imports.layouts.calendar import has_day_header, read_calendar
+from evencall.features.imports.layouts.cells import is_time_off_title, join_task_parts
+from evencall.features.imports.layouts.own_export import add_exported_names
 from evencall.features.imports.layouts.table import read_table
-from evencall.features.imports.layouts.wall_calendar import read_wall_calendar
-from evencall.features.imports.layouts.weeks import split_weeks
+from evencall.features.imports.options import KnownNames, Layout, ReadingOptions
+from evencall.features.imports.reading import CellUse, Entry, SheetReading
 from evencall.features.imports.sheets import Sheet
 
-ZIP_SIGNATURE = b"PK\x03\x04"
-UNSUPPORTED_SUFFIXES = {".docx", ".htm", ".html", ".ics", ".numbers", ".ods", ".pdf"}
+UNSUPPORTED_SUFFIXES = {".doc", ".docx", ".htm", ".html", ".ics", ".numbers", ".ods", ".pdf"}
 # A file with more two-digit years than this probably has year-first dates such as 26-11-01.
 MAX_TWO_DIGIT_YEAR_COUNT = 20
 PERIOD_SHEET_NAME_PATTERN = re.compile(rf"\d|\b{MONTH_NAME}\b", re.IGNORECASE)
+TABLE_LAYOUTS = (Layout.LIST, Layout.STAFF_COLUMNS)
+FILE_READ_PERCENT = 20
 
-AssignmentsBySheet = dict[str, list[ImportedAssignment]]
+
+class ImportedAssignment(NamedTuple):
+    date: dt.date
+    # None where the file names no position or task.
+    position_name: str | None
+    member_name: str
 
 
 @dataclass(frozen=True)
 class ParsedSchedule:
-    assignments: list[ImportedAssignment]
+    readings: list[SheetReading]
+    entries: list[Entry]
+    problems: list[SerializedError]
     date_order: DateOrder
-    # True if the other order is valid too and gives different dates.
+    # True if the other order fits as well and gives different dates.
     is_date_order_ambiguous: bool
-    skipped_sheet_names: list[str]
 
 
 def parse_schedule_file(filename: str, content: bytes) -> list[ImportedAssignment]:
-    """Two names for one position and date are both returned; an exact repeat is returned once."""
-    return parse_schedule(filename, content, DateOrder.MONTH_FIRST).assignments
+    """Read a file without corrections. A row that needs one raises ScheduleFileError.
 
-
-def parse_schedule(filename: str, content: bytes, preferred_order: DateOrder) -> ParsedSchedule:
-    """Read every date in one order: `preferred_order` if the file is valid in both."""
-    sheets = _read_sheets(filename, content)
-    results: dict[DateOrder, AssignmentsBySheet] = {}
-    errors = []
-    for order in _list_date_orders(sheets, preferred_order):
-        try:
-            results[order] = _read_assignments(sheets, order)
-        except ScheduleFileError as error:
-            errors.append(error)
-    if not results:
-        raise errors[0]
-    order, result = next(iter(results.items()))
-    assignments = list(dict.fromkeys(_merge_sheets(result)))
+    Two names for one position and date are both returned; an exact repeat is returned once.
+    """
+    check_file(filename, content)
+    schedule = parse_schedule(content, ReadingOptions(), KnownNames())
+    if schedule.problems:
+        raise ScheduleFileError(*schedule.problems[0])
+    assignments = [
+        ImportedAssignment(entry.date, entry.task or None, entry.name)
+        for entry in schedule.entries
+        if not entry.is_hand_off
+    ]
     if not assignments:
         raise ScheduleFileError("import_no_schedule", "file has no row with a date and a name")
-    return ParsedSchedule(
-        assignments=assignments,
-        date_order=order,
-        is_date_order_ambiguous=any(other != result for other in results.values()),
-        skipped_sheet_names=[item.name for item in sheets if item.rows and not result[item.name]],
-    )
+    return list(dict.fromkeys(assignments))
 
 
-def _read_sheets(filename: str, content: bytes) -> list[Sheet]:
-    """The content decides the format, since report tools save text under workbook suffixes."""
+def check_file(filename: str, content: bytes) -> None:
     limits.FILE_SIZE.check_value(len(content))
     if (suffix := PurePath(filename).suffix.lower()) in UNSUPPORTED_SUFFIXES:
         raise UnreadableFileError(f"filename has suffix={suffix}")
-    if content.startswith(ZIP_SIGNATURE):
-        return read_workbook(content)
-    return [read_delimited_text(content)]
+
+
+def parse_schedule(
+    content: bytes,
+    options: ReadingOptions,
+    known_names: KnownNames,
+    report_progress: Callable[[int], None] = lambda percent: None,
+) -> ParsedSchedule:
+    """Raise ScheduleFileError only for what no correction can repair."""
+    # The content decides the format, since report tools save text under workbook suffixes.
+    sheets = read_workbook(content) if is_workbook(content) else [read_delimited_text(content)]
+    if not any(sheet.rows for sheet in sheets):
+        raise ScheduleFileError("import_no_schedule", "file has no cell with text")
+    orders = _list_date_orders(sheets, options.date_order)
+    results: dict[DateOrder, list[SheetReading]] = {order: [] for order in orders}
+    step_count = len(orders) * len(sheets)
+    report_progress(FILE_READ_PERCENT)
+    for order, readings in results.items():
+        for reading in _read_sheets(sheets, order, options, known_names):
+            readings.append(reading)
+            limits.ASSIGNMENT_COUNT.check_value(sum(len(item.entries) for item in readings))
+            done_count = sum(map(len, results.values()))
+            report_progress(FILE_READ_PERCENT + 70 * done_count // step_count)
+
+    problems = {
+        order: [problem for reading in readings for problem in reading.problems]
+        for order, readings in results.items()
+    }
+    min_problem_count = min(map(len, problems.values()))
+    best_orders = [order for order in orders if len(problems[order]) == min_problem_count]
+    entries, *other_entries = (list(_merge_sheets(results[order])) for order in best_orders)
+    return ParsedSchedule(
+        readings=results[best_orders[0]],
+        entries=entries,
+        problems=problems[best_orders[0]],
+        date_order=best_orders[0],
+        is_date_order_ambiguous=any(other != entries for other in other_entries),
+    )
 
 
 def _list_date_orders(sheets: Sequence[Sheet], preferred_order: DateOrder) -> list[DateOrder]:
-    """Put the order that more dates fit first, so that its error names the mistyped date."""
-    cells = (text for sheet in sheets for row in sheet.rows for text in row.cells.values())
-    dates = [parts for parts in map(split_date, set(cells)) if parts and parts.depends_on_order]
-    if not dates:
-        return [preferred_order]
+    cells = {text for sheet in sheets for row in sheet.rows for text in row.cells.values()}
+    lines = {text.partition("\n")[0] for text in cells if any(map(str.isdigit, text))}
+    texts = (text for line in lines for text in split_date_range(line) or [line])
+    dates = [parts for parts in map(split_date, texts) if parts and parts.depends_on_order]
     year_count = len({parts.year for parts in dates if len(parts.year) == 2})
     if year_count > MAX_TWO_DIGIT_YEAR_COUNT:
         detail = f"dates end in {year_count} different two-digit years; expected four-digit years"
         raise ScheduleFileError("import_year_ambiguous", detail)
-    misfit_counts = {
-        DateOrder.MONTH_FIRST: sum(parts.month > 12 for parts in dates if parts.year),
-        DateOrder.DAY_FIRST: sum(parts.day > 12 for parts in dates if parts.year),
-    }
-    return sorted(DateOrder, key=lambda order: (misfit_counts[order], order != preferred_order))
+    other_orders = [order for order in DateOrder if dates and order is not preferred_order]
+    return [preferred_order, *other_orders]
 
 
-def _read_assignments(sheets: Sequence[Sheet], order: DateOrder) -> AssignmentsBySheet:
-    result: AssignmentsBySheet = {sheet.name: [] for sheet in sheets}
-    entries = ((sheet, assignment) for sheet in sheets for assignment in _read_sheet(sheet, order))
-    for assignment_count, (sheet, assignment) in enumerate(entries, 1):
-        limits.ASSIGNMENT_COUNT.check_value(assignment_count)
-        result[sheet.name].append(assignment)
-    return result
+def _read_sheets(
+    sheets: Sequence[Sheet], order: DateOrder, options: ReadingOptions, known_names: KnownNames
+) -> Iterator[SheetReading]:
+    previous_dates = None
+    for index, sheet in enumerate(sheets):
+        correction = options.get_correction(index)
+        dates = DateReader(order, options.year, is_year_fixed=bool(options.year))
+        # Sheets named `Dec` and `Jan` continue one sequence of years.
+        if previous_dates and parse_month_title(sheet.name):
+            dates.year, dates.previous_month = previous_dates.year, previous_dates.previous_month
+        dates.read_title(sheet.name)
+        if correction.month:
+            year, month = map(int, correction.month.split("-"))
+            dates.title, dates.needs_month = MonthTitle(month, year), True
+        reading = SheetReading(sheet, correction, add_exported_names(sheet, known_names), dates)
+        if correction.layout in TABLE_LAYOUTS:
+            read_table(reading)
+        elif correction.layout is None:
+            reading = _read_undeclared_layout(reading)
+        elif correction.layout is not Layout.SKIP:
+            read_calendar(reading)
+        previous_dates = reading.dates
+        yield reading
 
 
-def _read_sheet(sheet: Sheet, order: DateOrder) -> Iterator[ImportedAssignment]:
-    if amion_columns := find_amion_columns(sheet):
-        return read_amion_report(sheet, amion_columns, order)
-    if weeks := split_weeks(sheet, order):
-        return read_qgenda_export(weeks) if is_qgenda_export(weeks) else read_wall_calendar(weeks)
-    return read_table(sheet, order)
+def _read_undeclared_layout(reading: SheetReading) -> SheetReading:
+    """A row of a table can resemble a calendar's header, as initials such as `M` and `T` do."""
+    if has_day_header(reading.sheet):
+        calendar = SheetReading(
+            reading.sheet, reading.correction, reading.known_names, replace(reading.dates)
+        )
+        read_calendar(calendar)
+        if calendar.problems or CellUse.DATE in calendar.uses.values() or calendar.entries:
+            return calendar
+    read_table(reading)
+    return reading
 
 
-def _merge_sheets(result: AssignmentsBySheet) -> Iterator[ImportedAssignment]:
+def _merge_sheets(readings: Sequence[SheetReading]) -> Iterator[Entry]:
     """Sheets such as `Nov` and `Dec` continue one task. `Call` and `Vacation` are two tasks."""
     sheet_counts = Counter(
-        task for items in result.values() for task in {item.position_name for item in items}
+        task for reading in readings for task in {entry.task for entry in reading.entries}
     )
-    for sheet_name, assignments in result.items():
-        is_period = PERIOD_SHEET_NAME_PATTERN.search(sheet_name)
-        for item in assignments:
-            if is_period or sheet_counts[item.position_name] == 1:
-                yield item
+    for reading in readings:
+        name = reading.sheet.name
+        is_period = PERIOD_SHEET_NAME_PATTERN.search(name)
+        is_time_off = is_time_off_title(name)
+        for entry in reading.entries:
+            if is_time_off or (sheet_counts[entry.task] > 1 and not is_period):
+                yield entry._replace(task=join_task_parts(name, entry.task))
             else:
-                task = ": ".join(filter(None, [sheet_name, item.position_name]))
-                yield item._replace(position_name=task)
+                yield entry

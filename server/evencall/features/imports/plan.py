@@ -2,179 +2,167 @@
 
 import hashlib
 from collections import Counter, defaultdict
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, field
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass, replace
 from datetime import date
 
 from evencall.core.contexts import MemberContext
-from evencall.core.group.positions import list_positions
-from evencall.core.roster.members import list_members, load_removal_dates
+from evencall.core.roster.members import list_members
 from evencall.core.schedule.months import find_complete_months
-from evencall.core.schedule.reader import load_schedule
+from evencall.core.schedule.reader import load_calls, load_slot_calendar
 from evencall.domain.dates import DateRange, format_month
 from evencall.domain.permissions import Permission
-from evencall.domain.slots import Assignments, Slot
-from evencall.features.imports.matching import match_tasks
+from evencall.domain.schedule import Schedule
+from evencall.domain.slot_calendar import SlotCalendar
+from evencall.domain.slots import Slot
+from evencall.features.imports.calls import TimedMember
+from evencall.features.imports.content import ContentRow, UploadContent
 from evencall.features.imports.name_resolution import NameResolver
 from evencall.features.imports.schemas import (
     ImportChoices,
     ImportNameResponse,
     ImportNewMemberResponse,
-    ImportSkipReason,
     ImportTaskResponse,
     NameAction,
 )
-from evencall.features.imports.uploads import UploadContent
-from evencall.infrastructure.errors import NotFoundError
-from evencall.models.position import Position
-from evencall.models.schedule_import import ImportUpload
+from evencall.features.imports.slot_changes import SlotChanges, SlotComparer, SlotPeople
+from evencall.features.imports.tasks import resolve_tasks
+from evencall.features.imports.time_off import PlannedTimeOff, TimeOffDay, plan_time_off
 
 
-@dataclass
+@dataclass(frozen=True)
 class ImportPlan:
     """Until Apply, a member who is to be added has the id of their entry in `new_members`."""
 
-    positions_by_id: dict[str, Position]
     tasks: list[ImportTaskResponse]
     names: list[ImportNameResponse]
     new_members: list[ImportNewMemberResponse]
-    stored: Assignments
-    # Each mapping below is in date order.
-    writes: Assignments = field(default_factory=dict)
-    # The slots that hold another member. They are in `writes` only if the editor asked.
-    overwrites: Assignments = field(default_factory=dict)
-    # The file's people and the editor's choice among them.
-    duplicates: dict[Slot, tuple[list[str], str | None]] = field(default_factory=dict)
-    unchanged_count: int = 0
-    skip_counts: Counter[ImportSkipReason] = field(default_factory=Counter)
+    # From the file's first call to its last; empty if it has none.
+    dates: DateRange
+    # The stored calls on `dates`, in a calendar that has `earlier_start_dates`.
+    schedule: Schedule
+    # The new start date of each position that gets a call before its current one.
+    earlier_start_dates: dict[str, date]
+    changes: SlotChanges
+    time_off: list[PlannedTimeOff]
 
     @property
     def can_apply(self) -> bool:
-        return bool(self.writes) and all(name.action for name in self.names)
+        has_change = bool(self.changes.writes or self.time_off)
+        return has_change and all(name.action for name in self.names)
 
-    def compute_position_ranges(self) -> dict[str, DateRange]:
-        dates_by_position = defaultdict(list)
-        for slot in self.writes:
-            dates_by_position[slot.position_id].append(slot.date)
-        return {key: DateRange(dates[0], dates[-1]) for key, dates in dates_by_position.items()}
-
-    def compute_earlier_start_dates(self) -> dict[str, date]:
-        """Return the new start date of each position that gets a call before its current one."""
-        return {
-            position_id: dates.start
-            for position_id, dates in self.compute_position_ranges().items()
-            if not self.positions_by_id[position_id].is_active_on(dates.start)
-        }
+    def apply_writes(self, schedule: Schedule) -> Schedule:
+        """Return `schedule` as it would be after the import."""
+        stored_calls = {**schedule.stored_calls, **self.changes.writes}
+        return replace(schedule, calendar=self.schedule.calendar, stored_calls=stored_calls)
 
     def compute_hash(self) -> str:
         lines = [member.model_dump_json() for member in self.new_members]
-        for slot, member_id in self.writes.items():
-            lines.append(f"{slot.position_id} {slot.date} {self.stored.get(slot)} {member_id}")
+        lines += map(str, self.time_off)
+        for slot, call in self.changes.writes.items():
+            stored = self.schedule.staffed_calls.get(slot)
+            previous = stored and (stored.member_id, stored.covers)
+            lines.append(
+                f"{slot.position_id} {slot.date} {previous} {call.member_id} {call.covers}"
+            )
         return hashlib.sha256("\n".join(lines).encode()).hexdigest()
 
 
-def build_plan(context: MemberContext, upload: ImportUpload, choices: ImportChoices) -> ImportPlan:
+def build_plan(
+    context: MemberContext, content: UploadContent, choices: ImportChoices
+) -> ImportPlan:
     if any(choice.action is NameAction.ADD_MEMBER for choice in choices.names):
         context.require_permission(Permission.MANAGE_MEMBERS)
-    content = UploadContent.model_validate_json(upload.content)
-    positions = list_positions(context)
-    tasks = _resolve_tasks(content, positions, choices)
-    name_indexes_by_slot = _group_names_by_slot(content, tasks, positions)
-    row_counts = Counter(index for indexes in name_indexes_by_slot.values() for index in indexes)
+    calendar, members = load_slot_calendar(context), list_members(context)
+    tasks = resolve_tasks(content, calendar, choices.tasks)
+    rows = [*content.rows, *(row for row, _, _ in content.cover_rows)]
+    call_rows = [row for row in rows if tasks[row[1]].position_id]
+    time_off_rows = [row for row in rows + content.hand_off_rows if tasks[row[1]].time_off_type]
+    row_counts = Counter(name_index for _, _, name_index in call_rows + time_off_rows)
     name_choices = {
         item.name_index: item for item in choices.names if item.name_index in row_counts
     }
-    resolver = NameResolver(content.names, list_members(context), name_choices)
+    resolver = NameResolver(content.names, members, name_choices)
     names = {index: resolver.resolve_name(index, row_counts) for index in row_counts}
-    plan = ImportPlan(
-        positions_by_id={position.id: position for position in positions},
+
+    call_dates = {day for day, _, _ in call_rows}
+    dates = DateRange(min(call_dates, default=date.max), max(call_dates, default=date.min))
+    unbounded_calendar = _move_start_dates(calendar, dict.fromkeys(calendar.positions, date.min))
+    [schedule] = load_calls(context.session, {context.group.id: unbounded_calendar}, dates).values()
+    removal_times = {item.id: item.removed_at for item in members if item.removed_at}
+    removal_times |= {item.id: context.now for item in resolver.new_members if item.is_past}
+    complete_months = find_complete_months(context, map(format_month, call_dates))
+    comparer = SlotComparer(schedule, complete_months, removal_times, choices)
+    for slot, people in _group_people_by_slot(content, tasks, names, calendar):
+        comparer.add_slot(slot, people)
+
+    first_dates = {slot.position_id: slot.date for slot in reversed(comparer.changes.writes)}
+    start_dates = {
+        key: day
+        for key, day in first_dates.items()
+        if not calendar.positions[key].is_active_on(day)
+    }
+    return ImportPlan(
         tasks=tasks,
         names=sorted(names.values(), key=lambda item: item.name.casefold()),
         new_members=resolver.new_members,
-        stored=load_schedule(
-            context, DateRange(content.rows[0][0], content.rows[-1][0])
-        ).assignments,
+        dates=dates,
+        schedule=replace(schedule, calendar=_move_start_dates(calendar, start_dates)),
+        earlier_start_dates=start_dates,
+        changes=comparer.changes,
+        time_off=plan_time_off(context, _list_time_off_days(time_off_rows, tasks, names)),
     )
-    member_ids_by_slot = {
-        slot: list(dict.fromkeys(filter(None, (names[index].member_id for index in indexes))))
-        for slot, indexes in name_indexes_by_slot.items()
-        if all(names[index].action for index in indexes)
-    }
-    _classify_slots(context, plan, member_ids_by_slot, choices)
-    return plan
 
 
-def _resolve_tasks(
-    content: UploadContent, positions: Sequence[Position], choices: ImportChoices
-) -> list[ImportTaskResponse]:
-    chosen_ids = {choice.task_index: choice.position_id for choice in choices.tasks}
-    if unknown_ids := set(filter(None, chosen_ids.values())) - {item.id for item in positions}:
-        raise NotFoundError("position_not_found", f"group has no position_id={min(unknown_ids)}")
-    row_counts = Counter(task_index for _, task_index, _ in content.rows)
-    return [
-        ImportTaskResponse(
-            task_index=index,
-            name=content.tasks[index] or None,
-            row_count=row_counts[index],
-            position_id=chosen_ids.get(index, matched_id),
-        )
-        for index, matched_id in enumerate(match_tasks(content.tasks, positions))
-    ]
+def _move_start_dates(calendar: SlotCalendar, start_dates: Mapping[str, date]) -> SlotCalendar:
+    positions = dict(calendar.positions)
+    for key, day in start_dates.items():
+        active_dates = DateRange(day, positions[key].active_dates.end)
+        positions[key] = replace(positions[key], active_dates=active_dates)
+    return SlotCalendar(calendar.group, positions)
 
 
-def _group_names_by_slot(
-    content: UploadContent, tasks: Sequence[ImportTaskResponse], positions: Sequence[Position]
-) -> dict[Slot, list[int]]:
-    """On a date when a task's position is inactive, an active one of the same name takes it."""
+def _group_people_by_slot(
+    content: UploadContent,
+    tasks: Sequence[ImportTaskResponse],
+    names: Mapping[int, ImportNameResponse],
+    calendar: SlotCalendar,
+) -> Iterator[tuple[Slot, SlotPeople]]:
+    """Yield the slots in date order, except those with a name that is still to be decided."""
+    positions = calendar.positions.values()
+    # On a date when a task's position is inactive, an active one of the same name takes it.
     candidates_by_id = {
-        position.id: [position]
-        + [other for other in positions if other.name.casefold() == position.name.casefold()]
-        for position in positions
+        item.id: [item, *(other for other in positions if other.name.lower() == item.name.lower())]
+        for item in positions
     }
-    name_indexes_by_slot = defaultdict(list)
-    for day, task_index, name_index in content.rows:
-        if position_id := tasks[task_index].position_id:
-            active_ids = (
-                item.id for item in candidates_by_id[position_id] if item.is_active_on(day)
-            )
-            name_indexes_by_slot[Slot(next(active_ids, position_id), day)].append(name_index)
-    return name_indexes_by_slot
+    people_by_slot: dict[Slot, SlotPeople] = defaultdict(SlotPeople)
+    undecided_slots = set()
+    whole_rows = ((row, None, None) for row in content.rows)
+    for (day, task_index, name_index), start_time, end_time in (*whole_rows, *content.cover_rows):
+        if not (position_id := tasks[task_index].position_id):
+            continue
+        active_ids = (item.id for item in candidates_by_id[position_id] if item.is_active_on(day))
+        slot, name = Slot(next(active_ids, position_id), day), names[name_index]
+        people = people_by_slot[slot]
+        if not name.action:
+            undecided_slots.add(slot)
+        elif name.member_id and (start_time or end_time):
+            people.timed_members.append(TimedMember(name.member_id, start_time, end_time))
+        elif name.member_id:
+            people.holder_ids.append(name.member_id)
+    for slot in sorted(people_by_slot, key=lambda slot: slot.date):
+        if slot not in undecided_slots:
+            yield slot, people_by_slot[slot]
 
 
-def _classify_slots(
-    context: MemberContext,
-    plan: ImportPlan,
-    member_ids_by_slot: Mapping[Slot, list[str]],
-    choices: ImportChoices,
-) -> None:
-    months = {format_month(slot.date) for slot in member_ids_by_slot}
-    complete_months = find_complete_months(context, months)
-    chosen_ids = {Slot(item.position_id, item.date): item.member_id for item in choices.duplicates}
-    past_member_ids = [member.id for member in plan.new_members if member.is_past]
-    removal_dates = load_removal_dates(context)
-    removal_dates.update(dict.fromkeys(past_member_ids, context.current_shift_date))
-
-    def classify_slot(slot: Slot, member_ids: list[str]) -> None:
-        if member_ids == [plan.stored.get(slot)]:
-            plan.unchanged_count += 1
-        elif format_month(slot.date) in complete_months:
-            plan.skip_counts[ImportSkipReason.MONTH_COMPLETE] += 1
-        elif slot.date > (plan.positions_by_id[slot.position_id].end_date or date.max):
-            plan.skip_counts[ImportSkipReason.POSITION_RETIRED] += 1
-        elif not member_ids:
-            plan.skip_counts[ImportSkipReason.NAME_SKIPPED] += 1
-        elif len(member_ids) > 1:
-            chosen_id = chosen_ids[slot] if chosen_ids.get(slot) in member_ids else None
-            plan.duplicates[slot] = (member_ids, chosen_id)
-            if chosen_id:
-                classify_slot(slot, [chosen_id])
-        elif slot.date >= removal_dates.get(member_ids[0], date.max):
-            plan.skip_counts[ImportSkipReason.MEMBER_REMOVED] += 1
-        else:
-            if slot in plan.stored:
-                plan.overwrites[slot] = member_ids[0]
-            if slot not in plan.stored or choices.overwrites_assigned:
-                plan.writes[slot] = member_ids[0]
-
-    for slot, member_ids in member_ids_by_slot.items():
-        classify_slot(slot, member_ids)
+def _list_time_off_days(
+    rows: Sequence[ContentRow],
+    tasks: Sequence[ImportTaskResponse],
+    names: Mapping[int, ImportNameResponse],
+) -> list[TimeOffDay]:
+    return [
+        TimeOffDay(member_id, time_off_type, day)
+        for day, task_index, name_index in rows
+        if (member_id := names[name_index].member_id)
+        and (time_off_type := tasks[task_index].time_off_type)
+    ]

@@ -3,22 +3,27 @@ from dataclasses import replace
 from typing import Annotated
 
 from fastapi import APIRouter, Query, UploadFile
+from starlette.formparsers import MultiPartParser
 
 from evencall.core.access import EditScheduleAccess, GroupCaller, RuntimeDependency
 from evencall.core.contexts import MemberContext
 from evencall.domain.schemas import Id
 from evencall.features.imports import service, uploads
 from evencall.features.imports.dates import DateOrder
-from evencall.features.imports.parser import parse_schedule
-from evencall.features.imports.responses import build_upload_response
+from evencall.features.imports.options import ReadingOptions
+from evencall.features.imports.parser import check_file
 from evencall.features.imports.schemas import (
     AppliedImportResponse,
     ApplyImportInput,
     ImportChoices,
     ImportPreviewResponse,
-    ImportUploadResponse,
 )
+from evencall.features.imports.upload_schemas import ImportUploadResponse
+from evencall.infrastructure.middleware import MAX_UPLOAD_BODY_BYTES
 from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
+
+# Starlette would move an upload above 1 MB to an unencrypted temporary file.
+MultiPartParser.spool_max_size = MAX_UPLOAD_BODY_BYTES
 
 router = APIRouter(tags=["imports"])
 
@@ -35,15 +40,33 @@ def upload_schedule_file(
     file: UploadFile,
     date_order: Annotated[DateOrder, Query(alias="dateOrder")] = DateOrder.MONTH_FIRST,
 ) -> ImportUploadResponse:
-    """`dateOrder` applies only to a file whose dates are valid in both orders."""
+    """The worker reads the file. While `status` is `pending`, poll the upload."""
     with _open_read_only_context(access) as context:
         enforce_rate_limit(runtime, RateLimit.IMPORTS_PER_USER, str(context.actor.user_id))
-    # Parsing can take seconds, so it holds neither a connection nor the lock.
-    schedule = parse_schedule(file.filename or "", file.file.read(), date_order)
-    content = uploads.build_upload_content(schedule.assignments)
+    content = file.file.read()
+    check_file(file.filename or "", content)
+    file_content = uploads.encode_file(content)
     with access.open_context() as context:
-        upload = uploads.create_upload(context, content)
-    return build_upload_response(upload.id, schedule)
+        options = ReadingOptions(date_order=date_order)
+        return uploads.build_upload_response(uploads.create_upload(context, file_content, options))
+
+
+@router.get("/groups/{group_id}/imports/{upload_id}")
+def get_import_upload(access: EditScheduleAccess, upload_id: Id) -> ImportUploadResponse:
+    """Returns 422 with the cause if the file could not be read."""
+    with access.open_context() as context:
+        return uploads.build_upload_response(uploads.get_upload(context, upload_id))
+
+
+@router.put("/groups/{group_id}/imports/{upload_id}/options")
+def correct_import_reading(
+    access: EditScheduleAccess, upload_id: Id, body: ReadingOptions
+) -> ImportUploadResponse:
+    """Reads the file again. The indexes of its tasks and names can change."""
+    with access.open_context() as context:
+        upload = uploads.get_upload(context, upload_id, is_locked=True)
+        uploads.request_reading(context, upload, body)
+        return uploads.build_upload_response(upload)
 
 
 @router.post("/groups/{group_id}/imports/{upload_id}/preview")

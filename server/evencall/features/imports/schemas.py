@@ -1,19 +1,24 @@
 import datetime as dt
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field
 
+from evencall.core.schedule.conflict_schema import ConflictResponse
+from evencall.domain.availability import TimeOffType
+from evencall.domain.pattern_schemas import LocalTime, ShiftSchema
 from evencall.domain.schemas import ApiModel, CalendarDate, Id, constrain_text
 from evencall.features.imports import limits
-from evencall.features.imports.dates import DateOrder
 
 MAX_LISTED_DUPLICATE_COUNT = 500
 MAX_LISTED_OVERWRITE_COUNT = 2500
-MAX_LISTED_ADDITION_COUNT = 200
+MAX_LISTED_ITEM_COUNT = 400
 
 # A member's id, or the id of an entry of ImportPreviewResponse.new_members.
 PersonId = Annotated[str, constrain_text(1, 36)]
+ImportableTimeOffType = Literal[
+    TimeOffType.VACATION, TimeOffType.OUT, TimeOffType.CME, TimeOffType.NO_CALL
+]
 
 
 class NameAction(StrEnum):
@@ -26,14 +31,18 @@ class NameAction(StrEnum):
 class ImportSkipReason(StrEnum):
     MONTH_COMPLETE = "month_complete"
     POSITION_RETIRED = "position_retired"
+    # The position has no shift on that date.
+    NO_SLOT = "no_slot"
+    COVER_OUTSIDE_SHIFT = "cover_outside_shift"
     NAME_SKIPPED = "name_skipped"
     MEMBER_REMOVED = "member_removed"
 
 
 class TaskChoice(ApiModel):
     task_index: int = Field(ge=0, lt=limits.TASK_COUNT.maximum)
-    # Null skips the task.
     position_id: Id | None
+    # Applies if position_id is null. With both null, the task is skipped.
+    time_off_type: ImportableTimeOffType | None = None
 
 
 class NameChoice(ApiModel):
@@ -63,21 +72,14 @@ class ApplyImportInput(ImportChoices):
     plan_hash: Annotated[str, constrain_text(1, 64)]
 
 
-class ImportUploadResponse(ApiModel):
-    id: str
-    start_date: dt.date
-    end_date: dt.date
-    row_count: int
-    date_order: DateOrder
-    is_date_order_ambiguous: bool
-    skipped_sheet_names: list[str]
-
-
 class ImportTaskResponse(ApiModel):
     task_index: int
     name: str | None
     row_count: int
     position_id: str | None
+    time_off_type: TimeOffType | None
+    # What the file's times suggest for a new position; empty if it has none.
+    shifts: list[ShiftSchema]
 
 
 class ImportNameResponse(ApiModel):
@@ -100,24 +102,49 @@ class ImportNewMemberResponse(ApiModel):
     is_past: bool
 
 
-class ImportChangeResponse(ApiModel):
+class ImportSlotResponse(ApiModel):
     position_id: str
     date: dt.date
+
+
+class ImportCoverResponse(ApiModel):
+    member_id: str
+    # Null is the shift's own start or end.
+    start_time: LocalTime | None
+    end_time: LocalTime | None
+
+
+class ImportChangeResponse(ImportSlotResponse):
     previous_member_id: str | None
-    new_member_id: str
+    # Null if the file names only someone for part of an open shift.
+    new_member_id: str | None
+    covers: list[ImportCoverResponse]
+    removed_cover_count: int
 
 
-class ImportDuplicateResponse(ApiModel):
+class ImportConflictResponse(ImportSlotResponse):
+    member_id: str
+    conflicts: list[ConflictResponse]
+
+
+class ImportTimeOffResponse(ApiModel):
+    member_id: str
+    type: TimeOffType
+    start_date: dt.date
+    end_date: dt.date
+
+
+class ImportDuplicateResponse(ImportSlotResponse):
     """A slot for which the file names several people."""
 
-    position_id: str
-    date: dt.date
     member_ids: list[str]
     chosen_member_id: str | None
 
 
 class ImportSkipResponse(ApiModel):
     reason: ImportSkipReason
+    # Truncated; `slot_count` is not.
+    slots: list[ImportSlotResponse]
     slot_count: int
 
 
@@ -128,16 +155,22 @@ class ImportPositionStartResponse(ApiModel):
 
 class ImportPreviewResponse(ApiModel):
     tasks: list[ImportTaskResponse]
-    # Only the names in tasks that have a position.
+    # Only the names in tasks that are imported.
     names: list[ImportNameResponse]
     new_members: list[ImportNewMemberResponse]
-    # Each of the next three lists is truncated; its count is not.
+    # Each list that has a count is truncated; its count is not.
     additions: list[ImportChangeResponse]
     addition_count: int
     overwrites: list[ImportChangeResponse]
     overwrite_count: int
     duplicates: list[ImportDuplicateResponse]
     duplicate_count: int
+    time_off: list[ImportTimeOffResponse]
+    time_off_count: int
+    conflicts: list[ImportConflictResponse]
+    conflict_count: int
+    open_slots: list[ImportSlotResponse]
+    open_slot_count: int
     unchanged_count: int
     skips: list[ImportSkipResponse]
     earlier_position_starts: list[ImportPositionStartResponse]
@@ -150,6 +183,7 @@ class ImportPreviewResponse(ApiModel):
 class AppliedImportResponse(ApiModel):
     change_set_id: int
     write_count: int
+    time_off_count: int
     new_member_count: int
     start_date: dt.date
     end_date: dt.date

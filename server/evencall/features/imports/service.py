@@ -1,11 +1,15 @@
 """Previews and applies an uploaded schedule."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from dataclasses import replace
 
 from evencall.core.contexts import MemberContext
+from evencall.core.group.positions import get_position
 from evencall.core.roster.creation import NewMember, create_members
+from evencall.core.schedule.change_sets import record_change_set
 from evencall.core.schedule.writer import write_assignments
-from evencall.domain.slots import AssignmentUpdates
+from evencall.domain.schedule import StoredCall
+from evencall.domain.slots import Slot
 from evencall.features.imports.plan import build_plan
 from evencall.features.imports.responses import build_preview_response
 from evencall.features.imports.schemas import (
@@ -15,16 +19,18 @@ from evencall.features.imports.schemas import (
     ImportNewMemberResponse,
     ImportPreviewResponse,
 )
-from evencall.features.imports.uploads import get_upload
+from evencall.features.imports.time_off import create_time_off
+from evencall.features.imports.uploads import get_upload, load_content
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
-from evencall.models.history import ChangeKind
+from evencall.models.history import ChangeKind, ChangeSet
+from evencall.models.schedule_import import ImportedMember
 
 
 def preview_import(
     context: MemberContext, upload_id: str, choices: ImportChoices
 ) -> ImportPreviewResponse:
-    plan = build_plan(context, get_upload(context, upload_id), choices)
+    plan = build_plan(context, load_content(get_upload(context, upload_id)), choices)
     return build_preview_response(context, plan)
 
 
@@ -32,31 +38,57 @@ def apply_import(
     context: MemberContext, upload_id: str, body: ApplyImportInput
 ) -> AppliedImportResponse:
     upload = get_upload(context, upload_id)
-    plan = build_plan(context, upload, body)
+    plan = build_plan(context, load_content(upload), body)
     if plan.compute_hash() != body.plan_hash:
         raise ConflictError("import_stale", "planHash differs from the hash of the current plan")
     if not plan.can_apply:
-        raise ConflictError("import_incomplete", "plan has an unresolved name or no slot to write")
+        raise ConflictError("import_incomplete", "plan has an unresolved name or nothing to write")
 
     # Members are added first, so that after an undo they accrue like any other new member.
     created_ids = _create_new_members(context, plan.new_members)
-    for position_id, start_date in plan.compute_earlier_start_dates().items():
-        plan.positions_by_id[position_id].start_date = start_date
+    for position_id, start_date in plan.earlier_start_dates.items():
+        get_position(context, position_id).start_date = start_date
         context.publish_change(EventType.GROUP_CHANGED)
-    updates: AssignmentUpdates = {
-        slot: created_ids.get(member_id, member_id) for slot, member_id in plan.writes.items()
-    }
-    change_set = write_assignments(context, updates, ChangeKind.IMPORT)
-    assert change_set, "every slot of plan.writes differs from the stored schedule"
+    change_set = _write_calls(context, plan.changes.writes, created_ids)
+    time_off = [
+        entry._replace(member_id=created_ids.get(entry.member_id, entry.member_id))
+        for entry in plan.time_off
+    ]
+    create_time_off(context, time_off, change_set.id)
+    context.session.add_all(
+        ImportedMember(member_id=member_id, group_id=context.group.id, change_set_id=change_set.id)
+        for member_id in created_ids.values()
+    )
     context.session.delete(upload)
-    dates = [slot.date for slot in updates]
+    dates = [slot.date for slot in plan.changes.writes]
+    dates += (day for entry in time_off for day in (entry.start_date, entry.end_date))
     return AppliedImportResponse(
         change_set_id=change_set.id,
-        write_count=len(updates),
+        write_count=len(plan.changes.writes),
+        time_off_count=len(time_off),
         new_member_count=len(created_ids),
         start_date=min(dates),
         end_date=max(dates),
     )
+
+
+def _write_calls(
+    context: MemberContext, calls: Mapping[Slot, StoredCall], created_ids: Mapping[str, str]
+) -> ChangeSet:
+    """An import of only time off has a change set too, so that it can be undone."""
+    updates = {
+        slot: call.member_id and created_ids.get(call.member_id, call.member_id)
+        for slot, call in calls.items()
+    }
+    covers = {
+        slot: tuple(
+            replace(cover, member_id=created_ids.get(cover.member_id, cover.member_id))
+            for cover in call.covers
+        )
+        for slot, call in calls.items()
+    }
+    change_set = write_assignments(context, updates, ChangeKind.IMPORT, covers)
+    return change_set or record_change_set(context, ChangeKind.IMPORT)
 
 
 def _create_new_members(

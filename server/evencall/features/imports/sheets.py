@@ -2,8 +2,9 @@
 
 import re
 import unicodedata
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from string import ascii_uppercase
 
 from evencall.features.imports import limits
 from evencall.features.imports.errors import ScheduleFileError
@@ -44,6 +45,8 @@ class Sheet:
     name: str
     # Blank rows are omitted.
     rows: list[Row]
+    # By column index. Blank columns are omitted too, so letters can be missing.
+    column_letters: list[str]
 
 
 @dataclass
@@ -64,6 +67,27 @@ class SizeCounter:
         self.row_count += 1
         limits.ROW_COUNT.check_value(self.row_count)
         self.add_cells(len(values), sum(map(len, values)))
+
+
+def build_sheet(name: str, cells_by_row_number: Mapping[int, Mapping[int, str]]) -> Sheet:
+    used_indexes = sorted({index for cells in cells_by_row_number.values() for index in cells})
+    # The layout readers compare each row with every column.
+    limits.CELL_COUNT.check_value(len(cells_by_row_number) * len(used_indexes))
+    new_indexes = {index: new_index for new_index, index in enumerate(used_indexes)}
+    rows = [
+        Row(name, number, {new_indexes[index]: cells[index] for index in sorted(cells)})
+        for number, cells in sorted(cells_by_row_number.items())
+    ]
+    return Sheet(name, rows, list(map(_format_column_letter, used_indexes)))
+
+
+def _format_column_letter(index: int) -> str:
+    quotient, remainder = divmod(index, len(ascii_uppercase))
+    return (_format_column_letter(quotient - 1) if quotient else "") + ascii_uppercase[remainder]
+
+
+def normalize_heading(text: str) -> str:
+    return " ".join(re.findall(r"[^\W_]+", text.lower()))
 
 
 def normalize_cells(values: Sequence[str]) -> dict[int, str]:

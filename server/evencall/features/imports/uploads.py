@@ -1,70 +1,96 @@
-"""Keeps a file's rows between the upload and Apply."""
+"""Keeps an uploaded file, encrypted, between the upload and Apply."""
 
-from collections.abc import Iterable
-from datetime import date, timedelta
+import base64
+import json
+import zlib
+from datetime import timedelta
 
-from pydantic import BaseModel
+from sqlalchemy import delete, select
 
 from evencall.core.contexts import GroupContext
-from evencall.core.roster.names import normalize_display_name
-from evencall.features.imports import limits
-from evencall.features.imports.layouts.entries import ImportedAssignment
-from evencall.infrastructure.errors import NotFoundError
-from evencall.models.schedule_import import ImportUpload
+from evencall.features.imports.content import UploadContent
+from evencall.features.imports.errors import ScheduleFileError
+from evencall.features.imports.options import ReadingOptions
+from evencall.features.imports.upload_schemas import ImportUploadResponse
+from evencall.infrastructure.errors import ConflictError, NotFoundError
+from evencall.infrastructure.job_names import JobName
+from evencall.models.schedule_import import ImportUpload, UploadStatus
 
 UPLOAD_LIFETIME = timedelta(hours=1)
-MAX_LABEL_LENGTH = 100
+MAX_UPLOAD_COUNT_PER_GROUP = 20
 
 
-class UploadContent(BaseModel):
-    # An empty task holds the rows that name none.
-    tasks: list[str]
-    names: list[str]
-    # Each row is (date, task_index, name_index).
-    rows: list[tuple[date, int, int]]
+def encode_file(content: bytes) -> str:
+    return base64.b64encode(zlib.compress(content, level=1)).decode()
 
 
-def build_upload_content(assignments: list[ImportedAssignment]) -> UploadContent:
-    tasks, task_indexes = _index_labels(item.position_name or "" for item in assignments)
-    names, name_indexes = _index_labels(item.member_name for item in assignments)
-    limits.TASK_COUNT.check_value(len(tasks))
-    limits.NAME_COUNT.check_value(len(names))
-    rows = [(day, task_indexes[task or ""], name_indexes[name]) for day, task, name in assignments]
-    return UploadContent(tasks=tasks, names=names, rows=sorted(rows))
+def decode_file(file_content: str) -> bytes:
+    return zlib.decompress(base64.b64decode(file_content))
 
 
-def _index_labels(texts: Iterable[str]) -> tuple[list[str], dict[str, int]]:
-    """Return the labels that differ in more than letter case, and each text's index among them."""
-    labels: list[str] = []
-    index_by_key: dict[str, int] = {}
-    index_by_text = {}
-    for text in dict.fromkeys(texts):
-        key = normalize_display_name(text)
-        if key not in index_by_key:
-            index_by_key[key] = len(labels)
-            labels.append(" ".join(text.split())[:MAX_LABEL_LENGTH])
-        index_by_text[text] = index_by_key[key]
-    return labels, index_by_text
-
-
-def create_upload(context: GroupContext, content: UploadContent) -> ImportUpload:
+def create_upload(
+    context: GroupContext, file_content: str, options: ReadingOptions
+) -> ImportUpload:
+    """Beyond the group's limit, its oldest upload expires."""
+    excess_ids = (
+        select(ImportUpload.id)
+        .where(ImportUpload.group_id == context.group.id)
+        .order_by(ImportUpload.expires_at.desc())
+        .offset(MAX_UPLOAD_COUNT_PER_GROUP - 1)
+    )
+    context.session.execute(delete(ImportUpload).where(ImportUpload.id.in_(excess_ids)))
     upload = ImportUpload(
         group_id=context.group.id,
-        content=content.model_dump_json(),
+        file_content=file_content,
         expires_at=context.now + UPLOAD_LIFETIME,
     )
+    request_reading(context, upload, options)
     context.session.add(upload)
     return upload
 
 
-def get_upload(context: GroupContext, upload_id: str) -> ImportUpload:
-    upload = context.session.get(ImportUpload, upload_id)
+def request_reading(context: GroupContext, upload: ImportUpload, options: ReadingOptions) -> None:
+    upload.options = options.model_dump_json()
+    upload.status = UploadStatus.PENDING
+    upload.progress_percent = upload.attempt_count = 0
+    upload.result = upload.content = None
+    upload.updated_at = context.now
+    context.transaction.enqueue_job(JobName.PARSE_IMPORT, upload.id)
+
+
+def get_upload(context: GroupContext, upload_id: str, *, is_locked: bool = False) -> ImportUpload:
+    """`is_locked` keeps a job from storing its result until the transaction ends."""
+    upload = context.session.get(ImportUpload, upload_id, with_for_update=is_locked)
     if upload is None or upload.group_id != context.group.id or upload.expires_at <= context.now:
         raise NotFoundError("import_not_found", f"group has no upload_id={upload_id}")
     return upload
+
+
+def build_upload_response(upload: ImportUpload) -> ImportUploadResponse:
+    _raise_stored_error(upload)
+    return ImportUploadResponse(
+        **json.loads(upload.result or "{}"),
+        id=upload.id,
+        status=upload.status,
+        progress_percent=upload.progress_percent,
+        options=ReadingOptions.model_validate_json(upload.options),
+    )
+
+
+def load_content(upload: ImportUpload) -> UploadContent:
+    _raise_stored_error(upload)
+    if upload.content is None:
+        detail = f"upload_id={upload.id} has status={upload.status}; expected ready"
+        raise ConflictError("import_pending", detail)
+    return UploadContent.model_validate_json(upload.content)
 
 
 def delete_upload(context: GroupContext, upload_id: str) -> None:
     """Succeed if Apply or an earlier request has already deleted the upload."""
     if context.session.get(ImportUpload, upload_id):
         context.session.delete(get_upload(context, upload_id))
+
+
+def _raise_stored_error(upload: ImportUpload) -> None:
+    if upload.status is UploadStatus.FAILED and upload.result:
+        raise ScheduleFileError(*json.loads(upload.result))

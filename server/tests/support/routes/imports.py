@@ -9,6 +9,7 @@ CHOICES = {
     "names": [{"nameIndex": 0, "action": "match", "memberId": "{member_id}"}],
     "duplicates": [{"positionId": "{primary_id}", "date": "2025-03-01", "memberId": "{member_id}"}],
 }
+OPTIONS = {"sheets": [{"sheetIndex": 0, "columns": [{"columnIndex": 1, "role": "name"}]}]}
 
 ROUTES = [
     GroupRoute(
@@ -18,6 +19,10 @@ ROUTES = [
         query={"dateOrder": "day_first"},
         files=FILES,
         overwrite=Overwrite.NOTHING,
+    ),
+    GroupRoute(EDITORS, "GET", "/imports/{upload_id}"),
+    GroupRoute(
+        EDITORS, "PUT", "/imports/{upload_id}/options", OPTIONS, overwrite=Overwrite.LATER_WINS
     ),
     GroupRoute(
         EDITORS, "POST", "/imports/{upload_id}/preview", CHOICES, overwrite=Overwrite.NOTHING
@@ -36,9 +41,11 @@ ROUTES = [
 def create_rows(population):
     group = population.group
     tasks = [{"taskIndex": 0, "positionId": group.position_id}]
-    apply_import(
-        group, upload_rows(group, [("2024-03-01", population.member_names[0])]), tasks=tasks
-    )
+    name = population.member_names[0]
+    past_rows = [("2024-03-01", name, "Call"), ("2024-03-02", "Jane Doe", "Vacation")]
+    names = [{"nameIndex": 1, "action": "add_past_member"}]
+    past_path = upload_rows(group, past_rows, ("Date", "Name", "Task"))
+    apply_import(group, past_path, tasks=tasks, names=names)
     rows = [(f"2025-03-{day:02}", name) for day, name in enumerate(population.member_names, 1)]
     path = upload_rows(group, rows)
     preview = fetch_preview(group, path, tasks=tasks)

@@ -9,7 +9,7 @@ from charset_normalizer import from_bytes
 
 from evencall.features.imports.dates import split_date
 from evencall.features.imports.errors import UnreadableFileError
-from evencall.features.imports.sheets import Row, Sheet, SizeCounter, normalize_cells
+from evencall.features.imports.sheets import Row, Sheet, SizeCounter, build_sheet, normalize_cells
 
 # Among all encodings, a short Windows-1252 file is often detected as another code page.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -32,16 +32,16 @@ def read_delimited_text(content: bytes) -> Sheet:
         io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
     )
     counter = SizeCounter()
-    rows = []
+    cells_by_row_number = {}
     try:
         for values in reader:
             counter.add_row(values)
             if cells := normalize_cells([FORMULA_ESCAPE_PATTERN.sub("", item) for item in values]):
-                rows.append(Row("", counter.row_count, cells))
+                cells_by_row_number[counter.row_count] = cells
     except csv.Error as error:
         row = Row("", counter.row_count + 1, {})
         raise row.build_error("import_quote_unbalanced", "unbalanced quotation mark") from error
-    return Sheet("", rows)
+    return build_sheet("", cells_by_row_number)
 
 
 def _score_delimiter(sample: str, delimiter: str) -> tuple[int, int]:

@@ -1,128 +1,125 @@
-"""A table with a date in each row: a list of names, or a column for each position."""
+"""A table with a date or a range of dates in each row."""
 
-import re
 from collections import Counter
-from collections.abc import Iterator, Sequence
-from datetime import date
-from itertools import dropwhile
+from collections.abc import Mapping, Sequence
 
-from evencall.features.imports import limits
-from evencall.features.imports.dates import (
-    DateOrder,
-    has_date_form,
-    parse_date,
-    parse_weekday,
-    require_weekday,
-    split_date,
+from evencall.features.imports.layouts.amion import find_amion_roles
+from evencall.features.imports.layouts.cells import (
+    has_more_task_words,
+    is_footer,
+    is_time_off_title,
 )
-from evencall.features.imports.layouts.entries import ImportedAssignment, is_footer, list_names
-from evencall.features.imports.layouts.table_columns import (
-    ColumnContents,
-    TableColumns,
-    classify_columns,
-    classify_contents,
-    normalize_heading,
+from evencall.features.imports.layouts.table_block import BlockReader
+from evencall.features.imports.layouts.table_columns import DATE_ROLES, detect_roles
+from evencall.features.imports.layouts.table_header import (
+    find_date_column,
+    find_header_index,
+    is_date_value,
+    is_header,
 )
-from evencall.features.imports.sheets import Row, Sheet
+from evencall.features.imports.options import ColumnRole, Layout
+from evencall.features.imports.reading import CellUse, SheetReading
+from evencall.features.imports.sheets import Row
 
-DATE_HEADING_PATTERN = re.compile(r"((on )?call |shift |schedule |start )?(date|day)s?( [mdy ]+)?")
-WEEK_HEADING_PATTERN = re.compile(r"week(end)?( .*)?")
-# Title rows can hold dates too, such as the date of printing.
-MAX_TITLE_DATE_COUNT = 2
+# The task of a list of name, first day and last day, which can be call or time off.
+UNLABELED_RANGE_TASK = "Dates by person"
+
+Roles = dict[int, ColumnRole]
 
 
-def read_table(sheet: Sheet, order: DateOrder) -> Iterator[ImportedAssignment]:
-    """Yield nothing if `sheet` has no column of dates."""
-    date_index = _find_date_column(sheet.rows)
+def read_table(reading: SheetReading) -> None:
+    sheet = reading.sheet
+    corrected_roles = reading.get_corrected_roles()
+    amion_roles = find_amion_roles(sheet)
+    date_index = _find_role(corrected_roles, *DATE_ROLES)
     if date_index is None:
+        date_index = _find_role(amion_roles, ColumnRole.DATE) or find_date_column(sheet.rows)
+    roles = dict.fromkeys(range(len(sheet.column_letters)), ColumnRole.IGNORE)
+    if date_index is None:
+        reading.layout = reading.correction.layout or Layout.SKIP
+        reading.roles = roles | corrected_roles
         return
-    header, rows = _split_header(sheet.rows, date_index)
-    dated_rows = [row for row in rows if _has_date(row, date_index) and not is_footer(row)]
-    if not dated_rows:
-        return
-    contents = classify_contents(dated_rows)
-    # Each row is compared with every column.
-    limits.CELL_COUNT.check_value(len(rows) * len(contents.non_blank))
-    columns = classify_columns(header, contents)
-    if header and WEEK_HEADING_PATTERN.fullmatch(normalize_heading(header.get_cell(date_index))):
-        raise header.build_error("import_date_range", "rows cover weeks; expected one date per row")
-    for row in rows:
-        if _is_header(row, date_index) or (header and row.cells == header.cells):
-            columns = classify_columns(row, contents)
-        elif _is_annotation(row, date_index, is_below_data=row.number > dated_rows[-1].number):
-            continue
-        elif entries := list(_list_entries(row, columns)):
-            day = parse_date(row, row.get_cell(date_index), order)
-            _require_same_day(row, day, contents, columns, order)
-            yield from (ImportedAssignment(day, task, name) for task, name in entries)
+
+    titles, header, rows = _split_rows(sheet.rows, date_index, has_header=not amion_roles)
+    dated_rows = [
+        row for row in rows if is_date_value(row.get_cell(date_index)) and not is_footer(row)
+    ]
+    roles |= amion_roles or detect_roles(header, dated_rows, date_index, reading.known_names)
+    reading.roles = roles | corrected_roles
+    reading.layout = reading.correction.layout or _detect_layout(reading, header, dated_rows)
+    if header and is_header(header, date_index):
+        reading.mark_cells(header, header.cells, CellUse.HEADING)
+    blocks = _split_blocks(reading.roles)
+    has_one_task = _has_one_task(reading, header, blocks)
+    for block in blocks:
+        default_task = _find_default_task(titles, block)
+        reader = BlockReader(reading, block, default_task, has_one_task=has_one_task)
+        reader.read_rows(titles, header, rows)
 
 
-def _has_date(row: Row, date_index: int) -> bool:
-    return has_date_form(row.get_cell(date_index))
+def _find_role(roles: Mapping[int, ColumnRole], *expected_roles: ColumnRole) -> int | None:
+    return min((index for index, role in roles.items() if role in expected_roles), default=None)
 
 
-def _is_date_heading(text: str) -> bool:
-    return bool(DATE_HEADING_PATTERN.fullmatch(normalize_heading(text)))
+def _split_rows(
+    rows: Sequence[Row], date_index: int, *, has_header: bool
+) -> tuple[Sequence[Row], Row | None, Sequence[Row]]:
+    """Return the title rows, the header, and the rows below it."""
+    header_index = find_header_index(rows, date_index) if has_header else None
+    if header_index is not None:
+        return rows[:header_index], rows[header_index], rows[header_index + 1 :]
+    is_data = (len(row.list_distinct_values()) > 1 and not is_footer(row) for row in rows)
+    title_count = next((index for index, value in enumerate(is_data) if value), 0)
+    return rows[:title_count], None, rows[title_count:]
 
 
-def _is_header(row: Row, date_index: int) -> bool:
-    return _is_date_heading(row.get_cell(date_index)) and len(row.list_distinct_values()) > 1
+def _split_blocks(roles: Roles) -> list[Roles]:
+    """Months side by side have a date column each, and repeat the order of the first's columns."""
+    date_indexes = [index for index, role in roles.items() if role in DATE_ROLES]
+    if not date_indexes:
+        return []
+    leading_count = sum(
+        role is not ColumnRole.IGNORE for index, role in roles.items() if index < date_indexes[0]
+    )
+    starts = [0, *(index - leading_count for index in date_indexes[1:])]
+    blocks = [
+        {index: role for index, role in roles.items() if start <= index < end}
+        for start, end in zip(starts, [*starts[1:], len(roles)], strict=True)
+    ]
+    is_valid = all(sum(role in DATE_ROLES for role in block.values()) == 1 for block in blocks)
+    if is_valid and ColumnRole.NAME in blocks[0].values():
+        return blocks
+    later_dates = dict.fromkeys(date_indexes[1:], ColumnRole.IGNORE)
+    return [roles | later_dates]
 
 
-def _find_date_column(rows: Sequence[Row]) -> int | None:
-    """Prefer a column with a date heading. Only there is a serial number taken for a date."""
-    labeled_indexes: set[int] = set()
-    date_counts: Counter[int] = Counter()
-    for row in rows:
-        for index, text in row.cells.items():
-            if has_date_form(text) if index in labeled_indexes else split_date(text):
-                date_counts[index] += 1
-            elif _is_date_heading(text):
-                labeled_indexes.add(index)
-    candidates = (labeled_indexes & date_counts.keys()) or date_counts.keys()
-    return max(sorted(candidates), key=lambda index: date_counts[index], default=None)
+def _detect_layout(reading: SheetReading, header: Row | None, rows: Sequence[Row]) -> Layout:
+    indexes = [index for index, role in reading.roles.items() if role is ColumnRole.NAME]
+    if header is None or len(indexes) < 2:
+        return Layout.LIST
+    cells = (row.cells[index] for row in rows for index in indexes if index in row.cells)
+    is_grid = has_more_task_words(cells, map(header.get_cell, indexes))
+    return Layout.STAFF_COLUMNS if is_grid else Layout.LIST
 
 
-def _split_header(rows: Sequence[Row], date_index: int) -> tuple[Row | None, Sequence[Row]]:
-    """Return the header, if any, and the rows below it."""
-    dated_indexes = [index for index, row in enumerate(rows) if _has_date(row, date_index)]
-    for index in range(dated_indexes[: MAX_TITLE_DATE_COUNT + 1][-1]):
-        if _is_header(rows[index], date_index):
-            return rows[index], rows[index + 1 :]
-    for index in reversed(range(dated_indexes[0])):
-        row = rows[index]
-        is_mistyped_date = row.get_cell(date_index)[:1].isdigit()
-        if len(row.list_distinct_values()) > 1 and not is_mistyped_date and not is_footer(row):
-            return row, rows[index + 1 :]
-    return None, list(dropwhile(lambda row: len(row.list_distinct_values()) == 1, rows))
+def _has_one_task(reading: SheetReading, header: Row | None, blocks: Sequence[Roles]) -> bool:
+    """Return whether the heading above the names is merely a word such as `Name`."""
+    labels: Counter[str] = Counter()
+    for block in blocks:
+        indexes = [index for index, role in block.items() if role is ColumnRole.NAME]
+        block_labels = [header.get_cell(index) if header else "" for index in indexes]
+        labels |= Counter(list(filter(None, block_labels)) or block_labels)
+    return labels.total() == 1 and not any(map(reading.known_names.is_position, labels))
 
 
-def _is_annotation(row: Row, date_index: int, *, is_below_data: bool) -> bool:
-    """Return whether `row` is a title, a total or a note, which needs no date."""
-    date_text = row.get_cell(date_index)
-    if has_date_form(date_text):
-        return is_below_data
-    is_title = row.list_distinct_values() == [date_text]
-    is_trailer = is_below_data and bool(date_text) and not any(map(str.isdigit, date_text))
-    return is_title or is_trailer or is_footer(row)
-
-
-def _list_entries(row: Row, columns: TableColumns) -> Iterator[tuple[str | None, str]]:
-    task = "" if columns.task_index is None else row.get_cell(columns.task_index)
-    first_name = "" if columns.first_name_index is None else row.get_cell(columns.first_name_index)
-    for index, cell in row.cells.items():
-        if index in columns.positions:
-            position_name = ": ".join(filter(None, [task, columns.positions[index]])) or None
-            for name in cell.splitlines() if columns.is_export else list_names(cell):
-                yield position_name, f"{first_name} {name}".strip()
-
-
-def _require_same_day(
-    row: Row, day: date, contents: ColumnContents, columns: TableColumns, order: DateOrder
-) -> None:
-    """A second date may end a range, and no file says whether that last day is included."""
-    for index in contents.weekdays.difference(columns.positions):
-        require_weekday(row, day, parse_weekday(row.get_cell(index)))
-    for index in columns.date_indexes & row.cells.keys():
-        if parse_date(row, row.cells[index], order) != day:
-            raise row.build_error("import_date_range", "row has two dates; expected one")
+def _find_default_task(titles: Sequence[Row], block: Roles) -> str:
+    """A list of absences must not become calls merely because it names no task."""
+    if ColumnRole.TASK in block.values():
+        return ""
+    texts = " ".join(text for row in titles for text in row.list_distinct_values())
+    if is_time_off_title(texts):
+        return texts
+    is_name_first = _find_role(block, ColumnRole.NAME, *DATE_ROLES) == _find_role(
+        block, ColumnRole.NAME
+    )
+    return UNLABELED_RANGE_TASK if is_name_first and ColumnRole.END_DATE in block.values() else ""

@@ -1,122 +1,140 @@
-"""Decides what each column of a table holds, from its cells and its heading."""
+"""Detects what each column of a table holds, from its cells and its heading."""
 
 import re
-from collections import defaultdict
-from collections.abc import Callable, Sequence
-from dataclasses import dataclass, field
+from collections.abc import Callable, Mapping, Sequence
+from itertools import groupby
 
-from evencall.features.imports.dates import parse_weekday, split_date
-from evencall.features.imports.layouts.entries import is_open_day_marker, list_names
-from evencall.features.imports.sheets import Row
+from evencall.features.imports.dates import (
+    has_date_form,
+    is_weekday_prefix,
+    is_written_date,
+    parse_weekday,
+)
+from evencall.features.imports.layouts.cells import has_name, is_placeholder
+from evencall.features.imports.layouts.table_header import is_date_heading, is_date_value
+from evencall.features.imports.options import ColumnRole, KnownNames
+from evencall.features.imports.sheets import Row, normalize_heading
+from evencall.features.imports.times import parse_time
 
-# Every later column of an Evencall export is a position, whatever its name.
-EXPORT_HEADINGS = ["date", "day", "holiday"]
-ANNOTATION_HEADING_PATTERN = re.compile(
-    r"(.* )?(notes?|comments?|remarks?|id)|(last |date )?(created|modified|updated|exported)( .*)?"
+DATE_ROLES = (ColumnRole.DATE, ColumnRole.WEEK_START, ColumnRole.WEEKEND_START)
+IGNORED_HEADING_PATTERN = re.compile(
+    r"(.* )?(notes?|comments?|remarks?|e ?mail)|(last |date )?(created|modified|updated|exported).*"
+    r"|(cell |mobile |office |home |work )?phone( number)?|pager( number)?"
+    r"|holidays?( name)?|month|year|total|status"
 )
-NON_NAME_HEADING_PATTERN = re.compile(
-    r"(cell |mobile |office |home |work )?phone( number)?|pager( number)?|(.* )?e ?mail"
-    r"|(start |end )?time|start|end|holidays?( name)?|week(day)?|month|year|total|status"
-)
+END_HEADING_PATTERN = re.compile(r"((\w+ )?(end|stop|last day)|to|through|thru|until)( .*)?")
+START_HEADING_PATTERN = re.compile(r"(\w+ )?(start|begin|from)( .*)?")
+WEEKDAY_HEADING_PATTERN = re.compile(r"|day|week ?day|dow|day of (the )?week")
 TASK_HEADING_PATTERN = re.compile(
-    r"(call )?(position|task|role|shift|assignment|service|duty|type)( name| type)?"
+    r"(call |leave )?(position|task|role|shift|assignment|service|duty|type|reason)( name| type)?"
 )
 FIRST_NAME_HEADING_PATTERN = re.compile(r"(.* )?(first|given) ?name")
 LAST_NAME_HEADING_PATTERN = re.compile(r"(.* )?(last ?|family ?|sur)name")
 
 
-@dataclass
-class ColumnContents:
-    """The column indexes of a table's dated rows, by what their cells hold."""
-
-    dates: set[int] = field(default_factory=set)
-    weekdays: set[int] = field(default_factory=set)
-    names: set[int] = field(default_factory=set)
-    # Excludes a column that holds only markers of open days.
-    non_blank: set[int] = field(default_factory=set)
-
-
-@dataclass(frozen=True)
-class TableColumns:
-    # The position name of each column of names.
-    positions: dict[int, str | None]
-    date_indexes: set[int]
-    task_index: int | None = None
-    first_name_index: int | None = None
-    # In an export each cell is a display name, even one that reads `007` or `Open`.
-    is_export: bool = False
-
-
-def normalize_heading(text: str) -> str:
-    return " ".join(re.findall(r"[^\W_]+", text.lower()))
-
-
-def classify_contents(dated_rows: Sequence[Row]) -> ColumnContents:
-    cells_by_column = defaultdict(list)
-    for row in dated_rows:
+def detect_roles(
+    header: Row | None, rows: Sequence[Row], date_index: int, known_names: KnownNames
+) -> dict[int, ColumnRole]:
+    """`rows` are those with a date in the column `date_index`."""
+    labels = header.cells if header else {}
+    # Each value counts once, so that a frequent surname such as Sun makes no weekday column.
+    values_by_index: dict[int, set[str]] = {index: set() for index in labels}
+    for row in rows:
         for index, text in row.cells.items():
-            cells_by_column[index].append(text)
-    contents = ColumnContents()
-    for index, cells in cells_by_column.items():
-        # Each value counts once, so that a frequent surname such as Sun makes no weekday column.
-        values = set(cells)
-        if not all(map(is_open_day_marker, values)):
-            contents.non_blank.add(index)
-        if _is_majority(values, _is_whole_date):
-            contents.dates.add(index)
-        elif _is_majority(values, lambda text: parse_weekday(text) is not None):
-            contents.weekdays.add(index)
-        elif any(map(list_names, values)):
-            contents.names.add(index)
-    return contents
+            values = values_by_index.setdefault(index, set())
+            if not is_placeholder(text) or known_names.is_member(text):
+                values.add(text)
+    date_label = labels.get(date_index)
+    roles = {}
+    for index, values in sorted(values_by_index.items()):
+        label = labels.get(index, "")
+        is_date_column = index == date_index or (
+            label and label == date_label and _is_majority(values, is_date_value)
+        )
+        roles[index] = _detect_role(label, values, known_names, is_date_column=bool(is_date_column))
+    _resolve_adjacent_dates(roles, date_index, has_header=bool(header))
+    _resolve_name_columns(roles, labels, values_by_index)
+    return roles
 
 
-def classify_columns(header: Row | None, contents: ColumnContents) -> TableColumns:
-    labels = (
-        {index: " ".join(text.split()) for index, text in header.cells.items()} if header else {}
-    )
-    headings = {index: normalize_heading(text) for index, text in labels.items()}
-    if list(headings.values())[: len(EXPORT_HEADINGS)] == EXPORT_HEADINGS:
-        return _classify_export_columns(labels)
-
-    def find_indexes(pattern: re.Pattern[str]) -> set[int]:
-        return {index for index, heading in headings.items() if pattern.fullmatch(heading)}
-
-    ignored_indexes = find_indexes(ANNOTATION_HEADING_PATTERN) | find_indexes(
-        NON_NAME_HEADING_PATTERN
-    )
-    name_indexes = contents.names - ignored_indexes
-    task_index = first_name_index = None
-    task_indexes = find_indexes(TASK_HEADING_PATTERN)
-    if name_indexes - task_indexes:
-        task_index = min(task_indexes, default=None)
-        name_indexes -= task_indexes
-    if name_indexes & find_indexes(LAST_NAME_HEADING_PATTERN):
-        first_name_index = min(find_indexes(FIRST_NAME_HEADING_PATTERN), default=None)
-        name_indexes = {min(find_indexes(LAST_NAME_HEADING_PATTERN))}
-
-    positions: dict[int, str | None] = {
-        index: labels.get(index, f"Column {index + 1}") for index in name_indexes
-    }
+def _detect_role(
+    label: str, values: set[str], known_names: KnownNames, *, is_date_column: bool
+) -> ColumnRole:
+    heading = normalize_heading(label)
+    is_end = END_HEADING_PATTERN.fullmatch(heading)
+    has_ignored_heading = IGNORED_HEADING_PATTERN.fullmatch(heading)
+    is_date = has_date_form if is_end or is_date_heading(label) else is_written_date
+    if is_date_column:
+        return _detect_date_role(heading)
+    if _is_majority(values, is_date) and not has_ignored_heading:
+        return ColumnRole.END_DATE if is_end else _detect_date_role(heading)
+    if _is_weekday_column(heading, values):
+        return ColumnRole.WEEKDAY
+    if known_names.is_position(label):
+        return ColumnRole.NAME
+    if (is_end or START_HEADING_PATTERN.fullmatch(heading)) and _is_majority(values, parse_time):
+        return ColumnRole.END_TIME if is_end else ColumnRole.START_TIME
+    is_id = heading.endswith("id") and _is_majority(values, re.compile(r"\d").search)
+    if has_ignored_heading or is_id:
+        return ColumnRole.IGNORE
+    if TASK_HEADING_PATTERN.fullmatch(heading):
+        return ColumnRole.TASK
+    if FIRST_NAME_HEADING_PATTERN.fullmatch(heading):
+        return ColumnRole.FIRST_NAME
     # A position whose column is blank still distinguishes the other positions.
-    blank_indexes = labels.keys() - contents.non_blank - ignored_indexes - task_indexes
-    labeled_indexes = (name_indexes & labels.keys()) or name_indexes
-    if len(labeled_indexes) == 1 and not blank_indexes:
-        positions[min(labeled_indexes)] = None
-    date_indexes = contents.dates - find_indexes(ANNOTATION_HEADING_PATTERN)
-    return TableColumns(positions, date_indexes, task_index, first_name_index)
+    if any(has_name(text, known_names) for text in values) or (label and not values):
+        return ColumnRole.NAME
+    return ColumnRole.IGNORE
 
 
-def _classify_export_columns(labels: dict[int, str]) -> TableColumns:
-    indexes = list(labels)[len(EXPORT_HEADINGS) :]
-    positions = {index: labels[index] if len(indexes) > 1 else None for index in indexes}
-    return TableColumns(positions, date_indexes=set(), is_export=True)
+def _detect_date_role(heading: str) -> ColumnRole:
+    if re.fullmatch(r"weekend( of)?", heading):
+        return ColumnRole.WEEKEND_START
+    is_week = re.fullmatch(r"week( of| start(ing)?| beginning| commencing)?", heading)
+    return ColumnRole.WEEK_START if is_week else ColumnRole.DATE
 
 
-def _is_whole_date(text: str) -> bool:
-    parts = split_date(text)
-    return bool(parts and parts.year)
+def _is_weekday_column(heading: str, values: set[str]) -> bool:
+    """Under another heading, such as Backup, `MO` and `TH` are initials."""
+    if WEEKDAY_HEADING_PATTERN.fullmatch(heading):
+        return _is_majority(values, is_weekday_prefix)
+    return len(values) > 1 and _is_majority(
+        values, lambda text: len(text) > 2 and parse_weekday(text) is not None
+    )
 
 
-def _is_majority(values: set[str], predicate: Callable[[str], bool]) -> bool:
-    return 2 * sum(map(predicate, values)) > len(values)
+def _resolve_adjacent_dates(
+    roles: dict[int, ColumnRole], date_index: int, *, has_header: bool
+) -> None:
+    """Keep one of the date columns that no names separate. Without a header, two are a range."""
+    indexes = [index for index in roles if roles[index] in (*DATE_ROLES, ColumnRole.NAME)]
+    for is_date, run in groupby(indexes, lambda index: roles[index] in DATE_ROLES):
+        first_index, *other_indexes = sorted(run, key=lambda index: index != date_index)
+        for index in other_indexes if is_date else ():
+            is_end = not has_header and index > first_index
+            roles[index] = ColumnRole.END_DATE if is_end else ColumnRole.IGNORE
+
+
+def _resolve_name_columns(
+    roles: dict[int, ColumnRole], labels: Mapping[int, str], values_by_index: Mapping[int, set[str]]
+) -> None:
+    def find_indexes(role: ColumnRole) -> list[int]:
+        return [index for index in roles if roles[index] is role and values_by_index[index]]
+
+    name_indexes = find_indexes(ColumnRole.NAME)
+    last_name_indexes = [
+        index
+        for index in name_indexes
+        if LAST_NAME_HEADING_PATTERN.fullmatch(normalize_heading(labels.get(index, "")))
+    ]
+    if last_name_indexes:
+        roles.update(dict.fromkeys(set(name_indexes) - {last_name_indexes[0]}, ColumnRole.IGNORE))
+    else:
+        roles.update(dict.fromkeys(find_indexes(ColumnRole.FIRST_NAME), ColumnRole.NAME))
+    # In a table without another column of names, a heading such as Duty is a position.
+    if not find_indexes(ColumnRole.NAME):
+        roles.update(dict.fromkeys(find_indexes(ColumnRole.TASK), ColumnRole.NAME))
+
+
+def _is_majority(values: set[str], predicate: Callable[[str], object]) -> bool:
+    return 2 * sum(bool(predicate(text)) for text in values) > len(values)

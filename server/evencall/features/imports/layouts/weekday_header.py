@@ -1,15 +1,18 @@
 """Finds the columns that belong to each day of a calendar."""
 
+import re
 from collections.abc import Mapping, Sequence
 from itertools import pairwise
 from typing import NamedTuple
 
-from evencall.features.imports.dates import WEEKDAY_NAMES, split_date
+from evencall.features.imports.dates import WEEKDAY_NAMES, is_weekday_prefix, split_date
 from evencall.features.imports.errors import ScheduleFileError
 from evencall.features.imports.sheets import Row
 
 MIN_DAY_COUNT = 5
+MIN_MONTH_LENGTH = 28
 MAX_COLUMNS_PER_DAY = 4
+DAY_PATTERN = re.compile(r"[0-9]{1,2}")
 
 
 class DayColumns(NamedTuple):
@@ -23,15 +26,7 @@ class DayColumns(NamedTuple):
 
 def parse_weekday_header(row: Row) -> list[DayColumns]:
     """Return an empty list unless `row` names consecutive weekdays, in full or abbreviated."""
-    if len(row.cells) < MIN_DAY_COUNT:
-        return []
-    texts = {index: text.lower().rstrip(".") for index, text in _drop_repeats(row.cells).items()}
-    prefixes = {
-        index: text
-        for index, text in texts.items()
-        if text and any(name.startswith(text) for name in WEEKDAY_NAMES)
-    }
-    if len(prefixes) < MIN_DAY_COUNT:
+    if not (prefixes := find_weekday_cells(row)):
         return []
     for first_weekday in range(7):
         weekdays = [(first_weekday + offset) % 7 for offset in range(len(prefixes))]
@@ -43,16 +38,32 @@ def parse_weekday_header(row: Row) -> list[DayColumns]:
     return []
 
 
+def find_weekday_cells(row: Row) -> dict[int, str]:
+    """Return the lower-case cells that begin a weekday's name, if there are enough for a week."""
+    if len(row.cells) < MIN_DAY_COUNT:
+        return {}
+    prefixes = {
+        index: text.lower().rstrip(".")
+        for index, text in _drop_repeats(row.cells).items()
+        if is_weekday_prefix(text)
+    }
+    return prefixes if len(prefixes) >= MIN_DAY_COUNT else {}
+
+
 def build_header_error(row: Row) -> ScheduleFileError:
     cause = "expected a weekday heading above each day, in the order of the week"
     return row.build_error("import_weekday_header_invalid", cause)
 
 
 def parse_date_header(row: Row) -> list[DayColumns]:
-    """Return an empty list unless `row` has the dates of at least MIN_DAY_COUNT days."""
+    """Return an empty list unless `row` has MIN_DAY_COUNT dates, or a month's day numbers."""
     if len(row.cells) < MIN_DAY_COUNT:
         return []
-    indexes = [index for index, text in _drop_repeats(row.cells).items() if split_date(text)]
+    cells = _drop_repeats(row.cells)
+    indexes = [index for index, text in cells.items() if split_date(text.partition("\n")[0])]
+    numbers = {index: int(text) for index, text in cells.items() if DAY_PATTERN.fullmatch(text)}
+    if list(numbers.values())[:MIN_MONTH_LENGTH] == list(range(1, MIN_MONTH_LENGTH + 1)):
+        indexes = list(numbers)
     if len(indexes) < MIN_DAY_COUNT:
         return []
     return [DayColumns(index_range, None) for index_range in _build_ranges(indexes)]

@@ -1,0 +1,122 @@
+"""Turns the dates of one sheet into days, with the year and month that they leave out."""
+
+import re
+from dataclasses import dataclass
+from datetime import date
+
+from evencall.domain.dates import DateRange
+from evencall.domain.schemas import MAX_YEAR, MIN_YEAR
+from evencall.features.imports.dates import (
+    WEEKDAY_NAMES,
+    WEEKDAY_PATTERN,
+    DateOrder,
+    MonthTitle,
+    find_year,
+    parse_month_title,
+    parse_weekday,
+    parse_year,
+    split_date,
+    split_date_range,
+    split_serial_date,
+)
+from evencall.features.imports.sheets import Row
+
+DAY_NUMBER_PATTERN = re.compile(r"([1-9]|0[1-9]|[12]\d|3[01])(?:st|nd|rd|th|\.0?)?")
+# Months further apart than this, as December and January are, belong to adjacent years.
+MAX_MONTH_STEP = 9
+MAX_RANGE_DAY_COUNT = 366
+
+
+@dataclass
+class DateReader:
+    order: DateOrder
+    # The year of the previous date without one, or of the title.
+    year: int | None = None
+    # True if the editor chose `year`.
+    is_year_fixed: bool = False
+    # The month of day numbers.
+    title: MonthTitle | None = None
+    previous_month: int | None = None
+    # What the sheet left out, so that the editor is offered to set it.
+    needs_year: bool = False
+    needs_month: bool = False
+    first_assumed_year: int | None = None
+
+    def read_title(self, text: str) -> None:
+        self.title = parse_month_title(text) or self.title
+        if (year := find_year(text)) and not self.is_year_fixed:
+            self.year, self.previous_month = year, None
+
+    def resolve_month(self, row: Row) -> date:
+        """Return the first day of the month to which the day numbers in `row` belong."""
+        if self.title is None:
+            self.needs_month = True
+            cause = "dates have no year; expected a title with a month and a year above this row"
+            raise row.build_error("import_month_missing", cause)
+        month, year = self.title
+        return date(year or self._assume_year(row, str(month), month), month, 1)
+
+    def parse_date(self, row: Row, text: str, default_year: int | None = None) -> date:
+        """Return the date in `text`, a cell of `row` that is required to hold one."""
+        if not text:
+            raise row.build_error("import_date_missing", "name has no date")
+        year, month, day_number = self._split_date(row, text)
+        try:
+            day = date(
+                year or default_year or self._assume_year(row, text, month), month, day_number
+            )
+        except ValueError as error:
+            raise row.build_error("import_date_invalid", "{value} is not a date", text) from error
+        if not MIN_YEAR <= day.year <= MAX_YEAR:
+            cause = f"{{value}} is outside the years {MIN_YEAR} to {MAX_YEAR}"
+            raise row.build_error("import_date_out_of_range", cause, text)
+        if weekday_match := WEEKDAY_PATTERN.search(text.lower()):
+            require_weekday(row, day, parse_weekday(weekday_match[1]))
+        return day
+
+    def parse_range(self, row: Row, text: str, last_text: str = "") -> DateRange:
+        """`text` is a date or a range. An end without a year takes it from the other end."""
+        first_text, last_text = split_date_range(text) or (text, last_text)
+        if not (first_text and last_text):
+            day = self.parse_date(row, first_text)
+            return DateRange(day, day)
+        _, first_month, _ = self._split_date(row, first_text)
+        last_year, last_month, _ = self._split_date(row, last_text)
+        year_step = int(last_month < first_month)
+        first = self.parse_date(row, first_text, last_year and last_year - year_step)
+        last = self.parse_date(row, last_text, first.year + year_step)
+        if not 0 <= (last - first).days < MAX_RANGE_DAY_COUNT:
+            cause = f"range from {{value}} is reversed or exceeds {MAX_RANGE_DAY_COUNT} days"
+            raise row.build_error("import_date_range", cause, text)
+        return DateRange(first, last)
+
+    def _split_date(self, row: Row, text: str) -> tuple[int | None, int, int]:
+        """Return the year, the month and the day."""
+        if match := DAY_NUMBER_PATTERN.fullmatch(text.lower()):
+            month_start = self.resolve_month(row)
+            return month_start.year, month_start.month, int(match[1])
+        parts = split_date(text) or split_serial_date(text)
+        if parts is None:
+            raise row.build_error("import_date_invalid", "{value} is not a date", text)
+        year = parse_year(parts.year) if parts.year else None
+        if parts.depends_on_order and self.order is DateOrder.DAY_FIRST:
+            return year, parts.day, parts.month
+        return year, parts.month, parts.day
+
+    def _assume_year(self, row: Row, text: str, month: int) -> int:
+        self.needs_year = True
+        if self.year is None:
+            raise row.build_error("import_year_missing", "dates have no year; value={value}", text)
+        if month <= 12:
+            step = month - (self.previous_month or month)
+            self.year += (step < -MAX_MONTH_STEP) - (step > MAX_MONTH_STEP)
+            self.previous_month = month
+        self.first_assumed_year = self.first_assumed_year or self.year
+        return self.year
+
+
+def require_weekday(row: Row, day: date, weekday: int | None) -> None:
+    """A weekday that contradicts its date reveals a wrong year or a wrong date order."""
+    if weekday is not None and weekday != day.weekday():
+        cause = f"{{value}} is not a {WEEKDAY_NAMES[weekday].title()}"
+        raise row.build_error("import_weekday_mismatch", cause, day.isoformat())
