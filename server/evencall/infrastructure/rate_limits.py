@@ -1,6 +1,7 @@
 """Rate limits. Only sign-in is keyed by address, since a whole hospital can share one."""
 
 from enum import Enum, unique
+from time import monotonic
 
 from limits import parse
 from limits.errors import StorageError
@@ -9,6 +10,9 @@ from limits.strategies import FixedWindowRateLimiter
 
 from evencall.infrastructure.errors import RateLimitError
 from evencall.infrastructure.runtime import Runtime
+
+# A Redis that hangs would otherwise add its timeout to every write.
+FALLBACK_SECONDS = 10
 
 
 # Members with equal values would be aliases and share one counter.
@@ -30,9 +34,15 @@ def enforce_rate_limit(runtime: Runtime, limit: RateLimit, key: str, cost: int =
         # `hit` alone would also count the `cost` of a refused request.
         return limiter.test(*arguments, cost=cost) and limiter.hit(*arguments, cost=cost)
 
+    is_fallback_active = monotonic() < runtime.rate_limit_fallback_deadline
     try:
-        is_allowed = record_hit(runtime.adapters.rate_limit_storage)
+        is_allowed = record_hit(
+            runtime.fallback_rate_limit_storage
+            if is_fallback_active
+            else runtime.adapters.rate_limit_storage
+        )
     except StorageError:
+        runtime.rate_limit_fallback_deadline = monotonic() + FALLBACK_SECONDS
         is_allowed = record_hit(runtime.fallback_rate_limit_storage)
     if not is_allowed:
         raise RateLimitError("rate_limited", f"exceeded {limit.name}={limit.value}")

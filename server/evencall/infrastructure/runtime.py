@@ -26,6 +26,7 @@ class Runtime:
         self.identity_provider = IdentityProviderClient(settings, adapters.identity_transport)
         # Counts within this process while adapters.rate_limit_storage is unavailable.
         self.fallback_rate_limit_storage = MemoryStorage()
+        self.rate_limit_fallback_deadline = 0.0
         self.engine = create_database_engine(settings)
         self.unpooled_engine = create_unpooled_engine(settings)
         self.write_limiter = WriteLimiter(settings.database_pool_size)

@@ -1,4 +1,5 @@
 from dataclasses import replace
+from unittest.mock import Mock
 
 import pytest
 from fastapi.testclient import TestClient
@@ -46,3 +47,15 @@ def test_rate_limit_applies_while_redis_is_unavailable(settings, adapters, stopp
 
     with pytest.raises(RateLimitError):
         enforce_rate_limit(runtime, RateLimit.MESSAGES_PER_MEMBER, "member")
+
+
+def test_rate_limit_skips_redis_after_failure(settings, adapters, stopped_redis_url):
+    storage = Mock(
+        wraps=RedisStorage(f"redis+{stopped_redis_url}", wrap_exceptions=True), spec=RedisStorage
+    )
+    runtime = Runtime(settings, replace(adapters, rate_limit_storage=storage))
+
+    for _ in range(3):
+        enforce_rate_limit(runtime, RateLimit.MESSAGES_PER_MEMBER, "member")
+
+    assert len(storage.method_calls) == 1
