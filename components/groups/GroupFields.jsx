@@ -3,10 +3,10 @@ import { FormField } from '@/components/ui/form-field';
 import { Section } from '@/components/ui/section';
 import { StepperRow } from '@/components/ui/stepper-row';
 import { TextField } from '@/components/ui/text-field';
+import { TimePickerRow } from '@/components/ui/time-picker';
 import { MAX_CONSECUTIVE_LIMIT } from '@/schemas/group';
 
 import HolidayListRow from './HolidayListRow';
-import ShiftStartRow from './ShiftStartRow';
 import TimeZoneRow from './TimeZoneRow';
 
 /** The fields of `groupSchema`. */
@@ -33,7 +33,7 @@ export default function GroupFields({ form, autoFocus = false }) {
 			<Section title="Schedule">
 				<RowGroup>
 					<FormField as={TimeZoneRow} form={form} name="timeZone" />
-					<FormField as={ShiftStartRow} form={form} name="shiftStart" />
+					<FormField as={TimePickerRow} form={form} name="shiftStart" title="Shift start" />
 					<FormField
 						as={StepperRow}
 						form={form}

@@ -1,11 +1,12 @@
-import { Button } from '@/components/ui/button';
-import { OptionGrid } from '@/components/ui/option-grid';
-import { PickerRow } from '@/components/ui/picker-row';
-import { ScrollContent } from '@/components/ui/scroll-content';
-import { Section } from '@/components/ui/section';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Sheet } from '@/components/ui/sheet';
 import { formatTimeOfDay } from '@/lib/dates';
+
+import { Button } from './button';
+import { OptionGrid } from './option-grid';
+import { PickerRow } from './picker-row';
+import { ScrollContent } from './scroll-content';
+import { Section } from './section';
+import { SegmentedControl } from './segmented-control';
+import { Sheet } from './sheet';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0'));
 const HOUR_OPTIONS = HOURS.map((value) => ({
@@ -15,15 +16,15 @@ const HOUR_OPTIONS = HOURS.map((value) => ({
 const MINUTE_OPTIONS = ['00', '15', '30', '45'].map((value) => ({ value, label: `:${value}` }));
 
 /** `value` is HH:mm. */
-export default function ShiftStartRow({ value, onChange }) {
+export function TimePickerRow({ title, errorMessage, value, onChange }) {
 	const [hour, minute] = value.split(':');
 	const timeLabel = formatTimeOfDay(value);
 
 	function renderSheet(closeSheet) {
 		return (
 			<Sheet
-				title="Shift start"
-				subtitle={`${timeLabel} to ${timeLabel} the next day`}
+				title={title}
+				subtitle={timeLabel}
 				footer={<Button label="Done" onPress={closeSheet} />}
 				onClose={closeSheet}
 			>
@@ -49,5 +50,12 @@ export default function ShiftStartRow({ value, onChange }) {
 		);
 	}
 
-	return <PickerRow title="Shift start" valueLabel={timeLabel} renderSheet={renderSheet} />;
+	return (
+		<PickerRow
+			title={title}
+			valueLabel={timeLabel}
+			errorMessage={errorMessage}
+			renderSheet={renderSheet}
+		/>
+	);
 }
