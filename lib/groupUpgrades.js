@@ -34,6 +34,7 @@ export function upgradeTallies(tallies) {
 		positions: tallies.positions.map(({ positionId, rows }) => ({
 			positionId,
 			positionIds: [positionId],
+			toleratedExcess: 1,
 			rows: rows.map((row) => ({ ...row, points: row.callCount })),
 		})),
 		totals: [],

@@ -7,21 +7,18 @@ import { HOLIDAY, WEEKDAYS, getDayName, getShortDayName, sortDays } from '@/lib/
 import { Text } from './text';
 
 /** Selects any of `days`, which can include `holiday`. `value` is in Monday-first order. */
-export function DayPicker({ label, days = WEEKDAYS, disabledDays = [], value, onChange }) {
+export function DayPicker({ label, days = WEEKDAYS, value, onChange }) {
 	function renderDay(day) {
 		const isSelected = value.includes(day);
-		const isDisabled = disabledDays.includes(day);
 		return (
 			<Pressable
 				key={day}
 				role="checkbox"
 				aria-label={getDayName(day)}
 				aria-checked={isSelected}
-				disabled={isDisabled}
 				className={mergeClassNames(
 					'min-h-11 w-[22%] grow items-center justify-center rounded-xl active:opacity-60',
 					isSelected ? 'bg-primary' : 'bg-card',
-					isDisabled && 'opacity-40',
 				)}
 				onPress={() =>
 					onChange(isSelected ? value.filter((item) => item !== day) : sortDays([...value, day]))

@@ -39,6 +39,7 @@ async function renderTallies(group = buildGroup()) {
 		positions: group.positions.map(({ id }) => ({
 			positionId: id,
 			positionIds: [id],
+			toleratedExcess: 1,
 			rows: [buildRow(CALL_COUNT_BY_POSITION[id])],
 		})),
 	}));

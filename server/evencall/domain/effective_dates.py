@@ -42,6 +42,11 @@ def changes_slots_or_blocks(before: SlotCalendar, after: SlotCalendar, start_dat
     return blocks_before != blocks_after
 
 
+def clip_shift(definition: SlotDefinition, now: datetime) -> SlotDefinition:
+    """Return the shift as far as it has run. Its end can move while that is still ahead."""
+    return replace(definition, ends_at=min(definition.ends_at, now + timedelta.resolution))
+
+
 def _has_started(calendar: SlotCalendar, day: date, now: datetime) -> bool:
     """Return whether `day`, and each shift on it, has begun."""
     starts = [item.starts_at for item in calendar.list_slots(DateRange(day, day))]
@@ -53,9 +58,4 @@ def _describe_started_shifts(
 ) -> tuple[date, list[SlotDefinition]]:
     """Return the group's current date, and each shift as far as it has run."""
     started_slots = (item for item in calendar.list_slots(dates) if item.starts_at <= now)
-    # A running shift may end at another time, provided that this is still ahead.
-    shifts = [
-        replace(item, ends_at=min(item.ends_at, now + timedelta.resolution))
-        for item in started_slots
-    ]
-    return calendar.group.compute_shift_date(now), shifts
+    return calendar.group.compute_shift_date(now), [clip_shift(item, now) for item in started_slots]

@@ -86,5 +86,7 @@ def compute_excess(amount: float, fair_share: float) -> float:
     return round(amount - fair_share, FAIR_SHARE_DECIMAL_COUNT)
 
 
-def is_above_fair_share(amount: float, fair_share: float) -> bool:
-    return compute_excess(amount, fair_share) > TOLERATED_EXCESS
+def is_above_fair_share(
+    amount: float, fair_share: float, tolerated_excess: float = TOLERATED_EXCESS
+) -> bool:
+    return compute_excess(amount, fair_share) > tolerated_excess

@@ -4,10 +4,11 @@ from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date
+from statistics import median_high
 
 from evencall.domain.call_shares import DatedShare
 from evencall.domain.dates import DateRange, format_month, get_month_range, get_tally_year_range
-from evencall.domain.fair_shares import Participation, Participations, compute_fair_shares
+from evencall.domain.fair_shares import TOLERATED_EXCESS, Participation, Participations, compute_fair_shares
 from evencall.domain.holidays import HolidayOccurrence
 from evencall.domain.schedule import ResolvedCall, Schedule
 from evencall.domain.slot_calendar import SlotDefinition
@@ -83,7 +84,13 @@ def count_calls(calls: Sequence[ResolvedCall]) -> defaultdict[str, Tally]:
 
 def compute_tallies(inputs: TallyInputs, tally_id: str, year: int) -> dict[str, Tally]:
     """Return the tally of every member, removed ones included, by member id."""
-    position_ids = inputs.list_position_ids(tally_id)
+    return compute_combined_tallies(inputs, inputs.list_position_ids(tally_id), year)
+
+
+def compute_combined_tallies(
+    inputs: TallyInputs, position_ids: Collection[str], year: int
+) -> dict[str, Tally]:
+    """Return each member's tally as if `position_ids` shared one."""
     calls = inputs.list_calls(position_ids, get_tally_year_range(year, inputs.tally_start_month))
     tallies = count_calls(calls)
     worked_slots = {key: [item.slot for item in tally.fractions] for key, tally in tallies.items()}
@@ -104,6 +111,15 @@ def compute_tallies(inputs: TallyInputs, tally_id: str, year: int) -> dict[str, 
         tally.weekend_fair_share = weekend_fair_shares[member_id]
         tally.holiday_years = holiday_years[member_id]
     return {member_id: tallies[member_id] for member_id in inputs.call_shares_by_member}
+
+
+def compute_tolerated_excess(calls: Sequence[ResolvedCall]) -> float:
+    """Return the points of the typical block or single call, which no schedule can divide."""
+    points: defaultdict[object, float] = defaultdict(float)
+    for call in calls:
+        definition = call.definition
+        points[call.slot.position_id, definition.block_period or call.slot] += definition.points
+    return max(TOLERATED_EXCESS, median_high(points.values() or [0]))
 
 
 def collect_holiday_years(

@@ -2,20 +2,18 @@
 
 from dataclasses import dataclass
 from datetime import date
-from typing import Any
 
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import get_active_position, list_active_positions
-from evencall.core.schedule.change_sets import record_change_set
 from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.reader import compute_unfinished_dates, load_schedule
-from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import ONE_DAY, format_month
 from evencall.domain.slots import Slot
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind
 from evencall.models.position import Position
+from evencall.workflows.settings_changes import remove_calls
 
 
 @dataclass(frozen=True)
@@ -54,16 +52,13 @@ def plan_retirement(context: GroupContext, position_id: str) -> RetirementPlan:
     return RetirementPlan(position, end_date, len(slots) - len(removed_slots), removed_slots)
 
 
-def retire_position(context: GroupContext, position_id: str) -> None:
-    plan = plan_retirement(context, position_id)
-    details: dict[str, Any] = {
-        "position_id": position_id,
-        "effective_date": plan.end_date + ONE_DAY,
-    }
-    updates = dict.fromkeys(plan.removed_slots)
-    if not write_assignments(
-        context, updates, ChangeKind.RETIREMENT, dict.fromkeys(updates, ()), **details
-    ):
-        record_change_set(context, ChangeKind.RETIREMENT, **details)
+def retire_position(context: GroupContext, plan: RetirementPlan) -> None:
+    remove_calls(
+        context,
+        plan.removed_slots,
+        ChangeKind.RETIREMENT,
+        position_id=plan.position.id,
+        effective_date=plan.end_date + ONE_DAY,
+    )
     plan.position.end_date = plan.end_date
     context.publish_change(EventType.GROUP_CHANGED)

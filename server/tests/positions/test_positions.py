@@ -108,3 +108,36 @@ def test_member_of_other_group_returns_404_and_writes_nothing(group):
 
     assert response.status_code == 404
     assert len(fetch_positions(group)) == 1
+
+
+def test_start_date_after_cover_without_holder_returns_409(group):
+    backup_id = group.add_position("Backup")
+    group.add_cover("2027-01-10", group.owner_member_id, position_id=backup_id)
+
+    response = send_update(group, backup_id, "Backup", startDate="2027-01-21")
+
+    assert response.json()["code"] == "position_start_too_late"
+
+
+def test_later_start_date_cannot_leave_days_without_position(group):
+    successor_id = send_creation(group, startDate="2027-03-01").json()["positions"][-1]["id"]
+    group.owner.fetch_json("POST", f"{group.path}/positions/{group.position_id}/retirement")
+
+    response = send_update(group, successor_id, "Backup", startDate="2027-03-02")
+
+    assert response.json()["code"] == "position_start_leaves_gap"
+
+
+def test_start_date_moves_later_while_other_position_runs(group):
+    response = send_update(group, group.add_position("Backup"), "Backup", startDate="2027-03-02")
+
+    assert response.json()["positions"][-1]["startDate"] == "2027-03-02"
+
+
+def test_outdated_form_does_not_drop_new_member(group):
+    seen = {"eligibleMemberIds": [group.owner_member_id]}
+    ben_id = group.add_member("Ben Lindqvist")
+
+    response = send_update(group, group.position_id, **seen, seen=seen)
+
+    assert ben_id in response.json()["currentValues"]["eligibleMemberIds"]

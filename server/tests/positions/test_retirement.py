@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.autofill import preview_autofill
+from tests.support.history import list_change_sets
 from tests.support.public_page import PublicPage
 
 CALL_DATES = ["2027-01-10", "2027-01-15", "2027-01-16", "2027-02-10", "2027-03-10"]
@@ -77,3 +78,28 @@ def test_autofill_accepts_retired_position_beside_six_active_ones(group, backup_
         group.add_position(name)
 
     assert preview_autofill(group, "2027-01")["status"] == "proposed"
+
+
+def test_retired_position_runs_until_its_successor_starts(group):
+    body = {"name": "Backup", "startDate": "2027-03-01"}
+    group.owner.fetch_json("POST", f"{group.path}/positions", body)
+
+    send_retirement(group, group.position_id)
+
+    assert group.owner.fetch_json("GET", group.path)["positions"][0]["endDate"] == "2027-02-28"
+
+
+def test_history_records_retirement(group, backup_id):
+    send_retirement(group, backup_id)
+
+    assert list_change_sets(group)[0]["kind"] == "retirement"
+
+
+def test_retirement_refuses_outdated_preview(group, backup_id):
+    preview = send_retirement(group, backup_id, "GET").json()
+    group.assign_days({"2027-03-11": group.owner_member_id}, backup_id)
+
+    path = f"{group.path}/positions/{backup_id}/retirement"
+    response = group.owner.send("POST", path, {"seen": preview})
+
+    assert response.json()["currentValues"] == {"removedCallCount": 4}

@@ -7,9 +7,22 @@ from itertools import pairwise
 from typing import Any
 
 from evencall.core.contexts import GroupContext
+from evencall.domain.group_calendar import CalendarSettings
+from evencall.domain.pattern_schemas import BlockSchema, ShiftSchema, build_shift_schemas
+from evencall.domain.patterns import PositionPattern
 from evencall.domain.schemas import ApiModel
 from evencall.domain.timeline import Timeline
 from evencall.models.position import Position
+
+
+class PreviousCalendarResponse(ApiModel):
+    time_zone: str
+    shift_start: str
+
+
+class PreviousPatternResponse(ApiModel):
+    shifts: list[ShiftSchema]
+    blocks: list[BlockSchema]
 
 
 class UpcomingChangeResponse(ApiModel):
@@ -18,6 +31,8 @@ class UpcomingChangeResponse(ApiModel):
     position_id: str | None
     # Fields of CalendarSettings or of PositionPattern.
     setting_names: list[str]
+    # The group's time zone and hand-off, or the position's shifts and blocks, until then.
+    previous: PreviousCalendarResponse | PreviousPatternResponse
 
 
 def list_upcoming_changes(
@@ -35,9 +50,19 @@ def list_upcoming_changes(
                 for field in fields(version.value)
                 if getattr(version.value, field.name) != getattr(previous.value, field.name)
             ],
+            previous=_build_previous_response(previous.value),
         )
         for position_id, timeline in timelines.items()
         for previous, version in pairwise(timeline.versions)
         if version.effective_date > today
     )
     return sorted(changes, key=lambda change: change.effective_date)
+
+
+def _build_previous_response(
+    value: CalendarSettings | PositionPattern,
+) -> PreviousCalendarResponse | PreviousPatternResponse:
+    if isinstance(value, PositionPattern):
+        return PreviousPatternResponse(shifts=build_shift_schemas(value), blocks=value.blocks)
+    shift_start = value.shift_start.isoformat("minutes")
+    return PreviousCalendarResponse(time_zone=value.time_zone, shift_start=shift_start)

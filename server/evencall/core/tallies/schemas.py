@@ -39,6 +39,8 @@ class PositionTalliesResponse(ApiModel):
     # The position that has the tally, and all the positions that count toward it.
     position_id: str
     position_ids: list[str]
+    # The points above fair share from which a row is flagged.
+    tolerated_excess: float
     rows: list[TallyRowResponse]
 
 
@@ -49,3 +51,5 @@ class TalliesResponse(ApiModel):
     end_date: date
     holidays: list[HolidaySchema]
     positions: list[PositionTalliesResponse]
+    # Each member's total over all positions. Empty unless `positions` has several tables.
+    totals: list[TallyRowResponse]

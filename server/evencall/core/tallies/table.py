@@ -21,7 +21,10 @@ from evencall.domain.fair_shares import (
 )
 from evencall.domain.out_days import count_out_days
 from evencall.domain.patterns import DAYS_PER_WEEK
-from evencall.domain.tallies import Tally, TallyInputs, compute_tallies
+from evencall.domain.tallies import Tally, TallyInputs, compute_combined_tallies, compute_tolerated_excess
+
+# A total is flagged if it exceeds its fair share by this ratio, and by twice a tally's tolerance.
+TOLERATED_TOTAL_RATIO = 0.1
 
 
 def build_tallies_tables(context: GroupContext, years: Sequence[int]) -> list[TalliesResponse]:
@@ -56,32 +59,51 @@ def _build_table(
         is_eligible = len(calendar.positions) == 1 or any(end >= dates.start for end in end_dates)
         return is_eligible and member_id not in inputs.removed_member_ids
 
-    tables = []
-    for tally_id in dict.fromkeys(position.tally_id for position in calendar.positions.values()):
-        position_ids = inputs.list_position_ids(tally_id)
-        rows = [
+    def build_rows(
+        position_ids: Sequence[str], tolerated_excess: float, tolerated_ratio: float = 0
+    ) -> list[TallyRowResponse]:
+        return [
             _build_row(
                 member_id,
                 tally,
+                max(tolerated_excess, tolerated_ratio * tally.fair_share),
                 _build_holiday_tallies(inputs, member_id, tally, max_holiday_years),
                 out_days[member_id],
             )
-            for member_id, tally in compute_tallies(inputs, tally_id, year).items()
+            for member_id, tally in compute_combined_tallies(inputs, position_ids, year).items()
             if tally.fractions or tally.fair_share or is_listed(position_ids, member_id)
         ]
-        is_active = any(
+
+    tables = []
+    for tally_id in dict.fromkeys(position.tally_id for position in calendar.positions.values()):
+        position_ids = inputs.list_position_ids(tally_id)
+        calls = inputs.list_calls(position_ids, dates)
+        if calls or any(
             calendar.positions[key].active_dates.end == date.max for key in position_ids
-        )
-        if is_active or any(row.call_count for row in rows):
+        ):
+            tolerated_excess = compute_tolerated_excess(calls)
             tables.append(
-                PositionTalliesResponse(position_id=tally_id, position_ids=position_ids, rows=rows)
+                PositionTalliesResponse(
+                    position_id=tally_id,
+                    position_ids=position_ids,
+                    tolerated_excess=tolerated_excess,
+                    rows=build_rows(position_ids, tolerated_excess),
+                )
             )
+    totals = []
+    if len(tables) > 1:
+        totals = build_rows(
+            [position_id for table in tables for position_id in table.position_ids],
+            2 * max(table.tolerated_excess for table in tables),
+            TOLERATED_TOTAL_RATIO,
+        )
     return TalliesResponse(
         year=year,
         start_date=dates.start,
         end_date=dates.end,
         holidays=definitions,
         positions=tables,
+        totals=totals,
     )
 
 
@@ -102,6 +124,7 @@ def _build_holiday_tallies(
 def _build_row(
     member_id: str,
     tally: Tally,
+    tolerated_excess: float,
     holidays: dict[str, HolidayTallyResponse],
     out_day_counts: dict[TimeOffType, int],
 ) -> TallyRowResponse:
@@ -114,7 +137,7 @@ def _build_row(
         points=_round_amount(tally.points),
         fair_share=_round_amount(tally.fair_share),
         excess=compute_excess(tally.points, tally.fair_share),
-        is_above_fair_share=is_above_fair_share(tally.points, tally.fair_share),
+        is_above_fair_share=is_above_fair_share(tally.points, tally.fair_share, tolerated_excess),
         weekend_count=_round_amount(tally.weekend_count),
         weekend_fair_share=_round_amount(tally.weekend_fair_share),
         holiday_count=tally.holiday_count,

@@ -12,6 +12,8 @@ from evencall.features.groups.schemas import (
     GroupOptionsResponse,
     GroupSummaryResponse,
     RulesInput,
+    SettingsPreviewInput,
+    SettingsPreviewResponse,
 )
 from evencall.workflows import group_deletion
 
@@ -58,6 +60,15 @@ def update_rules(access: ManageGroupAccess, body: RulesInput) -> GroupResponse:
     with access.open_context() as context:
         service.update_rules(context, body)
         return build_group_response(context)
+
+
+@router.post("/groups/{group_id}/settings-preview")
+def preview_settings(
+    access: ManageGroupAccess, body: SettingsPreviewInput
+) -> SettingsPreviewResponse:
+    """Return the effective date of a change and what it does to scheduled calls. Saves nothing."""
+    with access.open_context() as context:
+        return service.preview_settings(context, body)
 
 
 @router.delete("/groups/{group_id}", status_code=204)

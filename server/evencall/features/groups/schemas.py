@@ -1,10 +1,15 @@
-from typing import Annotated
+from typing import Annotated, Self
 
-from pydantic import AfterValidator, ConfigDict, Field
+from pydantic import AfterValidator, ConfigDict, Field, model_validator
 
+from evencall.core.group.settings_inputs import (
+    MAX_ACTIVE_POSITION_COUNT,
+    DatedFormInput,
+    NamedPatternInput,
+)
 from evencall.domain.call_shares import FULL_SHARE_PERCENT
 from evencall.domain.holiday_catalog import DEFAULT_HOLIDAYS, HolidayList, HolidaySchema
-from evencall.domain.pattern_schemas import LocalTime
+from evencall.domain.pattern_schemas import LocalTime, PatternInput
 from evencall.domain.permissions import Role
 from evencall.domain.rules import (
     MAX_CONSECUTIVE_LIMIT,
@@ -12,9 +17,10 @@ from evencall.domain.rules import (
     MIN_REST_HOURS_LIMIT,
     BalancePeriod,
 )
-from evencall.domain.schemas import ApiModel, CalendarDate, Percent, constrain_text
+from evencall.domain.schemas import ApiModel, CalendarDate, Id, Percent, constrain_text
 from evencall.domain.time_zones import TimeZoneResponse, validate_time_zone
 from evencall.models.group import SwapApproval
+from evencall.workflows.settings_previews import SettingsPreview
 
 
 class GroupDetailsInput(ApiModel):
@@ -26,23 +32,26 @@ class GroupDetailsInput(ApiModel):
     holidays: HolidayList = DEFAULT_HOLIDAYS
 
 
-class GroupInput(GroupDetailsInput):
-    # Null is the first shift that has not begun.
-    effective_date: CalendarDate | None = None
+class GroupInput(GroupDetailsInput, DatedFormInput):
+    """Of its fields, timeZone, shiftStart and holidays are dated."""
 
 
 class CreateGroupInput(GroupDetailsInput):
     # The call share of the creator, who becomes the Owner.
     call_share_percent: Percent = FULL_SHARE_PERCENT
+    # They share one tally.
+    positions: list[NamedPatternInput] = Field(
+        default=[NamedPatternInput(name="Primary")],
+        min_length=1,
+        max_length=MAX_ACTIVE_POSITION_COUNT,
+    )
 
 
-class RulesInput(ApiModel):
-    """An omitted or null field keeps its stored value."""
+class RulesInput(DatedFormInput):
+    """An omitted or null field keeps its stored value. Only usesObservedHolidays is dated."""
 
     model_config = ConfigDict(extra="forbid")
 
-    # Applies to uses_observed_holidays, the only rule that is dated.
-    effective_date: CalendarDate | None = None
     min_rest_hours: int | None = Field(default=None, ge=0, le=MIN_REST_HOURS_LIMIT)
     tally_start_month: int | None = Field(default=None, ge=1, le=12)
     balance_period: BalancePeriod | None = None
@@ -51,6 +60,30 @@ class RulesInput(ApiModel):
     uses_observed_holidays: bool | None = None
     has_holiday_cap: bool | None = None
     swap_approval: SwapApproval | None = None
+
+
+class SettingsPreviewInput(ApiModel):
+    """Has the body that would be sent to PUT the group, its rules or the position positionId."""
+
+    group: GroupDetailsInput | None = None
+    rules: RulesInput | None = None
+    position: PatternInput | None = None
+    position_id: Id | None = None
+    effective_date: CalendarDate | None = None
+
+    @model_validator(mode="after")
+    def validate_subject(self) -> Self:
+        if sum(item is not None for item in (self.group, self.rules, self.position)) != 1:
+            raise ValueError("expected exactly one of group, rules and position")
+        if (self.position is None) != (self.position_id is None):
+            raise ValueError("expected position and positionId together")
+        return self
+
+
+class SettingsPreviewResponse(ApiModel):
+    # Both are null if no dated setting changes.
+    preview: SettingsPreview | None = None
+    preview_hash: str | None = None
 
 
 class GroupOptionsResponse(ApiModel):

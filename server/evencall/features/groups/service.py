@@ -5,8 +5,12 @@ from sqlalchemy import func, select
 
 from evencall.core.accounts.locking import lock_signed_in_user
 from evencall.core.contexts import GroupContext, MemberContext, UserContext
+from evencall.core.group.positions import get_active_position
+from evencall.core.group.responses import build_group_response
+from evencall.core.group.settings_inputs import DatedFormInput
 from evencall.core.roster.creation import create_member
 from evencall.core.roster.members import list_member_contexts
+from evencall.core.stale_forms import require_unchanged
 from evencall.domain.group_calendar import CalendarSettings
 from evencall.domain.holidays import HolidayDefinition
 from evencall.domain.permissions import Role
@@ -17,17 +21,20 @@ from evencall.features.groups.schemas import (
     GroupInput,
     GroupSummaryResponse,
     RulesInput,
+    SettingsPreviewInput,
+    SettingsPreviewResponse,
 )
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.group import Group
 from evencall.models.member import Member
-from evencall.models.position import Position
-from evencall.workflows.settings_changes import SettingsChange, apply_settings_change
+from evencall.workflows.position_creation import create_positions
+from evencall.workflows.settings_changes import apply_settings_change
+from evencall.workflows.settings_plans import SettingsChange, plan_settings_change
+from evencall.workflows.settings_previews import build_settings_preview
 
-FIRST_POSITION_NAME = "Primary"
 MAX_OWNED_GROUP_COUNT = 50
-DATED_RULE_NAMES = ["uses_observed_holidays"]
+DATED_RULE_NAMES = {"uses_observed_holidays"}
 
 
 def list_groups(context: UserContext) -> list[GroupSummaryResponse]:
@@ -54,9 +61,10 @@ def create_group(context: UserContext, body: CreateGroupInput) -> MemberContext:
     _copy_input(body, group)
     context.session.add(group)
     context.session.flush()
-    context.session.add(Position(group_id=group.id, name=FIRST_POSITION_NAME, sort_order=0))
+    group_context = GroupContext(context.transaction, group)
+    create_positions(group_context, body.positions)
     owner = create_member(
-        GroupContext(context.transaction, group),
+        group_context,
         context.user.display_name,
         role=Role.OWNER,
         user_id=context.user.id,
@@ -66,22 +74,40 @@ def create_group(context: UserContext, body: CreateGroupInput) -> MemberContext:
 
 
 def update_group(context: MemberContext, body: GroupInput) -> None:
+    require_unchanged(body, build_group_response(context))
     _copy_input(body, context.group)
     if context.session.is_modified(context.group):
         context.group.revision += 1
-    apply_settings_change(
-        context, SettingsChange(_collect_calendar_values(body)), body.effective_date
-    )
+    change = SettingsChange(_collect_calendar_values(body))
+    apply_settings_change(context, change, body.effective_date, body.preview_hash)
     context.publish_change(EventType.GROUP_CHANGED)
 
 
 def update_rules(context: MemberContext, body: RulesInput) -> None:
-    values = body.model_dump(by_alias=False, exclude_none=True, exclude={"effective_date"})
-    dated_values = {name: values.pop(name) for name in DATED_RULE_NAMES if name in values}
-    apply_settings_change(context, SettingsChange(dated_values), body.effective_date)
+    require_unchanged(body, build_group_response(context))
+    change = SettingsChange(_collect_dated_rules(body))
+    apply_settings_change(context, change, body.effective_date, body.preview_hash)
+    excluded_names = {*DATED_RULE_NAMES, *DatedFormInput.model_fields}
+    values = body.model_dump(by_alias=False, exclude_none=True, exclude=excluded_names)
     for column_name, value in values.items():
         setattr(context.group, column_name, value)
     context.publish_change(EventType.GROUP_CHANGED)
+
+
+def preview_settings(context: GroupContext, body: SettingsPreviewInput) -> SettingsPreviewResponse:
+    values, position = {}, None
+    if body.group:
+        values = _collect_calendar_values(body.group)
+    elif body.rules:
+        values = _collect_dated_rules(body.rules)
+    elif body.position and body.position_id:
+        values = body.position.collect_pattern_values()
+        position = get_active_position(context, body.position_id)
+    plan = plan_settings_change(context, SettingsChange(values, position), body.effective_date)
+    if plan is None:
+        return SettingsPreviewResponse()
+    preview = build_settings_preview(context, plan)
+    return SettingsPreviewResponse(preview=preview, preview_hash=preview.compute_hash())
 
 
 def _enforce_group_limit(context: UserContext) -> None:
@@ -110,3 +136,7 @@ def _collect_calendar_values(body: GroupDetailsInput) -> dict[str, Any]:
             HolidayDefinition(item.key, item.label, item.rule) for item in body.holidays
         ),
     }
+
+
+def _collect_dated_rules(body: RulesInput) -> dict[str, Any]:
+    return body.model_dump(by_alias=False, exclude_none=True, include=DATED_RULE_NAMES)

@@ -3,9 +3,11 @@ from fastapi import APIRouter
 from evencall.core.access import ManageGroupAccess
 from evencall.core.group.responses import build_group_response
 from evencall.core.group.schemas import GroupResponse
+from evencall.core.stale_forms import FormInput, require_unchanged
 from evencall.domain.schemas import Id
 from evencall.features.positions import service
 from evencall.features.positions.schemas import (
+    CreatePositionInput,
     PositionDefaultsResponse,
     PositionInput,
     PositionOrderInput,
@@ -23,8 +25,8 @@ def get_position_defaults(access: ManageGroupAccess) -> PositionDefaultsResponse
 
 
 @router.post("/positions", status_code=201)
-def create_position(access: ManageGroupAccess, body: PositionInput) -> GroupResponse:
-    """The new position is the last of the response's `positions`."""
+def create_position(access: ManageGroupAccess, body: CreatePositionInput) -> GroupResponse:
+    """The new position and its companions are the last of the response's `positions`."""
     with access.open_context() as context:
         service.create_position(context, body)
         return build_group_response(context)
@@ -53,6 +55,12 @@ def preview_retirement(access: ManageGroupAccess, position_id: Id) -> Retirement
 
 
 @router.post("/positions/{position_id}/retirement", status_code=204)
-def retire_position(access: ManageGroupAccess, position_id: Id) -> None:
+def retire_position(
+    access: ManageGroupAccess, position_id: Id, body: FormInput | None = None
+) -> None:
+    """`seen` has the fields of the preview."""
     with access.open_context() as context:
-        position_retirement.retire_position(context, position_id)
+        plan = position_retirement.plan_retirement(context, position_id)
+        if body:
+            require_unchanged(body, RetirementPreviewResponse.model_validate(plan))
+        position_retirement.retire_position(context, plan)

@@ -1,18 +1,18 @@
 from datetime import date
-from typing import Annotated
 
 from pydantic import Field
 
-from evencall.domain.pattern_schemas import PatternInput
-from evencall.domain.schemas import ApiModel, CalendarDate, Id, constrain_text
+from evencall.core.group.settings_inputs import (
+    MAX_ACTIVE_POSITION_COUNT,
+    DatedFormInput,
+    NamedPatternInput,
+)
+from evencall.domain.schemas import ApiModel, CalendarDate, Id
 
-MAX_ACTIVE_POSITION_COUNT = 12
-MAX_POSITION_NAME_LENGTH = 24
 MAX_ELIGIBLE_MEMBER_COUNT = 1000
 
 
-class PositionInput(PatternInput):
-    name: Annotated[str, constrain_text(1, MAX_POSITION_NAME_LENGTH)]
+class PositionInput(NamedPatternInput, DatedFormInput):
     is_public: bool = True
     # Null means every active member for a new position, and no change for an existing one.
     eligible_member_ids: list[Id] | None = Field(
@@ -22,8 +22,11 @@ class PositionInput(PatternInput):
     start_date: CalendarDate | None = None
     # Omitted means no change. Null gives the position a tally of its own.
     tally_position_id: Id | None = None
-    # The date from which changed shifts, blocks and points apply. Null is the default date.
-    effective_date: CalendarDate | None = None
+
+
+class CreatePositionInput(PositionInput):
+    # Further positions to add with the same members, start date and tally, as Night with Day.
+    companions: list[NamedPatternInput] = Field(default=[], max_length=MAX_ACTIVE_POSITION_COUNT)
 
 
 class PositionOrderInput(ApiModel):

@@ -4,7 +4,10 @@ ORDER = 1450
 
 LIMIT = {"maxCount": 7, "unit": "calls", "period": "month"}
 
-ROUTES = [GroupRoute(OWNER, "POST", "/limits", LIMIT, overwrite=Overwrite.NOTHING)]
+ROUTES = [GroupRoute(OWNER, "POST", "/limits", LIMIT, overwrite=Overwrite.NOTHING),
+    GroupRoute(OWNER, "PUT", "/limits/{limit_id}", LIMIT | {"maxCount": 6}, overwrite=Overwrite.CHECKS_SEEN),
+    GroupRoute(OWNER, "DELETE", "/limits/{limit_id}", overwrite=Overwrite.NOTHING),
+]
 
 
 def create_rows(population):

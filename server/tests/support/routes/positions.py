@@ -23,8 +23,8 @@ ROUTES = [
         "PUT",
         "/positions/{position_id}",
         {"name": "Second", "eligibleMemberIds": ["{colleague_id}"]},
-        overwrite=Overwrite.UNGUARDED,
+        overwrite=Overwrite.CHECKS_SEEN,
     ),
     GroupRoute(OWNER, "GET", "/positions/{position_id}/retirement"),
-    GroupRoute(OWNER, "POST", "/positions/{position_id}/retirement", overwrite=Overwrite.NOTHING),
+    GroupRoute(OWNER, "POST", "/positions/{position_id}/retirement", overwrite=Overwrite.CHECKS_PREVIEW),
 ]
