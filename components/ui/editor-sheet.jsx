@@ -26,8 +26,8 @@ export function SaveButton({ label = 'Save', ...props }) {
 }
 
 /**
- * A Sheet for a `useSchemaForm` form. It closes when `onSubmit(values)` resolves. A rejection keeps
- * the input and shows the error. Closing with unsaved changes asks first.
+ * A Sheet for a `useSchemaForm` form. It closes when `onSubmit(values)` resolves, unless to
+ * false. A rejection keeps the input and shows the error. Closing with unsaved changes asks first.
  */
 export function EditorSheet({
 	form,
@@ -47,8 +47,9 @@ export function EditorSheet({
 	const submitForm = form.handleSubmit(async (values) => {
 		setSubmitError(null);
 		try {
-			await onSubmit(values);
-			onClose();
+			if ((await onSubmit(values)) !== false) {
+				onClose();
+			}
 		} catch (error) {
 			setSubmitError(error);
 		}

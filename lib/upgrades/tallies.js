@@ -3,6 +3,7 @@ export function upgradeTallies(tallies) {
 	const upgradePosition = (position) => ({
 		...position,
 		positionIds: [position.positionId],
+		toleratedExcess: 1,
 		rows: position.rows.map((row) => ({ ...row, points: row.callCount })),
 	});
 	return {
@@ -10,5 +11,6 @@ export function upgradeTallies(tallies) {
 		startDate: `${tallies.year}-01-01`,
 		endDate: `${tallies.year}-12-31`,
 		positions: tallies.positions.map(upgradePosition),
+		totals: [],
 	};
 }

@@ -8,7 +8,12 @@ from statistics import median_high
 
 from evencall.domain.call_shares import DatedShare
 from evencall.domain.dates import DateRange, format_month, get_month_range, get_tally_year_range
-from evencall.domain.fair_shares import TOLERATED_EXCESS, Participation, Participations, compute_fair_shares
+from evencall.domain.fair_shares import (
+    TOLERATED_EXCESS,
+    Participation,
+    Participations,
+    compute_fair_shares,
+)
 from evencall.domain.holidays import HolidayOccurrence
 from evencall.domain.schedule import ResolvedCall, Schedule
 from evencall.domain.slot_calendar import SlotDefinition

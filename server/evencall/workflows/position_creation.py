@@ -23,7 +23,7 @@ def create_positions(
     start_date: date | None = None,
     tally_id: str | None = None,
 ) -> list[Position]:
-    """The new positions share one tally: `tally_id`, or else that of the first. None has members."""
+    """The new positions have no members, and share the tally `tally_id` or that of the first."""
     positions = list(list_positions(context))
     for item in inputs:
         _enforce_position_limits(positions)

@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Collection
 from datetime import date
-from typing import Any
 
 from evencall.core.contexts import GroupContext
 from evencall.core.outbox import queue_notice
@@ -52,7 +51,7 @@ def apply_settings_change(
 
 
 def remove_calls(
-    context: GroupContext, slots: Collection[Slot], kind: ChangeKind, **details: Any
+    context: GroupContext, slots: Collection[Slot], kind: ChangeKind, **details: object
 ) -> None:
     """Clear the holders and covers of `slots`. History records the action even if there is none."""
     updates, covers = dict.fromkeys(slots), dict.fromkeys(slots, ())

@@ -21,7 +21,12 @@ from evencall.domain.fair_shares import (
 )
 from evencall.domain.out_days import count_out_days
 from evencall.domain.patterns import DAYS_PER_WEEK
-from evencall.domain.tallies import Tally, TallyInputs, compute_combined_tallies, compute_tolerated_excess
+from evencall.domain.tallies import (
+    Tally,
+    TallyInputs,
+    compute_combined_tallies,
+    compute_tolerated_excess,
+)
 
 # A total is flagged if it exceeds its fair share by this ratio, and by twice a tally's tolerance.
 TOLERATED_TOTAL_RATIO = 0.1

@@ -4,8 +4,11 @@ ORDER = 1450
 
 LIMIT = {"maxCount": 7, "unit": "calls", "period": "month"}
 
-ROUTES = [GroupRoute(OWNER, "POST", "/limits", LIMIT, overwrite=Overwrite.NOTHING),
-    GroupRoute(OWNER, "PUT", "/limits/{limit_id}", LIMIT | {"maxCount": 6}, overwrite=Overwrite.CHECKS_SEEN),
+ROUTES = [
+    GroupRoute(OWNER, "POST", "/limits", LIMIT, overwrite=Overwrite.NOTHING),
+    GroupRoute(
+        OWNER, "PUT", "/limits/{limit_id}", LIMIT | {"maxCount": 6}, overwrite=Overwrite.CHECKS_SEEN
+    ),
     GroupRoute(OWNER, "DELETE", "/limits/{limit_id}", overwrite=Overwrite.NOTHING),
 ]
 

@@ -26,5 +26,7 @@ ROUTES = [
         overwrite=Overwrite.CHECKS_SEEN,
     ),
     GroupRoute(OWNER, "GET", "/positions/{position_id}/retirement"),
-    GroupRoute(OWNER, "POST", "/positions/{position_id}/retirement", overwrite=Overwrite.CHECKS_PREVIEW),
+    GroupRoute(
+        OWNER, "POST", "/positions/{position_id}/retirement", overwrite=Overwrite.CHECKS_PREVIEW
+    ),
 ]
