@@ -14,7 +14,7 @@ function upgradeDay(day) {
 			shift,
 			segments: [{ memberId, coverId: null, startDate: day.date, ...interval }],
 			blockStartDate: null,
-			conflicts: memberId ? conflicts : [],
+			conflicts: memberId ? conflicts.map((conflict) => ({ ...conflict, memberId })) : [],
 		};
 	});
 	return { ...day, shift, assignments };

@@ -53,6 +53,7 @@ const addShift = (date, { startTime, endTime, ...assignment }) => ({
 	shift: buildShift(date, startTime, endTime),
 	segments: [buildSegment(assignment.memberId, date, { startTime, endTime })],
 	...assignment,
+	conflicts: assignment.conflicts.map((item) => ({ memberId: assignment.memberId, ...item })),
 });
 
 function buildMonth(month, { status = 'draft', days = {}, positionIds = ['primary'] }) {

@@ -1,9 +1,15 @@
-from datetime import date
+from dataclasses import replace
+from datetime import UTC, date, datetime, time
 
+import pytest
+
+from evencall.core.schedule.reader import load_schedule
 from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import get_month_range, get_year_range
 from evencall.domain.slots import Slot
 from evencall.models.history import ChangeKind
+from evencall.workflows.position_retirement import retire_position
+from evencall.workflows.settings_changes import SettingsChange, apply_settings_change
 from tests.support.factories import GroupFixture
 from tests.support.history import list_change_sets, write_change_set
 
@@ -26,6 +32,7 @@ def test_change_set_has_actor_time_kind_and_both_members(group):
             "date": "2027-06-12",
             "previousMemberId": member_id,
             "newMemberId": group.owner_member_id,
+            "coverChanges": [],
         }
     ]
 
@@ -94,3 +101,47 @@ def test_changes_of_another_group_return_404(owner, group):
     response = owner.send("GET", f"{path.replace(group.id, GroupFixture(owner).id)}/changes")
 
     assert response.status_code == 404
+
+
+def test_added_cover_has_its_member_and_local_times(group, ben_id):
+    group.add_cover("2028-06-14", ben_id, "2028-06-14T13:00-05:00")
+
+    [change] = list_change_sets(group)[0]["firstChanges"]
+
+    expected = {"kind": "added", "memberId": ben_id, "startTime": "13:00", "endTime": None}
+    assert change["coverChanges"] == [expected]
+
+
+@pytest.mark.parametrize(("kept_count", "expected_kind"), [(1, "changed"), (0, "removed")])
+def test_ended_and_removed_covers_are_listed_once(group, ben_id, kept_count, expected_kind):
+    slot, ends_at = Slot(group.position_id, date(2028, 6, 14)), datetime(2028, 6, 15, tzinfo=UTC)
+    group.add_cover("2028-06-14", ben_id)
+    with group.open_context() as context:
+        [cover] = load_schedule(context, [slot.date]).find_call(slot).covers
+        covers = (replace(cover, ends_at=ends_at),) * kept_count
+        write_assignments(context, {}, ChangeKind.COVER, {slot: covers})
+
+    [change] = list_change_sets(group)[0]["firstChanges"]
+
+    assert [item["kind"] for item in change["coverChanges"]] == [expected_kind]
+
+
+def test_change_of_hand_off_names_the_setting_and_its_first_date(group):
+    group.assign_days({"2027-01-10": group.owner_member_id})
+    with group.open_context() as context:
+        apply_settings_change(context, SettingsChange({"shift_start": time(17, 30)}), None)
+
+    change_set = list_change_sets(group)[0]
+
+    assert change_set["settingNames"] == ["shift_start"]
+    assert change_set["effectiveDate"] == "2027-01-16"
+
+
+def test_retirement_names_the_position(group):
+    backup_id = group.add_position("Backup")
+    with group.open_context() as context:
+        retire_position(context, backup_id)
+
+    change_set = list_change_sets(group)[0]
+
+    assert (change_set["kind"], change_set["positionId"]) == ("retirement", backup_id)

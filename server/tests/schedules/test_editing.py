@@ -7,6 +7,7 @@ from evencall.models.member import Member
 from evencall.models.position import Position
 from evencall.models.schedule import Assignment
 from tests.support.factories import GroupFixture
+from tests.support.history import list_change_sets
 from tests.support.schedules import send_assignment, update_row
 
 
@@ -64,6 +65,31 @@ def test_save_is_refused_on_a_date_on_which_the_position_is_inactive(group, ben_
     update_row(group, Position, group.position_id, end_date=date(2027, 3, 9))
 
     assert send_assignment(group, "2027-03-10", ben_id).json()["code"] == "position_inactive"
+
+
+def send_day(group, member_id_by_position):
+    assignments = [
+        {"positionId": position_id, "date": "2027-03-10", "memberId": member_id}
+        for position_id, member_id in member_id_by_position.items()
+    ]
+    return group.owner.send("PATCH", f"{group.path}/assignments", {"assignments": assignments})
+
+
+def test_save_of_two_positions_is_one_change_set(group, ben_id):
+    backup_id = group.add_position("Backup")
+
+    send_day(group, {group.position_id: ben_id, backup_id: group.owner_member_id})
+
+    assert [item["changeCount"] for item in list_change_sets(group)] == [2]
+
+
+def test_save_of_two_positions_writes_neither_if_one_is_refused(group, ben_id, clock):
+    backup_id = group.add_position("Backup")
+    update_row(group, Member, ben_id, removed_at=clock.now)
+
+    response = send_day(group, {group.position_id: group.owner_member_id, backup_id: ben_id})
+
+    assert (response.status_code, group.get_assignees("2027-03")) == (404, {})
 
 
 @pytest.mark.usefixtures("weekend_blocks")

@@ -70,3 +70,28 @@ def test_unlock_returns_403_for_schedule_editor(group, editor):
     group.mark_complete("2027-03")
 
     assert send_month_action(group, "2027-03", "unlock", editor.user).status_code == 403
+
+
+def complete_months(group, *months):
+    return group.owner.fetch_json("POST", f"{group.path}/months/complete", {"months": months})
+
+
+def test_completing_a_quarter_sends_one_notice_and_one_email(group, mailer):
+    result = complete_months(group, "2027-04", "2027-05", "2027-06")
+
+    assert result["completedMonths"] == ["2027-04", "2027-05", "2027-06"]
+    assert list_rows(group, select(Notice.kind, Notice.month)) == [("months_completed", "2027-04")]
+    assert len(mailer.messages) == 1
+
+
+def test_completing_several_months_omits_those_already_complete(group):
+    group.mark_complete("2027-04")
+
+    assert complete_months(group, "2027-04", "2027-05")["completedMonths"] == ["2027-05"]
+    assert list_rows(group, select(Notice.kind, Notice.month)) == [("month_completed", "2027-05")]
+
+
+def test_completion_lists_the_members_without_an_account(group, ben_id):
+    group.add_signed_in_member()
+
+    assert complete_months(group, "2027-04")["unreachedMemberIds"] == [ben_id]

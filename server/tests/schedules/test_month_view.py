@@ -145,7 +145,7 @@ def test_position_is_listed_only_on_its_active_dates(group):
     update_row(group, Position, backup_id, start_date=date(2027, 3, 10))
 
     assert fetch_position_ids(group, "2027-03-09") == [group.position_id]
-    assert fetch_position_ids(group, "2027-03-10") == [group.position_id]
+    assert fetch_position_ids(group, "2027-03-10") == [group.position_id, backup_id]
 
 
 def test_inactive_position_is_not_listed_even_with_a_stored_assignment(group, ben_id):
@@ -154,3 +154,42 @@ def test_inactive_position_is_not_listed_even_with_a_stored_assignment(group, be
     update_row(group, Position, backup_id, end_date=date(2027, 1, 15))
 
     assert fetch_position_ids(group, "2027-03-10") == [group.position_id]
+
+
+def test_weekday_position_has_no_slot_on_saturday(group):
+    weekdays = ["mon", "tue", "wed", "thu", "fri"]
+    group.set_pattern(shifts=[{"days": weekdays, "startTime": "09:00", "endTime": "19:00"}])
+
+    assert fetch_position_ids(group, "2027-03-13") == []
+
+
+def test_covered_call_keeps_its_holder_and_lists_both_members(group, ben_id):
+    group.assign_days({"2028-06-14": group.owner_member_id})
+    group.add_cover("2028-06-14", ben_id, "2028-06-14T13:00-05:00")
+
+    [assignment] = fetch_day(group, "2028-06-14")["assignments"]
+
+    assert assignment["memberId"] == group.owner_member_id
+    assert [(item["memberId"], item["endTime"]) for item in assignment["segments"]] == [
+        (group.owner_member_id, "13:00"),
+        (ben_id, "07:00"),
+    ]
+
+
+def test_conflict_of_a_cover_names_the_covering_member(group, ben_id):
+    group.assign_days({"2027-03-10": group.owner_member_id})
+    group.add_cover("2027-03-10", ben_id, "2027-03-10T13:00-06:00")
+    group.add_time_off(ben_id, "2027-03-10", "2027-03-10")
+
+    [conflict] = fetch_day(group, "2027-03-10")["assignments"][0]["conflicts"]
+
+    assert conflict["memberId"] == ben_id
+
+
+def test_days_of_a_block_have_the_same_block_start_date(group):
+    group.set_block("fri", "sat", "sun")
+
+    days = fetch_month(group, "2027-03")["days"][10:14]
+
+    start_dates = [day["assignments"][0]["blockStartDate"] for day in days]
+    assert start_dates == [None, "2027-03-12", "2027-03-12", "2027-03-12"]

@@ -1,8 +1,11 @@
-from datetime import date
+from dataclasses import asdict
+from datetime import date, datetime
 
 from evencall.domain.availability import TimeOffType
-from evencall.domain.conflicts import ConflictKind
+from evencall.domain.conflicts import UNDATED_CONFLICT_KINDS, ConflictKind
+from evencall.domain.schedule import ResolvedCall
 from evencall.domain.schemas import ApiModel
+from evencall.domain.snapshot import ScheduleSnapshot
 
 
 class ConflictResponse(ApiModel):
@@ -17,3 +20,25 @@ class ConflictResponse(ApiModel):
     position_id: str | None
     limit_id: str | None = None
     amount: float | None = None
+
+
+class AssignedConflictResponse(ConflictResponse):
+    # The holder of the call, or a member who covers part of it.
+    member_id: str
+
+
+def build_call_conflicts(
+    snapshot: ScheduleSnapshot, call: ResolvedCall, now: datetime
+) -> list[AssignedConflictResponse]:
+    """Return the conflicts of everyone who works part of `call`."""
+    conflicts = (
+        (segment.member_id, conflict)
+        for segment in call.segments
+        if segment.member_id
+        for conflict in snapshot.list_conflicts(segment.member_id, call.slot, segment)
+        if segment.ends_at > now or conflict.kind not in UNDATED_CONFLICT_KINDS
+    )
+    return [
+        AssignedConflictResponse(member_id=member_id, **asdict(conflict))
+        for member_id, conflict in dict.fromkeys(conflicts)
+    ]

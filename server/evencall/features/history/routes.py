@@ -5,7 +5,12 @@ from fastapi import APIRouter, Query
 from evencall.core.access import EditScheduleAccess, ParticipateAccess
 from evencall.domain.schemas import SerialId
 from evencall.features.history import service, undo
-from evencall.features.history.schemas import ChangePageResponse, HistoryPageResponse, UndoResponse
+from evencall.features.history.schemas import (
+    ChangePageResponse,
+    HistoryPageResponse,
+    UndoInput,
+    UndoResponse,
+)
 
 MAX_OFFSET = 1_000_000
 
@@ -35,6 +40,8 @@ def preview_undo(access: EditScheduleAccess, change_set_id: SerialId) -> UndoRes
 
 
 @router.post("/groups/{group_id}/history/{change_set_id}/undo")
-def undo_change_set(access: EditScheduleAccess, change_set_id: SerialId) -> UndoResponse:
+def undo_change_set(
+    access: EditScheduleAccess, change_set_id: SerialId, body: UndoInput | None = None
+) -> UndoResponse:
     with access.open_context() as context:
-        return undo.undo_change_set(context, change_set_id)
+        return undo.undo_change_set(context, change_set_id, body.plan_hash if body else None)

@@ -1,8 +1,24 @@
 import datetime as dt
 from enum import StrEnum
+from typing import Annotated
 
-from evencall.domain.schemas import ApiModel
+from evencall.core.schedule.conflict_schema import AssignedConflictResponse
+from evencall.domain.schemas import ApiModel, constrain_text
 from evencall.models.history import ChangeKind
+
+
+class CoverChangeKind(StrEnum):
+    ADDED = "added"
+    CHANGED = "changed"
+    REMOVED = "removed"
+
+
+class CoverChangeResponse(ApiModel):
+    kind: CoverChangeKind
+    member_id: str
+    # HH:mm in the group's time zone. Null is the shift's own start or end.
+    start_time: str | None
+    end_time: str | None
 
 
 class AssignmentChangeResponse(ApiModel):
@@ -11,6 +27,7 @@ class AssignmentChangeResponse(ApiModel):
     # Null is an open day.
     previous_member_id: str | None
     new_member_id: str | None
+    cover_changes: list[CoverChangeResponse]
 
 
 class ChangeSetResponse(ApiModel):
@@ -21,6 +38,12 @@ class ChangeSetResponse(ApiModel):
     created_at: dt.datetime
     # Set for kind=lock and kind=unlock, which have no changes.
     month: str | None
+    # Set for kind=settings: fields of CalendarSettings or PositionPattern.
+    setting_names: list[str] | None
+    # The first date of kind=settings or kind=retirement. Null is every date.
+    effective_date: dt.date | None
+    # Set for kind=retirement, and for kind=settings if they are a position's.
+    position_id: str | None
     change_count: int
     # The earliest changes by date. A swap's are always all here.
     first_changes: list[AssignmentChangeResponse]
@@ -56,7 +79,22 @@ class UndoSkipResponse(ApiModel):
     slot_count: int
 
 
+class UndoInput(ApiModel):
+    # From the preview. Without it, the undo does whatever is possible now.
+    plan_hash: Annotated[str, constrain_text(1, 64)] | None = None
+
+
+class RestoredConflictResponse(ApiModel):
+    position_id: str
+    date: dt.date
+    conflicts: list[AssignedConflictResponse]
+
+
 class UndoResponse(ApiModel):
+    plan_hash: str
     restored_slot_count: int
     skips: list[UndoSkipResponse]
     changes_current_shift: bool
+    # The restored calls that have not ended and would have a conflict, and the earliest of them.
+    conflicting_slot_count: int
+    first_conflicts: list[RestoredConflictResponse]

@@ -8,6 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from evencall.core.contexts import GroupContext, MemberContext
 from evencall.domain.permissions import Permission
+from evencall.features.history.changes import build_change_response
 from evencall.features.history.schemas import (
     AssignmentChangeResponse,
     ChangePageResponse,
@@ -63,6 +64,9 @@ def load_history_page(context: MemberContext, before_id: int | None) -> HistoryP
             actor_member_id=change_set.actor_member_id,
             created_at=change_set.created_at,
             month=change_set.month,
+            setting_names=change_set.setting_names,
+            effective_date=change_set.effective_date,
+            position_id=change_set.position_id,
             change_count=change_set.change_count,
             first_changes=first_changes[change_set.id],
             last_date=last_date,
@@ -84,7 +88,7 @@ def load_change_page(context: GroupContext, change_set_id: int, offset: int) -> 
     )
     next_offset = offset + CHANGE_PAGE_SIZE
     return ChangePageResponse(
-        changes=[AssignmentChangeResponse.model_validate(change) for change in changes],
+        changes=[build_change_response(context.group.calendar, change) for change in changes],
         next_offset=next_offset if next_offset < change_set.change_count else None,
     )
 
@@ -104,15 +108,16 @@ def _select_changes(change_set_id: int | InstrumentedAttribute[int]) -> Select[A
 def _load_first_changes(
     context: GroupContext, change_set_ids: Sequence[int]
 ) -> defaultdict[int, list[AssignmentChangeResponse]]:
-    changes = _select_changes(ChangeSet.id).limit(FIRST_CHANGE_COUNT).lateral()
-    rows = context.session.execute(
-        select(changes)
-        .join_from(ChangeSet, changes, true())
-        .join(Position, Position.id == changes.c.position_id)
+    first_rows = _select_changes(ChangeSet.id).limit(FIRST_CHANGE_COUNT).lateral()
+    first_change = aliased(AssignmentChange, first_rows)
+    changes = context.session.scalars(
+        select(first_change)
+        .join_from(ChangeSet, first_change, true())
+        .join(Position, Position.id == first_change.position_id)
         .where(ChangeSet.id.in_(change_set_ids), Position.group_id == context.group.id)
-        .order_by(changes.c.date, Position.sort_order)
+        .order_by(first_change.date, Position.sort_order)
     )
-    changes_by_set = defaultdict(list)
-    for row in rows:
-        changes_by_set[row.change_set_id].append(AssignmentChangeResponse.model_validate(row))
+    calendar, changes_by_set = context.group.calendar, defaultdict(list)
+    for change in changes:
+        changes_by_set[change.change_set_id].append(build_change_response(calendar, change))
     return changes_by_set

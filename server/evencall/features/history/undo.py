@@ -3,23 +3,34 @@
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import date, datetime
+from hashlib import sha256
 
 from sqlalchemy import case, func, select
 
 from evencall.core.contexts import GroupContext, MemberContext
-from evencall.core.roster.members import load_removal_dates
+from evencall.core.roster.members import list_members
+from evencall.core.schedule.conflict_schema import build_call_conflicts
 from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.reader import load_slot_calendar
+from evencall.core.schedule.snapshot import load_snapshot
 from evencall.core.schedule.writer import write_assignments
-from evencall.domain.dates import format_month
+from evencall.domain.dates import DateRange, format_month
 from evencall.domain.schedule import StoredCall
 from evencall.domain.segments import CoverPeriod
+from evencall.domain.slot_calendar import SlotDefinition
 from evencall.domain.slots import AssignmentUpdates, Slot
-from evencall.features.history.schemas import UndoResponse, UndoSkipReason, UndoSkipResponse
+from evencall.features.history.schemas import (
+    RestoredConflictResponse,
+    UndoResponse,
+    UndoSkipReason,
+    UndoSkipResponse,
+)
 from evencall.features.history.service import IS_UNDONE, UNDOABLE_KINDS, get_change_set
 from evencall.infrastructure.errors import ConflictError
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
+
+MAX_LISTED_CONFLICT_COUNT = 20
 
 
 @dataclass
@@ -27,21 +38,29 @@ class UndoPlan:
     updates: AssignmentUpdates = field(default_factory=dict)
     covers: dict[Slot, tuple[CoverPeriod, ...]] = field(default_factory=dict)
     skip_counts: Counter[UndoSkipReason] = field(default_factory=Counter)
+    # The restored slots whose shift has not ended.
+    unfinished_slots: list[SlotDefinition] = field(default_factory=list)
 
 
 def preview_undo(context: MemberContext, change_set_id: int) -> UndoResponse:
     return _build_response(context, _plan_undo(context, change_set_id))
 
 
-def undo_change_set(context: MemberContext, change_set_id: int) -> UndoResponse:
+def undo_change_set(
+    context: MemberContext, change_set_id: int, plan_hash: str | None
+) -> UndoResponse:
     plan = _plan_undo(context, change_set_id)
+    response = _build_response(context, plan)
+    if plan_hash and plan_hash != response.plan_hash:
+        detail = f"plan_hash={plan_hash} differs from the current {response.plan_hash}"
+        raise ConflictError("undo_stale", detail)
     if not plan.updates:
         detail = f"change_set_id={change_set_id} has no restorable slot"
         raise ConflictError("nothing_to_undo", detail)
     write_assignments(
         context, plan.updates, ChangeKind.UNDO, plan.covers, undone_change_set_id=change_set_id
     )
-    return _build_response(context, plan)
+    return response
 
 
 def _get_undoable_change_set(context: GroupContext, change_set_id: int) -> ChangeSet:
@@ -61,38 +80,42 @@ def _plan_undo(context: GroupContext, change_set_id: int) -> UndoPlan:
     changed_slots = _find_slots_changed_since(context, change_set, dates)
     complete_months = find_complete_months(context, map(format_month, dates))
     calendar = load_slot_calendar(context)
-    removal_dates = load_removal_dates(context)
-    change_date = context.group.calendar.compute_shift_date(change_set.created_at)
-    today = context.current_shift_date
+    removal_times = {item.id: item.removed_at for item in list_members(context)}
 
     plan = UndoPlan()
     for slot, (member_id, covers, _) in previous_calls.items():
+        definition = calendar.find_slot(slot)
+        removed_at = removal_times.get(member_id) if member_id else None
         if slot in changed_slots:
             plan.skip_counts[UndoSkipReason.CHANGED_SINCE] += 1
-        elif _was_shift_worked(slot.date, change_date, today):
+        elif definition and _was_shift_worked(definition, change_set.created_at, context.now):
             plan.skip_counts[UndoSkipReason.SHIFT_STARTED] += 1
         elif format_month(slot.date) in complete_months:
             plan.skip_counts[UndoSkipReason.MONTH_COMPLETE] += 1
-        elif member_id and slot.date >= removal_dates[member_id]:
-            plan.skip_counts[UndoSkipReason.MEMBER_REMOVED] += 1
-        elif member_id and not calendar.find_slot(slot):
+        elif member_id and not definition:
             plan.skip_counts[UndoSkipReason.POSITION_RETIRED] += 1
+        elif definition and removed_at and removed_at < definition.ends_at:
+            plan.skip_counts[UndoSkipReason.MEMBER_REMOVED] += 1
         else:
             plan.updates[slot], plan.covers[slot] = member_id, covers
+            if definition and definition.ends_at > context.now:
+                plan.unfinished_slots.append(definition)
     return plan
 
 
-def _was_shift_worked(shift_date: date, change_date: date, current_shift_date: date) -> bool:
-    """Return whether a member took call on `shift_date` because of a change on `change_date`.
+def _was_shift_worked(definition: SlotDefinition, changed_at: datetime, now: datetime) -> bool:
+    """Return whether the shift began or ended since the change.
 
-    Nobody did on earlier dates, and until the next hand-off a change can be undone whole.
+    Nobody worked an earlier shift because of it, and one that still runs can be undone.
     """
-    return change_date < current_shift_date and change_date <= shift_date <= current_shift_date
+    return any(changed_at < item <= now for item in (definition.starts_at, definition.ends_at))
 
 
 def _load_previous_calls(context: GroupContext, change_set: ChangeSet) -> dict[Slot, StoredCall]:
     changes = context.session.scalars(
-        select(AssignmentChange).filter_by(change_set_id=change_set.id)
+        select(AssignmentChange)
+        .filter_by(change_set_id=change_set.id)
+        .order_by(AssignmentChange.date, AssignmentChange.position_id)
     )
     return {
         Slot(item.position_id, item.date): StoredCall(item.previous_member_id, item.previous_covers)
@@ -119,14 +142,34 @@ def _find_slots_changed_since(
     return {Slot(position_id, day) for position_id, day in rows}
 
 
+def _list_restored_conflicts(
+    context: GroupContext, plan: UndoPlan
+) -> list[RestoredConflictResponse]:
+    slots = [item.slot for item in plan.unfinished_slots]
+    if not slots:
+        return []
+    snapshot = load_snapshot(context, DateRange(slots[0].date, slots[-1].date))
+    snapshot = snapshot.apply_updates(plan.updates, plan.covers)
+    return [
+        RestoredConflictResponse(**call.slot._asdict(), conflicts=conflicts)
+        for call in filter(None, map(snapshot.schedule.find_call, slots))
+        if (conflicts := build_call_conflicts(snapshot, call, context.now))
+    ]
+
+
 def _build_response(context: GroupContext, plan: UndoPlan) -> UndoResponse:
-    today = context.current_shift_date
+    conflicts = _list_restored_conflicts(context, plan)
+    changes_current_shift = any(item.starts_at <= context.now for item in plan.unfinished_slots)
+    effects = (plan.updates, plan.covers, conflicts, changes_current_shift)
     return UndoResponse(
+        plan_hash=sha256(repr(effects).encode()).hexdigest(),
         restored_slot_count=len(plan.updates),
         skips=[
             UndoSkipResponse(reason=reason, slot_count=plan.skip_counts[reason])
             for reason in UndoSkipReason
             if plan.skip_counts[reason]
         ],
-        changes_current_shift=any(slot.date == today for slot in plan.updates),
+        changes_current_shift=changes_current_shift,
+        conflicting_slot_count=len(conflicts),
+        first_conflicts=conflicts[:MAX_LISTED_CONFLICT_COUNT],
     )

@@ -1,10 +1,10 @@
 """Manual assignment. Of two saves of one slot, the one that arrived at the server later wins."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import select, tuple_
 
 from evencall.core.contexts import MemberContext
 from evencall.core.group.positions import get_position
@@ -14,7 +14,7 @@ from evencall.core.schedule.reader import load_slot_calendar
 from evencall.core.schedule.selection import list_block_slots
 from evencall.core.schedule.writer import record_manual_save, write_assignments
 from evencall.domain.dates import format_month
-from evencall.domain.slots import Slot
+from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.features.schedules.schemas import AssignmentInput
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import Event, EventType
@@ -24,7 +24,7 @@ from evencall.models.schedule import Assignment
 
 
 class _StoredAssignment(NamedTuple):
-    date: date
+    slot: Slot
     member_id: str | None
     updated_at: datetime
     change_kind: ChangeKind | None
@@ -32,30 +32,35 @@ class _StoredAssignment(NamedTuple):
     actor_user_id: str | None
 
 
-def update_assignment(context: MemberContext, body: AssignmentInput) -> None:
-    position = get_position(context, body.position_id)
-    require_draft_months(context, [format_month(body.date)])
-    if body.member_id:
-        get_active_member(context, body.member_id)
-        if not load_slot_calendar(context).find_slot(Slot(position.id, body.date)):
-            detail = f"position_id={position.id} has no slot on date={body.date}"
-            raise ConflictError("position_inactive", detail)
+def update_assignments(context: MemberContext, inputs: Sequence[AssignmentInput]) -> None:
+    """Write all of `inputs` as one change, or none. Of two that name a slot, the last applies."""
+    require_draft_months(context, (format_month(item.date) for item in inputs))
+    updates: AssignmentUpdates = {}
+    for item in inputs:
+        updates |= dict.fromkeys(_list_selected_slots(context, item), item.member_id)
+    replaced = _list_replaced_assignments(context, updates)
+    _require_no_later_change(context, replaced)
+    write_assignments(context, updates, ChangeKind.MANUAL)
+    record_manual_save(context, list(updates))
+    _notify_overwritten_editors(context, updates, replaced)
 
-    slot = Slot(position.id, body.date)
-    slots = list_block_slots(context, slot) if body.includes_block else [slot]
-    replaced = _list_replaced_assignments(context, slots, body.member_id)
-    _require_no_later_change(context, body, replaced)
-    write_assignments(context, dict.fromkeys(slots, body.member_id), ChangeKind.MANUAL)
-    record_manual_save(context, slots)
-    _notify_overwritten_editors(context, body, replaced)
+
+def _list_selected_slots(context: MemberContext, item: AssignmentInput) -> list[Slot]:
+    slot = Slot(get_position(context, item.position_id).id, item.date)
+    if item.member_id:
+        get_active_member(context, item.member_id)
+        if not load_slot_calendar(context).find_slot(slot):
+            detail = f"position_id={slot.position_id} has no slot on date={slot.date}"
+            raise ConflictError("position_inactive", detail)
+    return list_block_slots(context, slot) if item.includes_block else [slot]
 
 
 def _list_replaced_assignments(
-    context: MemberContext, slots: Sequence[Slot], new_member_id: str | None
+    context: MemberContext, updates: AssignmentUpdates
 ) -> list[_StoredAssignment]:
-    """`slots` belong to one position."""
     rows = context.session.execute(
         select(
+            Assignment.position_id,
             Assignment.date,
             Assignment.member_id,
             Assignment.updated_at,
@@ -65,45 +70,40 @@ def _list_replaced_assignments(
         )
         .outerjoin(ChangeSet, ChangeSet.id == Assignment.change_set_id)
         .outerjoin(Member, Member.id == Assignment.updated_by_member_id)
-        .where(
-            Assignment.position_id == slots[0].position_id,
-            Assignment.date.in_([slot.date for slot in slots]),
-            Assignment.member_id.is_distinct_from(new_member_id),
-        )
-        .order_by(Assignment.date)
+        .where(tuple_(Assignment.position_id, Assignment.date).in_(list(updates)))
+        .order_by(Assignment.date, Assignment.position_id)
     )
-    return [_StoredAssignment(*row) for row in rows]
+    stored = (_StoredAssignment(Slot(*row[:2]), *row[2:]) for row in rows)
+    return [item for item in stored if item.member_id != updates[item.slot]]
 
 
-def _require_no_later_change(
-    context: MemberContext, body: AssignmentInput, replaced: Sequence[_StoredAssignment]
-) -> None:
+def _require_no_later_change(context: MemberContext, replaced: Sequence[_StoredAssignment]) -> None:
     for stored in replaced:
         if stored.updated_at > context.now:
-            slot = Slot(body.position_id, stored.date)
-            change = _describe_change(slot, stored.member_id, stored.actor_member_id)
+            change = _describe_change(stored.slot, stored.member_id, stored.actor_member_id)
             raise ConflictError(
                 "later_save_won",
-                f"date={stored.date} has updated_at={stored.updated_at}, after now={context.now}",
+                f"date={stored.slot.date} has updated_at={stored.updated_at},"
+                f" after now={context.now}",
                 {key: value for key, value in change.items() if value},
             )
 
 
 def _notify_overwritten_editors(
-    context: MemberContext, body: AssignmentInput, replaced: Sequence[_StoredAssignment]
+    context: MemberContext, updates: AssignmentUpdates, replaced: Sequence[_StoredAssignment]
 ) -> None:
     """Send each other editor one event, for the first of their manual saves that was replaced."""
-    first_date_by_user: dict[str, date] = {}
+    first_slot_by_user: dict[str, Slot] = {}
     for stored in replaced:
         is_other_editor = stored.actor_member_id != context.actor.id
         if stored.change_kind is ChangeKind.MANUAL and is_other_editor and stored.actor_user_id:
-            first_date_by_user.setdefault(stored.actor_user_id, stored.date)
-    for user_id, day in first_date_by_user.items():
+            first_slot_by_user.setdefault(stored.actor_user_id, stored.slot)
+    for user_id, slot in first_slot_by_user.items():
         event = Event(
             type=EventType.ASSIGNMENT_OVERWRITTEN,
             group_id=context.group.id,
             recipient_user_ids=[user_id],
-            data=_describe_change(Slot(body.position_id, day), body.member_id, context.actor.id),
+            data=_describe_change(slot, updates[slot], context.actor.id),
         )
         context.transaction.publish_event(event)
 

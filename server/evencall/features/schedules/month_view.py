@@ -1,9 +1,10 @@
 """Builds the month that the calendar shows."""
 
 from collections import defaultdict
-from datetime import date, datetime
+from datetime import date
 
 from evencall.core.contexts import GroupContext
+from evencall.core.schedule.conflict_schema import AssignedConflictResponse, build_call_conflicts
 from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.shift_schema import (
     build_call_shift_response,
@@ -11,8 +12,8 @@ from evencall.core.schedule.shift_schema import (
     build_shift_response,
 )
 from evencall.core.schedule.snapshot import load_snapshot
-from evencall.domain.conflicts import UNDATED_CONFLICT_KINDS
 from evencall.domain.dates import DateRange, get_month_range
+from evencall.domain.group_calendar import GroupCalendar
 from evencall.domain.schedule import ResolvedCall
 from evencall.domain.snapshot import ScheduleSnapshot
 from evencall.features.schedules.schemas import DayAssignmentResponse, DayResponse, MonthResponse
@@ -24,7 +25,8 @@ def build_month_response(context: GroupContext, month: str) -> MonthResponse:
     snapshot = load_snapshot(context, dates, includes_limits=False)
     assignments = defaultdict(list)
     for call in snapshot.schedule.list_calls(dates):
-        assignments[call.slot.date].append(_build_assignment(snapshot, call, context.now))
+        conflicts = build_call_conflicts(snapshot, call, context.now)
+        assignments[call.slot.date].append(build_assignment_response(calendar, call, conflicts))
     holiday_labels = calendar.group_holiday_labels(dates)
     out_member_ids = _group_out_member_ids(snapshot, dates)
     days = [
@@ -56,22 +58,15 @@ def _group_out_member_ids(
     return member_ids_by_date
 
 
-def _build_assignment(
-    snapshot: ScheduleSnapshot, call: ResolvedCall, now: datetime
+def build_assignment_response(
+    calendar: GroupCalendar, call: ResolvedCall, conflicts: list[AssignedConflictResponse]
 ) -> DayAssignmentResponse:
-    calendar, block_period = snapshot.schedule.calendar.group, call.definition.block_period
-    conflicts = (
-        conflict
-        for segment in call.segments
-        if segment.member_id
-        for conflict in snapshot.list_conflicts(segment.member_id, call.slot, segment)
-        if segment.ends_at > now or conflict.kind not in UNDATED_CONFLICT_KINDS
-    )
+    block_period = call.definition.block_period
     return DayAssignmentResponse(
         position_id=call.slot.position_id,
         member_id=call.member_id,
         shift=build_call_shift_response(calendar, call),
         segments=build_segment_responses(calendar, call),
         block_start_date=block_period.start if block_period else None,
-        conflicts=list(dict.fromkeys(conflicts)),
+        conflicts=conflicts,
     )

@@ -10,7 +10,16 @@ from evencall.domain.schemas import Month
 from evencall.features.schedules import editing, locking
 from evencall.features.schedules.month_view import build_month_response
 from evencall.features.schedules.my_schedule import build_my_schedule
-from evencall.features.schedules.schemas import AssignmentInput, MonthResponse, MyScheduleResponse
+from evencall.features.schedules.open_days import build_open_days_response
+from evencall.features.schedules.schemas import (
+    AssignmentInput,
+    AssignmentListInput,
+    CompletionInput,
+    CompletionResponse,
+    MonthResponse,
+    MyScheduleResponse,
+    OpenDaysResponse,
+)
 
 router = APIRouter(tags=["schedules"])
 
@@ -26,13 +35,31 @@ def get_month(access: ParticipateAccess, month: Month) -> Response:
 @router.put("/groups/{group_id}/assignments", status_code=204)
 def update_assignment(access: EditScheduleAccess, body: AssignmentInput) -> None:
     with access.open_context() as context:
-        editing.update_assignment(context, body)
+        editing.update_assignments(context, [body])
+
+
+@router.patch("/groups/{group_id}/assignments", status_code=204)
+def update_assignments(access: EditScheduleAccess, body: AssignmentListInput) -> None:
+    with access.open_context() as context:
+        editing.update_assignments(context, body.assignments)
+
+
+@router.get("/groups/{group_id}/open-days")
+def list_open_days(access: EditScheduleAccess) -> OpenDaysResponse:
+    with access.open_context() as context:
+        return build_open_days_response(context)
+
+
+@router.post("/groups/{group_id}/months/complete")
+def complete_months(access: EditScheduleAccess, body: CompletionInput) -> CompletionResponse:
+    with access.open_context() as context:
+        return locking.complete_months(context, body.months)
 
 
 @router.post("/groups/{group_id}/months/{month}/complete", status_code=204)
 def complete_month(access: EditScheduleAccess, month: Month) -> None:
     with access.open_context() as context:
-        locking.complete_month(context, month)
+        locking.complete_months(context, [month])
 
 
 @router.post("/groups/{group_id}/months/{month}/unlock", status_code=204)

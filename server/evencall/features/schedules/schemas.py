@@ -1,10 +1,17 @@
 import datetime as dt
+from typing import Annotated
 
-from evencall.core.schedule.conflict_schema import ConflictResponse
+from pydantic import Field
+
+from evencall.core.schedule.conflict_schema import AssignedConflictResponse
 from evencall.core.schedule.selection import SlotSelection
 from evencall.core.schedule.shift_schema import SegmentResponse, ShiftResponse
-from evencall.domain.schemas import ApiModel, Id
+from evencall.domain.schemas import ApiModel, Id, Month
 from evencall.models.schedule import MonthStatus
+
+# A day's positions, including as many retired ones that have not yet ended.
+MAX_ASSIGNMENT_INPUT_COUNT = 24
+MAX_COMPLETED_MONTH_COUNT = 12
 
 
 class DayAssignmentResponse(ApiModel):
@@ -15,7 +22,7 @@ class DayAssignmentResponse(ApiModel):
     segments: list[SegmentResponse]
     # The slots of one position that have the same value are one block.
     block_start_date: dt.date | None
-    conflicts: list[ConflictResponse]
+    conflicts: list[AssignedConflictResponse]
 
 
 class DayResponse(ApiModel):
@@ -37,6 +44,38 @@ class MonthResponse(ApiModel):
 class AssignmentInput(SlotSelection):
     # Null leaves the selection open.
     member_id: Id | None
+
+
+class AssignmentListInput(ApiModel):
+    assignments: Annotated[
+        list[AssignmentInput], Field(min_length=1, max_length=MAX_ASSIGNMENT_INPUT_COUNT)
+    ]
+
+
+class CompletionInput(ApiModel):
+    months: Annotated[list[Month], Field(min_length=1, max_length=MAX_COMPLETED_MONTH_COUNT)]
+
+
+class CompletionResponse(ApiModel):
+    # Without the months that were complete already.
+    completed_months: list[str]
+    # The members whom the notice cannot reach, because they have no account.
+    unreached_member_ids: list[str]
+
+
+class OpenCallResponse(ApiModel):
+    date: dt.date
+    month_status: MonthStatus
+    assignment: DayAssignmentResponse
+
+
+class OpenDaysResponse(ApiModel):
+    day_count: int
+    call_count: int
+    # The earliest open calls, by date and position.
+    first_calls: list[OpenCallResponse]
+    # A draft month without any call that the group reaches within 7 days. Its days are not counted.
+    unfilled_month: str | None
 
 
 class MyCallResponse(ApiModel):

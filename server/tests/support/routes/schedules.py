@@ -11,6 +11,17 @@ ROUTES = [
         {**SLOT, "memberId": "{member_id}"},
         overwrite=Overwrite.LATER_WINS,
     ),
+    GroupRoute(
+        EDITORS,
+        "PATCH",
+        "/assignments",
+        {"assignments": [{**SLOT, "date": "2027-02-02", "memberId": "{member_id}"}]},
+        overwrite=Overwrite.LATER_WINS,
+    ),
+    GroupRoute(EDITORS, "GET", "/open-days"),
+    GroupRoute(
+        EDITORS, "POST", "/months/complete", {"months": ["2027-11"]}, overwrite=Overwrite.NOTHING
+    ),
     GroupRoute(EDITORS, "POST", "/months/{month}/complete", overwrite=Overwrite.NOTHING),
     GroupRoute(OWNER, "POST", "/months/{month}/unlock", overwrite=Overwrite.NOTHING),
 ]
