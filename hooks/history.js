@@ -15,6 +15,17 @@ const selectChangeSets = ({ pages }) => pages.flatMap((page) => page.changeSets)
 
 const selectChanges = ({ pages }) => pages.flatMap((page) => page.changes);
 
+/** Returns the current group, with a name for a member whom the undo of an import has deleted. */
+export function useHistoryGroup() {
+	const currentGroup = useCurrentGroup();
+	function getMember(memberId) {
+		const member = currentGroup.getMember(memberId);
+		const isDeleted = !currentGroup.group.members.includes(member);
+		return isDeleted ? { ...member, displayName: 'Removed member' } : member;
+	}
+	return { ...currentGroup, getMember };
+}
+
 export function useHistory() {
 	const { groupId } = useCurrentGroup();
 	return useInfiniteQuery({

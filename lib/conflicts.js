@@ -1,4 +1,4 @@
-import { formatDateRange } from './dates';
+import { formatDate, formatDateRange } from './dates';
 import { formatLimitAmount } from './limits';
 import { formatCount } from './text';
 
@@ -21,7 +21,6 @@ const FORMATTERS = {
 	no_call_share: () => 'Not taking call on this date',
 	time_off: ({ timeOffType, startDate, endDate }) =>
 		`${TIME_OFF_PREFIXES[timeOffType]} ${endDate ? formatDateRange(startDate, endDate) : 'on this day'}`,
-	excluded_weekday: () => 'Never takes call on this weekday',
 	external_call: () => 'On call at another site',
 	other_position: ({ positionId }, { positionsById, isAssigned }) =>
 		`${isAssigned ? 'Also' : 'Already'} ${positionsById[positionId]?.name ?? 'on call'} on this day`,
@@ -48,6 +47,23 @@ export const formatConflict = (
 ) =>
 	FORMATTERS[conflict.kind]?.(conflict, { positionsById, isAssigned, currentGroup }) ??
 	'Breaks a group rule';
+
+/** Returns the wording of each conflict that `memberId` has in a call. */
+export const formatMemberConflicts = ({ conflicts = [] }, memberId, currentGroup) =>
+	conflicts
+		.filter((conflict) => conflict.memberId === memberId)
+		.map((conflict) =>
+			formatConflict(conflict, currentGroup.positionsById, { isAssigned: true, currentGroup }),
+		);
+
+/** Returns "Nov 17, Ben Lindqvist: On vacation Nov 15 – 19" for each member with a conflict in `call`. */
+export function describeCallConflicts(date, call, currentGroup) {
+	const memberIds = new Set(call.conflicts.map(({ memberId }) => memberId));
+	return [...memberIds].map((memberId) => {
+		const reasons = formatMemberConflicts(call, memberId, currentGroup).join('; ');
+		return `${formatDate(date, 'MMM d')}, ${currentGroup.getMember(memberId).displayName}: ${reasons}`;
+	});
+}
 
 export const formatAssignedConflicts = (conflicts, positionsById) =>
 	conflicts.map((conflict) => formatConflict(conflict, positionsById, { isAssigned: true }));

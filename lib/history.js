@@ -1,6 +1,6 @@
 // The user's wording of the history. `currentGroup` is the value of `useCurrentGroup()`.
-import { formatDate, formatDateRange, formatMonth } from './dates';
-import { formatCount, joinParts } from './text';
+import { formatDate, formatDateRange, formatMonth, formatTimeOfDay } from './dates';
+import { formatCount, formatList, joinParts } from './text';
 
 export const CHANGE_KIND_LABELS = {
 	autofill: 'Auto-fill',
@@ -13,12 +13,23 @@ export const CHANGE_KIND_LABELS = {
 	cover: 'Cover',
 };
 
+const SETTING_LABELS = {
+	shift_start: 'hand-off time',
+	time_zone: 'time zone',
+	holidays: 'holidays',
+	uses_observed_holidays: 'observed holiday dates',
+	shifts: 'hours',
+	skips_holidays: 'call on holidays',
+	blocks: 'days taken together',
+	points: 'points',
+};
+
 const SKIP_REASON_PHRASES = {
 	changed_since: 'changed since',
 	month_complete: 'in a final month',
 	shift_started: 'already worked or under way',
 	member_removed: 'that would go back to a former member',
-	position_retired: 'in a retired position',
+	position_retired: 'that the position no longer has',
 };
 
 export function formatChangeSetTitle({ kind, month, undoneKind }) {
@@ -34,6 +45,25 @@ export function formatChangeSetTitle({ kind, month, undoneKind }) {
 	}
 }
 
+/** Returns what a change of settings or a retirement applied to, and from when; else null. */
+export function formatChangeScope(
+	{ kind, settingNames, effectiveDate, positionId },
+	{ group, positionsById },
+) {
+	const positionName = group.positions.length > 1 && positionsById[positionId]?.name;
+	const dates = effectiveDate
+		? `from ${formatDate(effectiveDate, 'MMM d, yyyy')}`
+		: 'for every date';
+	if (kind === 'retirement') {
+		return `No ${positionName} call ${dates}`;
+	}
+	if (kind === 'settings') {
+		const labels = settingNames.map((name) => SETTING_LABELS[name] ?? 'other settings');
+		return joinParts(positionName, `New ${formatList(labels)} ${dates}`);
+	}
+	return null;
+}
+
 export const formatActor = ({ actorMemberId }, { getMember }) =>
 	actorMemberId ? `By ${getMember(actorMemberId).displayName}` : 'Automatic';
 
@@ -43,6 +73,9 @@ export const formatSlotCount = (slotCount, { group }) =>
 
 /** Returns "30 days · Jun 1 – 30, 2027". */
 export function formatChangeSummary({ changeCount, firstChanges, lastDate }, currentGroup) {
+	if (changeCount === 0) {
+		return 'Time Out only';
+	}
 	const firstDate = firstChanges[0].date;
 	const year = formatDate(lastDate, 'yyyy');
 	const dates = firstDate.startsWith(year)
@@ -60,6 +93,43 @@ export function formatReassignment({ previousMemberId, newMemberId }, { getMembe
 	const formatAssignee = (memberId) => (memberId ? getMember(memberId).displayName : 'Open');
 	return `${formatAssignee(previousMemberId)} → ${formatAssignee(newMemberId)}`;
 }
+
+function formatCoverChange({ kind, memberId, startTime, endTime }, holderId, { getMember }) {
+	const verb = { added: 'covers', changed: 'now covers', removed: 'no longer covers' }[kind];
+	const parts = [
+		`${getMember(memberId).displayName} ${verb}`,
+		holderId && holderId !== memberId && `for ${getMember(holderId).displayName}`,
+		startTime && `from ${formatTimeOfDay(startTime)}`,
+		endTime && `until ${formatTimeOfDay(endTime)}`,
+	];
+	return parts.filter(Boolean).join(' ');
+}
+
+/** Returns a line for the slot's change of holder, if it has one, and for each change of a cover. */
+export function listChangeLines(change, currentGroup) {
+	const { previousMemberId, newMemberId, coverChanges } = change;
+	const hasNewHolder = previousMemberId !== newMemberId || coverChanges.length === 0;
+	return [
+		...(hasNewHolder ? [formatReassignment(change, currentGroup)] : []),
+		...coverChanges.map((cover) =>
+			formatCoverChange(
+				cover,
+				cover.kind === 'removed' ? previousMemberId : newMemberId,
+				currentGroup,
+			),
+		),
+	];
+}
+
+/** Returns what an undo removes besides calls, as in "3 members and 1 Time Out entry"; else "". */
+export const formatUndoRemovals = ({ removedMemberCount, removedTimeOffCount }) =>
+	formatList(
+		[
+			removedMemberCount > 0 && formatCount(removedMemberCount, 'member'),
+			removedTimeOffCount > 0 &&
+				formatCount(removedTimeOffCount, 'Time Out entry', 'Time Out entries'),
+		].filter(Boolean),
+	);
 
 export const formatUndoSkip = ({ reason, slotCount }, currentGroup) =>
 	`${formatSlotCount(slotCount, currentGroup)} ${SKIP_REASON_PHRASES[reason]}`;

@@ -18,7 +18,8 @@ export const fetchUndoPreview = (groupId, changeSetId) =>
 	sendRequest('GET', `/groups/${groupId}/history/${changeSetId}/undo`);
 
 /** @returns {Promise<Schemas['UndoResponse']>} */
-export const undoChangeSet = (groupId, changeSetId) =>
+export const undoChangeSet = (groupId, { changeSetId, planHash }) =>
 	sendRequest('POST', `/groups/${groupId}/history/${changeSetId}/undo`, {
+		data: { planHash },
 		timeout: UNDO_TIMEOUT_MS,
 	});

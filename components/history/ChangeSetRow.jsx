@@ -15,14 +15,15 @@ import { Badge } from '@/components/ui/badge';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useHistoryGroup } from '@/hooks/history';
 import { formatDate } from '@/lib/dates';
 import {
 	formatActor,
+	formatChangeScope,
 	formatChangeSetTitle,
 	formatChangeSummary,
 	formatChangedSlot,
-	formatReassignment,
+	listChangeLines,
 } from '@/lib/history';
 import { joinParts } from '@/lib/text';
 
@@ -42,9 +43,11 @@ const ICONS_BY_KIND = {
 
 /** Shows a small change set whole. A larger one, or one that can be undone, opens with `onOpen`. */
 export default function ChangeSetRow({ changeSet, onOpen }) {
-	const currentGroup = useCurrentGroup();
+	const currentGroup = useHistoryGroup();
 	const { kind, createdAt, changeCount, firstChanges, isUndone, canUndo } = changeSet;
 	const isSummarized = canUndo || changeCount > firstChanges.length;
+	const isTimeOffOnly = kind === 'import' && changeCount === 0;
+	const scope = formatChangeScope(changeSet, currentGroup);
 	return (
 		<ListRow
 			accessible
@@ -60,13 +63,14 @@ export default function ChangeSetRow({ changeSet, onOpen }) {
 			className="py-3"
 			onPress={isSummarized ? onOpen : undefined}
 		>
-			{isSummarized ? (
+			{scope && <Text className="mt-1.5 text-sm">{scope}</Text>}
+			{isSummarized || isTimeOffOnly ? (
 				<Text className="mt-1.5 text-sm">{formatChangeSummary(changeSet, currentGroup)}</Text>
 			) : (
 				firstChanges.map((change) => (
 					<View key={change.date + change.positionId} className="mt-1.5">
 						<Text className="font-medium text-sm">{formatChangedSlot(change, currentGroup)}</Text>
-						<Text className="text-sm">{formatReassignment(change, currentGroup)}</Text>
+						<Text className="text-sm">{listChangeLines(change, currentGroup).join('\n')}</Text>
 					</View>
 				))
 			)}

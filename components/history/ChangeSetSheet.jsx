@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 
 import MemberChip from '@/components/members/MemberChip';
+import { Callout } from '@/components/ui/callout';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
-import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { useAssignmentChanges } from '@/hooks/history';
+import { useAssignmentChanges, useHistoryGroup } from '@/hooks/history';
 import { formatMonth } from '@/lib/dates';
 import {
 	formatChangeSetTitle,
 	formatChangeSummary,
 	formatChangedSlot,
-	formatReassignment,
+	listChangeLines,
 } from '@/lib/history';
 import { groupIntoSections } from '@/lib/sections';
 
@@ -19,20 +19,20 @@ import PagedCardList from './PagedCardList';
 import UndoButton from './UndoButton';
 
 function ChangeRow({ change }) {
-	const currentGroup = useCurrentGroup();
+	const currentGroup = useHistoryGroup();
 	const member = change.newMemberId && currentGroup.getMember(change.newMemberId);
 	return (
 		<ListRow
 			accessible
 			title={formatChangedSlot(change, currentGroup)}
-			subtitle={formatReassignment(change, currentGroup)}
+			subtitle={listChangeLines(change, currentGroup).join('\n')}
 			trailing={<MemberChip member={member} className="w-12" />}
 		/>
 	);
 }
 
 export default function ChangeSetSheet({ changeSet, onClose }) {
-	const currentGroup = useCurrentGroup();
+	const currentGroup = useHistoryGroup();
 	const changesQuery = useAssignmentChanges(changeSet.id);
 	const sections = useMemo(
 		() => groupIntoSections(changesQuery.data ?? [], ({ date }) => formatMonth(date)),
@@ -48,7 +48,7 @@ export default function ChangeSetSheet({ changeSet, onClose }) {
 				)
 			}
 			query={changesQuery}
-			isFullHeight
+			isFullHeight={changeSet.changeCount > 0}
 			onClose={onClose}
 		>
 			<QueryView query={changesQuery}>
@@ -58,6 +58,7 @@ export default function ChangeSetSheet({ changeSet, onClose }) {
 						sections={sections}
 						keyExtractor={(change) => change.date + change.positionId}
 						renderRow={(change) => <ChangeRow change={change} />}
+						empty={<Callout message="This import added Time Out and changed no call." />}
 					/>
 				)}
 			</QueryView>

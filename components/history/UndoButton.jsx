@@ -1,54 +1,107 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Callout } from '@/components/ui/callout';
+import { Callout, InlineWarning } from '@/components/ui/callout';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
+import { Section } from '@/components/ui/section';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useUndoChangeSet, useUndoPreview } from '@/hooks/history';
-import { CHANGE_KIND_LABELS, formatSlotCount, formatUndoSkip } from '@/lib/history';
-import { formatList } from '@/lib/text';
+import { describeCallConflicts } from '@/lib/conflicts';
+import {
+	CHANGE_KIND_LABELS,
+	formatSlotCount,
+	formatUndoRemovals,
+	formatUndoSkip,
+} from '@/lib/history';
+import { formatCount, formatList } from '@/lib/text';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
-/** Undoes a change set of `kind` autofill or import, after a confirmation that gives the counts. */
+const hasEffect = (undo) => undo.restoredSlotCount > 0 || formatUndoRemovals(undo) !== '';
+
+function describePreview(preview, currentGroup) {
+	const removals = formatUndoRemovals(preview);
+	const skips = preview.skips.map((skip) => formatUndoSkip(skip, currentGroup));
+	const sentences = [
+		!hasEffect(preview) && 'Nothing to restore.',
+		preview.restoredSlotCount > 0 &&
+			`${formatSlotCount(preview.restoredSlotCount, currentGroup)} will be restored to the earlier name, or left open if there was none.`,
+		removals && `${removals} that it added will be removed.`,
+		skips.length > 0 && `Undo leaves alone ${formatList(skips)}.`,
+	];
+	return sentences.filter(Boolean).join(' ');
+}
+
+function RestoredConflicts({ preview: { conflictingSlotCount, firstConflicts } }) {
+	const currentGroup = useCurrentGroup();
+	const unlistedCount = conflictingSlotCount - firstConflicts.length;
+	return (
+		<Section
+			title={`This brings back ${formatCount(conflictingSlotCount, 'conflict')}`}
+			hint={unlistedCount > 0 && `And ${unlistedCount} more on later days.`}
+		>
+			{firstConflicts
+				.flatMap((call) => describeCallConflicts(call.date, call, currentGroup))
+				.map((line, index) => (
+					<InlineWarning key={index} message={line} />
+				))}
+		</Section>
+	);
+}
+
+/** Undoes a change set of `kind` autofill or import, exactly as its confirmation describes. */
 export default function UndoButton({ changeSetId, kind, onUndone }) {
 	const currentGroup = useCurrentGroup();
 	const previewRequest = useUndoPreview(changeSetId);
 	const undo = useUndoChangeSet();
-	const preview = previewRequest.data;
+	const [preview, setPreview] = useState(null);
 	const kindName = CHANGE_KIND_LABELS[kind].toLowerCase();
-	const skips = preview?.skips.map((skip) => formatUndoSkip(skip, currentGroup)) ?? [];
-	const skipNote = skips.length > 0 ? ` Undo leaves alone ${formatList(skips)}.` : '';
+	const loadPreview = () => previewRequest.mutateAsync().then(setPreview);
 
 	async function sendUndo() {
-		const { restoredSlotCount } = await undo.mutateAsync(changeSetId);
-		showToast(`${formatSlotCount(restoredSlotCount, currentGroup)} restored`);
-		onUndone();
+		try {
+			const result = await undo.mutateAsync({ changeSetId, planHash: preview.planHash });
+			showToast(
+				result.restoredSlotCount > 0
+					? `${formatSlotCount(result.restoredSlotCount, currentGroup)} restored`
+					: `${formatUndoRemovals(result)} removed`,
+			);
+			onUndone();
+		} catch (error) {
+			if (error.code === 'undo_stale') {
+				await loadPreview();
+			}
+			throw error;
+		}
 	}
 
 	return (
 		<>
-			{preview?.restoredSlotCount === 0 && <Callout message={`Nothing to restore.${skipNote}`} />}
+			{preview && !hasEffect(preview) && (
+				<Callout message={describePreview(preview, currentGroup)} />
+			)}
 			<Button
 				label={`Undo ${kindName}`}
 				icon={Undo2}
 				variant="secondary"
 				requiresNetwork
 				isLoading={previewRequest.isPending}
-				onPress={() => previewRequest.mutateAsync().catch(showErrorToast)}
+				onPress={() => loadPreview().catch(showErrorToast)}
 			/>
-			{preview?.restoredSlotCount > 0 && (
+			{preview && hasEffect(preview) && (
 				<ConfirmationAlert
 					permission="edit_schedule"
 					title={`Undo this ${kindName}?`}
-					message={`${formatSlotCount(preview.restoredSlotCount, currentGroup)} will be restored to the earlier name, or left open if there was none.${skipNote}`}
+					message={describePreview(preview, currentGroup)}
 					confirmLabel="Undo"
 					isDestructive
 					onConfirm={sendUndo}
-					onClose={previewRequest.reset}
+					onClose={() => setPreview(null)}
 				>
 					{preview.changesCurrentShift && (
 						<Callout variant="warning" message="This changes who is on call right now." />
 					)}
+					{preview.conflictingSlotCount > 0 && <RestoredConflicts preview={preview} />}
 				</ConfirmationAlert>
 			)}
 		</>

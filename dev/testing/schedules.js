@@ -84,3 +84,16 @@ export const buildAssignedDays = (memberIdByDate) =>
 			{ assignments: [buildAssignment(memberId)] },
 		]),
 	);
+
+/** Returns the UndoResponse of a month without skips or conflicts. */
+export const buildUndo = (fields) => ({
+	planHash: 'first',
+	restoredSlotCount: 31,
+	removedMemberCount: 0,
+	removedTimeOffCount: 0,
+	skips: [],
+	changesCurrentShift: false,
+	conflictingSlotCount: 0,
+	firstConflicts: [],
+	...fields,
+});

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { GROUP_PATH } from '@/dev/testing/groups';
+import { GROUP_PATH, buildGroup, buildPosition } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
+import { buildConflict, buildUndo } from '@/dev/testing/schedules';
 
 import HistoryScreen from '../HistoryScreen';
 
@@ -13,6 +14,7 @@ const CHANGE = {
 	date: '2027-12-01',
 	previousMemberId: null,
 	newMemberId: 'ben',
+	coverChanges: [],
 };
 
 function buildPage(changeSetFields, nextBefore = null) {
@@ -22,6 +24,9 @@ function buildPage(changeSetFields, nextBefore = null) {
 		actorMemberId: 'amara',
 		createdAt: '2027-11-08T15:00:00Z',
 		month: null,
+		settingNames: null,
+		effectiveDate: null,
+		positionId: null,
 		changeCount: 1,
 		firstChanges: [CHANGE],
 		lastDate: CHANGE.date,
@@ -33,11 +38,11 @@ function buildPage(changeSetFields, nextBefore = null) {
 	return { changeSets: [changeSet], nextBefore };
 }
 
-async function renderHistory(response) {
+async function renderHistory(response, group) {
 	const api = new InMemoryApi()
 		.setResponse('GET', HISTORY_PATH, response)
 		.setResponse('GET', `${HISTORY_PATH}/7/changes`, { changes: [CHANGE], nextOffset: null });
-	await renderScreen(<HistoryScreen />, { api });
+	await renderScreen(<HistoryScreen />, { api, group });
 	return api;
 }
 
@@ -51,7 +56,7 @@ async function openAutofill({ canUndo }) {
 }
 
 async function startUndo(fields) {
-	const undo = { restoredSlotCount: 31, skips: [], changesCurrentShift: false, ...fields };
+	const undo = buildUndo(fields);
 	const api = await openAutofill({ canUndo: true });
 	api.setResponse('GET', UNDO_PATH, undo).setResponse('POST', UNDO_PATH, undo);
 	fireEvent.press(screen.getByRole('button', { name: 'Undo auto-fill' }));
@@ -111,4 +116,70 @@ it('explains why nothing can be restored', async () => {
 	expect(
 		await screen.findByText(/^Nothing to restore.*31 days in a final month/),
 	).toBeOnTheScreen();
+});
+
+it('names a conflict that an undo would restore', async () => {
+	const dates = { startDate: '2027-12-01', endDate: '2027-12-05' };
+	const conflict = buildConflict('time_off', {
+		memberId: 'ben',
+		timeOffType: 'vacation',
+		...dates,
+	});
+	const call = { positionId: 'primary', date: '2027-12-01', conflicts: [conflict] };
+
+	await startUndo({ conflictingSlotCount: 1, firstConflicts: [call] });
+
+	expect(await screen.findByText('Dec 1, Ben Lindqvist: On vacation Dec 1 – 5')).toBeOnTheScreen();
+});
+
+it('shows the new count and sends the new hash after undo_stale', async () => {
+	const api = await startUndo();
+	const confirmButton = await screen.findByRole('button', { name: 'Undo' });
+	api.setResponse('GET', UNDO_PATH, buildUndo({ planHash: 'second', restoredSlotCount: 61 }));
+	api.setError('POST', UNDO_PATH, 409, 'undo_stale');
+
+	fireEvent.press(confirmButton);
+	await screen.findByText(/nothing was undone/);
+	expect(screen.getByText(/^61 days will be/)).toBeOnTheScreen();
+	api.setResponse('POST', UNDO_PATH, buildUndo({ restoredSlotCount: 61 }));
+	fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+	await screen.findByText('61 days restored');
+	const hashes = api.listRequests('POST', UNDO_PATH).map(({ body }) => body.planHash);
+	expect(hashes).toEqual(['first', 'second']);
+});
+
+it('confirms an undo that only removes Time Out entries', async () => {
+	await startUndo({ restoredSlotCount: 0, removedTimeOffCount: 12 });
+
+	expect(await screen.findByText(/^12 Time Out entries that it added/)).toBeOnTheScreen();
+});
+
+it.each([
+	[
+		{ kind: 'settings', settingNames: ['shift_start', 'time_zone'] },
+		'New hand-off time and time zone from Dec 1, 2027',
+	],
+	[{ kind: 'retirement', positionId: 'backup' }, 'No Backup call from Dec 1, 2027'],
+	[{ kind: 'import' }, 'Time Out only'],
+])('describes %j as "%s"', async (fields, expected) => {
+	const positions = [buildPosition('Primary'), buildPosition('Backup')];
+	const noChanges = { changeCount: 0, firstChanges: [], lastDate: null };
+
+	await renderHistory(
+		buildPage({ effectiveDate: '2027-12-01', ...noChanges, ...fields }),
+		buildGroup({ positions }),
+	);
+
+	expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('says who covers for whom and from when', async () => {
+	const coverChanges = [{ kind: 'added', memberId: 'carmen', startTime: '13:00', endTime: null }];
+	const firstChanges = [{ ...CHANGE, previousMemberId: 'ben', coverChanges }];
+
+	await renderHistory(buildPage({ kind: 'cover', firstChanges }));
+
+	const expected = 'Carmen Ruiz covers for Ben Lindqvist from 1:00 PM';
+	expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

@@ -93,6 +93,9 @@ class RestoredConflictResponse(ApiModel):
 class UndoResponse(ApiModel):
     plan_hash: str
     restored_slot_count: int
+    # What an import added besides calls.
+    removed_member_count: int
+    removed_time_off_count: int
     skips: list[UndoSkipResponse]
     changes_current_shift: bool
     # The restored calls that have not ended and would have a conflict, and the earliest of them.

@@ -1,145 +1,54 @@
 """Undoes an auto-fill or an import."""
 
-from collections import Counter
-from collections.abc import Sequence
-from dataclasses import dataclass, field
-from datetime import date, datetime
 from hashlib import sha256
 
-from sqlalchemy import case, func, select
-
 from evencall.core.contexts import GroupContext, MemberContext
-from evencall.core.roster.members import list_members
+from evencall.core.schedule.change_sets import record_change_set
 from evencall.core.schedule.conflict_schema import build_call_conflicts
-from evencall.core.schedule.months import find_complete_months
-from evencall.core.schedule.reader import load_slot_calendar
 from evencall.core.schedule.snapshot import load_snapshot
 from evencall.core.schedule.writer import write_assignments
-from evencall.domain.dates import DateRange, format_month
-from evencall.domain.schedule import StoredCall
-from evencall.domain.segments import CoverPeriod
-from evencall.domain.slot_calendar import SlotDefinition
-from evencall.domain.slots import AssignmentUpdates, Slot
+from evencall.domain.dates import DateRange
 from evencall.features.history.schemas import (
     RestoredConflictResponse,
     UndoResponse,
     UndoSkipReason,
     UndoSkipResponse,
 )
-from evencall.features.history.service import IS_UNDONE, UNDOABLE_KINDS, get_change_set
+from evencall.features.history.undo_plan import UndoPlan, plan_undo
 from evencall.infrastructure.errors import ConflictError
-from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
+from evencall.models.history import ChangeKind
+from evencall.workflows.import_undo import (
+    ImportAdditions,
+    find_removable_additions,
+    remove_additions,
+)
 
 MAX_LISTED_CONFLICT_COUNT = 20
 
 
-@dataclass
-class UndoPlan:
-    updates: AssignmentUpdates = field(default_factory=dict)
-    covers: dict[Slot, tuple[CoverPeriod, ...]] = field(default_factory=dict)
-    skip_counts: Counter[UndoSkipReason] = field(default_factory=Counter)
-    # The restored slots whose shift has not ended.
-    unfinished_slots: list[SlotDefinition] = field(default_factory=list)
-
-
 def preview_undo(context: MemberContext, change_set_id: int) -> UndoResponse:
-    return _build_response(context, _plan_undo(context, change_set_id))
+    plan = plan_undo(context, change_set_id)
+    additions = find_removable_additions(context, change_set_id, plan.updates)
+    return _build_response(context, plan, additions)
 
 
 def undo_change_set(
     context: MemberContext, change_set_id: int, plan_hash: str | None
 ) -> UndoResponse:
-    plan = _plan_undo(context, change_set_id)
-    response = _build_response(context, plan)
+    plan = plan_undo(context, change_set_id)
+    additions = find_removable_additions(context, change_set_id, plan.updates)
+    response = _build_response(context, plan, additions)
     if plan_hash and plan_hash != response.plan_hash:
         detail = f"plan_hash={plan_hash} differs from the current {response.plan_hash}"
         raise ConflictError("undo_stale", detail)
-    if not plan.updates:
+    if not (plan.updates or additions.time_off_ids or additions.member_ids):
         detail = f"change_set_id={change_set_id} has no restorable slot"
         raise ConflictError("nothing_to_undo", detail)
-    write_assignments(
-        context, plan.updates, ChangeKind.UNDO, plan.covers, undone_change_set_id=change_set_id
-    )
+    details = {"undone_change_set_id": change_set_id}
+    if not write_assignments(context, plan.updates, ChangeKind.UNDO, plan.covers, **details):
+        record_change_set(context, ChangeKind.UNDO, **details)
+    remove_additions(context, additions)
     return response
-
-
-def _get_undoable_change_set(context: GroupContext, change_set_id: int) -> ChangeSet:
-    change_set = get_change_set(context, change_set_id)
-    if change_set.kind not in UNDOABLE_KINDS:
-        detail = f"change set has kind={change_set.kind}; expected autofill or import"
-        raise ConflictError("change_not_undoable", detail)
-    if context.session.scalar(select(ChangeSet.id).where(ChangeSet.id == change_set_id, IS_UNDONE)):
-        raise ConflictError("already_undone", f"change_set_id={change_set_id} is already undone")
-    return change_set
-
-
-def _plan_undo(context: GroupContext, change_set_id: int) -> UndoPlan:
-    change_set = _get_undoable_change_set(context, change_set_id)
-    previous_calls = _load_previous_calls(context, change_set)
-    dates = [slot.date for slot in previous_calls]
-    changed_slots = _find_slots_changed_since(context, change_set, dates)
-    complete_months = find_complete_months(context, map(format_month, dates))
-    calendar = load_slot_calendar(context)
-    removal_times = {item.id: item.removed_at for item in list_members(context)}
-
-    plan = UndoPlan()
-    for slot, (member_id, covers, _) in previous_calls.items():
-        definition = calendar.find_slot(slot)
-        removed_at = removal_times.get(member_id) if member_id else None
-        if slot in changed_slots:
-            plan.skip_counts[UndoSkipReason.CHANGED_SINCE] += 1
-        elif definition and _was_shift_worked(definition, change_set.created_at, context.now):
-            plan.skip_counts[UndoSkipReason.SHIFT_STARTED] += 1
-        elif format_month(slot.date) in complete_months:
-            plan.skip_counts[UndoSkipReason.MONTH_COMPLETE] += 1
-        elif member_id and not definition:
-            plan.skip_counts[UndoSkipReason.POSITION_RETIRED] += 1
-        elif definition and removed_at and removed_at < definition.ends_at:
-            plan.skip_counts[UndoSkipReason.MEMBER_REMOVED] += 1
-        else:
-            plan.updates[slot], plan.covers[slot] = member_id, covers
-            if definition and definition.ends_at > context.now:
-                plan.unfinished_slots.append(definition)
-    return plan
-
-
-def _was_shift_worked(definition: SlotDefinition, changed_at: datetime, now: datetime) -> bool:
-    """Return whether the shift began or ended since the change.
-
-    Nobody worked an earlier shift because of it, and one that still runs can be undone.
-    """
-    return any(changed_at < item <= now for item in (definition.starts_at, definition.ends_at))
-
-
-def _load_previous_calls(context: GroupContext, change_set: ChangeSet) -> dict[Slot, StoredCall]:
-    changes = context.session.scalars(
-        select(AssignmentChange)
-        .filter_by(change_set_id=change_set.id)
-        .order_by(AssignmentChange.date, AssignmentChange.position_id)
-    )
-    return {
-        Slot(item.position_id, item.date): StoredCall(item.previous_member_id, item.previous_covers)
-        for item in changes
-    }
-
-
-def _find_slots_changed_since(
-    context: GroupContext, change_set: ChangeSet, dates: Sequence[date]
-) -> set[Slot]:
-    """A later change and its undo cancel out, so several change sets can be undone in turn."""
-    net_change_count = func.sum(case((ChangeSet.kind == ChangeKind.UNDO, -1), else_=1))
-    rows = context.session.execute(
-        select(AssignmentChange.position_id, AssignmentChange.date)
-        .join(ChangeSet, ChangeSet.id == AssignmentChange.change_set_id)
-        .where(
-            ChangeSet.group_id == context.group.id,
-            ChangeSet.id > change_set.id,
-            AssignmentChange.date.between(min(dates), max(dates)),
-        )
-        .group_by(AssignmentChange.position_id, AssignmentChange.date)
-        .having(net_change_count > 0)
-    )
-    return {Slot(position_id, day) for position_id, day in rows}
 
 
 def _list_restored_conflicts(
@@ -157,13 +66,18 @@ def _list_restored_conflicts(
     ]
 
 
-def _build_response(context: GroupContext, plan: UndoPlan) -> UndoResponse:
+def _build_response(
+    context: GroupContext, plan: UndoPlan, additions: ImportAdditions
+) -> UndoResponse:
     conflicts = _list_restored_conflicts(context, plan)
     changes_current_shift = any(item.starts_at <= context.now for item in plan.unfinished_slots)
-    effects = (plan.updates, plan.covers, conflicts, changes_current_shift)
+    removed_ids = sorted([*additions.member_ids, *additions.time_off_ids])
+    effects = (plan.updates, plan.covers, removed_ids, conflicts, changes_current_shift)
     return UndoResponse(
         plan_hash=sha256(repr(effects).encode()).hexdigest(),
         restored_slot_count=len(plan.updates),
+        removed_member_count=len(additions.member_ids),
+        removed_time_off_count=len(additions.time_off_ids),
         skips=[
             UndoSkipResponse(reason=reason, slot_count=plan.skip_counts[reason])
             for reason in UndoSkipReason
