@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -6,13 +6,18 @@ import {
 	acceptInvite,
 	createInvites,
 	fetchInvitePreview,
+	fetchInviteSuggestions,
 	fetchInvites,
 	resendInvite,
 	revokeInvite,
 } from '@/api/resources/invites';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useServices } from '@/context/ServicesContext';
+import { findRecipientName, isEmailAddress, parseEmailList } from '@/lib/pastedLists';
+import { formatCount } from '@/lib/text';
+import { MAX_NAME_LENGTH } from '@/schemas/member';
 
+import { useDebouncedValue } from './debouncedValue';
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey, invalidateGroupData } from './queryKeys';
 
@@ -20,7 +25,8 @@ import { buildGroupKey, invalidateGroupData } from './queryKeys';
 const PENDING_TOKEN_KEY = 'evencall.pendingInviteToken';
 const DELIVERY_POLL_INTERVAL_MS = 1500;
 
-export const isInviteSending = (invite) => ['queued', 'sending'].includes(invite.deliveryStatus);
+export const isInviteSending = (invite) =>
+	invite.status === 'pending' && ['queued', 'sending'].includes(invite.deliveryStatus);
 
 export function useInvites() {
 	const { groupId, hasPermission } = useCurrentGroup();
@@ -30,6 +36,35 @@ export function useInvites() {
 		enabled: hasPermission('manage_members'),
 		refetchInterval: ({ state }) => state.data?.some(isInviteSending) && DELIVERY_POLL_INTERVAL_MS,
 	});
+}
+
+/** Returns the `{ email, memberId }` that the server suggests for the addresses in `text`. */
+export function useInviteSuggestions(text) {
+	const { groupId } = useCurrentGroup();
+	const debouncedText = useDebouncedValue(text);
+	const recipients = parseEmailList(debouncedText)
+		.filter(isEmailAddress)
+		.map((email) => ({
+			email,
+			name: findRecipientName(debouncedText, email).slice(0, MAX_NAME_LENGTH),
+		}));
+	const { data } = useQuery({
+		queryKey: buildGroupKey(groupId, 'inviteSuggestions', recipients),
+		queryFn: () => fetchInviteSuggestions(groupId, recipients),
+		enabled: recipients.length > 0,
+		placeholderData: keepPreviousData,
+	});
+	return data ?? [];
+}
+
+/** Returns the warning that the invites which `memberId` sent stop working, or null if none do. */
+export function useSentInvitesWarning(memberId) {
+	const { length } = (useInvites().data ?? []).filter(
+		({ inviterMemberId, status }) => inviterMemberId === memberId && status === 'pending',
+	);
+	return length > 0
+		? `${formatCount(length, 'invite')} sent from this account will stop working, and stay listed for another manager to resend.`
+		: null;
 }
 
 export const useCreateInvites = () => useGroupMutation(createInvites);

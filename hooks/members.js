@@ -1,12 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
 	addMembers,
 	changeMemberRole,
 	confirmOwnershipTransfer,
 	fetchMemberActions,
+	fetchMergePlan,
 	fetchRemovalImpact,
 	leaveGroup,
+	mergeMembers,
+	readNameList,
 	removeMember,
 	replaceCallShares,
 	startOwnershipTransfer,
@@ -14,22 +17,55 @@ import {
 } from '@/api/resources/members';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
+import { useDebouncedValue } from './debouncedValue';
 import { useGroupMutation, useUncachedGroupRead } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
 
-const indexActionsByMember = (entries) =>
-	Object.fromEntries(entries.map(({ id, actions }) => [id, actions]));
+const indexByMember = (entries) => Object.fromEntries(entries.map((entry) => [entry.id, entry]));
 
-/** The data is what the viewer may do to each active member, by member id. */
+/** The data is each active member's `{ actions, erasureAt }` for the viewer, by member id. */
 export function useMemberActions() {
 	const { groupId } = useCurrentGroup();
 	return useQuery({
 		queryKey: buildGroupKey(groupId, 'memberActions'),
 		queryFn: () => fetchMemberActions(groupId),
-		select: indexActionsByMember,
+		select: indexByMember,
 		meta: { isPersisted: true },
 	});
 }
+
+/** `names` is the server's reading of `text` after the last pause in typing; `loadNames` reads it now. */
+export function useNameList(text) {
+	const { groupId } = useCurrentGroup();
+	const queryClient = useQueryClient();
+	const debouncedText = useDebouncedValue(text);
+	// Not a group key: the result depends only on the text.
+	const buildQuery = (queryText) => ({
+		queryKey: ['nameList', queryText],
+		queryFn: async () => (await readNameList(groupId, queryText)).names,
+		staleTime: Infinity,
+	});
+	const { data } = useQuery({
+		...buildQuery(debouncedText),
+		enabled: debouncedText !== '',
+		placeholderData: keepPreviousData,
+	});
+	return {
+		names: (text && data) || [],
+		loadNames: () => queryClient.fetchQuery({ ...buildQuery(text), retry: false }),
+	};
+}
+
+export function useMergePlan(ids) {
+	const { groupId } = useCurrentGroup();
+	return useQuery({
+		queryKey: buildGroupKey(groupId, 'mergePlan', ids),
+		queryFn: () => fetchMergePlan(groupId, ids),
+		gcTime: 0,
+	});
+}
+
+export const useMergeMembers = () => useGroupMutation(mergeMembers);
 
 export const useLoadRemovalImpact = () => useUncachedGroupRead(fetchRemovalImpact);
 

@@ -61,12 +61,12 @@ export function useUnreadMessageCount() {
 	return useSelector(visibleThreadGroupId$) === groupId ? 0 : unreadCount;
 }
 
-/** Marks the messages of `messagesQuery` as read while their screen and the app are in front. */
-export function useReadMarker({ data: messages, dataUpdatedAt }) {
+/** Marks the messages of `messagesQuery` as read while the newest of them is on screen. */
+export function useReadMarker({ data: messages, dataUpdatedAt }, isScrolledBack) {
 	const { groupId } = useCurrentGroup();
 	const queryClient = useQueryClient();
 	const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
-	const isVisible = useIsFocused() && isAppFocused;
+	const isVisible = useIsFocused() && isAppFocused && !isScrolledBack;
 	const unreadCount = useServerUnreadCount(groupId);
 	const newestMessageId = messages?.[0]?.id;
 	const { mutate: markAsRead } = useMutation({

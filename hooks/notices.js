@@ -19,7 +19,8 @@ const HREF_BY_KIND_PATTERN = [
 	[/^message_/, '/messages'],
 	[/^time_off_/, '/more/time-off'],
 	[/^swap_/, '/more/swaps'],
-	[/^(calls_changed|cover_changed|member_merged|requests_)/, '/my-schedule'],
+	[/^(call_reminder|calls_changed|cover_changed|member_merged|requests_)/, '/my-schedule'],
+	[/^(cover_needed|slot_open)/, '/more/open-days'],
 	[/^(erasure_pending|ownership_received|role_changed)/, '/more/members'],
 ];
 

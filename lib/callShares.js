@@ -11,25 +11,12 @@ const formatFullDate = (date) => formatDate(date, 'MMM d, yyyy');
 export const getPercentOn = (shares, date) =>
 	shares.filter((share) => getSortKey(share) <= date).at(-1)?.percent ?? 0;
 
-/** Returns `shares` with `newShare` in order, replacing one with the same start date. */
-export function insertCallShare(shares, newShare) {
-	return [
-		...shares.filter((share) => getSortKey(share) < getSortKey(newShare)),
-		newShare,
-		...shares.filter((share) => getSortKey(share) > getSortKey(newShare)),
-	];
-}
+/** Returns the shares or leaves of `entries` that start on another date than each of `omitted`. */
+export const omitByStartDate = (entries, ...omitted) =>
+	entries.filter(({ startDate }) => omitted.every((entry) => entry?.startDate !== startDate));
 
-/** Returns `shares` with no call from `startDate` to `endDate`, and every other day unchanged. */
-export function insertLeave(shares, { startDate, endDate }) {
-	const returnDate = addDaysToDate(endDate, 1);
-	return [
-		...shares.filter((share) => getSortKey(share) < startDate),
-		{ startDate, percent: 0 },
-		{ startDate: returnDate, percent: getPercentOn(shares, returnDate) },
-		...shares.filter((share) => getSortKey(share) > returnDate),
-	];
-}
+export const formatLeavePeriod = ({ startDate, endDate }) =>
+	`${formatFullDate(startDate)} – ${formatFullDate(endDate)}`;
 
 export function formatSharePercent(percent) {
 	if (percent === 0) {

@@ -1,11 +1,5 @@
 // Converts the offline copy of format 1 to today's responses, so that the app still opens offline.
 
-/**
- * By query name, for each response whose shape has changed: `(data, group) => newData`. `group` is
- * the stored group of a group's query, in format 1. Returning undefined drops the query.
- */
-const UPGRADES = {};
-
 // The keys are ['user', name] and ['group', groupId, name, ...parameters].
 export const getQueryName = (queryKey) => queryKey[queryKey[0] === 'group' ? 2 : 1];
 
@@ -16,7 +10,7 @@ function findGroup(queries, groupId) {
 }
 
 /** Takes and returns dehydrated queries. A group's queries are dropped if the group is not stored. */
-export function upgradeQueries(queries, upgrades = UPGRADES) {
+export function upgradeQueries(queries, upgrades) {
 	return queries.flatMap((query) => {
 		const { queryKey, state } = query;
 		const group = findGroup(queries, queryKey[1]);

@@ -1,29 +1,6 @@
-// A degree or suffix after a comma belongs to the preceding name.
-const NAME_SUFFIX_PATTERN =
-	/^(MD|DO|PhD|MBBS|MBChB|MPH|MBA|MSc?|NP|DNP|APRN|CRNA|CNM|RN|PA(-C)?|DDS|DMD|DPM|F[A-Z]{3,4}|Jr|Sr|II|III|IV)$/;
-const LIST_MARKER_PATTERN = /^\s*([-*•]|\d+[.)])\s+/;
+const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@[^\s@.]+(\.[^\s@.]+)+$/;
 
-const isNameSuffix = (text) => NAME_SUFFIX_PATTERN.test(text.replaceAll('.', '').split(' ')[0]);
-
-/** Splits "Ben Lindqvist, Carmen Ruiz", but neither "Ruiz, Carmen" nor "Carmen Ruiz, MD". */
-function splitAtCommas(line) {
-	const names = [];
-	for (const part of line.split(/ ?, ?/).filter(Boolean)) {
-		names.push(names.length > 0 && isNameSuffix(part) ? `${names.pop()}, ${part}` : part);
-	}
-	const isSurnameFirst = names.length === 2 && names.some((name) => /^[^ ]+(,|$)/.test(name));
-	return isSurnameFirst ? [names.join(', ')] : names;
-}
-
-/** Returns the names in typed or pasted text: one a line, or separated by semicolons or commas. */
-export function parseNameList(text) {
-	const lines = text
-		.split(/[\r\n;]/)
-		.map((line) => line.replace(LIST_MARKER_PATTERN, '').replace(/\s+/g, ' '))
-		.map((line) => line.replace(/^[ ,]+|[ ,]+$/g, ''))
-		.filter(Boolean);
-	return lines.length === 1 ? splitAtCommas(lines[0]) : lines;
-}
+export const isEmailAddress = (text) => EMAIL_PATTERN.test(text);
 
 function extractAddresses(entry) {
 	const addresses = entry.match(/[^\s<>()[\]:]*@[^\s<>()[\]]*/g);
@@ -41,4 +18,11 @@ export function parseEmailList(text) {
 		.map((entry) => entry.trim().toLowerCase())
 		.filter(Boolean);
 	return [...new Set(entries.flatMap(extractAddresses))];
+}
+
+/** Returns the name that precedes `email` in `text`, as in `"Tran, Felix" <f@x.org>`, or ''. */
+export function findRecipientName(text, email) {
+	const precedingText = text.slice(0, Math.max(text.toLowerCase().indexOf(email), 0));
+	const entry = precedingText.split(/[\r\n;]|@[^\s,;]*/).at(-1);
+	return entry.replace(/^[\s,"]+|[\s,"<(]+$/g, '');
 }

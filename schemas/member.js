@@ -1,66 +1,77 @@
 import { z } from 'zod';
 
-import { parseEmailList, parseNameList } from '@/lib/pastedLists';
+import { isEmailAddress, parseEmailList } from '@/lib/pastedLists';
 
-const MAX_NAME_LENGTH = 60;
+export const MAX_NAME_LENGTH = 60;
 const MAX_LIST_LENGTH = 300;
-const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@[^\s@.]+(\.[^\s@.]+)+$/;
+const LIST_LENGTH_MESSAGE = `Enter at most ${MAX_LIST_LENGTH}.`;
+const EMPTY_NAMES_MESSAGE = 'Enter at least one name.';
 
-/** A text field that holds a list. `findProblem` returns the message for an invalid list. */
-function defineListField(parseList, findProblem) {
-	return z
-		.string()
-		.transform(parseList)
-		.superRefine((entries, context) => {
-			const isTooLong = entries.length > MAX_LIST_LENGTH;
-			const message = isTooLong ? `Enter at most ${MAX_LIST_LENGTH}.` : findProblem(entries);
-			if (message) {
-				context.addIssue({ code: 'custom', message });
-			}
-		});
-}
-
-function findNameProblem(names) {
+/** Returns the message for an invalid list of names, as the server read them. */
+export function findNameProblem(names) {
 	const longName = names.find((name) => name.length > MAX_NAME_LENGTH);
 	const keys = names.map((name) => name.toLowerCase());
 	const repeatedName = names.find((_, index) => keys.indexOf(keys[index]) < index);
+	if (names.length > MAX_LIST_LENGTH) {
+		return LIST_LENGTH_MESSAGE;
+	}
 	if (longName) {
 		return `“${longName.slice(0, 20)}…” is longer than ${MAX_NAME_LENGTH} characters.`;
 	}
 	if (repeatedName) {
 		return `${repeatedName} is in the list twice.`;
 	}
-	return names.length === 0 ? 'Enter at least one name.' : null;
+	return names.length === 0 ? EMPTY_NAMES_MESSAGE : null;
 }
 
 export const formatInvalidEmail = (email) => `“${email}” isn’t an e-mail address.`;
 
 function findEmailProblem(emails) {
-	const invalidEmail = emails.find((email) => !EMAIL_PATTERN.test(email));
+	const invalidEmail = emails.find((email) => !isEmailAddress(email));
+	if (emails.length > MAX_LIST_LENGTH) {
+		return LIST_LENGTH_MESSAGE;
+	}
 	if (invalidEmail) {
 		return formatInvalidEmail(invalidEmail);
 	}
 	return emails.length === 0 ? 'Enter an e-mail address.' : null;
 }
 
-const callFields = { callSharePercent: z.number(), isCovering: z.boolean() };
-
 export const newMembersSchema = z.object({
-	names: defineListField(parseNameList, findNameProblem),
+	names: z.string().regex(/\S/, EMPTY_NAMES_MESSAGE),
 	callStartDate: z.string().nullable(),
-	...callFields,
+	callSharePercent: z.number(),
+	isCovering: z.boolean(),
 });
+
+/** Returns the chosen links that name a member and whose address is still in `emails`. */
+export const selectLinks = (links, emails) =>
+	links.filter(({ email, memberId }) => memberId && emails.includes(email));
+
+export const addsMember = ({ emails, links, memberId }) =>
+	!memberId && (emails.length === 0 || selectLinks(links, emails).length < emails.length);
 
 export const invitesSchema = z
 	.object({
-		emails: defineListField(parseEmailList, findEmailProblem),
+		emails: z.string().transform(parseEmailList),
 		role: z.string(),
 		memberId: z.string().nullable(),
-		...callFields,
+		links: z.array(z.object({ email: z.string(), memberId: z.string().nullable() })),
+		callSharePercent: z.number().nullable(),
+		isCovering: z.boolean(),
 	})
-	.refine(({ emails, memberId }) => !memberId || emails.length <= 1, {
-		path: ['emails'],
-		message: 'Enter one address for this colleague.',
+	.superRefine((values, context) => {
+		const hasSeveralForMember = values.memberId && values.emails.length > 1;
+		const messages = {
+			emails: hasSeveralForMember
+				? 'Enter one address for this colleague.'
+				: findEmailProblem(values.emails),
+			callSharePercent:
+				addsMember(values) && values.callSharePercent === null && 'Choose whether they take call.',
+		};
+		for (const [name, message] of Object.entries(messages).filter(([, text]) => text)) {
+			context.addIssue({ code: 'custom', path: [name], message });
+		}
 	});
 
 export const memberProfileSchema = z.object({
@@ -69,6 +80,7 @@ export const memberProfileSchema = z.object({
 		.trim()
 		.min(1, 'Enter a name.')
 		.max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+	phoneNumber: z.string(),
 	color: z.string(),
 	isCovering: z.boolean(),
 });

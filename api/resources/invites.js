@@ -15,6 +15,13 @@ export const fetchInvites = (groupId) => sendRequest('GET', `/groups/${groupId}/
 export const createInvites = (groupId, data) =>
 	sendRequest('POST', `/groups/${groupId}/invites`, { data });
 
+/**
+ * @param {Schemas['RecipientInput'][]} recipients
+ * @returns {Promise<Schemas['InviteLink'][]>}
+ */
+export const fetchInviteSuggestions = (groupId, recipients) =>
+	sendRequest('POST', `/groups/${groupId}/invite-suggestions`, { data: { recipients } });
+
 export const resendInvite = (groupId, inviteId) =>
 	sendRequest('POST', `/groups/${groupId}/invites/${inviteId}/resend`);
 

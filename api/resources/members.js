@@ -39,3 +39,17 @@ export const startOwnershipTransfer = (groupId, memberId) =>
 
 export const confirmOwnershipTransfer = (groupId, transferId) =>
 	sendRequest('POST', `/groups/${groupId}/ownership-transfers/${transferId}/confirm`);
+
+/** @returns {Promise<Schemas['NameListResponse']>} */
+export const readNameList = (groupId, text) =>
+	sendRequest('POST', `/groups/${groupId}/name-lists`, { data: { text } });
+
+const buildMergePath = (groupId, { keptId, mergedId }) =>
+	`/groups/${groupId}/members/${keptId}/merges/${mergedId}`;
+
+/** @returns {Promise<Schemas['MergePlanResponse']>} */
+export const fetchMergePlan = (groupId, ids) => sendRequest('GET', buildMergePath(groupId, ids));
+
+/** @param {{ keptId: string, mergedId: string } & Schemas['MergeInput']} input */
+export const mergeMembers = (groupId, { seen, ...ids }) =>
+	sendRequest('POST', buildMergePath(groupId, ids), { data: { seen } });

@@ -16,8 +16,9 @@ export default function DeleteGroupAlert({ onClose }) {
 	return (
 		<ConfirmationAlert
 			title={`Delete ${group.name}?`}
-			message={`This erases every past and future call, the tallies, Time Out, swaps and messages of its ${formatCount(activeMembers.length, 'member')}. The QR code, calendar feeds and invites stop working. This can’t be undone.`}
-			confirmLabel="Delete forever"
+			message={`It disappears at once, with every past and future call of its ${formatCount(activeMembers.length, 'member')}. Those who have signed in are told. The QR code, calendar feeds and invites stop working. You can restore it from your list of groups for 14 days; then it is erased.`}
+			confirmLabel="Delete"
+			permission="manage_group"
 			isDestructive
 			onConfirm={confirmDeletion}
 			onClose={onClose}

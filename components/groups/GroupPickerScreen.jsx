@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/screen';
 import { openGroup, useGroups } from '@/hooks/groups';
 
 import CreateGroupSheet from './CreateGroupSheet';
+import DeletedGroupList from './DeletedGroupList';
 import GroupRow from './GroupRow';
 
 function MyScheduleLink() {
@@ -55,6 +56,7 @@ export default function GroupPickerScreen() {
 								message="Create a group to start its call schedule. To join a colleague’s group, open the link in their invite e-mail."
 							/>
 						}
+						footer={<DeletedGroupList />}
 						onRefresh={groupsQuery.refetch}
 					/>
 				)}

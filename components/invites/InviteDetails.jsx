@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/roles';
 import { openGroup } from '@/hooks/groups';
 import { useAcceptInvite } from '@/hooks/invites';
+import { formatSharePercent } from '@/lib/callShares';
 import { formatApiError } from '@/lib/errors';
 import { showToast } from '@/lib/toasts';
 
@@ -56,6 +57,9 @@ export default function InviteDetails({ token, invite }) {
 						<DetailRow title="Invited by" value={invite.inviterName} />
 						<DetailRow title="Your role" value={ROLE_LABELS[invite.role]} />
 						<DetailRow title="Your name" value={invite.displayName} />
+						{!invite.isExistingMember && (
+							<DetailRow title="Your call" value={formatSharePercent(invite.callSharePercent)} />
+						)}
 					</RowGroup>
 				</Section>
 			</ScrollContent>

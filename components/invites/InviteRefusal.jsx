@@ -21,6 +21,7 @@ const REFUSALS = {
 	invite_not_found: { icon: Link2Off, advice: NEWEST_LINK_ADVICE },
 	invite_expired: { icon: ClockAlert, advice: `An invite lasts 7 days. ${NEW_INVITE_ADVICE}` },
 	invite_revoked: { icon: MailX, advice: NEWEST_LINK_ADVICE },
+	invite_suspended: { icon: MailX, advice: 'Ask the group for a new one.' },
 	invite_used: { icon: MailCheck, advice: `A link works only once. ${NEW_INVITE_ADVICE}` },
 	already_member: { icon: UserCheck },
 	invite_address_mismatch: {

@@ -18,6 +18,9 @@ import { showErrorToast, showToast } from '@/lib/toasts';
 import RevokeInviteAlert from './RevokeInviteAlert';
 
 function findProblem(invite, now) {
+	if (invite.status === 'suspended') {
+		return 'Stopped: its sender can no longer invite';
+	}
 	if (invite.deliveryStatus === 'failed') {
 		return 'The e-mail could not be sent';
 	}
@@ -59,7 +62,14 @@ export default function InviteRow({ invite, now, openDialog }) {
 	return (
 		<ListRow
 			title={invite.email}
-			subtitle={!problem && joinParts(ROLE_LABELS[invite.role], formatProgress(invite, now))}
+			subtitle={
+				!problem &&
+				joinParts(
+					ROLE_LABELS[invite.role],
+					!invite.memberId && invite.callSharePercent === 0 && 'No call',
+					formatProgress(invite, now),
+				)
+			}
 			leading={
 				<IconCircle icon={problem ? MailWarning : Mail} color={problem ? 'destructive' : 'muted'} />
 			}
@@ -84,6 +94,7 @@ export default function InviteRow({ invite, now, openDialog }) {
 				)
 			}
 		>
+			{problem && <Text variant="caption">{ROLE_LABELS[invite.role]}</Text>}
 			{problem && <Text className="text-sm text-destructive">{problem}</Text>}
 			{invite.memberId && (
 				<Text variant="caption">For {getMember(invite.memberId).displayName}</Text>

@@ -1,6 +1,5 @@
 import { useWatch } from 'react-hook-form';
 
-import CallShareRows from '@/components/members/CallShareRows';
 import CoveringRow from '@/components/members/CoveringRow';
 import RolePicker from '@/components/members/RolePicker';
 import { RowGroup } from '@/components/ui/card';
@@ -10,13 +9,13 @@ import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import { useCreateInvites } from '@/hooks/invites';
 import { useSchemaForm } from '@/hooks/schemaForm';
-import { FULL_SHARE_PERCENT } from '@/lib/callShares';
 import { parseEmailList } from '@/lib/pastedLists';
 import { formatCount } from '@/lib/text';
 import { showToast } from '@/lib/toasts';
-import { formatInvalidEmail, invitesSchema } from '@/schemas/member';
+import { addsMember, formatInvalidEmail, invitesSchema, selectLinks } from '@/schemas/member';
 
-import InvitedMemberPicker from './InvitedMemberPicker';
+import InviteLinkPicker from './InviteLinkPicker';
+import TakesCallPicker from './TakesCallPicker';
 
 function describeResult({ inviteIds, skippedEmails }) {
 	const skippedSubject =
@@ -36,15 +35,21 @@ export default function InviteSheet({ member, onClose }) {
 		emails: '',
 		role: 'view_only',
 		memberId: member?.id ?? null,
-		callSharePercent: FULL_SHARE_PERCENT,
+		links: [],
+		callSharePercent: null,
 		isCovering: false,
 	});
 	const draft = useWatch({ control: form.control });
-	const addressCount = parseEmailList(draft.emails).length;
+	const emails = parseEmailList(draft.emails);
 
 	async function sendInvites(values) {
+		const links = selectLinks(values.links, values.emails);
+		const callSharePercent = values.callSharePercent ?? undefined;
 		try {
-			showToast(describeResult(await creation.mutateAsync(values)), 'info');
+			showToast(
+				describeResult(await creation.mutateAsync({ ...values, links, callSharePercent })),
+				'info',
+			);
 		} catch (error) {
 			// The server validates addresses more strictly than the form does.
 			const refusedEmail = values.emails.find(
@@ -60,8 +65,9 @@ export default function InviteSheet({ member, onClose }) {
 	return (
 		<EditorSheet
 			title="Invite by e-mail"
-			subtitle={member?.displayName ?? (addressCount > 1 && `${addressCount} addresses`)}
+			subtitle={member?.displayName ?? (emails.length > 1 && `${emails.length} addresses`)}
 			submitLabel="Send"
+			permission="manage_members"
 			form={form}
 			isFullHeight
 			onSubmit={sendInvites}
@@ -81,18 +87,20 @@ export default function InviteSheet({ member, onClose }) {
 				autoCorrect={false}
 				autoFocus
 			/>
-			{!member && <FormField as={InvitedMemberPicker} form={form} name="memberId" />}
+			{!member && <FormField as={InviteLinkPicker} form={form} name="links" text={draft.emails} />}
+			{addsMember({ ...draft, emails }) && (
+				<>
+					<FormField as={TakesCallPicker} form={form} name="callSharePercent" />
+					{draft.callSharePercent > 0 && (
+						<RowGroup>
+							<FormField as={CoveringRow} form={form} name="isCovering" />
+						</RowGroup>
+					)}
+				</>
+			)}
 			<Section title="Role">
 				<FormField as={RolePicker} form={form} name="role" />
 			</Section>
-			{!draft.memberId && (
-				<Section title="Call">
-					<RowGroup>
-						<FormField as={CallShareRows} form={form} name="callSharePercent" />
-						<FormField as={CoveringRow} form={form} name="isCovering" />
-					</RowGroup>
-				</Section>
-			)}
 		</EditorSheet>
 	);
 }

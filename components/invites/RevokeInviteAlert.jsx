@@ -8,6 +8,7 @@ export default function RevokeInviteAlert({ invite, onClose }) {
 			title="Revoke this invite?"
 			message={`The link sent to ${invite.email} will stop working.`}
 			confirmLabel="Revoke"
+			permission="manage_members"
 			isDestructive
 			onConfirm={() => revocation.mutateAsync(invite.id)}
 			onClose={onClose}

@@ -1,21 +1,22 @@
 import { useWatch } from 'react-hook-form';
 
+import { ApiError } from '@/api/ApiError';
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
-import { useAddMembers } from '@/hooks/members';
+import { useAddMembers, useNameList } from '@/hooks/members';
 import { useSchemaForm } from '@/hooks/schemaForm';
 import { FULL_SHARE_PERCENT } from '@/lib/callShares';
-import { parseNameList } from '@/lib/pastedLists';
 import { formatCount } from '@/lib/text';
 import { showToast } from '@/lib/toasts';
-import { newMembersSchema } from '@/schemas/member';
+import { findNameProblem, newMembersSchema } from '@/schemas/member';
 
 import CallShareRows from './CallShareRows';
 import CallStartRows from './CallStartRows';
 import CoveringRow from './CoveringRow';
+import ReadNameList from './ReadNameList';
 
 export default function AddMembersSheet({ onClose }) {
 	const addition = useAddMembers();
@@ -26,9 +27,19 @@ export default function AddMembersSheet({ onClose }) {
 		isCovering: false,
 	});
 	const draft = useWatch({ control: form.control });
-	const nameCount = parseNameList(draft.names).length;
+	const { names: shownNames, loadNames } = useNameList(draft.names);
 
-	async function addMembers({ names, ...fields }) {
+	async function addMembers({ names: text, ...fields }) {
+		const names = await loadNames();
+		const problem = findNameProblem(names);
+		if (problem) {
+			form.setError('names', { message: problem });
+			throw new ApiError({ code: 'invalid_input', detail: problem });
+		}
+		// A comma can separate two people or a surname from a first name.
+		if (text.includes(',') && names.join('\n') !== shownNames.join('\n')) {
+			throw new ApiError({ code: 'names_unchecked', detail: 'the names have not been shown' });
+		}
 		await addition.mutateAsync(names.map((displayName) => ({ displayName, ...fields })));
 		showToast(`${formatCount(names.length, 'colleague')} added`);
 	}
@@ -36,7 +47,8 @@ export default function AddMembersSheet({ onClose }) {
 	return (
 		<EditorSheet
 			title="Add colleagues"
-			subtitle={nameCount > 0 ? formatCount(nameCount, 'name') : 'No account needed'}
+			subtitle="No account needed"
+			permission="manage_members"
 			form={form}
 			isFullHeight
 			onSubmit={addMembers}
@@ -55,7 +67,8 @@ export default function AddMembersSheet({ onClose }) {
 				autoCapitalize="words"
 				autoCorrect={false}
 			/>
-			<Section title={nameCount > 1 ? 'Call for each of them' : 'Call'}>
+			{shownNames.length > 0 && <ReadNameList names={shownNames} />}
+			<Section title={shownNames.length > 1 ? 'Call for each of them' : 'Call'}>
 				<RowGroup>
 					<FormField as={CallShareRows} form={form} name="callSharePercent" />
 					{draft.callSharePercent > 0 && (

@@ -1,35 +1,40 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
-import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { DatePickerRow } from '@/components/ui/date-picker';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
+import { useCallShareForm } from '@/hooks/callShareForm';
 import { useToday } from '@/hooks/onCall';
-import { useSchemaForm } from '@/hooks/schemaForm';
-import { getPercentOn, insertCallShare } from '@/lib/callShares';
+import { getPercentOn, omitByStartDate } from '@/lib/callShares';
 import { callShareSchema } from '@/schemas/member';
 
 import CallShareRows from './CallShareRows';
 import CallStartRows from './CallStartRows';
+import DeleteEntryButton from './DeleteEntryButton';
 
-/** Edits `share`, or adds a share if it is absent. `onSave` receives the member's whole list. */
-export default function CallShareEditorSheet({ share, callShares, onSave, onClose }) {
+/** Edits `share`, or adds a share if it is absent. */
+export default function CallShareEditorSheet({ member, share, onClose }) {
 	const today = useToday();
-	const initialShare = share ?? { startDate: today, percent: getPercentOn(callShares, today) };
-	const form = useSchemaForm(callShareSchema, initialShare);
+	const initialShare = share ?? {
+		startDate: today,
+		percent: getPercentOn(member.baseCallShares, today),
+	};
+	const { form, buildSave } = useCallShareForm(callShareSchema, member, initialShare);
 	const startDate = useWatch({ control: form.control, name: 'startDate' });
-	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-	const otherShares = callShares.filter((other) => other.startDate !== share?.startDate);
-	const isFirstShare = share?.startDate === callShares[0].startDate;
+	const isFirstShare = share?.startDate === member.baseCallShares[0].startDate;
+	const saveShare = buildSave((values, { callShares }) => ({
+		callShares: [...omitByStartDate(callShares, share, values), values],
+	}));
+	const deleteShare = buildSave((_, { callShares }) => ({
+		callShares: omitByStartDate(callShares, share),
+	}));
 	return (
 		<EditorSheet
 			title={share ? 'Edit share' : 'Change share'}
 			form={form}
-			onSubmit={(newShare) => onSave(insertCallShare(otherShares, newShare))}
+			onSubmit={saveShare}
 			onClose={onClose}
 		>
 			<RowGroup>
@@ -44,21 +49,10 @@ export default function CallShareEditorSheet({ share, callShares, onSave, onClos
 				<Callout message="This covers past days too, so it changes fair shares in Tallies." />
 			)}
 			{share && !isFirstShare && (
-				<Button
+				<DeleteEntryButton
 					label="Delete this share"
-					variant="destructive"
-					requiresNetwork
-					onPress={() => setIsConfirmingDeletion(true)}
-				/>
-			)}
-			{isConfirmingDeletion && (
-				<ConfirmationAlert
-					title="Delete this share?"
 					message="The share before it will apply to these dates."
-					confirmLabel="Delete"
-					isDestructive
-					onConfirm={() => onSave(otherShares).then(onClose)}
-					onClose={() => setIsConfirmingDeletion(false)}
+					onDelete={() => deleteShare().then(onClose)}
 				/>
 			)}
 		</EditorSheet>

@@ -5,9 +5,24 @@ import { FULL_SHARE_PERCENT } from '@/lib/callShares';
 
 const COMMON_PERCENTS = [5, 10, 15, 20, 25, 30, 33, 40, 50, 60, 67, 70, 75, 80, 90, 100];
 
+/** A row that sets a percent above 0. */
+export function CallPercentRow({ value, onChange }) {
+	const percents = [...new Set([...COMMON_PERCENTS, value])].sort((low, high) => low - high);
+	return (
+		<StepperRow
+			title="Call share"
+			subtitle={value === FULL_SHARE_PERCENT ? 'Full time' : 'Part time'}
+			value={percents.indexOf(value)}
+			min={0}
+			max={percents.length - 1}
+			formatValue={(index) => `${percents[index]}%`}
+			onChange={(index) => onChange(percents[index])}
+		/>
+	);
+}
+
 /** The rows of a RowGroup that set a call share. `value` is the percent; 0 takes no call. */
 export default function CallShareRows({ value, onChange }) {
-	const percents = [...new Set([...COMMON_PERCENTS, value])].sort((low, high) => low - high);
 	return (
 		<>
 			<SwitchRow
@@ -18,15 +33,7 @@ export default function CallShareRows({ value, onChange }) {
 			{value > 0 && (
 				<>
 					<Divider />
-					<StepperRow
-						title="Call share"
-						subtitle={value === FULL_SHARE_PERCENT ? 'Full time' : 'Part time'}
-						value={percents.indexOf(value)}
-						min={0}
-						max={percents.length - 1}
-						formatValue={(index) => `${percents[index]}%`}
-						onChange={(index) => onChange(percents[index])}
-					/>
+					<CallPercentRow value={value} onChange={onChange} />
 				</>
 			)}
 		</>

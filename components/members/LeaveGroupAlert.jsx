@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 
+import { Callout } from '@/components/ui/callout';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useSentInvitesWarning } from '@/hooks/invites';
 import { useLeaveGroup } from '@/hooks/members';
 import { showToast } from '@/lib/toasts';
 
 import RemovalSummary from './RemovalSummary';
 
 export default function LeaveGroupAlert({ impact, onClose }) {
-	const { group } = useCurrentGroup();
+	const { group, viewer } = useCurrentGroup();
+	const invitesWarning = useSentInvitesWarning(viewer.id);
 	const departure = useLeaveGroup();
 
 	async function leaveGroup() {
@@ -38,6 +41,7 @@ export default function LeaveGroupAlert({ impact, onClose }) {
 			onClose={onClose}
 		>
 			<RemovalSummary impact={impact} />
+			{invitesWarning && <Callout variant="warning" message={invitesWarning} />}
 		</ConfirmationAlert>
 	);
 }

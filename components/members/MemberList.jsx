@@ -80,7 +80,8 @@ export default function MemberList({ actionsByMember, addActions, openDialog }) 
 			<MemberRow
 				member={item}
 				today={today}
-				actions={actionsByMember[item.id] ?? []}
+				actions={actionsByMember[item.id]?.actions}
+				erasureAt={actionsByMember[item.id]?.erasureAt}
 				openDialog={openDialog}
 			/>
 		);

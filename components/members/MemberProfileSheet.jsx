@@ -3,22 +3,50 @@ import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useUpdateMemberProfile } from '@/hooks/members';
-import { useSchemaForm } from '@/hooks/schemaForm';
+import { useRecordForm } from '@/hooks/recordForm';
 import { memberProfileSchema } from '@/schemas/member';
 
 import CoveringRow from './CoveringRow';
 import MemberColorPicker from './MemberColorPicker';
 
+const REFUSAL_MESSAGES = {
+	displayName: 'Enter a name.',
+	phoneNumber: 'Enter a phone number, such as 555-010-0142 ext. 204.',
+};
+
+const FIELDS = {
+	displayName: (name) => `The name is now ${name}`,
+	phoneNumber: (number) =>
+		number ? `The phone number is now ${number}` : 'The phone number was removed',
+	color: () => 'The color has changed',
+	isCovering: (isCovering) => `They are ${isCovering ? 'now' : 'no longer'} a covering provider`,
+};
+
 export default function MemberProfileSheet({ member, onClose }) {
-	const { id: memberId, displayName, color, isCovering } = member;
+	const { viewer } = useCurrentGroup();
 	const update = useUpdateMemberProfile();
-	const form = useSchemaForm(memberProfileSchema, { displayName, color, isCovering });
+	const form = useRecordForm(memberProfileSchema, member, { fields: FIELDS });
+
+	async function saveProfile(values) {
+		try {
+			await update.mutateAsync({ memberId: member.id, ...values });
+		} catch (error) {
+			const field = error.parameters?.field;
+			if (Object.hasOwn(REFUSAL_MESSAGES, field)) {
+				form.setError(field, { message: REFUSAL_MESSAGES[field] });
+			}
+			throw error;
+		}
+	}
+
 	return (
 		<EditorSheet
 			title="Edit details"
 			form={form}
-			onSubmit={(values) => update.mutateAsync({ memberId, ...values })}
+			permission={member.id === viewer.id ? undefined : 'manage_members'}
+			onSubmit={form.guardSave(saveProfile)}
 			onClose={onClose}
 		>
 			<FormField
@@ -29,6 +57,15 @@ export default function MemberProfileSheet({ member, onClose }) {
 				hint="Shown on the calendar and on the public schedule."
 				autoCapitalize="words"
 				autoCorrect={false}
+			/>
+			<FormField
+				as={TextField}
+				form={form}
+				name="phoneNumber"
+				label="Phone number"
+				placeholder="Optional"
+				hint="Only this group’s members see it. Put an extension after a comma."
+				inputMode="tel"
 			/>
 			<Section title="Color">
 				<FormField as={MemberColorPicker} form={form} name="color" />

@@ -1,6 +1,8 @@
+import { format } from 'date-fns/format';
 import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
 import Shield from 'lucide-react-native/icons/shield';
@@ -8,6 +10,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 
 import InviteSheet from '@/components/invites/InviteSheet';
 import { ActionMenu, OverflowMenu } from '@/components/ui/action-menu';
+import { InlineWarning } from '@/components/ui/callout';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { ROLE_LABELS } from '@/constants/roles';
@@ -23,6 +26,7 @@ import LeaveGroupAlert from './LeaveGroupAlert';
 import MemberAvatar from './MemberAvatar';
 import MemberProfileSheet from './MemberProfileSheet';
 import MemberRoleSheet from './MemberRoleSheet';
+import MergeMembersSheet from './MergeMembersSheet';
 import OwnershipTransferSheet from './OwnershipTransferSheet';
 import RemoveMemberAlert from './RemoveMemberAlert';
 
@@ -37,6 +41,12 @@ const MENU_ENTRY_BY_ACTION = {
 	},
 	change_role: { label: 'Change role', icon: Shield, Dialog: MemberRoleSheet },
 	make_owner: { label: 'Make Owner', icon: Crown, Dialog: OwnershipTransferSheet },
+	merge: {
+		label: 'Merge',
+		description: 'A duplicate, or someone who returned',
+		icon: Merge,
+		Dialog: MergeMembersSheet,
+	},
 	remove: {
 		label: 'Remove from group',
 		icon: UserMinus,
@@ -47,7 +57,7 @@ const MENU_ENTRY_BY_ACTION = {
 };
 
 /** `actions` is what the server allows the viewer to do to `member`. */
-export default function MemberRow({ member, actions, today, openDialog }) {
+export default function MemberRow({ member, actions = [], erasureAt, today, openDialog }) {
 	const { viewer } = useCurrentGroup();
 	const isOnline = useIsOnline();
 	const impactLoad = useLoadRemovalImpact();
@@ -78,6 +88,7 @@ export default function MemberRow({ member, actions, today, openDialog }) {
 				member.id === viewer.id && 'You',
 				formatCurrentShare(member, today),
 				member.isCovering && 'Covering',
+				member.phoneNumber,
 			)}
 			leading={<MemberAvatar member={member} />}
 			onPress={hasMenu ? () => openDialog(ActionMenu, menuProps) : undefined}
@@ -88,6 +99,12 @@ export default function MemberRow({ member, actions, today, openDialog }) {
 					<OverflowMenu {...menuProps} />
 				)
 			}
-		/>
+		>
+			{erasureAt && (
+				<InlineWarning
+					message={`Deletes their account on ${format(erasureAt, 'MMM d')}. Later calls will be open.`}
+				/>
+			)}
+		</ListRow>
 	);
 }

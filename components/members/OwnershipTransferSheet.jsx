@@ -27,6 +27,7 @@ export default function OwnershipTransferSheet({ member, onClose }) {
 		<Sheet
 			title="Transfer ownership"
 			subtitle={group.name}
+			permission="manage_group"
 			footer={
 				<Button
 					label="Continue"

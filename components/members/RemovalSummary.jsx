@@ -2,7 +2,7 @@ import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { formatDate } from '@/lib/dates';
-import { formatCount, formatList } from '@/lib/text';
+import { formatCount, formatList, joinParts } from '@/lib/text';
 
 const MAX_LISTED_DATE_COUNT = 3;
 
@@ -13,26 +13,25 @@ function formatDates(dates) {
 }
 
 /** What ending a membership does to the member's upcoming calls. */
-export default function RemovalSummary({ impact: { openedDates, coverDates, isOnCallNow } }) {
-	if (openedDates.length + coverDates.length === 0) {
+export default function RemovalSummary({
+	impact: { openedDates, isOnCallNow, hasCallInCompleteMonth },
+}) {
+	if (openedDates.length === 0) {
 		return <Callout message="No upcoming calls are affected." />;
 	}
 	return (
 		<>
-			{isOnCallNow && <Callout variant="warning" message="This includes the call in progress." />}
+			{isOnCallNow && (
+				<Callout variant="warning" message="The rest of the call in progress will be open." />
+			)}
 			<RowGroup>
-				{coverDates.length > 0 && (
-					<ListRow
-						title={`${formatCount(coverDates.length, 'day')} will need cover`}
-						subtitle={formatDates(coverDates)}
-					/>
-				)}
-				{openedDates.length > 0 && (
-					<ListRow
-						title={`${formatCount(openedDates.length, 'draft day')} will be open`}
-						subtitle={formatDates(openedDates)}
-					/>
-				)}
+				<ListRow
+					title={`${formatCount(openedDates.length, 'day')} will be open`}
+					subtitle={joinParts(
+						formatDates(openedDates),
+						hasCallInCompleteMonth && 'Includes a final month',
+					)}
+				/>
 			</RowGroup>
 		</>
 	);

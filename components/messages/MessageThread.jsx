@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { useReadMarker } from '@/hooks/messages';
 import { useSendMessage, useThreadMessages } from '@/hooks/messageSending';
 import { getPhoneDate } from '@/lib/dates';
 import { buildMessageRows } from '@/lib/messageRows';
@@ -14,9 +15,12 @@ import { buildMessageRows } from '@/lib/messageRows';
 import MessageComposer from './MessageComposer';
 import MessageRow from './MessageRow';
 
-const JUMP_BUTTON_MIN_OFFSET = 300;
+const SCROLLED_BACK_MIN_OFFSET = 80;
 // A new message scrolls into view only for a reader who is already at the newest one.
-const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const SCROLL_ANCHORING = {
+	minIndexForVisible: 0,
+	autoscrollToTopThreshold: SCROLLED_BACK_MIN_OFFSET,
+};
 
 // An unsent message has no id yet, and keeps its row when the server has stored it.
 const getRowKey = ({ message }) => `${message.senderMemberId}:${message.idempotencyKey}`;
@@ -29,6 +33,7 @@ export default function MessageThread({ messagesQuery }) {
 	const listRef = useRef(null);
 	const [isScrolledBack, setIsScrolledBack] = useState(false);
 	const today = getPhoneDate();
+	useReadMarker(messagesQuery, isScrolledBack);
 
 	const scrollToNewest = () => listRef.current?.scrollToOffset({ offset: 0 });
 
@@ -72,7 +77,7 @@ export default function MessageThread({ messagesQuery }) {
 						ListFooterComponent={hasNextPage ? olderMessagesButton : null}
 						onEndReached={loadOlderMessages}
 						onScroll={({ nativeEvent }) =>
-							setIsScrolledBack(nativeEvent.contentOffset.y > JUMP_BUTTON_MIN_OFFSET)
+							setIsScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_MIN_OFFSET)
 						}
 						initialNumToRender={20}
 						maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { useMessages, useReadMarker } from '@/hooks/messages';
+import { useMessages } from '@/hooks/messages';
 
 import MessageThread from './MessageThread';
 import ThreadSkeleton from './ThreadSkeleton';
@@ -24,7 +24,6 @@ function ThreadHeader() {
 
 export default function MessagesScreen() {
 	const messagesQuery = useMessages();
-	useReadMarker(messagesQuery);
 	// Outermost, so that its frame is in screen coordinates and needs no keyboardVerticalOffset.
 	return (
 		<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

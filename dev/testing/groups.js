@@ -15,6 +15,10 @@ export function buildMember(displayName, fields) {
 		id: words[0].toLowerCase(),
 		displayName,
 		initials: words.map((word) => word[0]).join(''),
+		shortName: words.at(-1),
+		sortName: [...words].reverse().join(' ').toLowerCase(),
+		phoneNumber: '',
+		phoneUri: null,
 		color: '#2563EB',
 		role: 'view_only',
 		isCovering: false,
@@ -23,6 +27,8 @@ export function buildMember(displayName, fields) {
 		weekdayRank: null,
 		callSharePercent: 100,
 		callShares: [{ startDate: null, percent: 100 }],
+		baseCallShares: [{ startDate: null, percent: 100 }],
+		leaves: [],
 		...fields,
 	};
 }

@@ -21,7 +21,7 @@ const renderRoot = (options) => renderApp({ api, services: { pushService }, ...o
 
 it.each([
 	['month_completed', '/?month=2028-03'],
-	['cover_needed', '/?month=2028-03'],
+	['cover_needed', '/more/open-days'],
 	['message_created', '/messages'],
 	['time_off_declined', '/more/time-off'],
 	['swap_requested', '/more/swaps'],

@@ -3,6 +3,16 @@ const BLOCK_DAYS = { saturday_to_sunday: ['sat', 'sun'], friday_to_sunday: ['fri
 /** Returns the weekdays of a format 1 group's weekend block, in order. */
 export const listBlockDays = (weekendBlock) => BLOCK_DAYS[weekendBlock] ?? [];
 
+const upgradeMember = (member) => ({
+	...member,
+	shortName: member.displayName,
+	sortName: member.displayName,
+	phoneNumber: '',
+	phoneUri: null,
+	baseCallShares: member.callShares,
+	leaves: [],
+});
+
 /** The new settings take the values that the server's migration gives them. */
 export function upgradeGroup({ weekendBlock, ...group }) {
 	const days = listBlockDays(weekendBlock);
@@ -22,6 +32,7 @@ export function upgradeGroup({ weekendBlock, ...group }) {
 		balancePeriod: 'month',
 		limits: [],
 		upcomingChanges: [],
+		members: group.members.map(upgradeMember),
 		positions: group.positions.map(upgradePosition),
 	};
 }

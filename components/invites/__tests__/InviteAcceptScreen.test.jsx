@@ -14,6 +14,7 @@ const PREVIEW = {
 	inviterName: 'Amara Okafor',
 	role: 'schedule_editor',
 	displayName: 'Felix Tran',
+	callSharePercent: 100,
 	isExistingMember: false,
 };
 

@@ -8,13 +8,18 @@ import AddMembersSheet from '../AddMembersSheet';
 
 const MEMBERS_PATH = `${GROUP_PATH}/members`;
 
+const createApi = (readNames = (text) => text.split('\n')) =>
+	new InMemoryApi().setResponse('POST', `${GROUP_PATH}/name-lists`, ({ body }) => ({
+		names: readNames(body.text),
+	}));
+
 function saveNames(text) {
 	fireEvent.changeText(screen.getByLabelText('Names'), text);
 	fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 }
 
 it('sends the chosen call share with each name', async () => {
-	const api = new InMemoryApi().setResponse('POST', MEMBERS_PATH, { memberIds: ['dev', 'elena'] });
+	const api = createApi().setResponse('POST', MEMBERS_PATH, { memberIds: ['dev', 'elena'] });
 	const onClose = jest.fn();
 	await renderScreen(<AddMembersSheet onClose={onClose} />, { api });
 	fireEvent(screen.getByLabelText('Takes call?'), 'valueChange', false);
@@ -33,7 +38,7 @@ it.each([
 	['Dev Mehta\ndev mehta', 'dev mehta is in the list twice.'],
 	['x'.repeat(61), /is longer than 60 characters/],
 ])('shows a field error for the names %j', async (text, expected) => {
-	await renderScreen(<AddMembersSheet onClose={jest.fn()} />);
+	await renderScreen(<AddMembersSheet onClose={jest.fn()} />, { api: createApi() });
 
 	saveNames(text);
 
@@ -41,7 +46,7 @@ it.each([
 });
 
 it('keeps the names when the server refuses one', async () => {
-	const api = new InMemoryApi().setError('POST', MEMBERS_PATH, 409, 'member_name_taken', {
+	const api = createApi().setError('POST', MEMBERS_PATH, 409, 'member_name_taken', {
 		displayName: 'Carmen Ruiz',
 	});
 	await renderScreen(<AddMembersSheet onClose={jest.fn()} />, { api });
@@ -50,4 +55,14 @@ it('keeps the names when the server refuses one', async () => {
 
 	expect(await screen.findByText(/Carmen Ruiz is already in this group/)).toBeOnTheScreen();
 	expect(screen.getByLabelText('Names')).toHaveDisplayValue('Carmen Ruiz');
+});
+
+it('shows the names as read before it saves a list with commas', async () => {
+	const api = createApi(() => ['Amy Lee', 'Bob Ray']);
+	await renderScreen(<AddMembersSheet onClose={jest.fn()} />, { api });
+
+	saveNames('Amy Lee, Bob Ray');
+
+	expect(await screen.findByText('Read as 2 people', {}, { timeout: 3000 })).toBeOnTheScreen();
+	expect(api.listRequests('POST', MEMBERS_PATH)).toEqual([]);
 });

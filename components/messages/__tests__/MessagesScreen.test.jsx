@@ -153,3 +153,28 @@ it('advances the read marker to the newest message', async () => {
 		expect(api.listRequests('PUT', `${PATH}/read-marker`)[0].body).toEqual({ messageId: 2 }),
 	);
 });
+
+it('leaves a new message unread while the reader is scrolled back', async () => {
+	const markerPath = `${PATH}/read-marker`;
+	api.setResponse('PUT', markerPath, null);
+	await renderThread();
+	const scrollTo = (y) =>
+		fireEvent.scroll(screen.getByText('Message 2'), {
+			nativeEvent: {
+				contentOffset: { y },
+				contentSize: { height: 2000 },
+				layoutMeasurement: { height: 600 },
+			},
+		});
+	scrollTo(500);
+	storedMessages = [buildMessage(3), ...storedMessages];
+	api.setResponse('GET', `${PATH}/unread-count`, { unreadCount: 1 });
+	await setIsOnline(false);
+	await setIsOnline(true);
+	await screen.findByText('Message 3');
+	expect(api.listRequests('PUT', markerPath)).toEqual([]);
+
+	scrollTo(0);
+
+	await waitFor(() => expect(api.listRequests('PUT', markerPath)).not.toEqual([]));
+});

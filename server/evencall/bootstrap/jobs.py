@@ -14,11 +14,12 @@ from evencall.features.auth.jobs import (
     recheck_accounts,
 )
 from evencall.features.autofill.jobs import process_stale_runs, run_autofill
+from evencall.features.deleted_groups.jobs import erase_due_groups
 from evencall.features.imports.jobs import parse_import, process_stale_uploads
 from evencall.features.invites.jobs import process_stale_invites, send_invite
 from evencall.features.notifications.jobs import deliver_notice, process_stale_notices
 from evencall.features.swaps.jobs import close_started_swaps
-from evencall.features.users.jobs import erase_due_accounts
+from evencall.features.users.jobs import erase_due_accounts, warn_of_pending_erasures
 from evencall.infrastructure.job_names import JobName
 from evencall.infrastructure.runtime import Runtime
 from evencall.models.autofill_run import AutofillRun
@@ -46,7 +47,9 @@ SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [
     process_stale_invites,
     process_stale_notices,
     close_started_swaps,
+    warn_of_pending_erasures,
     erase_due_accounts,
+    erase_due_groups,
     process_stale_uploads,
     delete_expired_credentials,
     delete_disallowed_sessions,

@@ -2,6 +2,7 @@
 
 from evencall.features.auth.routes import router as auth_router
 from evencall.features.autofill.routes import router as autofill_router
+from evencall.features.deleted_groups.routes import router as deleted_groups_router
 from evencall.features.events.routes import router as events_router
 from evencall.features.exports.routes import router as exports_router
 from evencall.features.feeds.routes import router as feeds_router
@@ -29,6 +30,7 @@ ROUTERS = [
     public_router,
     auth_router,
     autofill_router,
+    deleted_groups_router,
     events_router,
     exports_router,
     feeds_router,

@@ -6,16 +6,14 @@ from collections import Counter
 from collections.abc import Iterator, Sequence
 from itertools import count
 
-from evencall.domain.person_names import format_person_name
+from evencall.domain.person_names import parse_person_name
 
 MAX_SURNAME_LETTER_COUNT = 3
 
 
 def _list_name_words(display_name: str) -> list[str]:
-    """Text after a comma is a given name if one word precedes it, and otherwise a credential."""
-    words = format_person_name(display_name.partition(",")[0]).split()
-    if len(words) == 1:
-        words = format_person_name(display_name).split()
+    given_names, surname = parse_person_name(display_name)
+    words = given_names + surname
     return list(filter(None, (re.sub(r"[\W_]", "", word) for word in words)))
 
 

@@ -13,6 +13,8 @@ class InviteStatus(StrEnum):
     """A pending invite is expired once `expires_at` has passed."""
 
     PENDING = "pending"
+    # Its sender can no longer invite, or its group is deleted. Resending makes it pending.
+    SUSPENDED = "suspended"
     ACCEPTED = "accepted"
     REVOKED = "revoked"
 
@@ -54,3 +56,6 @@ class Invite(Entity):
     delivery_status: Mapped[InviteDeliveryStatus] = mapped_column(index=True)
     queued_at: Mapped[datetime]
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+IS_UNANSWERED = Invite.status.in_([InviteStatus.PENDING, InviteStatus.SUSPENDED])

@@ -24,18 +24,23 @@ class Member(Entity):
         UniqueConstraint("id", "group_id"),
         UniqueConstraint("user_id", "group_id"),
         Index("uq_members_owner", "group_id", unique=True, postgresql_where=text("role = 'owner'")),
-        CheckConstraint("role <> 'owner' OR user_id IS NOT NULL", name="owner_has_account"),
+        CheckConstraint(
+            "role <> 'owner' OR COALESCE(user_id, former_user_id) IS NOT NULL",
+            name="owner_has_account",
+        ),
         CheckConstraint("removed_at IS NULL OR user_id IS NULL", name="removal_ends_access"),
     )
 
     group_id: Mapped[str] = define_reference("groups")
-    # Set exactly while the member has access: null before an invite is accepted and after removal.
+    # Set exactly while the member has access: null before an invite is accepted, after removal and
+    # while the group is deleted.
     user_id: Mapped[str | None] = mapped_column(ID_TYPE, ForeignKey("users.id"))
-    # The account of a removed member, kept so that account deletion can erase the name.
+    # The account of a member whose access has ended, for a restore, a last notice and erasure.
     former_user_id: Mapped[str | None] = mapped_column(
         ID_TYPE, ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     display_name: Mapped[str] = mapped_column(EncryptedText)
+    phone_number: Mapped[str | None] = mapped_column(EncryptedText)
     role: Mapped[Role]
     color: Mapped[str]
     is_covering: Mapped[bool]
@@ -43,7 +48,16 @@ class Member(Entity):
     weekday_rank: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     sort_order: Mapped[int]
     joined_at: Mapped[datetime]
+    # When the member first had access through an account.
+    linked_at: Mapped[datetime | None]
+    # When schedulers were last told that the erasure of the account will open calls.
+    erasure_warned_at: Mapped[datetime | None]
     removed_at: Mapped[datetime | None]
+
+    @property
+    def account_user_id(self) -> str | None:
+        """The member's account, whether or not it has access now."""
+        return self.user_id or self.former_user_id
 
 
 class CallShare(Entity):

@@ -6,7 +6,7 @@ from sqlalchemy import delete, select, update
 
 from evencall.core.accounts.addresses import hash_verified_addresses
 from evencall.core.accounts.locking import lock_user
-from evencall.core.contexts import GroupContext, lock_group
+from evencall.core.contexts import GroupContext, lock_groups
 from evencall.domain.permissions import Role
 from evencall.infrastructure.events import EventType
 from evencall.infrastructure.transaction import Transaction
@@ -16,7 +16,7 @@ from evencall.models.message import Message
 from evencall.models.schedule_import import ImportUpload
 from evencall.models.time_off import TimeOff
 from evencall.models.user import User
-from evencall.workflows.group_deletion import delete_group
+from evencall.workflows.group_deletion import erase_group
 from evencall.workflows.member_removal import end_membership
 from evencall.workflows.ownership import find_successor, replace_owner
 
@@ -31,9 +31,8 @@ def list_due_user_ids(transaction: Transaction) -> list[str]:
 
 def erase_account(transaction: Transaction, user_id: str) -> None:
     """Do nothing if the user cancelled or joined a group during the wait for the locks."""
-    group_ids = sorted({member.group_id for member in _list_memberships(transaction, user_id)})
-    locked_groups = [lock_group(transaction, group_id) for group_id in group_ids]
-    contexts = {context.group.id: context for context in locked_groups if context}
+    group_ids = {member.group_id for member in _list_memberships(transaction, user_id)}
+    contexts = lock_groups(transaction, group_ids)
     user = lock_user(transaction, user_id)
     members = _list_memberships(transaction, user_id)
     is_every_group_locked = all(member.group_id in contexts for member in members)
@@ -57,9 +56,10 @@ def _list_memberships(transaction: Transaction, user_id: str) -> list[Member]:
     return list(transaction.session.scalars(query.execution_options(populate_existing=True)))
 
 
-def _erase_member_data(context: GroupContext, member: Member) -> None:
+def erase_personal_data(context: GroupContext, member: Member) -> None:
+    """Erase what the member's account entered: phone number, ranking, messages and notes."""
     session, group_id = context.session, context.group.id
-    member.display_name = ERASED_DISPLAY_NAME
+    member.phone_number = None
     member.weekday_rank = None
     session.execute(
         delete(Message).where(Message.group_id == group_id, Message.sender_member_id == member.id)
@@ -69,8 +69,13 @@ def _erase_member_data(context: GroupContext, member: Member) -> None:
         .where(TimeOff.group_id == group_id, TimeOff.member_id == member.id)
         .values(note="")
     )
+
+
+def _erase_member_data(context: GroupContext, member: Member) -> None:
+    member.display_name = ERASED_DISPLAY_NAME
+    erase_personal_data(context, member)
     is_party = (Invite.member_id == member.id) | (Invite.inviter_member_id == member.id)
-    session.execute(delete(Invite).where(Invite.group_id == group_id, is_party))
+    context.session.execute(delete(Invite).where(Invite.group_id == context.group.id, is_party))
     delete_group_uploads(context)
     context.publish_change(EventType.GROUP_CHANGED)
 
@@ -79,7 +84,7 @@ def _withdraw_from_group(context: GroupContext, member: Member) -> None:
     if member.role is Role.OWNER:
         successor = find_successor(context)
         if successor is None:
-            delete_group(context)
+            erase_group(context)
             return
         replace_owner(context, member, successor)
     end_membership(context, member)

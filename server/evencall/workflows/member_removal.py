@@ -9,7 +9,10 @@ from evencall.core.contexts import GroupContext, MemberContext
 from evencall.core.outbox import queue_notice
 from evencall.core.roster.actions import MemberAction, authorize_action
 from evencall.core.roster.eligibility import end_member_eligibility
-from evencall.core.roster.invite_revocation import revoke_invites_for_member, revoke_invites_where
+from evencall.core.roster.invite_revocation import (
+    revoke_invites_for_member,
+    suspend_invites_from_member,
+)
 from evencall.core.roster.members import list_member_ids_with_permission
 from evencall.core.schedule.change_sets import publish_to_other_groups
 from evencall.core.schedule.months import find_complete_months
@@ -23,7 +26,6 @@ from evencall.domain.slots import Slot
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind
-from evencall.models.invite import Invite
 from evencall.models.member import CallShare, Member
 from evencall.models.time_off import TimeOff
 
@@ -36,11 +38,6 @@ class RemovalImpact:
     opened_dates: list[date]
     is_on_call_now: bool
     has_call_in_complete_month: bool
-    cover_dates: tuple[date, ...] = ()
-
-    @property
-    def affected_dates(self) -> list[date]:
-        return self.opened_dates
 
 
 def compute_removal_impact(context: GroupContext, member_id: str) -> RemovalImpact:
@@ -69,9 +66,8 @@ def preview_removal(context: MemberContext, member_id: str) -> RemovalImpact:
 
 def remove_member(context: MemberContext, member_id: str) -> None:
     member = authorize_action(context, member_id, MemberAction.REMOVE)
-    # The member could otherwise return through an invite to a second address of their own.
-    revoke_invites_where(context, Invite.inviter_member_id == member.id)
     end_membership(context, member)
+    queue_notice(context, NoticeKind.MEMBER_REMOVED, [member.id])
 
 
 def leave_group(context: MemberContext) -> None:
@@ -88,6 +84,7 @@ def end_membership(context: GroupContext, member: Member) -> None:
     """The caller holds the group's row lock, and `member` is not the Owner."""
     impact = compute_removal_impact(context, member.id)
     revoke_invites_for_member(context, member)
+    suspend_invites_from_member(context, member)
     _end_call_share(context, member.id)
     end_member_eligibility(context, member.id)
     _end_time_off(context, member.id)
@@ -95,9 +92,10 @@ def end_membership(context: GroupContext, member: Member) -> None:
     write_assignments(context, dict.fromkeys(impact.opened_slots), ChangeKind.REMOVAL)
     publish_to_other_groups(context, [member.id])
     _revoke_access(context, member)
-    if dates := impact.opened_dates:
+    if months := set(map(format_month, impact.opened_dates)):
         editor_ids = list_member_ids_with_permission(context, Permission.EDIT_SCHEDULE)
-        queue_notice(context, NoticeKind.COVER_NEEDED, editor_ids, format_month(dates[0]))
+        month = min(months) if len(months) == 1 else None
+        queue_notice(context, NoticeKind.COVER_NEEDED, editor_ids, month)
     context.publish_change(EventType.GROUP_CHANGED)
 
 

@@ -5,8 +5,10 @@ from datetime import timedelta
 from sqlalchemy import delete
 
 from evencall.core.contexts import GroupContext, MemberContext
+from evencall.core.outbox import queue_notice
 from evencall.core.roster.actions import MemberAction, authorize_action
 from evencall.core.roster.members import list_members
+from evencall.domain.notices import NoticeKind
 from evencall.domain.permissions import Role
 from evencall.infrastructure.errors import NotFoundError
 from evencall.infrastructure.events import EventType
@@ -50,11 +52,16 @@ def replace_owner(context: GroupContext, owner: Member, new_owner: Member) -> No
     # The unique index on the Owner role is checked for each row, so the demotion is written first.
     context.session.flush()
     new_owner.role = Role.OWNER
+    queue_notice(context, NoticeKind.OWNERSHIP_RECEIVED, [new_owner.id])
     context.publish_change(EventType.GROUP_CHANGED)
 
 
 def find_successor(context: GroupContext) -> Member | None:
-    """Return the longest-standing member with an account in the highest role below Owner."""
+    """Return the member of the highest role below Owner who was the first to sign in."""
     members = list_members(context)
     candidates = [member for member in members if member.user_id and member.role is not Role.OWNER]
-    return min(candidates, key=lambda member: list(Role).index(member.role), default=None)
+    return min(
+        candidates,
+        key=lambda member: (list(Role).index(member.role), member.linked_at or member.joined_at),
+        default=None,
+    )

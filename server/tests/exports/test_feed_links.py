@@ -3,6 +3,7 @@ from sqlalchemy import text
 
 from evencall.models.user import User
 from evencall.workflows.account_erasure import DELETION_GRACE_PERIOD, erase_account
+from evencall.workflows.group_deletion import erase_group
 from tests.support.exports import create_feed_url, list_event_dates
 from tests.support.factories import GroupFixture
 from tests.support.members import remove_member
@@ -96,10 +97,11 @@ def test_own_link_serves_only_remaining_groups_after_removal(client, group):
     assert list_event_dates(client, url) == ["2027-02-09"]
 
 
-def test_group_deletion_deletes_link(client, owner, group):
+def test_group_erasure_deletes_link(client, owner, group):
     url = create_feed_url(owner, group)
 
-    owner.fetch_json("DELETE", group.path)
+    with group.open_context() as context:
+        erase_group(context)
 
     assert client.get(url).status_code == 404
 

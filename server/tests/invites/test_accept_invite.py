@@ -27,6 +27,7 @@ def test_preview_returns_group_and_role(invitee, token):
         "role": "schedule_editor",
         "displayName": "Felix Tran",
         "isExistingMember": False,
+        "callSharePercent": 100,
     }
 
 
@@ -62,23 +63,27 @@ def test_accept_links_account_to_named_member(group, mailer, invitee):
     assert list(fetch_members(group, invitee).values())[1:] == [expected]
 
 
-def test_accept_links_account_to_member_with_same_name(group, invitee, token):
-    member_id = group.add_member("felix tran")
-
-    assert accept_invite(invitee, token)["memberId"] == member_id
-
-
-def test_accept_does_not_link_member_whom_another_invite_names(group, mailer, invitee, token):
+def test_accept_does_not_link_member_with_same_name(group, invitee, token):
     member_id = group.add_member("Felix Tran")
-    send_invite_email(group, mailer, "other.tran@clinic.example", memberId=member_id)
 
     assert accept_invite(invitee, token)["memberId"] != member_id
 
 
-def test_accept_does_not_link_member_who_has_account(client, group, invitee, token):
-    member = group.add_signed_in_member(user=UserClient(client, "felix.tran@other.example"))
+def test_second_invite_as_someone_new_does_not_keep_earlier_link(group, mailer, invitee, ben_id):
+    send_invite_email(group, mailer, invitee.email, memberId=ben_id)
 
-    assert accept_invite(invitee, token)["memberId"] != member.id
+    token = send_invite_email(group, mailer, invitee.email)
+
+    assert accept_invite(invitee, token)["memberId"] != ben_id
+
+
+def test_new_member_has_no_unread_message(group, owner, invitee, token):
+    message = {"idempotencyKey": group.id, "body": "Before Felix joined"}
+    owner.fetch_json("POST", f"{group.path}/messages", message)
+
+    accept_invite(invitee, token)
+
+    assert invitee.fetch_json("GET", f"{group.path}/messages/unread-count") == {"unreadCount": 0}
 
 
 @pytest.mark.parametrize(

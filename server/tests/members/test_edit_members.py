@@ -117,9 +117,16 @@ def test_owner_actions_depend_on_account_of_each_member(group, owner):
     unlinked_id = group.add_member("Felix Tran")
 
     assert fetch_actions(group, owner) == {
-        group.owner_member_id: ["edit_profile", "edit_call_shares"],
-        signed_in_id: ["edit_profile", "edit_call_shares", "change_role", "make_owner", "remove"],
-        unlinked_id: ["invite", "edit_profile", "edit_call_shares", "remove"],
+        group.owner_member_id: ["edit_profile", "edit_call_shares", "merge"],
+        signed_in_id: [
+            "edit_profile",
+            "edit_call_shares",
+            "change_role",
+            "make_owner",
+            "merge",
+            "remove",
+        ],
+        unlinked_id: ["invite", "edit_profile", "edit_call_shares", "merge", "remove"],
     }
 
 

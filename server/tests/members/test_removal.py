@@ -121,14 +121,17 @@ def test_removal_without_upcoming_call_notifies_nobody(group):
     assert group.list_notified_member_ids("cover_needed") == set()
 
 
-def test_removed_user_receives_one_event_for_removal_and_none_later(group, member):
+def test_removed_user_receives_events_for_removal_and_none_later(group, member):
     with open_event_socket(member.user) as socket:
         remove_member(group, member.id)
         group.assign_days({"2027-07-03": group.owner_member_id})
 
         events = receive_events(member.user, socket)
 
-    assert [(event["type"], event["groupId"]) for event in events] == [("group_changed", group.id)]
+    assert [(event["type"], event["groupId"]) for event in events] == [
+        ("group_changed", group.id),
+        ("notice_created", None),
+    ]
 
 
 def test_removed_user_receives_no_later_notice(group, owner, member):
@@ -137,7 +140,7 @@ def test_removed_user_receives_no_later_notice(group, owner, member):
 
     owner.fetch_json("POST", f"{group.path}/months/2027-06/unlock")
 
-    assert list_pending_notices(member.user) == []
+    assert [notice["kind"] for notice in list_pending_notices(member.user)] == ["member_removed"]
 
 
 def test_removal_revokes_invite_that_names_member(client, group, mailer):
@@ -149,13 +152,13 @@ def test_removal_revokes_invite_that_names_member(client, group, mailer):
     assert "This invite was revoked" in client.get(f"/invites/{token}").text
 
 
-def test_removal_revokes_invites_that_member_sent(group):
+def test_removal_suspends_invites_that_member_sent(group):
     manager = group.add_signed_in_member("member_manager")
     manager.user.fetch_json("POST", f"{group.path}/invites", {"emails": ["x@example.org"]})
 
     remove_member(group, manager.id)
 
-    assert list_invites(group) == []
+    assert [invite["status"] for invite in list_invites(group)] == ["suspended"]
 
 
 @pytest.mark.parametrize("repetition", range(5))

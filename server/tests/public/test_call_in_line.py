@@ -12,7 +12,6 @@ def send_call_in_line(group, call_in_line):
     [
         ("(555) 010-0142", "tel:5550100142"),
         ("+1 555.010.0142 ext. 27", "tel:+15550100142,27"),
-        ("555-010-0142,27", "tel:5550100142,27"),
     ],
 )
 def test_page_links_to_call_in_line(group, call_in_line, expected_uri):

@@ -4,33 +4,14 @@ from datetime import date
 
 from evencall.core.group.limits import LimitResponse
 from evencall.core.group.upcoming_changes import UpcomingChangeResponse
+from evencall.core.roster.responses import MemberResponse
 from evencall.domain.holiday_catalog import HolidaySchema
 from evencall.domain.pattern_schemas import BlockSchema, ShiftSchema
 from evencall.domain.patterns import DayType
-from evencall.domain.permissions import Permission, Role
+from evencall.domain.permissions import Permission
 from evencall.domain.rules import BalancePeriod
 from evencall.domain.schemas import ApiModel
 from evencall.models.group import SwapApproval
-
-
-class CallShareResponse(ApiModel):
-    start_date: date | None
-    percent: int
-
-
-class MemberResponse(ApiModel):
-    id: str
-    display_name: str
-    initials: str
-    color: str
-    role: Role
-    is_covering: bool
-    has_account: bool
-    is_removed: bool
-    weekday_rank: list[int] | None
-    # The share in force today, and all dated shares.
-    call_share_percent: int
-    call_shares: list[CallShareResponse]
 
 
 class PositionResponse(ApiModel):

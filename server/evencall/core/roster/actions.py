@@ -15,6 +15,7 @@ class MemberAction(StrEnum):
     EDIT_CALL_SHARES = "edit_call_shares"
     CHANGE_ROLE = "change_role"
     MAKE_OWNER = "make_owner"
+    MERGE = "merge"
     REMOVE = "remove"
     LEAVE = "leave"
 
@@ -31,6 +32,7 @@ def list_allowed_actions(context: MemberContext, member: Member) -> list[MemberA
         MemberAction.EDIT_CALL_SHARES: can_manage,
         MemberAction.CHANGE_ROLE: can_manage and has_account and not is_actor,
         MemberAction.MAKE_OWNER: can_transfer and has_account and not is_actor,
+        MemberAction.MERGE: can_manage,
         MemberAction.REMOVE: can_manage and not is_actor,
         MemberAction.LEAVE: is_actor and not is_owner,
     }

@@ -12,11 +12,14 @@ from evencall.core.group.positions import list_active_positions
 from evencall.core.roster.eligibility import grant_eligibility
 from evencall.domain.call_shares import FULL_SHARE_PERCENT
 from evencall.domain.permissions import Role
+from evencall.domain.person_names import clean_person_name
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.member import CallShare, Member
 
 MAX_MEMBER_COUNT = 300
+# For an account whose name at Microsoft has no visible character.
+BLANK_NAME_FALLBACK = "Unnamed member"
 MEMBER_COLORS = (
     "#2563EB",
     "#C2410C",
@@ -106,12 +109,13 @@ def _build_members(context: GroupContext, new_members: Sequence[NewMember]) -> l
             Member(
                 group_id=context.group.id,
                 user_id=new_member.user_id,
-                display_name=new_member.display_name,
+                display_name=clean_person_name(new_member.display_name) or BLANK_NAME_FALLBACK,
                 role=new_member.role,
                 color=least_used_color,
                 is_covering=new_member.is_covering,
                 sort_order=sort_order,
                 joined_at=context.now,
+                linked_at=context.now if new_member.user_id else None,
             )
         )
     return members

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 
 from evencall.core.contexts import GroupContext, MemberContext, UserContext
 from evencall.domain.call_shares import DatedShare
-from evencall.domain.initials import assign_initials
 from evencall.domain.permissions import PERMISSIONS_BY_ROLE, Permission
 from evencall.infrastructure.errors import NotFoundError
 from evencall.models.group import Group
@@ -86,15 +85,3 @@ def load_call_shares(context: GroupContext) -> defaultdict[str, list[DatedShare]
     for member_id, start_date, percent in rows:
         shares_by_member[member_id].append(DatedShare(start_date or date.min, percent))
     return shares_by_member
-
-
-def compute_initials(members: Sequence[Member]) -> dict[str, str]:
-    """Return initials by member id. A removed member never lengthens an active member's."""
-    initials_by_member: dict[str, str] = {}
-    active_members = [member for member in members if not member.removed_at]
-    removed_members = [member for member in members if member.removed_at]
-    for subset in (active_members, removed_members):
-        names = [member.display_name for member in subset]
-        initials = assign_initials(names, reserved=list(initials_by_member.values()))
-        initials_by_member.update(zip((member.id for member in subset), initials, strict=True))
-    return initials_by_member

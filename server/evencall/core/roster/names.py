@@ -5,13 +5,14 @@ from collections.abc import Iterable
 
 from evencall.core.contexts import GroupContext
 from evencall.core.roster.members import list_active_members
+from evencall.domain.invisible_characters import remove_invisible_characters
 from evencall.domain.schemas import MAX_DISPLAY_NAME_LENGTH
 from evencall.infrastructure.errors import ConflictError
 
 
 def normalize_display_name(display_name: str) -> str:
-    """Return a comparison key that ignores letter case, spacing and Unicode composition."""
-    return " ".join(unicodedata.normalize("NFKC", display_name).casefold().split())
+    """Return a comparison key that ignores letter case, spacing and invisible differences."""
+    return remove_invisible_characters(unicodedata.normalize("NFKC", display_name)).casefold()
 
 
 def build_unused_name(context: GroupContext, display_name: str) -> str:

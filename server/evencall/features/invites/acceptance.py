@@ -1,14 +1,13 @@
 """What the invited user does with the token in their link."""
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from evencall.core.accounts.addresses import hash_verified_addresses
 from evencall.core.accounts.locking import lock_signed_in_user
 from evencall.core.contexts import GroupContext, UserContext, lock_group
 from evencall.core.roster.creation import create_member
 from evencall.core.roster.invite_revocation import revoke_invites_for_member
-from evencall.core.roster.members import list_active_members
-from evencall.core.roster.names import build_unused_name, normalize_display_name
+from evencall.core.roster.names import build_unused_name
 from evencall.features.invites.schemas import InvitePreviewResponse
 from evencall.infrastructure.encryption import hash_email, hash_token
 from evencall.infrastructure.errors import ConflictError, ForbiddenError, NotFoundError
@@ -17,7 +16,7 @@ from evencall.infrastructure.transaction import Transaction
 from evencall.models.group import Group
 from evencall.models.invite import Invite, InviteStatus
 from evencall.models.member import Member
-from evencall.models.user import User
+from evencall.models.message import Message, ReadMarker
 
 
 def find_invite(transaction: Transaction, token: str) -> Invite | None:
@@ -33,7 +32,7 @@ def preview_invite(context: UserContext, token: str) -> InvitePreviewResponse:
     invite = _get_acceptable_invite(context, token)
     group = context.session.get_one(Group, invite.group_id)
     group_context, user = GroupContext(context.transaction, group), context.user
-    member = _find_member_to_link(group_context, invite, user)
+    member = _find_invited_member(context, invite)
     name = member.display_name if member else build_unused_name(group_context, user.display_name)
     return InvitePreviewResponse(
         group_name=group.name,
@@ -42,6 +41,7 @@ def preview_invite(context: UserContext, token: str) -> InvitePreviewResponse:
         role=invite.role,
         display_name=name,
         is_existing_member=member is not None,
+        call_share_percent=None if member else invite.call_share_percent,
     )
 
 
@@ -52,17 +52,19 @@ def accept_invite(context: UserContext, token: str) -> Member:
     lock_signed_in_user(context)
     # The invite is read again, since it may have changed during the wait for the lock.
     invite = _get_acceptable_invite(context, token)
-    member = _find_member_to_link(group_context, invite, context.user) or create_member(
+    member = _find_invited_member(context, invite) or create_member(
         group_context,
         build_unused_name(group_context, context.user.display_name),
         call_share_percent=invite.call_share_percent,
     )
     member.user_id = context.user.id
+    member.linked_at = context.now
     member.role = invite.role
     member.is_covering = member.is_covering or invite.is_covering
     invite.status = InviteStatus.ACCEPTED
     invite.member_id = member.id
     revoke_invites_for_member(group_context, member)
+    _mark_messages_as_read(group_context, context.user.id)
     group_context.publish_change(EventType.GROUP_CHANGED)
     return member
 
@@ -87,6 +89,8 @@ def _get_acceptable_invite(context: UserContext, token: str) -> Invite:
         raise ConflictError("already_member", f"user_id={user.id} is a member", parameters)
     if invite.status is InviteStatus.REVOKED:
         raise ConflictError("invite_revoked", "invite has status=revoked")
+    if invite.status is InviteStatus.SUSPENDED:
+        raise ConflictError("invite_suspended", "invite has status=suspended")
     if invite.expires_at <= context.now:
         raise ConflictError("invite_expired", f"invite has expires_at={invite.expires_at}")
 
@@ -99,18 +103,15 @@ def _get_acceptable_invite(context: UserContext, token: str) -> Invite:
     return invite
 
 
-def _find_member_to_link(context: GroupContext, invite: Invite, user: User) -> Member | None:
-    """Return the member whom `invite` names, or else one who was added under the user's name."""
-    if invite.member_id:
-        return context.session.get_one(Member, invite.member_id)
-    invited_member_ids = context.session.scalars(
-        select(Invite.member_id).where(
-            Invite.group_id == context.group.id, Invite.status == InviteStatus.PENDING
-        )
-    ).all()
-    name_key = normalize_display_name(user.display_name)
-    for member in list_active_members(context):
-        is_unclaimed = member.user_id is None and member.id not in invited_member_ids
-        if is_unclaimed and normalize_display_name(member.display_name) == name_key:
-            return member
-    return None
+def _find_invited_member(context: UserContext, invite: Invite) -> Member | None:
+    """An equal name never links an account: only the manager who invites can choose a member."""
+    return context.session.get_one(Member, invite.member_id) if invite.member_id else None
+
+
+def _mark_messages_as_read(context: GroupContext, user_id: str) -> None:
+    group_id = context.group.id
+    newest_id = context.session.scalar(
+        select(func.max(Message.id)).where(Message.group_id == group_id)
+    )
+    if newest_id:
+        context.session.merge(ReadMarker(group_id=group_id, user_id=user_id, message_id=newest_id))

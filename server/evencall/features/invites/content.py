@@ -42,6 +42,10 @@ def render_invite_page(transaction: Transaction, token: str) -> HTMLResponse:
         return render_page("invite_used.html", 410, app_link=transaction.settings.app_url)
     if invite.status is InviteStatus.REVOKED:
         return render_message_page(410, "This invite was revoked", NEWEST_LINK_ADVICE)
+    if invite.status is InviteStatus.SUSPENDED:
+        return render_message_page(
+            410, "This invite no longer works", "Ask the group for a new one."
+        )
     if invite.expires_at <= transaction.now:
         return render_message_page(410, "This invite has expired", NEW_INVITE_ADVICE)
     values = _load_template_values(transaction, invite)

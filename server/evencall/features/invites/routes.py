@@ -4,15 +4,17 @@ from fastapi.responses import HTMLResponse
 from evencall.core.access import ManageMembersAccess, RuntimeDependency, UserAccess
 from evencall.core.contexts import MemberContext
 from evencall.domain.schemas import Id
-from evencall.features.invites import acceptance, service
+from evencall.features.invites import acceptance, service, suggestions
 from evencall.features.invites.content import render_invite_page
 from evencall.features.invites.schemas import (
     AcceptedInviteResponse,
     CreatedInvitesResponse,
+    InviteLink,
     InvitePreviewResponse,
     InviteResponse,
     InvitesInput,
     InviteToken,
+    RecipientsInput,
 )
 from evencall.infrastructure.database import DATABASE_UNAVAILABLE_ERRORS
 from evencall.infrastructure.pages import render_message_page
@@ -40,6 +42,13 @@ def create_invites(
     with access.open_context() as context:
         _enforce_invite_limit(runtime, context, len(body.emails))
         return service.create_invites(context, body)
+
+
+@router.post("/groups/{group_id}/invite-suggestions")
+def suggest_invite_links(access: ManageMembersAccess, body: RecipientsInput) -> list[InviteLink]:
+    """Writes nothing. A POST keeps the addresses out of URLs and logs."""
+    with access.open_context() as context:
+        return suggestions.suggest_links(context, body)
 
 
 @router.post("/groups/{group_id}/invites/{invite_id}/resend", status_code=204)

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from evencall.core.access import ManageGroupAccess, ManageMembersAccess, ParticipateAccess
+from evencall.domain.name_lists import split_name_list
 from evencall.domain.schemas import Id
 from evencall.features.members import service
 from evencall.features.members.schemas import (
@@ -10,11 +11,15 @@ from evencall.features.members.schemas import (
     MemberActionsResponse,
     MemberProfileInput,
     MemberRoleInput,
+    MergeInput,
+    MergePlanResponse,
+    NameListInput,
+    NameListResponse,
     OwnershipTransferInput,
     OwnershipTransferResponse,
     RemovalImpactResponse,
 )
-from evencall.workflows import member_removal, ownership
+from evencall.workflows import member_removal, merge_plans, ownership
 
 router = APIRouter(prefix="/groups/{group_id}", tags=["members"])
 
@@ -32,6 +37,13 @@ def add_members(access: ManageMembersAccess, body: AddMembersInput) -> AddedMemb
         return AddedMembersResponse(member_ids=[member.id for member in members])
 
 
+@router.post("/name-lists")
+def read_name_list(access: ManageMembersAccess, body: NameListInput) -> NameListResponse:
+    """Writes nothing. A POST keeps the names out of URLs and logs."""
+    with access.open_context():
+        return NameListResponse(names=split_name_list(body.text))
+
+
 @router.put("/members/{member_id}", status_code=204)
 def update_member_profile(
     access: ParticipateAccess, member_id: Id, body: MemberProfileInput
@@ -43,13 +55,30 @@ def update_member_profile(
 @router.put("/members/{member_id}/role", status_code=204)
 def change_member_role(access: ManageMembersAccess, member_id: Id, body: MemberRoleInput) -> None:
     with access.open_context() as context:
-        service.change_role(context, member_id, body.role)
+        service.change_role(context, member_id, body)
 
 
 @router.put("/members/{member_id}/call-shares", status_code=204)
 def replace_call_shares(access: ManageMembersAccess, member_id: Id, body: CallSharesInput) -> None:
     with access.open_context() as context:
         service.replace_call_shares(context, member_id, body)
+
+
+@router.get("/members/{member_id}/merges/{merged_member_id}")
+def preview_member_merge(
+    access: ManageMembersAccess, member_id: Id, merged_member_id: Id
+) -> MergePlanResponse:
+    with access.open_context() as context:
+        plan = merge_plans.plan_merge(context, member_id, merged_member_id)
+        return MergePlanResponse.model_validate(plan)
+
+
+@router.post("/members/{member_id}/merges/{merged_member_id}", status_code=204)
+def merge_members(
+    access: ManageMembersAccess, member_id: Id, merged_member_id: Id, body: MergeInput
+) -> None:
+    with access.open_context() as context:
+        service.merge_members(context, member_id, merged_member_id, body)
 
 
 @router.get("/members/{member_id}/removal")

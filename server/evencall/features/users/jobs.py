@@ -4,8 +4,14 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from evencall.infrastructure.runtime import Runtime
 from evencall.workflows.account_erasure import erase_account, list_due_user_ids
+from evencall.workflows.erasure_warnings import send_erasure_warnings
 
 logger = logging.getLogger(__name__)
+
+
+def warn_of_pending_erasures(runtime: Runtime) -> None:
+    with runtime.begin_transaction() as transaction:
+        send_erasure_warnings(transaction)
 
 
 def erase_due_accounts(runtime: Runtime) -> None:

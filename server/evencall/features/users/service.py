@@ -47,5 +47,5 @@ def _describe_impact(context: MemberContext) -> DeletionImpactResponse:
         group_name=context.group.name,
         outcome=outcome,
         successor_name=successor.display_name if successor else None,
-        upcoming_call_count=len(compute_removal_impact(context, context.actor.id).affected_dates),
+        upcoming_call_count=len(compute_removal_impact(context, context.actor.id).opened_dates),
     )

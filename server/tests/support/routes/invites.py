@@ -8,6 +8,13 @@ ROUTES = [
     GroupRoute(
         MANAGERS, "POST", "/invites", {"emails": ["x@example.org"]}, overwrite=Overwrite.NOTHING
     ),
+    GroupRoute(
+        MANAGERS,
+        "POST",
+        "/invite-suggestions",
+        {"recipients": [{"email": "x@example.org"}]},
+        overwrite=Overwrite.NOTHING,
+    ),
     GroupRoute(MANAGERS, "POST", "/invites/{invite_id}/resend", overwrite=Overwrite.NOTHING),
     GroupRoute(MANAGERS, "DELETE", "/invites/{invite_id}", overwrite=Overwrite.NOTHING),
 ]

@@ -1,0 +1,79 @@
+"""What a merge of two entries would do."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from enum import StrEnum
+
+from evencall.core.contexts import MemberContext
+from evencall.core.roster.actions import MemberAction, authorize_action
+from evencall.core.roster.time_off import load_time_off_periods
+from evencall.core.schedule.reader import load_schedule
+from evencall.domain.dates import DateRange
+from evencall.domain.schedule import ResolvedCall
+from evencall.domain.segments import Segment
+from evencall.infrastructure.errors import ConflictError, NotFoundError
+from evencall.models.member import Member
+
+ALL_DATES = DateRange(date.min, date.max)
+
+
+class ClashKind(StrEnum):
+    # Both entries are on call at the same time.
+    OVERLAP = "overlap"
+    # One entry has a call during the other's time off.
+    TIME_OFF = "time_off"
+
+
+@dataclass(frozen=True, order=True)
+class Clash:
+    date: date
+    kind: ClashKind
+
+
+@dataclass(frozen=True)
+class MergePlan:
+    kept: Member
+    merged: Member
+    moved_call_count: int
+    clashes: list[Clash]
+
+    @property
+    def erases_personal_data(self) -> bool:
+        """What one account wrote in private, or under its name, never passes to another."""
+        return self.merged.former_user_id not in (None, self.kept.user_id)
+
+
+def plan_merge(context: MemberContext, kept_id: str, merged_id: str) -> MergePlan:
+    """The merged entry is one without access: added by name, or removed."""
+    kept = authorize_action(context, kept_id, MemberAction.MERGE)
+    merged = context.session.get(Member, merged_id)
+    if merged is None or merged.group_id != context.group.id or merged is kept:
+        raise NotFoundError("member_not_found", f"group has no other member_id={merged_id}")
+    if merged.user_id:
+        raise ConflictError("merged_member_has_account", f"member_id={merged_id} has access")
+
+    schedule = load_schedule(context, ALL_DATES, [kept_id, merged_id])
+    kept_segments, merged_segments = map(schedule.list_member_segments, (kept_id, merged_id))
+    clashes = _find_overlaps(kept_segments + merged_segments)
+    time_off = load_time_off_periods(context.session, [context.group.id], ALL_DATES)
+    for segments, other_id in ((kept_segments, merged_id), (merged_segments, kept_id)):
+        clashes.update(
+            Clash(call.slot.date, ClashKind.TIME_OFF)
+            for call, _ in segments
+            for period in time_off[other_id]
+            if not period.is_wish and period.includes_slot(call.slot)
+        )
+    moved_call_count = len({call.slot for call, _ in merged_segments})
+    return MergePlan(kept, merged, moved_call_count, sorted(clashes))
+
+
+def _find_overlaps(segments: list[tuple[ResolvedCall, Segment]]) -> set[Clash]:
+    clashes = set()
+    end_by_member: dict[str | None, datetime] = {}
+    for call, segment in sorted(segments, key=lambda item: item[1].starts_at):
+        other_ends = (end for key, end in end_by_member.items() if key != segment.member_id)
+        if any(end > segment.starts_at for end in other_ends):
+            clashes.add(Clash(call.slot.date, ClashKind.OVERLAP))
+        latest_end = end_by_member.get(segment.member_id, segment.ends_at)
+        end_by_member[segment.member_id] = max(latest_end, segment.ends_at)
+    return clashes
