@@ -126,7 +126,7 @@ def load_calls(
         position_id, day, member_id, revision, removed_at, cover_id = row[:6]
         calls, slot = calls_by_position[position_id], Slot(position_id, day)
         call = calls.setdefault(slot, StoredCall(member_id, (), revision))
-        if removed_at:
+        if member_id and removed_at:
             removal_times[member_id] = removed_at
         if cover_id:
             cover = CoverPeriod(row.cover_member_id, row.starts_at, row.ends_at, cover_id)
