@@ -20,7 +20,7 @@ export default function DeletionAlert({ deletion, onClose }) {
 	return (
 		<ConfirmationAlert
 			title="Delete your data?"
-			message={`Your account, messages and notes are erased on ${formatDate(deletion.erasureAt, 'MMMM d')}, and your past calls then read “Former member”. You can cancel until then.`}
+			message={`Your account, phone number, messages and notes are erased on ${formatDate(deletion.erasureAt, 'MMMM d')}, and your past calls then read “Former member”. Schedulers see that date. You can cancel until then.`}
 			confirmLabel="Request deletion"
 			isDestructive
 			onConfirm={request.mutateAsync}

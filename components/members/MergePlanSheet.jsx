@@ -46,7 +46,7 @@ export default function MergePlanSheet({ kept, merged, onMerged, onClose }) {
 
 	function mergeMembers() {
 		const onSuccess = () => {
-			showToast(`Merged into ${kept.displayName}`);
+			showToast(`Merged into ${planQuery.data.displayName}`);
 			onMerged();
 		};
 		merge.mutate({ ...ids, seen: planQuery.data }, { onSuccess });
@@ -63,14 +63,14 @@ export default function MergePlanSheet({ kept, merged, onMerged, onClose }) {
 			<Section hint="This can’t be undone.">
 				<RowGroup>
 					<ListRow
-						title={`${kept.displayName} stays`}
-						subtitle={`Receives ${formatCount(plan.movedCallCount, 'call')}, with their tallies, holiday history and Time Out.`}
+						title={`One entry remains: ${plan.displayName}`}
+						subtitle={`It receives ${formatCount(plan.movedCallCount, 'call')}, with their tallies, holiday history and Time Out.`}
 						leading={<MemberAvatar member={kept} />}
 						className="py-3"
 					/>
 					<ListRow
-						title={`${merged.displayName} disappears`}
-						subtitle={`Their days will read ${kept.displayName}.`}
+						title={`${merged.isRemoved ? 'The removed' : 'The other'} entry disappears`}
+						subtitle={merged.displayName}
 						leading={<MemberAvatar member={merged} />}
 						className="py-3"
 					/>

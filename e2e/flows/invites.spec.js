@@ -15,6 +15,7 @@ test('acceptance 7: an invite creates the membership with its role, once', async
 	await openApp(page, await createOwnedGroup(), '/more/members');
 	await page.getByRole('button', { name: 'Invite by e-mail' }).tap();
 	await page.getByLabel('E-mail addresses').fill(email);
+	await page.getByRole('radio', { name: 'Takes call' }).tap();
 	await page.getByRole('radio', { name: 'Schedule Editor' }).tap();
 	await page.getByRole('button', { name: 'Send' }).tap();
 	const link = await waitForInviteLink(email);

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { openApp, test } from '../support/app';
-import { selectRowAction } from '../support/controls';
+import { selectRowAction, tapButton } from '../support/controls';
 import { createOwnedGroup } from '../support/groups';
 
 async function createGroupWithColleague() {
@@ -54,6 +54,31 @@ test('the open app of a removed member leaves the group', async ({ page, browser
 
 	await expect(page.getByText('Create or join a group')).toBeVisible();
 	await ownerPage.close();
+});
+
+test('the Owner merges a duplicate', async ({ page }) => {
+	await openApp(
+		page,
+		await createOwnedGroup({ colleagueNames: ['Omar Dup', 'Dr. O. Dup'] }),
+		'/more/members',
+	);
+
+	await selectRowAction(page, 'Omar Dup', 'Merge');
+	await tapButton(page.getByRole('dialog'), 'Dr. O. Dup');
+	await tapButton(page, /^Merge$/);
+
+	await expect(page.getByText('2 members')).toBeVisible();
+});
+
+test('the Owner restores a deleted group', async ({ page }) => {
+	await openApp(page, await createOwnedGroup(), '/more/group-settings');
+	await tapButton(page, 'Delete group');
+	await tapButton(page, /^Delete$/);
+
+	await tapButton(page, 'Restore Cardiology');
+	await tapButton(page, /^Cardiology/);
+
+	await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 });
 
 test('a member leaves the group', async ({ page }) => {

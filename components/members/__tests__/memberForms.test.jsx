@@ -42,6 +42,7 @@ it('keeps a leave that was added while the share form was open', async () => {
 it('shows the clashes before it merges, and keeps the entry that has an account', async () => {
 	const path = `${BEN_PATH}/merges/carmen`;
 	const plan = {
+		displayName: 'Ben Lindqvist',
 		movedCallCount: 3,
 		clashes: [{ date: '2028-02-01', kind: 'overlap' }],
 		erasesPersonalData: false,

@@ -32,6 +32,7 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
     kept, merged = plan.kept, plan.merged
     if plan.erases_personal_data:
         erase_personal_data(context, merged)
+    kept.display_name = plan.display_name
     kept.phone_number = kept.phone_number or merged.phone_number
     kept.weekday_rank = kept.weekday_rank or merged.weekday_rank
     close_swaps_for_member(context, merged.id)

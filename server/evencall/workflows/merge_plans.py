@@ -1,5 +1,6 @@
 """What a merge of two entries would do."""
 
+import re
 from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
@@ -36,6 +37,15 @@ class MergePlan:
     merged: Member
     moved_call_count: int
     clashes: list[Clash]
+
+    @property
+    def display_name(self) -> str:
+        """An account that joined as `Felix Tran (2)` gets the name that its duplicate held."""
+        numbered_pattern = re.escape(self.merged.display_name) + r" \(\d+\)"
+        is_numbered = re.fullmatch(numbered_pattern, self.kept.display_name, re.IGNORECASE)
+        return (
+            self.merged if is_numbered and not self.merged.removed_at else self.kept
+        ).display_name
 
     @property
     def erases_personal_data(self) -> bool:

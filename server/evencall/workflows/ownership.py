@@ -53,6 +53,8 @@ def replace_owner(context: GroupContext, owner: Member, new_owner: Member) -> No
     context.session.flush()
     new_owner.role = Role.OWNER
     queue_notice(context, NoticeKind.OWNERSHIP_RECEIVED, [new_owner.id])
+    if owner.id != context.actor_member_id:
+        queue_notice(context, NoticeKind.ROLE_CHANGED, [owner.id])
     context.publish_change(EventType.GROUP_CHANGED)
 
 

@@ -77,6 +77,26 @@ def test_merge_keeps_later_year_of_each_prior_holiday(runtime, group, ben_id, du
     assert [(row.member_id, row.year) for row in rows] == [(ben_id, 2024), (ben_id, 2021)]
 
 
+def test_numbered_name_loses_its_number(group, ben_id):
+    kept_id = group.add_member("Ben Lindqvist (2)")
+
+    send_merge(group, kept_id, ben_id)
+
+    assert fetch_members(group)[kept_id]["displayName"] == "Ben Lindqvist"
+
+
+def test_tallies_add_up(group, owner, ben_id, duplicate_id):
+    group.assign_days(
+        {"2027-01-01": duplicate_id, "2027-01-04": ben_id, "2027-01-06": duplicate_id}
+    )
+
+    send_merge(group, ben_id, duplicate_id)
+
+    [tally] = owner.fetch_json("GET", f"{group.path}/tallies?year=2027")["positions"]
+    [row] = [row for row in tally["rows"] if row["memberId"] == ben_id]
+    assert (row["callCount"], row["fairShare"]) == (3, 1.5)
+
+
 def test_preview_lists_clashes(group, ben_id, duplicate_id):
     group.assign_days(
         {"2027-02-01": ben_id, "2027-02-02": duplicate_id, "2027-02-09": duplicate_id}
@@ -85,6 +105,7 @@ def test_preview_lists_clashes(group, ben_id, duplicate_id):
     group.add_time_off(ben_id, "2027-02-08", "2027-02-12")
 
     assert send_merge(group, ben_id, duplicate_id, "GET").json() == {
+        "displayName": "Ben Lindqvist",
         "movedCallCount": 3,
         "clashes": [
             {"date": "2027-02-01", "kind": "overlap"},

@@ -131,6 +131,7 @@ class MergeClashResponse(ApiModel):
 
 
 class MergePlanResponse(ApiModel):
+    display_name: str
     moved_call_count: int
     clashes: list[MergeClashResponse]
     erases_personal_data: bool
