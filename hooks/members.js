@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { ApiError } from '@/api/ApiError';
 import {
 	addMembers,
 	changeMemberRole,
@@ -16,6 +17,7 @@ import {
 	updateMemberProfile,
 } from '@/api/resources/members';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { findNameProblem } from '@/schemas/member';
 
 import { useDebouncedValue } from './debouncedValue';
 import { useGroupMutation, useUncachedGroupRead } from './groupMutation';
@@ -34,7 +36,10 @@ export function useMemberActions() {
 	});
 }
 
-/** `names` is the server's reading of `text` after the last pause in typing; `loadNames` reads it now. */
+/**
+ * `names` is the server's reading of `text` after the last pause in typing. `loadNames` reads it
+ * now, and rejects a list that is invalid or whose reading the user has yet to see.
+ */
 export function useNameList(text) {
 	const { groupId } = useCurrentGroup();
 	const queryClient = useQueryClient();
@@ -50,10 +55,22 @@ export function useNameList(text) {
 		enabled: debouncedText !== '',
 		placeholderData: keepPreviousData,
 	});
-	return {
-		names: (text && data) || [],
-		loadNames: () => queryClient.fetchQuery({ ...buildQuery(text), retry: false }),
-	};
+	const shownNames = (text && data) || [];
+
+	async function loadNames() {
+		const names = await queryClient.fetchQuery({ ...buildQuery(text), retry: false });
+		const problem = findNameProblem(names);
+		if (problem) {
+			throw new ApiError({ code: 'invalid_names', detail: problem, parameters: { problem } });
+		}
+		// A comma can separate two people, or a surname from a first name.
+		if (text.includes(',') && names.join('\n') !== shownNames.join('\n')) {
+			throw new ApiError({ code: 'names_unchecked', detail: 'names differs from shownNames' });
+		}
+		return names;
+	}
+
+	return { names: shownNames, loadNames };
 }
 
 export function useMergePlan(ids) {

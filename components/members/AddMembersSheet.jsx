@@ -1,6 +1,5 @@
 import { useWatch } from 'react-hook-form';
 
-import { ApiError } from '@/api/ApiError';
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
@@ -11,7 +10,7 @@ import { useSchemaForm } from '@/hooks/schemaForm';
 import { FULL_SHARE_PERCENT } from '@/lib/callShares';
 import { formatCount } from '@/lib/text';
 import { showToast } from '@/lib/toasts';
-import { findNameProblem, newMembersSchema } from '@/schemas/member';
+import { newMembersSchema } from '@/schemas/member';
 
 import CallShareRows from './CallShareRows';
 import CallStartRows from './CallStartRows';
@@ -29,17 +28,9 @@ export default function AddMembersSheet({ onClose }) {
 	const draft = useWatch({ control: form.control });
 	const { names: shownNames, loadNames } = useNameList(draft.names);
 
-	async function addMembers({ names: text, ...fields }) {
+	async function addMembers({ callSharePercent, callStartDate, isCovering }) {
 		const names = await loadNames();
-		const problem = findNameProblem(names);
-		if (problem) {
-			form.setError('names', { message: problem });
-			throw new ApiError({ code: 'invalid_input', detail: problem });
-		}
-		// A comma can separate two people or a surname from a first name.
-		if (text.includes(',') && names.join('\n') !== shownNames.join('\n')) {
-			throw new ApiError({ code: 'names_unchecked', detail: 'the names have not been shown' });
-		}
+		const fields = { callSharePercent, callStartDate, isCovering };
 		await addition.mutateAsync(names.map((displayName) => ({ displayName, ...fields })));
 		showToast(`${formatCount(names.length, 'colleague')} added`);
 	}

@@ -5,6 +5,7 @@ export default {
 	owner_cannot_leave: 'Make another member the Owner before you leave.',
 	leave_blocked_by_call:
 		'You have call in a month that is final. Give those days to a colleague before you leave.',
+	invalid_names: ({ problem }) => problem,
 	names_unchecked: 'Check how the names were read below, then save again.',
 	merged_member_has_account: 'Both entries now have an account, so they can’t be merged.',
 	deleted_group_not_found: 'This group can no longer be restored.',
