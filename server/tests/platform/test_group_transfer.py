@@ -37,3 +37,12 @@ def test_transfer_refuses_removed_member(runtime, group, owner):
 
     with pytest.raises(TransferError, match="0 members"):
         transfer_group(runtime, "Cardiology", member.user.email)
+
+
+def test_new_owner_restores_group_that_former_owner_deleted(runtime, group, owner):
+    successor = group.add_signed_in_member().user
+    owner.fetch_json("DELETE", group.path)
+
+    transfer_group(runtime, "Cardiology", successor.email)
+
+    assert successor.send("POST", f"/deleted-groups/{group.id}/restore").is_success
