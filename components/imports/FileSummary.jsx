@@ -46,7 +46,7 @@ export default function FileSummary({ fileName, readingState, onCorrect }) {
 				<ListRow
 					leading={<IconCircle icon={ScanText} />}
 					title="How it was read"
-					subtitle="Check the first rows, or correct the layout"
+					subtitle="Check or correct the layout"
 					hasChevron
 					onPress={() => setIsCheckingReading(true)}
 				/>

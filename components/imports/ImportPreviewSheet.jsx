@@ -47,7 +47,7 @@ export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, o
 	);
 
 	function correctReading(options) {
-		if (!isReading) {
+		if (!correction.isPending) {
 			applyRequest.reset();
 			// The choices refer to names and tasks by index, which another reading can change.
 			correction.mutate(options, { onSuccess: () => setChoices(EMPTY_CHOICES) });

@@ -9,7 +9,8 @@ function listReadings({ cells, entries, entryCount }) {
 	if (entryCount === 0) {
 		const uses = cells.map((cell) => cell.use);
 		return [
-			(uses.includes('date') && 'Dates') || (uses.includes('heading') ? 'Heading' : 'Not used'),
+			(uses.includes('date') && 'No call in this row') ||
+				(uses.includes('heading') ? 'Heading' : 'Not used'),
 		];
 	}
 	const lines = entries.map(({ date, task, name }) =>

@@ -7,6 +7,7 @@ const LIMIT_PHRASES = {
 	unpacked_size: (limit) => `holds more than ${limit / MEGABYTE} MB when opened`,
 	sheet_count: (limit) => `has more than ${limit} sheets`,
 	row_count: (limit) => `has more than ${limit.toLocaleString('en-US')} rows, blank ones included`,
+	column_count: (limit) => `has more than ${limit.toLocaleString('en-US')} columns`,
 	cell_count: (limit) =>
 		`has more than ${limit.toLocaleString('en-US')} cells, blank ones included`,
 	assignment_count: (limit) => `has more than ${limit.toLocaleString('en-US')} entries`,

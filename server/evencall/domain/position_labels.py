@@ -1,5 +1,6 @@
 """Tells apart positions of one name in a spreadsheet's header."""
 
+from collections import Counter
 from collections.abc import Iterable
 
 from evencall.domain.slot_calendar import SlotCalendar
@@ -17,10 +18,11 @@ def label_positions(calendar: SlotCalendar) -> dict[str, str]:
 def number_repeated_labels(labels: Iterable[str]) -> list[str]:
     """Return `Backup`, `Backup (2)` for two labels `Backup`. Letter case makes no difference."""
     result: dict[str, str] = {}
+    repeat_counts: Counter[str] = Counter()
     for label in labels:
-        candidate, number = label, 1
+        candidate = label
         while candidate.casefold() in result:
-            number += 1
-            candidate = f"{label} ({number})"
+            repeat_counts[label.casefold()] += 1
+            candidate = f"{label} ({repeat_counts[label.casefold()] + 1})"
         result[candidate.casefold()] = candidate
     return list(result.values())

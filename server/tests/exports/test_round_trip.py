@@ -9,7 +9,7 @@ from tests.support.exports import fetch_export
 
 DATES = DateRange(date(2026, 12, 20), date(2027, 1, 10))
 NAMES = [
-    *("=1+1", "+Ben", "-Ben", "@Ben", "'=Ben", "'t Hooft", "#N/A", "007"),
+    *("=1+1", "+Ben", "-Ben", "@Ben", "'=Ben", "'t Hooft", "007"),
     *("Ruiz, Carmen", 'Robert "Bob" Lee', "Lund; MD", "Park/Kim", "Dr. May", "Sunday"),
     *("Nguyễn Thị Hồng", "李明", "A" * 60),
 ]

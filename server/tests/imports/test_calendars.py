@@ -110,3 +110,9 @@ def test_arrow_repeats_name_of_day_before():
     rows = [TITLE, HEADER, SECOND_WEEK, ["Doe", "→"]]
 
     assert parse_rows(build_csv(rows)) == {("2026-12-06", None, "Doe"), ("2026-12-07", None, "Doe")}
+
+
+def test_hours_in_left_column_name_task():
+    rows = [TITLE, ["", *HEADER], ["", *SECOND_WEEK], ["7p-7a", "Doe"]]
+
+    assert parse_rows(build_csv(rows)) == {("2026-12-06", "7p-7a", "Doe")}

@@ -73,3 +73,9 @@ def test_dates_without_year_continue_from_title_into_next_year():
     content = b"Call 2026-27\nDate,Name\nDec 31,Doe\nJan 1,Doe"
 
     assert {day for day, _, _ in parse_rows(content)} == {"2026-12-31", "2027-01-01"}
+
+
+def test_year_of_date_above_header_is_not_year_of_title():
+    content = b"Call 2026\n# Exported: 2025-02-16\nDate,Name\nNov 3,Doe"
+
+    assert parse_rows(content) == {("2026-11-03", None, "Doe")}

@@ -19,7 +19,12 @@ def replace_sheet_xml(old, new):
 
 @pytest.mark.parametrize(
     ("unit", "limit"),
-    [(b"a", limits.FILE_SIZE), (b"\n", limits.ROW_COUNT), (b",", limits.CELL_COUNT)],
+    [
+        (b"a", limits.FILE_SIZE),
+        (b"\n", limits.ROW_COUNT),
+        (b",", limits.CELL_COUNT),
+        (b"a,", limits.COLUMN_COUNT),
+    ],
 )
 def test_text_beyond_limit_is_refused(unit, limit):
     assert capture_parse_error(unit * (limit.maximum + 1)).parameters["name"] == limit.name

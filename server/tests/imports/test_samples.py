@@ -2,9 +2,11 @@
 
 import csv
 import io
+import re
 from datetime import datetime
 
 import pytest
+from dateutil.parser import parse
 from openpyxl import load_workbook
 
 from evencall.features.imports.errors import ScheduleFileError
@@ -16,6 +18,8 @@ from tests.support.imports import (
     parse_rows,
     read_sample,
 )
+
+DATE_PATTERN = re.compile(r"\d+[-/]\d+[-/]\d+")
 
 
 def load_sample_rows(name):
@@ -34,6 +38,15 @@ def map_cells(rows, cell_type, convert):
     ]
 
 
+def respell_dates(rows, template):
+    """Rewrite each date cell, and each date with a year within a text."""
+
+    def replace_dates(text):
+        return DATE_PATTERN.sub(lambda match: template.format(parse(match[0])), text)
+
+    return build_csv(map_cells(map_cells(rows, str, replace_dates), datetime, template.format))
+
+
 SAVED_FORMS = {
     "xlsx": lambda rows: build_workbook({"Sheet1": rows}),
     "utf8_bom": lambda rows: build_csv(rows, "utf-8-sig"),
@@ -45,7 +58,8 @@ SAVED_FORMS = {
     "blank_rows": lambda rows: build_csv([item for row in rows for item in (row, [])]),
     "blank_columns": lambda rows: build_csv([["", *row[:1], "", *row[1:], ""] for row in rows]),
     "padded": lambda rows: build_csv(map_cells(rows, str, " {}\xa0".format)),
-    "day_first": lambda rows: build_csv(map_cells(rows, datetime, "{:%d.%m.%Y}".format)),
+    "long_dates": lambda rows: respell_dates(rows, "{:%A, %B %d, %Y}"),
+    "day_first": lambda rows: respell_dates(rows, "{:%d.%m.%Y}"),
 }
 
 
@@ -73,6 +87,13 @@ def test_upper_case_sample_gives_upper_case_rows(name):
     assert parse_rows(content) == set(
         map(tuple, map_cells(EXPECTED_BY_SAMPLE[name], str, str.upper))
     )
+
+
+def test_xls_workbook_gives_dates_and_merged_names():
+    assert parse_rows(read_sample("merged.xls"), "merged.xls") == {
+        ("2026-11-07", None, "José Núñez"),
+        ("2026-11-08", None, "José Núñez"),
+    }
 
 
 @pytest.mark.parametrize("name", ["error-no-year.csv", "error-invalid-date.csv"])

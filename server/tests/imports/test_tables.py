@@ -1,6 +1,8 @@
+from datetime import date
+
 import pytest
 
-from tests.support.imports import build_workbook, capture_parse_error, parse_rows
+from tests.support.imports import build_csv, build_workbook, capture_parse_error, parse_rows
 
 
 @pytest.mark.parametrize(
@@ -113,6 +115,15 @@ def test_reversed_range_is_refused():
 )
 def test_months_side_by_side_keep_their_names(content):
     assert parse_rows(content) == {("2026-11-01", None, "Doe"), ("2026-12-01", None, "Roe")}
+
+
+def test_six_months_side_by_side_are_list():
+    dates = [date(2026, month, 1) for month in range(1, 7)]
+    row = [cell for day in dates for cell in (day, f"{day:%a}", "Doe")]
+
+    content = build_csv([["Date", "Day", "Name"] * 6, row])
+
+    assert parse_rows(content) == {(str(day), None, "Doe") for day in dates}
 
 
 def test_initials_that_resemble_weekdays_are_names():

@@ -6,7 +6,7 @@ from evencall.infrastructure.errors import InvalidInputError
 class ScheduleFileError(InvalidInputError):
     """The only error that reading a schedule file raises."""
 
-    def serialize(self) -> "SerializedError":
+    def serialize_arguments(self) -> "SerializedError":
         return SerializedError(self.code, self.detail, self.parameters)
 
 

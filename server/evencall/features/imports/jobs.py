@@ -49,7 +49,7 @@ class ReadingJob:
             )
             content = build_upload_content(schedule.entries)
         except ScheduleFileError as error:
-            self.store_failure(error.serialize())
+            self.store_failure(error.serialize_arguments())
             return
         self._update_upload(
             status=UploadStatus.READY,

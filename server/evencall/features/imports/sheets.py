@@ -71,6 +71,7 @@ class SizeCounter:
 
 def build_sheet(name: str, cells_by_row_number: Mapping[int, Mapping[int, str]]) -> Sheet:
     used_indexes = sorted({index for cells in cells_by_row_number.values() for index in cells})
+    limits.COLUMN_COUNT.check_value(len(used_indexes))
     # The layout readers compare each row with every column.
     limits.CELL_COUNT.check_value(len(cells_by_row_number) * len(used_indexes))
     new_indexes = {index: new_index for new_index, index in enumerate(used_indexes)}

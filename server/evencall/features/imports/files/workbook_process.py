@@ -37,10 +37,12 @@ def main() -> None:
     try:
         result = _read_sheets(sys.stdin.buffer.read())
     except ScheduleFileError as error:
-        result = error.serialize()
+        result = error.serialize_arguments()
     except BaseException as error:
         # A Rust panic on a damaged file does not derive from Exception.
-        result = UnreadableFileError(f"workbook raised {type(error).__name__}").serialize()
+        result = UnreadableFileError(
+            f"workbook raised {type(error).__name__}"
+        ).serialize_arguments()
     pickle.dump(result, sys.stdout.buffer)
 
 

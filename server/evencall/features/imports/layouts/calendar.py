@@ -9,11 +9,17 @@ from datetime import date
 from evencall.features.imports.layouts import cells
 from evencall.features.imports.layouts.lines import LineKey, label_lines
 from evencall.features.imports.layouts.side_by_side import split_side_by_side
-from evencall.features.imports.layouts.weekday_header import find_weekday_cells, parse_date_header
+from evencall.features.imports.layouts.table_header import is_date_heading
+from evencall.features.imports.layouts.weekday_header import (
+    MIN_DAY_COUNT,
+    find_weekday_cells,
+    parse_date_header,
+)
 from evencall.features.imports.layouts.weeks import Week, split_weeks
 from evencall.features.imports.options import ColumnRole, Layout
 from evencall.features.imports.reading import CellUse, Entry, SheetReading, UnusedReason
 from evencall.features.imports.sheets import Row, Sheet, normalize_heading
+from evencall.features.imports.times import CLOCK_TIME_PATTERN
 
 PERSON_HEADING_PATTERN = re.compile(
     r"(staff|name|physician|provider|doctor|attending|clinician|resident|person|member)s?( name)?"
@@ -21,7 +27,13 @@ PERSON_HEADING_PATTERN = re.compile(
 
 
 def has_day_header(sheet: Sheet) -> bool:
-    return any(find_weekday_cells(row) or parse_date_header(row) for row in sheet.rows)
+    """Months side by side in a list also have many dates in a row, but each under a heading."""
+    for row in sheet.rows:
+        if find_weekday_cells(row) or parse_date_header(row):
+            return True
+        if sum(map(is_date_heading, row.cells.values())) >= MIN_DAY_COUNT:
+            return False
+    return False
 
 
 def read_calendar(reading: SheetReading) -> None:
@@ -50,9 +62,13 @@ def _list_margin_indexes(rows: Sequence[Row], weeks: Sequence[Week]) -> range:
     return range(min(min(row.cells) for row in rows), first_day_index)
 
 
-def _has_person_heading(rows: Sequence[Row], weeks: Sequence[Week], index: int) -> bool:
-    headings = (row.get_cell(index) for row in rows if row.number <= weeks[0].date_row.number + 1)
-    return any(PERSON_HEADING_PATTERN.fullmatch(normalize_heading(text)) for text in headings)
+def _find_person_headings(rows: Sequence[Row], weeks: Sequence[Week], index: int) -> list[Row]:
+    return [
+        row
+        for row in rows
+        if row.number <= weeks[0].date_row.number + 1
+        and PERSON_HEADING_PATTERN.fullmatch(normalize_heading(row.get_cell(index)))
+    ]
 
 
 def _find_label_column(reading: SheetReading, rows: Sequence[Row], weeks: Sequence[Week]) -> int:
@@ -66,7 +82,7 @@ def _find_label_column(reading: SheetReading, rows: Sequence[Row], weeks: Sequen
     ]
     return max(
         indexes,
-        key=lambda index: (index in roles, _has_person_heading(rows, weeks, index), index),
+        key=lambda index: (index in roles, bool(_find_person_headings(rows, weeks, index)), index),
         default=-1,
     )
 
@@ -77,7 +93,7 @@ def _detect_layout(rows: Sequence[Row], weeks: Sequence[Week], label_index: int)
         return Layout.PAIRED_CALENDAR
     labels = {row.get_cell(label_index) for week in weeks for row in week.rows} - {""}
     values = (text for texts in day_cells for text in texts.values())
-    is_grid = _has_person_heading(rows, weeks, label_index) or cells.has_more_task_words(
+    is_grid = _find_person_headings(rows, weeks, label_index) or cells.has_more_task_words(
         values, labels
     )
     return Layout.STAFF_ROWS if labels and is_grid else Layout.CALENDAR
@@ -89,6 +105,8 @@ def _set_roles(
     label_role = ColumnRole.NAME if reading.layout is Layout.STAFF_ROWS else ColumnRole.TASK
     for index in _list_margin_indexes(rows, weeks):
         reading.roles[index] = label_role if index == label_index else ColumnRole.IGNORE
+    for row in _find_person_headings(rows, weeks, label_index):
+        reading.mark_cells(row, [label_index], CellUse.HEADING)
 
 
 def _list_rows(week: Week) -> Iterator[Row]:
@@ -142,7 +160,8 @@ def _read_names(
     note_row_count = 0
     for row in _list_rows(week):
         label = row.get_cell(label_index).rstrip(":")
-        row_task = label if cells.has_name(label, reading.known_names) else ""
+        is_task = cells.has_name(label, reading.known_names) or CLOCK_TIME_PATTERN.match(label)
+        row_task = label if is_task else ""
         texts = {key: text for key, text in row.cells.items() if key in week.date_by_column}
         names = {
             index: cells.read_names(reading, row, index, text.strip("\n"))

@@ -50,13 +50,13 @@ def is_footer(row: Row) -> bool:
     return bool(FOOTER_PATTERN.match(next(iter(row.cells.values()), "")))
 
 
-def is_open_day_marker(text: str) -> bool:
+def _is_open_day_marker(text: str) -> bool:
     return text.lower() in OPEN_DAY_MARKERS or not any(map(str.isalnum, text))
 
 
 def is_placeholder(text: str) -> bool:
     """Return whether `text` stands where a name would, without being one."""
-    return is_open_day_marker(text) or is_ditto(text) or bool(ERROR_VALUE_PATTERN.fullmatch(text))
+    return _is_open_day_marker(text) or is_ditto(text) or bool(ERROR_VALUE_PATTERN.fullmatch(text))
 
 
 def is_time_off_title(text: str) -> bool:
@@ -134,7 +134,7 @@ def _parse_person(text: str, task: str, known_names: KnownNames) -> CellName | U
         return UnusedReason.ERROR_VALUE
     if is_ditto(name):
         return UnusedReason.NOT_RECOGNIZED
-    if is_open_day_marker(name):
+    if _is_open_day_marker(name):
         return UnusedReason.OPEN_DAY
     if HOLIDAY_PATTERN.fullmatch(normalize_heading(name)):
         return UnusedReason.NOTE

@@ -1,17 +1,17 @@
 """Recognizes Evencall's own export, whose cells are display names even if they read `007`."""
 
+import re
 from dataclasses import replace
 from datetime import date
 
-from evencall.features.imports.layouts.cells import is_open_day_marker
 from evencall.features.imports.layouts.table_columns import IGNORED_HEADING_PATTERN
 from evencall.features.imports.options import KnownNames
 from evencall.features.imports.sheets import Row, Sheet, normalize_heading
-from evencall.features.imports.times import CLOCK_TIME_PATTERN
 
 EXPORT_HEADINGS = ["Date", "Day", "Holiday"]
 # A workbook has a title above its header.
 MAX_HEADER_INDEX = 1
+LETTERLESS_NAME_PATTERN = re.compile(r"\W*\d[\W\d]*")
 
 
 def add_exported_names(sheet: Sheet, known_names: KnownNames) -> KnownNames:
@@ -24,17 +24,11 @@ def add_exported_names(sheet: Sheet, known_names: KnownNames) -> KnownNames:
             and not any(map(IGNORED_HEADING_PATTERN.fullmatch, labels))
             and all(map(_has_exported_date, rows))
         ):
-            cells = {
+            names = {
                 text
                 for row in rows
-                for key, text in row.cells.items()
-                if key >= len(EXPORT_HEADINGS)
-            }
-            names = {
-                line.lower()
-                for text in cells
-                for line in text.splitlines()
-                if not is_open_day_marker(line) and not CLOCK_TIME_PATTERN.search(line)
+                for column_index, text in row.cells.items()
+                if column_index >= len(EXPORT_HEADINGS) and LETTERLESS_NAME_PATTERN.fullmatch(text)
             }
             return replace(known_names, members=known_names.members | names)
     return known_names

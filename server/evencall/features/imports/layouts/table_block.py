@@ -129,7 +129,7 @@ class BlockReader:
             dates = self._parse_dates(row)
         except ScheduleFileError as error:
             if any(people.values()):
-                self._reading.problems.append(error.serialize())
+                self._reading.problems.append(error.serialize_arguments())
                 self._reading.undated_row_numbers.add(row.number)
             return
         date_indexes = [*self._indexes[ColumnRole.END_DATE], *self._indexes[ColumnRole.WEEKDAY]]

@@ -64,7 +64,7 @@ class WeekSplitter:
         try:
             self._read_row(row, next_row)
         except ScheduleFileError as error:
-            self._reading.problems.append(error.serialize())
+            self._reading.problems.append(error.serialize_arguments())
             self._is_in_week, self._has_failed = False, True
         if self._has_failed:
             self._reading.undated_row_numbers.add(row.number)
