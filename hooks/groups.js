@@ -7,9 +7,11 @@ import {
 	fetchGroup,
 	fetchGroupOptions,
 	fetchGroups,
+	previewSettings,
 	updateGroup,
 	updateRules,
 } from '@/api/resources/groups';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { selectGroup } from '@/state/choices';
 import { groupDestination$ } from '@/state/navigation';
 
@@ -48,6 +50,16 @@ export function useCreateGroup() {
 			queryClient.setQueryData(buildGroupKey(group.id, 'details'), group);
 			queryClient.invalidateQueries({ queryKey: buildUserKey() });
 		},
+	});
+}
+
+/** What `change`, a SettingsPreviewInput, would do. It is fetched again when the schedule changes. */
+export function useSettingsPreview(change) {
+	const { groupId } = useCurrentGroup();
+	return useQuery({
+		queryKey: buildGroupKey(groupId, 'settingsPreview', change),
+		queryFn: () => previewSettings(groupId, change),
+		gcTime: 0,
 	});
 }
 

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
+import { patternsSchema } from './position';
+
 export const MAX_CONSECUTIVE_LIMIT = 7;
 export const MIN_DAYS_BETWEEN_CALLS_LIMIT = 7;
+export const MIN_REST_HOURS_LIMIT = 24;
 const MAX_HOLIDAY_COUNT = 40;
-export const MAX_ACTIVE_POSITION_COUNT = 6;
 
 // Empty, or 3 to 15 digits with punctuation and an optional extension.
 const CALL_IN_LINE_PATTERN = /^(\+?([ ().-]*\d){3,15}[ ().-]*((,|,? ?(x|ext\.?)) ?\d{1,8})?)?$/i;
@@ -24,7 +26,7 @@ export const groupSchema = z.object({
 		.optional(),
 });
 
-export const newGroupSchema = groupSchema.extend({ callSharePercent: z.number() });
+export const newGroupSchema = groupSchema.extend({ patterns: patternsSchema, callSharePercent: z.number() });
 
 export const customHolidaySchema = z.object({
 	label: buildTextSchema(40).min(1, 'Enter a name.'),
@@ -38,17 +40,13 @@ export const customHolidaySchema = z.object({
 
 export const rulesSchema = z.object({
 	minDaysBetweenCalls: z.number(),
+	minRestHours: z.number(),
+	balancePeriod: z.string(),
+	tallyStartMonth: z.number(),
 	avoidsTimeOffEve: z.boolean(),
 	usesObservedHolidays: z.boolean(),
 	hasHolidayCap: z.boolean(),
 	swapApproval: z.string(),
-});
-
-export const positionSchema = z.object({
-	name: buildTextSchema(24).min(1, 'Enter a name.'),
-	isPublic: z.boolean(),
-	startDate: z.string().nullable(),
-	eligibleMemberIds: z.array(z.string()).min(1, 'Choose at least one member.'),
 });
 
 export const callInLineSchema = z.object({

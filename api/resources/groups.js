@@ -27,6 +27,13 @@ export const updateGroup = (groupId, data) => sendRequest('PUT', `/groups/${grou
 export const updateRules = (groupId, data) =>
 	sendRequest('PUT', `/groups/${groupId}/rules`, { data });
 
+/**
+ * @param {Schemas['SettingsPreviewInput']} data
+ * @returns {Promise<Schemas['SettingsPreviewResponse']>}
+ */
+export const previewSettings = (groupId, data) =>
+	sendRequest('POST', `/groups/${groupId}/settings-preview`, { data });
+
 export const deleteGroup = (groupId) => sendRequest('DELETE', `/groups/${groupId}`);
 
 /** @returns {Promise<Schemas['GroupOptionsResponse']>} */

@@ -7,7 +7,7 @@ export const fetchPositionDefaults = (groupId) =>
 	sendRequest('GET', `/groups/${groupId}/position-defaults`);
 
 /**
- * @param {Schemas['PositionInput']} data
+ * @param {Schemas['CreatePositionInput']} data
  * @returns {Promise<Schemas['GroupResponse']>}
  */
 export const createPosition = (groupId, data) =>
@@ -28,5 +28,6 @@ export const reorderPositions = (groupId, data) =>
 export const fetchRetirementPreview = (groupId, positionId) =>
 	sendRequest('GET', `/groups/${groupId}/positions/${positionId}/retirement`);
 
-export const retirePosition = (groupId, positionId) =>
-	sendRequest('POST', `/groups/${groupId}/positions/${positionId}/retirement`);
+/** `seen` is the preview that the user confirmed. */
+export const retirePosition = (groupId, { positionId, seen }) =>
+	sendRequest('POST', `/groups/${groupId}/positions/${positionId}/retirement`, { data: { seen } });

@@ -1,16 +1,21 @@
 import { getCalendars } from 'expo-localization';
+import { useWatch } from 'react-hook-form';
 
 import CallShareRows from '@/components/members/CallShareRows';
+import CallKindFields from '@/components/positions/CallKindFields';
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
 import { Section } from '@/components/ui/section';
 import { useCreateGroup } from '@/hooks/groups';
 import { useSchemaForm } from '@/hooks/schemaForm';
+import { DAILY_PATTERNS, buildPositionInputs } from '@/lib/callKinds';
 import { FULL_SHARE_PERCENT } from '@/lib/callShares';
 import { newGroupSchema } from '@/schemas/group';
 
 import GroupFields from './GroupFields';
+
+const FIRST_POSITION_NAME = 'Primary';
 
 /** `onCreated` receives the id of the new group. */
 export default function CreateGroupSheet({ onCreated, onClose }) {
@@ -22,8 +27,10 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 		shiftStart: '07:00',
 		maxConsecutive: 2,
 		holidays: undefined,
+		patterns: DAILY_PATTERNS,
 		callSharePercent: FULL_SHARE_PERCENT,
 	});
+	const shiftStart = useWatch({ control: form.control, name: 'shiftStart' });
 
 	// A phone can report a zone that is no IANA name, such as GMT+05:30.
 	function markRejectedTimeZone(error) {
@@ -32,8 +39,9 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 		}
 	}
 
-	async function submitGroup(values) {
-		const group = await creation.mutateAsync(values, { onError: markRejectedTimeZone });
+	async function submitGroup({ patterns, ...values }) {
+		const positions = buildPositionInputs(patterns, patterns.length > 1 ? '' : FIRST_POSITION_NAME);
+		const group = await creation.mutateAsync({ ...values, positions }, { onError: markRejectedTimeZone });
 		onCreated(group.id);
 	}
 
@@ -45,7 +53,7 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 			onSubmit={submitGroup}
 			onClose={onClose}
 		>
-			<GroupFields form={form} autoFocus />
+			<GroupFields form={form} autoFocus><FormField as={CallKindFields} form={form} name="patterns" shiftStart={shiftStart} allowsPair /></GroupFields>
 			<Section title="You, the Owner">
 				<RowGroup>
 					<FormField as={CallShareRows} form={form} name="callSharePercent" />

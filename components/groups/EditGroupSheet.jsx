@@ -1,26 +1,26 @@
-import { useFormState } from 'react-hook-form';
-
-import { Callout } from '@/components/ui/callout';
-import { EditorSheet } from '@/components/ui/editor-sheet';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useUpdateGroup } from '@/hooks/groups';
-import { useSchemaForm } from '@/hooks/schemaForm';
+import { useRecordForm } from '@/hooks/recordForm';
+import { formatTimeOfDay } from '@/lib/dates';
+import { formatZoneCity } from '@/lib/settingsChanges';
+import { formatList } from '@/lib/text';
 import { groupSchema } from '@/schemas/group';
 
+import DatedEditorSheet from './DatedEditorSheet';
 import GroupFields from './GroupFields';
 
+const FIELDS = {
+	name: (name) => `The name is now ${name}`,
+	site: (site) => (site ? `The site is now ${site}` : 'The site was removed'),
+	timeZone: (timeZone) => `The time zone is now ${formatZoneCity(timeZone)}`,
+	shiftStart: (time) => `The shift now starts at ${formatTimeOfDay(time)}`,
+	maxConsecutive: (dayCount) => `The most call days in a row is now ${dayCount}`,
+	holidays: (items) => `The holidays are now: ${formatList(items.map(({ label }) => label)) || 'none'}`,
+};
+
 export default function EditGroupSheet({ onSaved, onClose }) {
-	const { name, site, timeZone, shiftStart, maxConsecutive, holidays } = useCurrentGroup().group;
 	const update = useUpdateGroup();
-	const form = useSchemaForm(groupSchema, {
-		name,
-		site,
-		timeZone,
-		shiftStart,
-		maxConsecutive,
-		holidays,
-	});
-	const { dirtyFields } = useFormState({ control: form.control });
+	const form = useRecordForm(groupSchema, useCurrentGroup().group, { fields: FIELDS });
 
 	async function saveGroup(values) {
 		await update.mutateAsync(values);
@@ -28,14 +28,15 @@ export default function EditGroupSheet({ onSaved, onClose }) {
 	}
 
 	return (
-		<EditorSheet title="Edit group" form={form} isFullHeight onSubmit={saveGroup} onClose={onClose}>
+		<DatedEditorSheet
+			title="Edit group"
+			form={form}
+			datedNames={['timeZone', 'shiftStart', 'holidays']}
+			buildChange={(group) => ({ group })}
+			onSave={saveGroup}
+			onClose={onClose}
+		>
 			<GroupFields form={form} />
-			{(dirtyFields.timeZone || dirtyFields.shiftStart) && (
-				<Callout
-					variant="warning"
-					message="This moves the hand-off of every call, also in final months, and can change who is on call right now."
-				/>
-			)}
-		</EditorSheet>
+		</DatedEditorSheet>
 	);
 }

@@ -9,8 +9,8 @@ import { MAX_CONSECUTIVE_LIMIT } from '@/schemas/group';
 import HolidayListRow from './HolidayListRow';
 import TimeZoneRow from './TimeZoneRow';
 
-/** The fields of `groupSchema`. */
-export default function GroupFields({ form, autoFocus = false }) {
+/** The fields of `groupSchema`. `children` follow the name and the site. */
+export default function GroupFields({ form, autoFocus = false, children }) {
 	return (
 		<>
 			<FormField
@@ -30,6 +30,7 @@ export default function GroupFields({ form, autoFocus = false }) {
 				placeholder="Hospital or practice"
 				autoCapitalize="words"
 			/>
+			{children}
 			<Section title="Schedule">
 				<RowGroup>
 					<FormField as={TimeZoneRow} form={form} name="timeZone" />

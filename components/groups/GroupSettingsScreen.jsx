@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 
+import LimitsSection from '@/components/limits/LimitsSection';
 import PositionsSection from '@/components/positions/PositionsSection';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
@@ -21,6 +22,7 @@ import { formatCount, joinParts } from '@/lib/text';
 import DeleteGroupAlert from './DeleteGroupAlert';
 import EditGroupSheet from './EditGroupSheet';
 import RulesSheet from './RulesSheet';
+import UpcomingChanges from './UpcomingChanges';
 
 function OwnerSettings({ onRefresh }) {
 	const { group } = useCurrentGroup();
@@ -29,6 +31,7 @@ function OwnerSettings({ onRefresh }) {
 	return (
 		<>
 			<ScrollContent onRefresh={onRefresh}>
+<UpcomingChanges />
 				<Section title={joinParts(group.name, group.site)}>
 					<RowGroup>
 						<ListRow
@@ -44,7 +47,7 @@ function OwnerSettings({ onRefresh }) {
 						/>
 						<ListRow
 							title="Rules"
-							subtitle="Rest between calls, holiday limit and swap approval"
+							subtitle="Rest, tally year, holidays and swap approval"
 							leading={<IconCircle icon={SlidersHorizontal} />}
 							hasChevron
 							onPress={() => setOpenDialog('rules')}
@@ -52,6 +55,7 @@ function OwnerSettings({ onRefresh }) {
 					</RowGroup>
 				</Section>
 				<PositionsSection />
+<LimitsSection />
 				<Button
 					label="Delete group"
 					variant="destructive"
@@ -80,7 +84,7 @@ export default function GroupSettingsScreen() {
 				<EmptyState
 					icon={Lock}
 					title="Only the Owner can change these"
-					message="Ask your group’s Owner to change its details, rules or positions."
+					message="Ask your group’s Owner to change its details, rules, positions or limits."
 				/>
 			)}
 		</Screen>

@@ -1,5 +1,6 @@
 import { OptionPickerSheet } from '@/components/ui/option-picker';
 import { useGroupOptions } from '@/hooks/groups';
+import { formatZoneCity } from '@/lib/settingsChanges';
 
 import GroupOptionsRow from './GroupOptionsRow';
 
@@ -13,8 +14,7 @@ function listOptions(timeZones, selectedName) {
 	if (!selectedName || timeZones.some(({ name }) => name === selectedName)) {
 		return options;
 	}
-	const city = selectedName.split('/').at(-1).replaceAll('_', ' ');
-	return [{ value: selectedName, label: city }, ...options];
+	return [{ value: selectedName, label: formatZoneCity(selectedName) }, ...options];
 }
 
 export default function TimeZoneRow({ value, onChange, errorMessage }) {

@@ -1,29 +1,28 @@
 import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { formatDate } from '@/lib/dates';
+import { formatPattern } from '@/lib/patterns';
+import { formatFullDate } from '@/lib/settingsChanges';
 import { formatCount, joinParts } from '@/lib/text';
-
-const DATE_PATTERN = 'MMM d, yyyy';
 
 function describePosition({ eligibleMemberIds, isPublic, startDate, endDate }, activeMembers) {
 	if (endDate) {
-		return `Last day ${formatDate(endDate, DATE_PATTERN)}`;
+		return `Last day ${formatFullDate(endDate)}`;
 	}
 	const eligibleCount = activeMembers.filter(({ id }) => eligibleMemberIds.includes(id)).length;
 	return joinParts(
 		eligibleCount === activeMembers.length ? 'All members' : formatCount(eligibleCount, 'member'),
 		isPublic ? 'Public' : 'Not public',
-		startDate && `From ${formatDate(startDate, DATE_PATTERN)}`,
+		startDate && `From ${formatFullDate(startDate)}`,
 	);
 }
 
 export default function PositionRow({ position, ...rowProps }) {
-	const { activeMembers } = useCurrentGroup();
+	const { group, activeMembers } = useCurrentGroup();
 	return (
 		<ListRow
 			title={position.name}
-			subtitle={describePosition(position, activeMembers)}
-			{...rowProps}
-		/>
+			subtitle={formatPattern(position, group.shiftStart)}
+{...rowProps}><Text variant="caption">{describePosition(position, activeMembers)}</Text></ListRow>
 	);
 }

@@ -12,18 +12,19 @@ import { Section } from '@/components/ui/section';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useReorderPositions, useRetirementPreview } from '@/hooks/positions';
 import { showErrorToast } from '@/lib/toasts';
-import { MAX_ACTIVE_POSITION_COUNT } from '@/schemas/group';
+import { MAX_ACTIVE_POSITION_COUNT } from '@/schemas/position';
 
+import AddPositionSheet from './AddPositionSheet';
+import EditPositionSheet from './EditPositionSheet';
 import PositionRow from './PositionRow';
-import PositionSheet from './PositionSheet';
 import RetirePositionAlert from './RetirePositionAlert';
 
 export default function PositionsSection() {
 	const { group, activePositions } = useCurrentGroup();
 	const reordering = useReorderPositions();
 	const retirementPreview = useRetirementPreview();
-	// Null while the sheet is closed. Without `position`, the sheet adds one.
-	const [sheetProps, setSheetProps] = useState(null);
+	const [isAdding, setIsAdding] = useState(false);
+	const [editedPosition, setEditedPosition] = useState(null);
 	const retiredPositions = group.positions.filter((position) => position.isRetired);
 
 	function movePosition(index, newIndex) {
@@ -33,7 +34,7 @@ export default function PositionsSection() {
 	}
 
 	function renderActivePosition(position, index) {
-		const editPosition = () => setSheetProps({ position });
+		const editPosition = () => setEditedPosition(position);
 		const actions = [
 			{ label: 'Edit', icon: Pencil, onPress: editPosition },
 			index > 0 && {
@@ -67,18 +68,16 @@ export default function PositionsSection() {
 		<>
 			<Section
 				title="Positions"
-				hint={`Each position, such as primary or backup, has one member on call a day. A group can have up to ${MAX_ACTIVE_POSITION_COUNT}.`}
+				hint={`Each position, such as primary or backup, has one member on call at a time. A group can have up to ${MAX_ACTIVE_POSITION_COUNT}. Auto-fill fills the upper ones first.`}
 			>
-				{group.positions.length > 1 && (
-					<RowGroup>{activePositions.map(renderActivePosition)}</RowGroup>
-				)}
+<RowGroup>{activePositions.map(renderActivePosition)}</RowGroup>
 				{activePositions.length < MAX_ACTIVE_POSITION_COUNT && (
 					<Button
 						label="Add position"
 						icon={Plus}
 						variant="secondary"
 						requiresNetwork
-						onPress={() => setSheetProps({})}
+						onPress={() => setIsAdding(true)}
 					/>
 				)}
 			</Section>
@@ -91,7 +90,8 @@ export default function PositionsSection() {
 					</RowGroup>
 				</Section>
 			)}
-			{sheetProps && <PositionSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
+{isAdding && <AddPositionSheet onClose={() => setIsAdding(false)} />}
+{editedPosition && <EditPositionSheet position={editedPosition} onClose={() => setEditedPosition(null)} />}
 			{retirementPreview.isSuccess && (
 				<RetirePositionAlert
 					position={retirementPreview.variables}

@@ -1,28 +1,45 @@
+import { useState } from 'react';
+
+import { ApiError } from '@/api/ApiError';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { useRetirePosition } from '@/hooks/positions';
-import { formatDate } from '@/lib/dates';
+import { formatFullDate } from '@/lib/settingsChanges';
 import { formatCount } from '@/lib/text';
 
 function describeRetirement({ endDate, keptCallCount, removedCallCount }) {
+	const keptCalls = keptCallCount > 0 ? ` and keeps ${formatCount(keptCallCount, 'upcoming call')}` : '';
 	const sentences = [
-		keptCallCount > 0
-			? `Final months don’t change, so it runs through ${formatDate(endDate, 'MMM d, yyyy')} and keeps ${formatCount(keptCallCount, 'upcoming call')}.`
-			: 'It ends with the current shift.',
+		`It runs through ${formatFullDate(endDate)}${keptCalls}.`,
 		removedCallCount > 0 && `${formatCount(removedCallCount, 'later call')} will be removed.`,
-		'Past calls stay in the calendar and tallies. This can’t be undone.',
+		'Past calls and final months stay as they are. This can’t be undone.',
 	];
 	return sentences.filter(Boolean).join(' ');
 }
 
 export default function RetirePositionAlert({ position, preview, onClose }) {
 	const retirement = useRetirePosition();
+	const [seen, setSeen] = useState(preview);
+
+	async function retirePosition() {
+		try {
+			await retirement.mutateAsync({ positionId: position.id, seen });
+		} catch (error) {
+			if (error.code !== 'form_stale') {
+				throw error;
+			}
+			setSeen({ ...seen, ...error.currentValues });
+			throw new ApiError({ ...error, code: 'retirement_stale', detail: error.message });
+		}
+	}
+
 	return (
 		<ConfirmationAlert
 			title={`Retire ${position.name}?`}
-			message={describeRetirement(preview)}
+			message={describeRetirement(seen)}
 			confirmLabel="Retire position"
 			isDestructive
-			onConfirm={() => retirement.mutateAsync(position.id)}
+			permission="manage_group"
+			onConfirm={retirePosition}
 			onClose={onClose}
 		/>
 	);

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { EditorSheet } from '@/components/ui/editor-sheet';
+
+import SettingsReviewSheet from './SettingsReviewSheet';
+
+/**
+ * An EditorSheet for a `useRecordForm` form whose fields `datedNames` apply from a date. If one of
+ * them has changed, Save first shows that date and the effects of `buildChange(values)`, which
+ * returns a SettingsPreviewInput. `onSave` then also receives `effectiveDate` and `previewHash`.
+ */
+export default function DatedEditorSheet({
+	form,
+	datedNames,
+	buildChange,
+	onSave,
+	children,
+	...sheetProps
+}) {
+	// `{ change, resolve }` while the review is open.
+	const [review, setReview] = useState(null);
+
+	async function submitValues(values) {
+		const { defaultValues } = form.formState;
+		const hasDatedChange = datedNames.some(
+			(name) => JSON.stringify(values[name]) !== JSON.stringify(defaultValues[name]),
+		);
+		if (!hasDatedChange) {
+			return form.guardSave(onSave)(values);
+		}
+		const timing = await new Promise((resolve) =>
+			setReview({ change: buildChange(values), resolve }),
+		);
+		setReview(null);
+		return timing ? form.guardSave(onSave)({ ...values, ...timing }) : false;
+	}
+
+	return (
+		<EditorSheet
+			form={form}
+			permission="manage_group"
+			isFullHeight
+			onSubmit={submitValues}
+			{...sheetProps}
+		>
+			{children}
+			{review && (
+				<SettingsReviewSheet
+					change={review.change}
+					onConfirm={review.resolve}
+					onClose={() => review.resolve(null)}
+				/>
+			)}
+		</EditorSheet>
+	);
+}
