@@ -72,7 +72,10 @@ export function detectCallKind(patterns) {
 	const [{ shifts, skipsHolidays, blocks }] = patterns;
 	const shiftDays = shifts.map(({ days }) => days.join()).join(' ');
 	const blockDays = blocks.map(({ days }) => days.join()).join(' ');
-	if (shiftDays === 'mon,tue,wed,thu,fri sat,sun,holiday' && shifts[0].endTime < shifts[0].startTime) {
+	if (
+		shiftDays === 'mon,tue,wed,thu,fri sat,sun,holiday' &&
+		shifts[0].endTime < shifts[0].startTime
+	) {
 		return 'nights_and_weekends';
 	}
 	if (shifts.length > 0 || skipsHolidays) {

@@ -46,7 +46,9 @@ export function formatShiftDays(days) {
 
 export function formatShiftHours({ startTime, endTime }) {
 	const start = formatTimeOfDay(startTime);
-	return startTime === endTime ? `24 hours from ${start}` : `${start} to ${formatTimeOfDay(endTime)}`;
+	return startTime === endTime
+		? `24 hours from ${start}`
+		: `${start} to ${formatTimeOfDay(endTime)}`;
 }
 
 export const formatBlock = ({ days, weekCount }) =>

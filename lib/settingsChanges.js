@@ -73,7 +73,9 @@ export const describeSwitch = (title) => (isOn) => `“${title}” is now ${isOn
 export function describeMemberChanges(memberIds, previousIds, getMember) {
 	const describeDifference = (ids, otherIds, participle) => {
 		const names = ids.filter((id) => !otherIds.includes(id)).map((id) => getMember(id).displayName);
-		return names.length > 0 && `${formatList(names)} ${names.length > 1 ? 'were' : 'was'} ${participle}`;
+		return (
+			names.length > 0 && `${formatList(names)} ${names.length > 1 ? 'were' : 'was'} ${participle}`
+		);
 	};
 	const sentences = [
 		describeDifference(memberIds, previousIds, 'added'),

@@ -11,7 +11,9 @@ const parseMinutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice
 const getDay = (minute) => WEEKDAYS[Math.floor(minute / MINUTES_PER_DAY) % WEEKDAYS.length];
 
 const getTime = (minute) =>
-	[Math.floor(minute / 60) % 24, minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
+	[Math.floor(minute / 60) % 24, minute % 60]
+		.map((part) => String(part).padStart(2, '0'))
+		.join(':');
 
 /** Returns an interval for each weekday of `shifts`. Sunday's can end in the next week. */
 export function listShiftIntervals(shifts) {
@@ -70,6 +72,8 @@ export function formatGaps(gaps) {
 	}
 	return [
 		...Object.entries(daysByHours).map(([hours, days]) => `${formatShiftDays(days)}, ${hours}`),
-		...gaps.filter(isLong).map(({ start, end }) => `${formatMinute(start)} to ${formatMinute(end)}`),
+		...gaps
+			.filter(isLong)
+			.map(({ start, end }) => `${formatMinute(start)} to ${formatMinute(end)}`),
 	].join('; ');
 }

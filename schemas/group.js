@@ -5,6 +5,7 @@ import { patternsSchema } from './position';
 export const MAX_CONSECUTIVE_LIMIT = 7;
 export const MIN_DAYS_BETWEEN_CALLS_LIMIT = 7;
 export const MIN_REST_HOURS_LIMIT = 24;
+export const MAX_ACTIVE_POSITION_COUNT = 12;
 const MAX_HOLIDAY_COUNT = 40;
 
 // Empty, or 3 to 15 digits with punctuation and an optional extension.
@@ -26,7 +27,10 @@ export const groupSchema = z.object({
 		.optional(),
 });
 
-export const newGroupSchema = groupSchema.extend({ patterns: patternsSchema, callSharePercent: z.number() });
+export const newGroupSchema = groupSchema.extend({
+	patterns: patternsSchema,
+	callSharePercent: z.number(),
+});
 
 export const customHolidaySchema = z.object({
 	label: buildTextSchema(40).min(1, 'Enter a name.'),

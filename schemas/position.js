@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { listPositionNames } from '@/lib/callKinds';
 
-export const MAX_ACTIVE_POSITION_COUNT = 12;
 export const MAX_BLOCK_WEEK_COUNT = 4;
 export const MAX_POINTS = 10;
 export const POINT_STEP = 0.25;
@@ -10,7 +9,11 @@ const MAX_NAME_LENGTH = 24;
 
 const daysSchema = z.array(z.string()).min(1, 'Choose at least one day.');
 
-export const shiftSchema = z.object({ days: daysSchema, startTime: z.string(), endTime: z.string() });
+export const shiftSchema = z.object({
+	days: daysSchema,
+	startTime: z.string(),
+	endTime: z.string(),
+});
 
 const storedBlockSchema = z.object({
 	days: daysSchema,

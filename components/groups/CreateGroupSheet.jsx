@@ -41,7 +41,10 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 
 	async function submitGroup({ patterns, ...values }) {
 		const positions = buildPositionInputs(patterns, patterns.length > 1 ? '' : FIRST_POSITION_NAME);
-		const group = await creation.mutateAsync({ ...values, positions }, { onError: markRejectedTimeZone });
+		const group = await creation.mutateAsync(
+			{ ...values, positions },
+			{ onError: markRejectedTimeZone },
+		);
 		onCreated(group.id);
 	}
 
@@ -53,7 +56,15 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 			onSubmit={submitGroup}
 			onClose={onClose}
 		>
-			<GroupFields form={form} autoFocus><FormField as={CallKindFields} form={form} name="patterns" shiftStart={shiftStart} allowsPair /></GroupFields>
+			<GroupFields form={form} autoFocus>
+				<FormField
+					as={CallKindFields}
+					form={form}
+					name="patterns"
+					shiftStart={shiftStart}
+					allowsPair
+				/>
+			</GroupFields>
 			<Section title="You, the Owner">
 				<RowGroup>
 					<FormField as={CallShareRows} form={form} name="callSharePercent" />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { EditorSheet } from '@/components/ui/editor-sheet';
+import { EditorSheet, SAVE_CANCELLED } from '@/components/ui/editor-sheet';
 
 import SettingsReviewSheet from './SettingsReviewSheet';
 
@@ -32,7 +32,7 @@ export default function DatedEditorSheet({
 			setReview({ change: buildChange(values), resolve }),
 		);
 		setReview(null);
-		return timing ? form.guardSave(onSave)({ ...values, ...timing }) : false;
+		return timing ? form.guardSave(onSave)({ ...values, ...timing }) : SAVE_CANCELLED;
 	}
 
 	return (

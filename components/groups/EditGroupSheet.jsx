@@ -15,7 +15,8 @@ const FIELDS = {
 	timeZone: (timeZone) => `The time zone is now ${formatZoneCity(timeZone)}`,
 	shiftStart: (time) => `The shift now starts at ${formatTimeOfDay(time)}`,
 	maxConsecutive: (dayCount) => `The most call days in a row is now ${dayCount}`,
-	holidays: (items) => `The holidays are now: ${formatList(items.map(({ label }) => label)) || 'none'}`,
+	holidays: (items) =>
+		`The holidays are now: ${formatList(items.map(({ label }) => label)) || 'none'}`,
 };
 
 export default function EditGroupSheet({ onSaved, onClose }) {

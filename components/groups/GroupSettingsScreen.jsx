@@ -31,7 +31,7 @@ function OwnerSettings({ onRefresh }) {
 	return (
 		<>
 			<ScrollContent onRefresh={onRefresh}>
-<UpcomingChanges />
+				<UpcomingChanges />
 				<Section title={joinParts(group.name, group.site)}>
 					<RowGroup>
 						<ListRow
@@ -55,7 +55,7 @@ function OwnerSettings({ onRefresh }) {
 					</RowGroup>
 				</Section>
 				<PositionsSection />
-<LimitsSection />
+				<LimitsSection />
 				<Button
 					label="Delete group"
 					variant="destructive"

@@ -18,7 +18,11 @@ const DEFAULT_LENGTH_BY_PERIOD = { days: 14, weeks: 4 };
 
 const UNIT_OPTIONS = [
 	{ value: 'calls', label: 'Calls' },
-	{ value: 'weekends', label: 'Weekends', description: 'A weekend counts once, for one day or all' },
+	{
+		value: 'weekends',
+		label: 'Weekends',
+		description: 'A weekend counts once, for one day or all',
+	},
 	{ value: 'points', label: 'Points', description: 'As set in each position' },
 ];
 const PERIOD_OPTIONS = [
@@ -74,7 +78,12 @@ export default function LimitFields({ form }) {
 					...fractions,
 					...listNumbers(0, MAX_AMOUNT),
 				])}
-				<OptionPickerRow title="Counting" options={UNIT_OPTIONS} value={unit} onChange={selectUnit} />
+				<OptionPickerRow
+					title="Counting"
+					options={UNIT_OPTIONS}
+					value={unit}
+					onChange={selectUnit}
+				/>
 				<OptionPickerRow
 					title="Period"
 					options={PERIOD_OPTIONS}

@@ -6,7 +6,9 @@ import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useCreateLimit, useUpdateLimit } from '@/hooks/limits';
 import { useRecordForm } from '@/hooks/recordForm';
+import { formatDays } from '@/lib/dayTypes';
 import { formatLimit, formatLimitAmount } from '@/lib/limits';
+import { formatList } from '@/lib/text';
 import { limitSchema } from '@/schemas/limit';
 
 import LimitFields from './LimitFields';
@@ -17,17 +19,24 @@ const expandIds = (ids, items) =>
 
 const collapseIds = (ids, items) => (items.every(({ id }) => ids.includes(id)) ? [] : ids);
 
+const buildFields = ({ getMember, positionsById }) => ({
+	memberIds: (ids) =>
+		`It now applies to ${formatList(ids.map((id) => getMember(id).displayName)) || 'everyone'}`,
+	maxCount: (maxCount) => `The maximum is now ${maxCount}`,
+	unit: (unit) => `It now counts ${unit}`,
+	period: (period) => `The period is now set in ${period.replace(/s?$/, 's')}`,
+	periodLength: (length) => `The length of the period is now ${length ?? 1}`,
+	positionIds: (ids) =>
+		`It now counts ${formatList(ids.map((id) => positionsById[id]?.name ?? '…')) || 'all positions'}`,
+	days: (days) => `It now counts ${formatDays(days) || 'every day'}`,
+});
+
 /** Edits `limit`, or adds it if it has no id. `asksForMembers` starts without any member. */
 export default function LimitSheet({ limit, asksForMembers = false, onClose }) {
 	const currentGroup = useCurrentGroup();
-	const { group, activeMembers, activePositions } = currentGroup;
+	const { activeMembers, activePositions } = currentGroup;
 	const creation = useCreateLimit();
 	const update = useUpdateLimit();
-
-	function describeChange() {
-		const currentLimit = group.limits.find(({ id }) => id === limit.id) ?? limit;
-		return `It now reads: ${formatLimit(currentLimit, currentGroup)}`;
-	}
 
 	const convertIds = (values, convertList) => ({
 		...values,
@@ -35,7 +44,7 @@ export default function LimitSheet({ limit, asksForMembers = false, onClose }) {
 		positionIds: convertList(values.positionIds, activePositions),
 	});
 	const form = useRecordForm(limitSchema, limit, {
-		fields: Object.fromEntries(Object.keys(limitSchema.shape).map((key) => [key, describeChange])),
+		fields: buildFields(currentGroup),
 		buildValues: (seen) => ({
 			...convertIds(seen, expandIds),
 			...(asksForMembers && { memberIds: [] }),
@@ -62,12 +71,12 @@ export default function LimitSheet({ limit, asksForMembers = false, onClose }) {
 			onSubmit={(input) => saveLimit(convertIds(input, collapseIds))}
 			onClose={onClose}
 		>
-							<Card>
-					<Text variant="header" aria-live="polite">
-						{sentence}
-					</Text>
-				</Card>
-						<LimitFields form={form} />
+			<Card>
+				<Text variant="header" aria-live="polite">
+					{sentence}
+				</Text>
+			</Card>
+			<LimitFields form={form} />
 		</EditorSheet>
 	);
 }

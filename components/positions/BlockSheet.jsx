@@ -31,7 +31,13 @@ export default function BlockSheet({ block, onSave, onRemove, onClose }) {
 		});
 
 	return (
-		<EditorSheet title="Block" submitLabel="Done" form={form} onSubmit={saveBlock} onClose={onClose}>
+		<EditorSheet
+			title="Block"
+			submitLabel="Done"
+			form={form}
+			onSubmit={saveBlock}
+			onClose={onClose}
+		>
 			<FormField
 				as={DaysSection}
 				form={form}

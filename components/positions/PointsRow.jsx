@@ -57,5 +57,7 @@ export default function PointsRow({ value, onChange }) {
 		</Sheet>
 	);
 
-	return <PickerRow title="Points" valueLabel={formatPointRange(value)} renderSheet={renderSheet} />;
+	return (
+		<PickerRow title="Points" valueLabel={formatPointRange(value)} renderSheet={renderSheet} />
+	);
 }

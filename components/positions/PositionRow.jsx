@@ -23,6 +23,9 @@ export default function PositionRow({ position, ...rowProps }) {
 		<ListRow
 			title={position.name}
 			subtitle={formatPattern(position, group.shiftStart)}
-{...rowProps}><Text variant="caption">{describePosition(position, activeMembers)}</Text></ListRow>
+			{...rowProps}
+		>
+			<Text variant="caption">{describePosition(position, activeMembers)}</Text>
+		</ListRow>
 	);
 }

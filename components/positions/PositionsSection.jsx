@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/section';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useReorderPositions, useRetirementPreview } from '@/hooks/positions';
 import { showErrorToast } from '@/lib/toasts';
-import { MAX_ACTIVE_POSITION_COUNT } from '@/schemas/position';
+import { MAX_ACTIVE_POSITION_COUNT } from '@/schemas/group';
 
 import AddPositionSheet from './AddPositionSheet';
 import EditPositionSheet from './EditPositionSheet';
@@ -70,7 +70,7 @@ export default function PositionsSection() {
 				title="Positions"
 				hint={`Each position, such as primary or backup, has one member on call at a time. A group can have up to ${MAX_ACTIVE_POSITION_COUNT}. Auto-fill fills the upper ones first.`}
 			>
-<RowGroup>{activePositions.map(renderActivePosition)}</RowGroup>
+				<RowGroup>{activePositions.map(renderActivePosition)}</RowGroup>
 				{activePositions.length < MAX_ACTIVE_POSITION_COUNT && (
 					<Button
 						label="Add position"
@@ -90,8 +90,10 @@ export default function PositionsSection() {
 					</RowGroup>
 				</Section>
 			)}
-{isAdding && <AddPositionSheet onClose={() => setIsAdding(false)} />}
-{editedPosition && <EditPositionSheet position={editedPosition} onClose={() => setEditedPosition(null)} />}
+			{isAdding && <AddPositionSheet onClose={() => setIsAdding(false)} />}
+			{editedPosition && (
+				<EditPositionSheet position={editedPosition} onClose={() => setEditedPosition(null)} />
+			)}
 			{retirementPreview.isSuccess && (
 				<RetirePositionAlert
 					position={retirementPreview.variables}

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { ApiError } from '@/api/ApiError';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { useRetirePosition } from '@/hooks/positions';
 import { formatFullDate } from '@/lib/settingsChanges';
 import { formatCount } from '@/lib/text';
 
 function describeRetirement({ endDate, keptCallCount, removedCallCount }) {
-	const keptCalls = keptCallCount > 0 ? ` and keeps ${formatCount(keptCallCount, 'upcoming call')}` : '';
+	const keptCalls =
+		keptCallCount > 0 ? ` and keeps ${formatCount(keptCallCount, 'upcoming call')}` : '';
 	const sentences = [
 		`It runs through ${formatFullDate(endDate)}${keptCalls}.`,
 		removedCallCount > 0 && `${formatCount(removedCallCount, 'later call')} will be removed.`,
@@ -24,11 +24,11 @@ export default function RetirePositionAlert({ position, preview, onClose }) {
 		try {
 			await retirement.mutateAsync({ positionId: position.id, seen });
 		} catch (error) {
-			if (error.code !== 'form_stale') {
-				throw error;
+			if (error.code === 'form_stale') {
+				setSeen({ ...seen, ...error.currentValues });
+				error.code = 'retirement_stale';
 			}
-			setSeen({ ...seen, ...error.currentValues });
-			throw new ApiError({ ...error, code: 'retirement_stale', detail: error.message });
+			throw error;
 		}
 	}
 

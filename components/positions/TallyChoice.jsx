@@ -16,7 +16,9 @@ export default function TallyChoice({ positionId, memberIds, value, onChange }) 
 	const formatNames = (tallyId) =>
 		formatList(others.filter((item) => getTallyId(item) === tallyId).map(({ name }) => name));
 	const overlappingIds = others
-		.filter((item) => !item.isRetired && item.eligibleMemberIds.some((id) => memberIds.includes(id)))
+		.filter(
+			(item) => !item.isRetired && item.eligibleMemberIds.some((id) => memberIds.includes(id)),
+		)
 		.map(getTallyId);
 	const tallyIds = [...new Set([...overlappingIds, value])].filter((id) => id && id !== positionId);
 	// The positions that count toward this one's tally. They follow it to another.

@@ -12,8 +12,6 @@ const COLLAPSED_ROW_COUNT = 8;
 // The axis spans at least this many calls each way, so that a fair year has short bars.
 const MIN_AXIS_LIMIT = 2.5;
 
-const sortByExcess = (rows) => [...rows].sort((first, second) => second.excess - first.excess);
-
 function ExcessBar({ row, axisLimit }) {
 	const member = useCurrentGroup().getMember(row.memberId);
 	const barStyle = {
@@ -41,20 +39,19 @@ function ExcessBar({ row, axisLimit }) {
 	);
 }
 
-export default function FairShareChart({ rows }) {
+export default function FairShareChart({ rows, unit }) {
 	const [isExpanded, setIsExpanded] = useState(false);
 	const participantRows = rows.filter((row) => row.callCount > 0 || row.fairShare > 0);
 	const isCollapsible = participantRows.length > COLLAPSED_ROW_COUNT;
-	const orderedRows = isCollapsible ? sortByExcess(participantRows) : participantRows;
 	const visibleRows = isExpanded
-		? orderedRows
-		: selectLargestDeviations(orderedRows, COLLAPSED_ROW_COUNT);
+		? participantRows
+		: selectLargestDeviations(participantRows, COLLAPSED_ROW_COUNT);
 	const axisLimit = Math.max(MIN_AXIS_LIMIT, ...rows.map((row) => Math.abs(row.excess)));
 
 	return (
 		<Card className="py-3">
 			<Text variant="label" role="heading">
-				Calls against fair share
+				{unit === 'point' ? 'Points' : 'Calls'} against fair share
 			</Text>
 			{isCollapsible && !isExpanded && (
 				<Text variant="caption">The {COLLAPSED_ROW_COUNT} members furthest from theirs</Text>

@@ -10,24 +10,34 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TIME_OFF_TYPES } from '@/constants/timeOff';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { formatAmount, roundAmount } from '@/lib/tallies';
 import { formatCount } from '@/lib/text';
 
 import HolidayTallyRow from './HolidayTallyRow';
 import WeekdayChart from './WeekdayChart';
 
-function CountCard({ label, count, fairShare }) {
+function CountCard({ label, count, fairShare, note }) {
 	return (
 		<Card accessible className="flex-1">
 			<Text variant="section">{label}</Text>
 			<Text variant="title" className="text-2xl">
-				{count}
+				{roundAmount(count)}
 			</Text>
 			<Text variant="caption">Fair share {fairShare.toFixed(1)}</Text>
+			{note && <Text variant="caption">{note}</Text>}
 		</Card>
 	);
 }
 
-export default function MemberTallySheet({ row, holidays, subtitle, query, onClose }) {
+export default function MemberTallySheet({
+	row,
+	unit,
+	threshold,
+	holidays,
+	subtitle,
+	query,
+	onClose,
+}) {
 	const { getMember, hasPermission } = useCurrentGroup();
 	const member = getMember(row.memberId);
 	const isEditable = hasPermission('edit_schedule') && !member.isRemoved;
@@ -41,11 +51,14 @@ export default function MemberTallySheet({ row, holidays, subtitle, query, onClo
 			onClose={onClose}
 		>
 			<ScrollContent>
-				{row.isAboveFairShare && (
-					<Callout variant="warning" message="More than 1 call above fair share." />
-				)}
+				{row.isAboveFairShare && <Callout variant="warning" message={`This is ${threshold}.`} />}
 				<View className="flex-row gap-2">
-					<CountCard label="Calls" count={row.callCount} fairShare={row.fairShare} />
+					<CountCard
+						label={unit === 'point' ? 'Points' : 'Calls'}
+						count={row.points}
+						fairShare={row.fairShare}
+						note={unit === 'point' && `From ${formatAmount(row.callCount, 'call')}`}
+					/>
 					<CountCard
 						label="Weekend days"
 						count={row.weekendCount}

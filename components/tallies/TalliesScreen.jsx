@@ -7,16 +7,18 @@ import GroupScreen from '@/components/groups/GroupScreen';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { YearStepper } from '@/components/ui/year-stepper';
-import { useCurrentYear } from '@/hooks/currentYear';
-import { useTallies } from '@/hooks/tallies';
+import { useCurrentTallyYear, useTallies } from '@/hooks/tallies';
 
 import YearTallies from './YearTallies';
 
 const openExport = () => router.navigate('/more/export', { withAnchor: true });
 
 export default function TalliesScreen() {
-	const [year, setYear] = useState(useCurrentYear());
-	const [positionId, setPositionId] = useState(null);
+	const currentYear = useCurrentTallyYear();
+	// Null follows the current year, also when the screen stays open into the next one.
+	const [pickedYear, setPickedYear] = useState(null);
+	const year = pickedYear ?? currentYear;
+	const [tableId, setTableId] = useState(null);
 	const talliesQuery = useTallies(year);
 
 	return (
@@ -26,16 +28,13 @@ export default function TalliesScreen() {
 			query={talliesQuery}
 		>
 			<View className="px-4">
-				<YearStepper value={year} onChange={setYear} />
+				<YearStepper
+					value={year}
+					onChange={(value) => setPickedYear(value === currentYear ? null : value)}
+				/>
 			</View>
 			<QueryView query={talliesQuery}>
-				{() => (
-					<YearTallies
-						query={talliesQuery}
-						positionId={positionId}
-						onPositionChange={setPositionId}
-					/>
-				)}
+				{() => <YearTallies query={talliesQuery} tableId={tableId} onTableChange={setTableId} />}
 			</QueryView>
 		</GroupScreen>
 	);

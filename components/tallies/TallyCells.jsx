@@ -4,6 +4,7 @@ import MemberAvatar from '@/components/members/MemberAvatar';
 import { Text } from '@/components/ui/text';
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { mergeClassNames } from '@/lib/classNames';
+import { formatAmount } from '@/lib/tallies';
 import { formatCount, joinParts } from '@/lib/text';
 
 // The pinned column and the scrolling columns are separate views, aligned by these fixed heights.
@@ -54,13 +55,15 @@ export function ValueHeaders({ columns }) {
 }
 
 /** Its label summarizes the whole row, since screen readers skip the scrolling columns. */
-export function NameCell({ row, member, shortName, onPress }) {
+export function NameCell({ row, member, unit, onPress }) {
+	const { shortName } = member;
 	const label = joinParts(
 		member.displayName,
 		member.isRemoved && 'removed',
-		formatCount(row.callCount, 'call'),
+		formatAmount(row.callCount, 'call'),
+		unit === 'point' && formatAmount(row.points, 'point'),
 		row.isAboveFairShare && 'above fair share',
-		formatCount(row.weekendCount, 'weekend day'),
+		formatAmount(row.weekendCount, 'weekend day'),
 		formatCount(row.outDayCount, 'out day'),
 	);
 	return (

@@ -1,11 +1,12 @@
 import { Fragment, useState } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { shortenNames } from '@/lib/tallies';
+import { roundAmount } from '@/lib/tallies';
 
+import ColumnScroller from './ColumnScroller';
 import { NameCell, NameHeader, ValueCells, ValueHeaders } from './TallyCells';
 
 // A virtualized list cannot pin a column, so a large group is rendered in pages.
@@ -14,20 +15,27 @@ const PAGE_ROW_COUNT = 50;
 const HEADER_INTERVAL_ROW_COUNT = 10;
 const HOLIDAY_COLUMN_WIDTH = 96;
 
-const COUNT_COLUMNS = [
-	{
-		key: 'callCount',
-		label: 'Calls',
-		width: 54,
-		formatValue: (row) => (row.isAboveFairShare ? `${row.callCount} ↑` : row.callCount),
-	},
-	{ key: 'weekendCount', label: 'Weekend', width: 72, formatValue: (row) => row.weekendCount },
-	{ key: 'outDayCount', label: 'Out', width: 42, formatValue: (row) => row.outDayCount },
-];
+const defineAmountColumn = (key, label, width, hasArrow = false) => ({
+	key,
+	label,
+	width,
+	formatValue: (row) => `${roundAmount(row[key])}${hasArrow && row.isAboveFairShare ? ' ↑' : ''}`,
+});
+
+function buildAmountColumns(rows, unit) {
+	const hasFractions = rows.some(({ callCount }) => !Number.isInteger(callCount));
+	const callWidth = hasFractions ? 72 : 54;
+	return [
+		...(unit === 'point' ? [defineAmountColumn('points', 'Points', 72, true)] : []),
+		defineAmountColumn('callCount', 'Calls', callWidth, unit === 'call'),
+		defineAmountColumn('weekendCount', 'Weekend', 72),
+		defineAmountColumn('outDayCount', 'Out', 42),
+	];
+}
 
 const formatHolidayTally = ({ count, lastYear }) => (lastYear ? `${count}× · ${lastYear}` : '–');
 
-function buildColumns(holidays, fontScale) {
+function buildColumns(amountColumns, holidays, fontScale) {
 	const holidayColumns = holidays.map(({ key, label }) => ({
 		key,
 		label,
@@ -35,7 +43,7 @@ function buildColumns(holidays, fontScale) {
 		formatValue: (row) => formatHolidayTally(row.holidays[key]),
 	}));
 	const widthScale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
-	return [...COUNT_COLUMNS, ...holidayColumns].map((column) => ({
+	return [...amountColumns, ...holidayColumns].map((column) => ({
 		...column,
 		width: column.width * widthScale,
 	}));
@@ -43,19 +51,15 @@ function buildColumns(holidays, fontScale) {
 
 const hasHeader = (rowIndex) => rowIndex % HEADER_INTERVAL_ROW_COUNT === 0;
 
-/** Returns `rows` with their `shortName`, sorted by it. */
-function buildNamedRows(rows, getMember) {
-	const shortNames = shortenNames(rows.map((row) => getMember(row.memberId).displayName));
-	return rows
-		.map((row, index) => ({ ...row, shortName: shortNames[index] }))
-		.sort((first, second) => first.shortName.localeCompare(second.shortName));
-}
-
-export default function TallyTable({ rows, holidays, onMemberPress }) {
+export default function TallyTable({ rows, unit, holidays, onMemberPress }) {
 	const { getMember } = useCurrentGroup();
-	const columns = buildColumns(holidays, useWindowDimensions().fontScale);
+	const columns = buildColumns(
+		buildAmountColumns(rows, unit),
+		holidays,
+		useWindowDimensions().fontScale,
+	);
 	const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
-	const visibleRows = buildNamedRows(rows, getMember).slice(0, rowLimit);
+	const visibleRows = rows.slice(0, rowLimit);
 
 	return (
 		<View>
@@ -67,13 +71,13 @@ export default function TallyTable({ rows, holidays, onMemberPress }) {
 							<NameCell
 								row={row}
 								member={getMember(row.memberId)}
-								shortName={row.shortName}
+								unit={unit}
 								onPress={() => onMemberPress(row.memberId)}
 							/>
 						</Fragment>
 					))}
 				</View>
-				<ScrollView horizontal tabIndex={0}>
+				<ColumnScroller>
 					<View aria-hidden className="pr-4">
 						{visibleRows.map((row, index) => (
 							<Fragment key={row.memberId}>
@@ -86,7 +90,7 @@ export default function TallyTable({ rows, holidays, onMemberPress }) {
 							</Fragment>
 						))}
 					</View>
-				</ScrollView>
+				</ColumnScroller>
 			</View>
 			{rows.length > rowLimit && (
 				<Button

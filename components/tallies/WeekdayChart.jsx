@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { WEEKDAY_NAMES } from '@/lib/dates';
-import { formatCount } from '@/lib/text';
+import { formatAmount, roundAmount } from '@/lib/tallies';
 
 const MAX_BAR_HEIGHT = 56;
 
@@ -18,11 +18,11 @@ export default function WeekdayChart({ callCounts, color }) {
 					key={name}
 					accessible
 					role="img"
-					aria-label={`${name}: ${formatCount(callCounts[weekday], 'call')}`}
+					aria-label={`${name}: ${formatAmount(callCounts[weekday], 'call')}`}
 					className="flex-1 items-center gap-1"
 				>
 					<Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="font-semibold text-sm">
-						{callCounts[weekday]}
+						{roundAmount(callCounts[weekday])}
 					</Text>
 					<View
 						className="w-6 rounded"

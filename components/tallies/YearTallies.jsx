@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { formatAmount, formatTallyYear, selectUnit } from '@/lib/tallies';
 import { joinParts } from '@/lib/text';
 
 import FairShareChart from './FairShareChart';
@@ -33,33 +34,60 @@ function NoCallsCard({ year }) {
 const formatPositionLabel = ({ name, isRetired } = { name: '…' }) =>
 	isRetired ? `${name} (retired)` : name;
 
-/** Shows the table of `positionId` in the loaded `query`, or its first table if it has no such one. */
-export default function YearTallies({ query, positionId, onPositionChange }) {
-	const { year, holidays, positions } = query.data;
-	const { positionsById, hasPermission } = useCurrentGroup();
+/** Returns the totals, if there are any, and then each tally. `threshold` words its highlight. */
+function listTables({ positions, totals }, positionsById) {
+	const tables = positions.map(({ positionId, positionIds, toleratedExcess, rows }) => ({
+		id: positionId,
+		label: positionIds.map((id) => formatPositionLabel(positionsById[id])).join(' + '),
+		threshold: `more than ${formatAmount(toleratedExcess, selectUnit(rows))} above fair share`,
+		rows,
+	}));
+	const totalsTable = {
+		id: 'totals',
+		label: 'All positions',
+		threshold: 'well above fair share of all positions together',
+		rows: totals,
+	};
+	return totals.length > 0 ? [totalsTable, ...tables] : tables;
+}
+
+/** Shows the table `tableId` of the loaded `query`, or its first table if it has no such one. */
+export default function YearTallies({ query, tableId, onTableChange }) {
+	const { year, holidays } = query.data;
+	const { positionsById, getMember, hasPermission } = useCurrentGroup();
 	const [openMemberId, setOpenMemberId] = useState(null);
-	const table = positions.find((item) => item.positionId === positionId) ?? positions[0];
-	const openRow = table.rows.find((row) => row.memberId === openMemberId);
-	const hasCalls = table.rows.some((row) => row.callCount > 0);
-	const hasSeveralPositions = positions.length > 1;
-	const getLabel = (item) => formatPositionLabel(positionsById[item.positionId]);
+	const tables = listTables(query.data, positionsById);
+	const table = tables.find(({ id }) => id === tableId) ?? tables[0];
+	const getSortName = (row) => getMember(row.memberId).sortName;
+	const rows = [...table.rows].sort((first, second) =>
+		getSortName(first).localeCompare(getSortName(second)),
+	);
+	const unit = selectUnit(rows);
+	const openRow = rows.find((row) => row.memberId === openMemberId);
+	const hasCalls = rows.some((row) => row.callCount > 0);
+	const yearLabel = formatTallyYear(query.data);
 
 	return (
 		<>
 			<ScrollContent onRefresh={query.refetch} className="gap-1 pt-1">
-				{hasSeveralPositions && (
+				{yearLabel !== String(year) && (
+					<Text variant="caption" className="-mt-1 mb-1">
+						{yearLabel}
+					</Text>
+				)}
+				{tables.length > 1 && (
 					<ChipPicker
 						label="Position"
-						options={positions.map((item) => ({ value: item.positionId, label: getLabel(item) }))}
-						value={table.positionId}
-						onChange={onPositionChange}
+						options={tables.map(({ id, label }) => ({ value: id, label }))}
+						value={table.id}
+						onChange={onTableChange}
 					/>
 				)}
-				{hasCalls ? <FairShareChart rows={table.rows} /> : <NoCallsCard year={year} />}
-				<TallyTable rows={table.rows} holidays={holidays} onMemberPress={setOpenMemberId} />
+				{hasCalls ? <FairShareChart rows={rows} unit={unit} /> : <NoCallsCard year={yearLabel} />}
+				<TallyTable rows={rows} unit={unit} holidays={holidays} onMemberPress={setOpenMemberId} />
 				{hasCalls && (
 					<Text variant="caption" className="mt-2">
-						Highlighted: more than 1 call above fair share.
+						Highlighted: {table.threshold}.
 					</Text>
 				)}
 				{holidays.length > 0 && (
@@ -72,8 +100,10 @@ export default function YearTallies({ query, positionId, onPositionChange }) {
 			{openRow && (
 				<MemberTallySheet
 					row={openRow}
+					unit={unit}
+					threshold={table.threshold}
 					holidays={holidays}
-					subtitle={joinParts(year, hasSeveralPositions && getLabel(table))}
+					subtitle={joinParts(yearLabel, tables.length > 1 && table.label)}
 					query={query}
 					onClose={() => setOpenMemberId(null)}
 				/>

@@ -11,6 +11,8 @@ import { IconButton } from './icon-button';
 import { ScrollContent } from './scroll-content';
 import { Sheet } from './sheet';
 
+export const SAVE_CANCELLED = Symbol('saveCancelled');
+
 export function SaveButton({ label = 'Save', ...props }) {
 	return (
 		<IconButton
@@ -27,7 +29,8 @@ export function SaveButton({ label = 'Save', ...props }) {
 
 /**
  * A Sheet for a `useSchemaForm` form. It closes when `onSubmit(values)` resolves, unless to
- * false. A rejection keeps the input and shows the error. Closing with unsaved changes asks first.
+ * SAVE_CANCELLED. A rejection keeps the input and shows the error. Closing with unsaved changes
+ * asks first.
  */
 export function EditorSheet({
 	form,
@@ -47,7 +50,7 @@ export function EditorSheet({
 	const submitForm = form.handleSubmit(async (values) => {
 		setSubmitError(null);
 		try {
-			if ((await onSubmit(values)) !== false) {
+			if ((await onSubmit(values)) !== SAVE_CANCELLED) {
 				onClose();
 			}
 		} catch (error) {

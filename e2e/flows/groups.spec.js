@@ -68,6 +68,7 @@ test('the Owner saves a searched time zone and a custom holiday', async ({ page 
 	await expect(page.getByRole('checkbox', { name: '1 day after Easter Sunday' })).toBeChecked();
 	await tapButton(page, 'Done');
 	await tapButton(page, 'Save');
+	await tapButton(page, 'Confirm change');
 
 	await expect(getSwitcher(page, 'Cardiology')).toBeVisible();
 	const group = await account.sendRequest('GET', `/groups/${groupId}`);
@@ -92,7 +93,7 @@ test('deleting a group returns the Owner to the picker', async ({ page }) => {
 	await openApp(page, await createOwnedGroup(), '/more/group-settings');
 
 	await tapButton(page, 'Delete group');
-	await tapButton(page, 'Delete forever');
+	await tapButton(page, /^Delete$/);
 
 	await expect(page.getByText('Create or join a group')).toBeVisible();
 });

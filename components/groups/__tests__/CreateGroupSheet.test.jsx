@@ -44,6 +44,7 @@ it('sends the defaults and the phone’s time zone when only a name is entered',
 		shiftStart: '07:00',
 		maxConsecutive: 2,
 		callSharePercent: 100,
+		positions: [{ name: 'Primary', shifts: [], skipsHolidays: false, blocks: [] }],
 	});
 });
 
@@ -102,4 +103,48 @@ it('sends the checked holidays', async () => {
 	await pressByRole('button', 'Done');
 
 	expect((await submitForm(api)).holidays).toEqual([JUNETEENTH]);
+});
+
+async function selectCallKind(name) {
+	await pressByRole('button', /How do you take call/);
+	await pressByRole('radio', name);
+}
+
+it('shows a daily group nothing about positions, hours or blocks', async () => {
+	await renderSheet();
+
+	expect(screen.queryByText(/position|hours|block/i)).toBeNull();
+});
+
+it('sends two positions for day and night', async () => {
+	const api = await renderSheet();
+
+	await selectCallKind(/Day and night/);
+
+	expect((await submitForm(api)).positions).toMatchObject([
+		{ name: 'Day', shifts: [{ startTime: '07:00', endTime: '19:00' }] },
+		{ name: 'Night', shifts: [{ startTime: '19:00', endTime: '07:00' }] },
+	]);
+});
+
+it('sends a week that starts on the picked day', async () => {
+	const api = await renderSheet();
+
+	await selectCallKind(/By the week/);
+	await pressByRole('button', /Mon to Sun together/);
+	await pressByRole('button', /The week starts on/);
+	await pressByRole('radio', 'Friday');
+	await pressByRole('button', 'Done');
+
+	expect((await submitForm(api)).positions).toMatchObject([
+		{ blocks: [{ days: ['fri', 'sat', 'sun', 'mon', 'tue', 'wed', 'thu'] }] },
+	]);
+});
+
+it('names the hours that nobody covers', async () => {
+	await renderSheet();
+
+	await selectCallKind(/Nights and weekends/);
+
+	expect(screen.getByText('Nobody on call: Mon to Fri, 7:00 AM to 5:00 PM')).toBeOnTheScreen();
 });

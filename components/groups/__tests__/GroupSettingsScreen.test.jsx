@@ -38,3 +38,16 @@ it('names what is lost before it deletes the group', async () => {
 	expect(await screen.findByText(/every past and future call.*3 members/)).toBeOnTheScreen();
 	expect(api.listRequests('DELETE', GROUP_PATH)).toEqual([]);
 });
+
+it('shows a change that starts later with the hours until then', async () => {
+	const change = {
+		effectiveDate: '2027-12-01',
+		positionId: null,
+		settingNames: ['shift_start'],
+		previous: { timeZone: 'America/Chicago', shiftStart: '08:00' },
+	};
+	await renderScreen(<GroupSettingsScreen />, { group: buildGroup({ upcomingChanges: [change] }) });
+
+	expect(screen.getByText('New shift start from Dec 1, 2027')).toBeOnTheScreen();
+	expect(screen.getByText('Until then: 8:00 AM, Chicago time')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { GROUP_PATH, buildGroup, buildPosition, buildViewOnlyGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
@@ -11,7 +11,7 @@ const CALL_COUNT_BY_POSITION = { primary: 5, backup: 3 };
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-function buildRow(callCount) {
+function buildRow(callCount, fields) {
 	return {
 		memberId: 'ben',
 		callCount,
@@ -26,25 +26,26 @@ function buildRow(callCount) {
 		holidays: { thanksgiving: { count: 2, lastYear: 2025, priorYear: null } },
 		outDayCount: 4,
 		outDayCountsByType: { vacation: 4, out: 0, cme: 0 },
+		...fields,
 	};
 }
 
-async function renderTallies(group = buildGroup()) {
+async function renderTallies(group = buildGroup(), { rows, totals = [], now } = {}) {
 	const api = new InMemoryApi().setResponse('GET', PATH, ({ params }) => ({
 		year: params.year,
 		startDate: `${params.year}-01-01`,
 		endDate: `${params.year}-12-31`,
-		totals: [],
+		totals,
 		holidays: group.holidays,
 		positions: group.positions.map(({ id }) => ({
 			positionId: id,
 			positionIds: [id],
 			toleratedExcess: 1,
-			rows: [buildRow(CALL_COUNT_BY_POSITION[id])],
+			rows: rows ?? [buildRow(CALL_COUNT_BY_POSITION[id])],
 		})),
 	}));
-	await renderScreen(<TalliesScreen />, { api, group });
-	await screen.findByText('Calls against fair share');
+	await renderScreen(<TalliesScreen />, { api, group, now });
+	await screen.findByText(/against fair share/);
 	return api;
 }
 
@@ -87,4 +88,49 @@ it('opens the export screen from the header', async () => {
 	fireEvent.press(await findButton('Export tallies'));
 
 	expect(screen).toHavePathname('/more/export');
+});
+
+it('opens on the tally year that contains today', async () => {
+	const api = await renderTallies(buildGroup({ tallyStartMonth: 12 }));
+
+	expect(api.listRequests('GET', PATH).at(-1).params).toEqual({ year: 2026 });
+});
+
+it('moves to the next year at New Year', async () => {
+	await renderTallies(buildGroup(), { now: '2027-12-31T23:59:00-06:00' });
+
+	await act(() => jest.advanceTimersByTimeAsync(120_000));
+
+	expect(screen.getByRole('heading', { name: '2028' })).toBeOnTheScreen();
+});
+
+it('sorts the chart and the table by surname', async () => {
+	const rows = ['amara', 'carmen', 'ben'].map((memberId) => buildRow(2, { memberId }));
+	await renderTallies(buildGroup(), { rows });
+
+	expect(screen.getAllByText(/Okafor|Lindqvist|Ruiz/).map(({ props }) => props.children)).toEqual([
+		...['Ben Lindqvist', 'Amara Okafor', 'Carmen Ruiz'],
+		...['Lindqvist', 'Okafor', 'Ruiz'],
+	]);
+});
+
+it('shows points and rounds the fractions of covers', async () => {
+	await renderTallies(buildGroup(), { rows: [buildRow(2.333333, { points: 3.5 })] });
+
+	expect(await findButton(/^Ben Lindqvist · 2.33 calls · 3.5 points/)).toBeOnTheScreen();
+});
+
+it('opens on the totals of a group with several tallies', async () => {
+	const positions = [buildPosition('Primary'), buildPosition('Backup')];
+	await renderTallies(buildGroup({ positions }), { totals: [buildRow(8)] });
+
+	expect(await findButton(/^Ben Lindqvist · 8 calls · above fair share/)).toBeOnTheScreen();
+});
+
+it('offers the columns that do not fit', async () => {
+	await renderTallies();
+
+	fireEvent(screen.getByTestId('columns'), 'contentSizeChange', 700, 100);
+
+	expect(await findButton('More columns')).toBeOnTheScreen();
 });

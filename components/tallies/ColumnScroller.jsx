@@ -1,0 +1,49 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+
+const EDGE_SHADOW = { boxShadow: '-4px 0 10px 3px rgba(120, 120, 128, 0.35)' };
+// Keeps part of the last visible column in view after a page.
+const PAGE_RATIO = 0.8;
+
+/** Scrolls sideways. While columns are hidden on the right, it shows an edge and a button for them. */
+export default function ColumnScroller({ children }) {
+	const scrollViewRef = useRef(null);
+	const [width, setWidth] = useState(0);
+	const [contentWidth, setContentWidth] = useState(0);
+	const [offset, setOffset] = useState(0);
+	const hasHiddenColumns = contentWidth - offset - width > 1;
+
+	return (
+		<View className="flex-1 overflow-hidden">
+			<ScrollView
+				ref={scrollViewRef}
+				testID="columns"
+				horizontal
+				persistentScrollbar
+				tabIndex={0}
+				scrollEventThrottle={100}
+				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+				onContentSizeChange={setContentWidth}
+				onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
+			>
+				{children}
+			</ScrollView>
+			{hasHiddenColumns && (
+				<>
+					<View className="absolute -right-px bottom-0 top-12 w-px" style={EDGE_SHADOW} />
+					<IconButton
+						icon={ChevronRight}
+						label="More columns"
+						size={18}
+						circleClassName="bg-card"
+						className="absolute right-0 top-1 bg-background"
+						onPress={() => scrollViewRef.current.scrollTo({ x: offset + width * PAGE_RATIO })}
+					/>
+				</>
+			)}
+		</View>
+	);
+}
