@@ -1,7 +1,13 @@
 import { createContext, use, useMemo } from 'react';
 
 // Shown for a member whom another response names before the group has been fetched again.
-const UNLOADED_MEMBER = { displayName: '…', initials: '…', color: '#475569' };
+const UNLOADED_MEMBER = {
+	displayName: '…',
+	shortName: '…',
+	sortName: '',
+	initials: '…',
+	color: '#475569',
+};
 
 const CurrentGroupContext = createContext(null);
 
