@@ -84,11 +84,7 @@ export default function InviteLinkPicker({ text, value: links, onChange }) {
 		>
 			<RowGroup>{emails.map(renderRow)}</RowGroup>
 			{suggestions.length > 1 && (
-				<Button
-					label={`Yes to all ${suggestions.length}`}
-					variant="secondary"
-					onPress={() => addLinks(suggestions)}
-				/>
+				<Button label="Yes to all" variant="secondary" onPress={() => addLinks(suggestions)} />
 			)}
 			{pickedEmail && (
 				<OptionPickerSheet

@@ -1,7 +1,8 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import CoveringRow from '@/components/members/CoveringRow';
 import RolePicker from '@/components/members/RolePicker';
+import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
@@ -40,7 +41,10 @@ export default function InviteSheet({ member, onClose }) {
 		isCovering: false,
 	});
 	const draft = useWatch({ control: form.control });
+	const { errors } = useFormState({ control: form.control });
 	const emails = parseEmailList(draft.emails);
+
+	const hasNewMember = addsMember({ ...draft, emails });
 
 	async function sendInvites(values) {
 		const links = selectLinks(values.links, values.emails);
@@ -73,6 +77,10 @@ export default function InviteSheet({ member, onClose }) {
 			onSubmit={sendInvites}
 			onClose={onClose}
 		>
+			{/* The question can be off screen, below a long list of addresses. */}
+			{hasNewMember && errors.callSharePercent && (
+				<Callout variant="error" message="Answer “Takes call?” below before you send." />
+			)}
 			<FormField
 				as={TextField}
 				form={form}
@@ -88,7 +96,7 @@ export default function InviteSheet({ member, onClose }) {
 				autoFocus
 			/>
 			{!member && <FormField as={InviteLinkPicker} form={form} name="links" text={draft.emails} />}
-			{addsMember({ ...draft, emails }) && (
+			{hasNewMember && (
 				<>
 					<FormField as={TakesCallPicker} form={form} name="callSharePercent" />
 					{draft.callSharePercent > 0 && (

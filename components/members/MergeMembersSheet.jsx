@@ -54,7 +54,7 @@ export default function MergeMembersSheet({ member, onClose }) {
 
 	return (
 		<Sheet
-			title="Which entry is the same person?"
+			title="Pick their other entry"
 			subtitle={member.displayName}
 			permission="manage_members"
 			isFullHeight={isSearchable}

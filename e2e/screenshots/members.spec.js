@@ -145,7 +145,7 @@ test('Call shares', async ({ page }) => {
 	await page.getByRole('button', { name: 'Save' }).tap();
 	await expect(page.getByText('First day')).toBeHidden();
 	await captureScreen(page, 'call-shares');
-	await page.getByRole('button', { name: /^Full call Through/ }).tap();
+	await page.getByRole('button', { name: /^Full call All dates/ }).tap();
 	await captureScreen(page, 'call-share-editor');
 });
 
