@@ -3,6 +3,8 @@ from tests.support.members import remove_member
 from tests.support.notices import list_pending_notices, notify_members
 from tests.support.sockets import open_event_socket, receive_events
 
+REMOVAL_BODY = "You were removed from this group"
+
 
 def test_open_socket_receives_no_event_after_removal(group, owner, member):
     with open_event_socket(member.user) as socket:
@@ -24,8 +26,8 @@ def test_notice_queued_before_removal_is_not_sent(
     job_queue.is_failing = False
     process_stale_notices(runtime)
 
-    assert push_service.messages == []
-    assert mailer.messages == []
+    assert [body for _, _, body in push_service.messages] == [REMOVAL_BODY]
+    assert [message["Subject"] for message in mailer.messages] == [f"Cardiology: {REMOVAL_BODY}"]
 
 
 def test_notice_stored_before_removal_is_not_returned(group, member):
@@ -33,4 +35,4 @@ def test_notice_stored_before_removal_is_not_returned(group, member):
 
     remove_member(group, member.id)
 
-    assert list_pending_notices(member.user) == []
+    assert [notice["body"] for notice in list_pending_notices(member.user)] == [REMOVAL_BODY]
