@@ -4,14 +4,13 @@ import {
 	completeMonth,
 	fetchCandidates,
 	fetchMonth,
-	fetchMySchedule,
 	unlockMonth,
 	updateAssignment,
 } from '@/api/resources/schedules';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
 import { useGroupMutation } from './groupMutation';
-import { buildGroupKey, buildUserKey, invalidateGroupData } from './queryKeys';
+import { buildGroupKey, invalidateGroupData } from './queryKeys';
 
 const buildMonthQuery = (groupId, month) => ({
 	queryKey: buildGroupKey(groupId, 'month', month),
@@ -79,11 +78,3 @@ export function useUpdateAssignments() {
 export const useCompleteMonth = () => useGroupMutation(completeMonth);
 
 export const useUnlockMonth = () => useGroupMutation(unlockMonth);
-
-export function useMySchedule() {
-	return useQuery({
-		queryKey: buildUserKey('schedule'),
-		queryFn: fetchMySchedule,
-		meta: { isPersisted: true },
-	});
-}

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import {
 	createSwap,
@@ -39,6 +39,8 @@ export function useSwapOptions(groupId, slot) {
 		queryFn: () => fetchSwapOptions(groupId, slot),
 		// Cached rows could change order under the user's finger when the refetch arrives.
 		gcTime: 0,
+		// Keeps the day picker on screen while another day of the block loads.
+		placeholderData: keepPreviousData,
 	});
 }
 

@@ -22,6 +22,3 @@ export const completeMonth = (groupId, month) =>
 
 export const unlockMonth = (groupId, month) =>
 	sendRequest('POST', `/groups/${groupId}/months/${month}/unlock`);
-
-/** @returns {Promise<Schemas['MyScheduleResponse']>} */
-export const fetchMySchedule = () => sendRequest('GET', '/me/schedule');

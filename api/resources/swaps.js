@@ -30,8 +30,8 @@ export const createSwap = (groupId, data) =>
 	sendRequest('POST', `/groups/${groupId}/swaps`, { data });
 
 /**
- * @param {{ swapId: string, action: Schemas['SwapAction'] }} decision
+ * @param {{ swapId: string, action: Schemas['SwapAction'], recipientMemberId: ?string }} decision
  * @returns {Promise<Schemas['SwapResponse']>}
  */
-export const decideSwap = (groupId, { swapId, action }) =>
-	sendRequest('POST', `/groups/${groupId}/swaps/${swapId}/${action}`);
+export const decideSwap = (groupId, { swapId, action, ...params }) =>
+	sendRequest('POST', `/groups/${groupId}/swaps/${swapId}/${action}`, { params });

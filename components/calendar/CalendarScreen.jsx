@@ -8,7 +8,8 @@ import { CONTENT_SIZED_CHILDREN } from '@/constants/layout';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { selectCalendarView, showCalendarWeek, useCalendarPeriod } from '@/hooks/calendarPeriod';
 import { useIsOnline } from '@/hooks/connectivity';
-import { useMonths, useMySchedule } from '@/hooks/schedules';
+import { useMySchedule } from '@/hooks/mySchedule';
+import { useMonths } from '@/hooks/schedules';
 import { showToast } from '@/lib/toasts';
 
 import DaySheet from './DaySheet';

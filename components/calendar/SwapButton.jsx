@@ -5,14 +5,16 @@ import { Button } from '@/components/ui/button';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatDate } from '@/lib/dates';
 
-/** Starts a swap of the viewer's call on `day`. Absent without one, or once its shift has begun. */
-export default function SwapButton({ day: { date, shift, assignments }, now }) {
+/** Starts a swap of the viewer's first call on `day` that has not begun. Absent without one. */
+export default function SwapButton({ day: { date, assignments }, now }) {
 	const { groupId, viewer } = useCurrentGroup();
 	const [swapPositionId, setSwapPositionId] = useState(null);
-	const ownAssignment = assignments.find(({ memberId }) => memberId === viewer.id);
+	const ownAssignment = assignments.find(
+		({ memberId, shift }) => memberId === viewer.id && now < Date.parse(shift.startsAt),
+	);
 	return (
 		<>
-			{ownAssignment && now < Date.parse(shift.startsAt) && (
+			{ownAssignment && (
 				<Button
 					label="Swap"
 					aria-label={`Swap ${formatDate(date)}`}

@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 
+import CoverSheet from '@/components/covers/CoverSheet';
 import CalendarSubscriptionButton from '@/components/exports/CalendarSubscriptionButton';
 import CallActionsSheet from '@/components/swaps/CallActionsSheet';
 import { CardList } from '@/components/ui/card-list';
@@ -8,29 +9,35 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentMinute } from '@/hooks/clock';
-import { useMySchedule } from '@/hooks/schedules';
-import { groupCallsByMonth } from '@/lib/mySchedule';
-import { hasShiftEnded, isShiftInProgress } from '@/lib/shifts';
+import { useMarkChangesSeen, useMySchedule } from '@/hooks/mySchedule';
+import { buildRows, groupRowsByMonth } from '@/lib/mySchedule';
 
 import CallRow from './CallRow';
 import NextCallCard from './NextCallCard';
 
-function CallList({ schedule, onRefresh, onCallPress }) {
+const hasSwappableCall = (row, now) =>
+	row.calls.some((call) => !call.isCover && now < Date.parse(call.shift.startsAt));
+
+function CallList({ schedule, onRefresh, onRowPress }) {
 	const now = useCurrentMinute();
-	const calls = schedule.calls.filter((call) => !hasShiftEnded(call.shift, now));
-	const groupIds = [...new Set(schedule.calls.map((call) => call.groupId))].sort();
+	const rows = buildRows([...schedule.calls, ...schedule.coveredCalls], now);
+	const lostRows = buildRows(schedule.lostCalls, now);
+	const [nextRow] = buildRows(schedule.calls, now);
+	const groupIds = [...new Set([...rows, ...lostRows].map((row) => row.groupId))].sort();
+	const lostSection = { key: 'lost', title: 'No longer yours', data: lostRows, isLost: true };
+	useMarkChangesSeen(schedule.lastChangeId);
 	return (
 		<CardList
-			sections={groupCallsByMonth(calls)}
-			keyExtractor={({ positionId, date }) => positionId + date}
-			header={calls.length > 0 && <NextCallCard call={calls[0]} now={now} />}
-			renderRow={(call, section) => (
+			sections={[lostSection, ...groupRowsByMonth(rows)]}
+			header={nextRow && <NextCallCard calls={nextRow.calls} now={now} />}
+			renderRow={(row, section) => (
 				<CallRow
-					call={call}
-					groupIndex={groupIds.indexOf(call.groupId)}
-					isInProgress={isShiftInProgress(call.shift, now)}
-					hasDraftLabel={call.isDraft && !section.isDraft}
-					onPress={() => onCallPress(call)}
+					row={row}
+					groupIndex={groupIds.length > 1 ? groupIds.indexOf(row.groupId) : null}
+					now={now}
+					hasDraftLabel={row.isDraft && !section.isDraft}
+					isLost={section.isLost}
+					onPress={() => onRowPress({ ...row, canSwap: hasSwappableCall(row, now) })}
 				/>
 			)}
 			empty={
@@ -48,7 +55,8 @@ function CallList({ schedule, onRefresh, onCallPress }) {
 /** Needs no current group. `screenProps` are those of Screen, for the route outside the tabs. */
 export default function MyScheduleScreen({ screenProps }) {
 	const query = useMySchedule();
-	const [selectedCall, setSelectedCall] = useState(null);
+	const [selectedRow, setSelectedRow] = useState(null);
+	const RowSheet = selectedRow?.canSwap ? CallActionsSheet : CoverSheet;
 	return (
 		<Screen
 			title="My schedule"
@@ -58,15 +66,16 @@ export default function MyScheduleScreen({ screenProps }) {
 		>
 			<QueryView query={query}>
 				{(schedule) => (
-					<CallList schedule={schedule} onRefresh={query.refetch} onCallPress={setSelectedCall} />
+					<CallList schedule={schedule} onRefresh={query.refetch} onRowPress={setSelectedRow} />
 				)}
 			</QueryView>
-			{selectedCall && (
-				<CallActionsSheet
-					groupId={selectedCall.groupId}
-					positionId={selectedCall.positionId}
-					date={selectedCall.date}
-					onClose={() => setSelectedCall(null)}
+			{selectedRow && (
+				<RowSheet
+					groupId={selectedRow.groupId}
+					positionId={selectedRow.positionId}
+					date={selectedRow.date}
+					dates={selectedRow.dates}
+					onClose={() => setSelectedRow(null)}
 				/>
 			)}
 		</Screen>

@@ -1,40 +1,59 @@
-import { QueryView } from '@/components/ui/query-view';
-import { Sheet } from '@/components/ui/sheet';
-import CurrentGroupProvider from '@/context/CurrentGroupProvider';
-import { useGroup } from '@/hooks/groups';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+
+import CoverSheet from '@/components/covers/CoverSheet';
+import { RowGroup } from '@/components/ui/card';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { ListRow } from '@/components/ui/list-row';
 import { useSwapOptions } from '@/hooks/swaps';
 import { formatDate } from '@/lib/dates';
-import { joinParts } from '@/lib/text';
+import { formatCallDates } from '@/lib/swaps';
 
+import CallSheet from './CallSheet';
 import SwapComposer from './SwapComposer';
 
-function formatSubtitle({ name, site, positions }, positionId) {
-	const activePositions = positions.filter((position) => !position.isRetired);
-	const position = activePositions.find(({ id }) => id === positionId);
-	return joinParts(name, site, activePositions.length > 1 && position?.name);
-}
-
-/** Gives away, trades or offers one of the user's calls. `groupId` need not be the selected group. */
-export default function CallActionsSheet({ groupId, positionId, date, onClose }) {
-	const groupQuery = useGroup(groupId);
-	const optionsQuery = useSwapOptions(groupId, { positionId, date });
+/** Gives away, trades or offers the user's call on `date`. `dates` are their days of its block. */
+export default function CallActionsSheet({ groupId, positionId, date, dates = [date], onClose }) {
+	const [selectedDate, setSelectedDate] = useState(date);
+	const [isCoverSheetOpen, setIsCoverSheetOpen] = useState(false);
+	const query = useSwapOptions(groupId, { positionId, date: selectedDate });
+	const coverRow = (
+		<RowGroup>
+			<ListRow
+				title="Get cover"
+				subtitle="For some hours, or at short notice"
+				leading={<IconCircle icon={Clock} />}
+				hasChevron
+				onPress={() => setIsCoverSheetOpen(true)}
+			/>
+		</RowGroup>
+	);
 	return (
-		<Sheet
-			title={formatDate(date, 'EEEE, MMM d')}
-			subtitle={groupQuery.data && formatSubtitle(groupQuery.data, positionId)}
-			query={optionsQuery}
-			isFullHeight
+		<CallSheet
+			groupId={groupId}
+			positionId={positionId}
+			title={dates.length > 1 ? formatCallDates({ dates }) : formatDate(date, 'EEEE, MMM d')}
+			query={query}
 			onClose={onClose}
 		>
-			<QueryView query={groupQuery}>
-				{(group) => (
-					<CurrentGroupProvider group={group}>
-						<QueryView query={optionsQuery}>
-							{(options) => <SwapComposer options={options} onSent={onClose} />}
-						</QueryView>
-					</CurrentGroupProvider>
-				)}
-			</QueryView>
-		</Sheet>
+			<SwapComposer
+				query={query}
+				date={selectedDate}
+				dates={dates}
+				coverRow={coverRow}
+				onDateChange={setSelectedDate}
+				onSent={onClose}
+			/>
+			{isCoverSheetOpen && (
+				<CoverSheet
+					groupId={groupId}
+					positionId={positionId}
+					date={selectedDate}
+					dates={dates}
+					onSent={onClose}
+					onClose={() => setIsCoverSheetOpen(false)}
+				/>
+			)}
+		</CallSheet>
 	);
 }

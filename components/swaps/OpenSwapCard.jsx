@@ -9,16 +9,18 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import {
 	formatCallDates,
 	formatCallDetails,
+	formatCoverHours,
 	formatHolderNote,
 	formatPartyName,
 	formatSwapTitle,
 } from '@/lib/swaps';
 import { joinParts } from '@/lib/text';
 
+import CoverNotes from './CoverNotes';
 import SwapActions from './SwapActions';
 import SwapConflictList from './SwapConflictList';
 
-function TransferRow({ call, receiverMemberId }) {
+function TransferRow({ call, hours, receiverMemberId }) {
 	const currentGroup = useCurrentGroup();
 	const receiverName = receiverMemberId
 		? formatPartyName(receiverMemberId, currentGroup)
@@ -32,6 +34,7 @@ function TransferRow({ call, receiverMemberId }) {
 			)}
 			<View className="flex-1">
 				<Text className="font-semibold">{formatCallDates(call)}</Text>
+				{hours && <Text className="text-md">{hours}</Text>}
 				<Text variant="caption">
 					{joinParts(formatCallDetails(call, currentGroup), `Would go to ${receiverName}`)}
 				</Text>
@@ -45,12 +48,17 @@ export default function OpenSwapCard({ swap }) {
 	return (
 		<Card className="gap-3">
 			<Text variant="label">{formatSwapTitle(swap, currentGroup)}</Text>
-			<TransferRow call={swap.call} receiverMemberId={swap.recipientMemberId} />
+			<TransferRow
+				call={swap.call}
+				hours={formatCoverHours(swap, currentGroup)}
+				receiverMemberId={swap.recipientMemberId}
+			/>
 			{swap.returnCall && (
 				<TransferRow call={swap.returnCall} receiverMemberId={swap.requesterMemberId} />
 			)}
 			<View className="gap-1">
 				<SwapConflictList conflicts={swap.conflicts} />
+				{!swap.isCover && <CoverNotes calls={[swap.call, swap.returnCall]} />}
 				<Text variant="caption">{formatHolderNote(swap, currentGroup)}</Text>
 			</View>
 			{swap.actions.length > 0 && <SwapActions swap={swap} />}

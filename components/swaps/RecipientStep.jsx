@@ -8,28 +8,12 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { sortMembersByName } from '@/lib/memberOrder';
-import { formatCallDates } from '@/lib/swaps';
+import { buildColleagueSections, formatCallDates } from '@/lib/swaps';
 import { formatCount } from '@/lib/text';
 
 import ColleagueRow from './ColleagueRow';
 
-const STATUS_TITLES = { available: 'Available', on_call: 'On call', out: 'Out' };
 const ELIGIBILITY_NOTE = 'Only colleagues who have signed in and take this call can be asked.';
-
-function buildSections(colleagues, getMember) {
-	const sortedColleagues = sortMembersByName(
-		colleagues.map((colleague) => ({
-			...colleague,
-			displayName: getMember(colleague.memberId).displayName,
-		})),
-	);
-	return Object.entries(STATUS_TITLES).map(([key, title]) => ({
-		key,
-		title,
-		data: sortedColleagues.filter(({ status }) => status === key),
-	}));
-}
 
 /** `onSelect` receives a member id, or null for an offer. `children` appear above the list. */
 export default function RecipientStep({ choice: { call, colleagues }, onSelect, children }) {
@@ -58,7 +42,7 @@ export default function RecipientStep({ choice: { call, colleagues }, onSelect, 
 	);
 	return (
 		<CardList
-			sections={buildSections(colleagues, getMember)}
+			sections={buildColleagueSections(colleagues, getMember)}
 			keyExtractor={(colleague) => colleague.memberId}
 			renderRow={(colleague) => (
 				<ColleagueRow

@@ -6,6 +6,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { formatCallDates } from '@/lib/swaps';
 
+import CoverNotes from './CoverNotes';
+
 export default function StepHeader({ title, call, onBack }) {
 	return (
 		<>
@@ -16,6 +18,7 @@ export default function StepHeader({ title, call, onBack }) {
 				</Text>
 			</View>
 			<Callout message={`${formatCallDates(call)} stays yours until the swap goes through.`} />
+			<CoverNotes calls={[call]} />
 		</>
 	);
 }

@@ -15,13 +15,24 @@ const ACTIONS = {
 	withdraw: { label: 'Withdraw', isClosing: true },
 };
 
+const CLOSING_MESSAGE =
+	'Both members have agreed to it. The request closes, and the schedule stays as it is.';
+const REOPENING_MESSAGE =
+	'You had accepted it. The offer goes back to any colleagues who can take it.';
+
 export default function SwapActions({ swap }) {
 	const decision = useDecideSwap();
 	const [actionToConfirm, setActionToConfirm] = useState(null);
+	const subject = swap.isCover ? 'cover' : 'swap';
+	const isBackingOutOfOffer = swap.kind === 'offer' && actionToConfirm === 'decline';
 
 	async function sendAction(action) {
-		const result = await decision.mutateAsync({ swapId: swap.id, action });
-		showToast(formatDecisionResult(action, result));
+		const result = await decision.mutateAsync({
+			swapId: swap.id,
+			action,
+			recipientMemberId: swap.recipientMemberId,
+		});
+		showToast(formatDecisionResult(action, result, swap.status));
 	}
 
 	function handlePress(action) {
@@ -38,7 +49,7 @@ export default function SwapActions({ swap }) {
 				<Button
 					key={action}
 					label={ACTIONS[action].label}
-					aria-label={`${ACTIONS[action].label} swap of ${formatCallDates(swap.call)}`}
+					aria-label={`${ACTIONS[action].label} ${subject} of ${formatCallDates(swap.call)}`}
 					variant={ACTIONS[action].isClosing ? 'inset' : 'primary'}
 					className="flex-1"
 					requiresNetwork
@@ -49,8 +60,8 @@ export default function SwapActions({ swap }) {
 			))}
 			{actionToConfirm && (
 				<ConfirmationAlert
-					title={`${ACTIONS[actionToConfirm].label} this swap?`}
-					message="Both members have agreed to it. The request closes, and the schedule stays as it is."
+					title={`${ACTIONS[actionToConfirm].label} this ${subject}?`}
+					message={isBackingOutOfOffer ? REOPENING_MESSAGE : CLOSING_MESSAGE}
 					confirmLabel={ACTIONS[actionToConfirm].label}
 					isDestructive
 					// A refusal removes this card and its dialog, so the error goes to a toast.

@@ -5,10 +5,10 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useCreateSwap } from '@/hooks/swaps';
-import { formatDate } from '@/lib/dates';
-import { isWeekendBlock } from '@/lib/swaps';
+import { isBlock } from '@/lib/swaps';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
+import BlockDayPicker from './BlockDayPicker';
 import OfferStep from './OfferStep';
 import OpenSwapCard from './OpenSwapCard';
 import RecipientStep from './RecipientStep';
@@ -16,28 +16,30 @@ import TradeStep from './TradeStep';
 
 const STARTED_TEXT = {
 	title: 'This shift has begun',
-	message:
-		'Only future calls can be swapped. If you need cover now, ask a scheduler to reassign it.',
+	message: 'It can no longer be swapped, but a colleague can cover the rest of it.',
 };
 const REASSIGNED_TEXT = {
 	title: 'This call is no longer yours',
 	message: 'It was swapped or reassigned. The Calendar shows who has it.',
 };
 
-function buildChoiceOption({ call }, index) {
-	const label = isWeekendBlock(call)
-		? 'Whole weekend'
-		: `${formatDate(call.startDate, 'EEEE')} only`;
-	return { value: index, label };
-}
+const EXTENT_OPTIONS = [
+	{ value: true, label: 'Whole block' },
+	{ value: false, label: 'One day' },
+];
 
-/** The steps of a new request: first its recipient, then its terms. */
-export default function SwapComposer({ options: { hasStarted, openSwaps, choices }, onSent }) {
+/**
+ * The steps of a new request: first its recipient, then its terms. `query` has the options of `date`,
+ * one of the user's `dates` in a block. `coverRow` appears at the top of the first step.
+ */
+export default function SwapComposer({ query, date, dates, coverRow, onDateChange, onSent }) {
+	const { hasStarted, openSwaps, choices } = query.data;
 	const creation = useCreateSwap();
-	const [choiceIndex, setChoiceIndex] = useState(0);
+	const [isWholeBlock, setIsWholeBlock] = useState(true);
 	// `{ choice, memberId }`, where a null memberId is an offer. A refetch never changes its call.
 	const [draft, setDraft] = useState(null);
 	const swapCards = openSwaps.map((swap) => <OpenSwapCard key={swap.id} swap={swap} />);
+	const dayPicker = <BlockDayPicker dates={dates} value={date} onChange={onDateChange} />;
 
 	async function sendSwap(returnCall) {
 		const { choice, memberId } = draft;
@@ -57,24 +59,46 @@ export default function SwapComposer({ options: { hasStarted, openSwaps, choices
 		);
 	}
 	if (choices.length === 0) {
-		return openSwaps.length > 0 ? (
-			<ScrollContent>{swapCards}</ScrollContent>
-		) : (
-			<EmptyState icon={CalendarClock} {...(hasStarted ? STARTED_TEXT : REASSIGNED_TEXT)} />
+		return (
+			<ScrollContent>
+				{swapCards}
+				{hasStarted && coverRow}
+				{dayPicker}
+				{openSwaps.length === 0 && (
+					<EmptyState icon={CalendarClock} {...(hasStarted ? STARTED_TEXT : REASSIGNED_TEXT)} />
+				)}
+			</ScrollContent>
 		);
 	}
-	const choice = choices[choiceIndex] ?? choices[0];
+	const hasBlockChoice = isBlock(choices[0].call);
+	const choice = isWholeBlock ? choices[0] : choices.at(-1);
+
+	function changeExtent(value) {
+		setIsWholeBlock(value);
+		if (hasStarted) {
+			onDateChange(choices[0].call.startDate);
+		}
+	}
+
+	function selectRecipient(memberId) {
+		if (!query.isPlaceholderData) {
+			setDraft({ choice, memberId });
+		}
+	}
+
 	return (
-		<RecipientStep choice={choice} onSelect={(memberId) => setDraft({ choice, memberId })}>
+		<RecipientStep choice={choice} onSelect={selectRecipient}>
 			{swapCards}
-			{choices.length > 1 && (
+			{coverRow}
+			{hasBlockChoice && (
 				<SegmentedControl
 					label="Days to swap"
-					options={choices.map(buildChoiceOption)}
-					value={choiceIndex}
-					onChange={setChoiceIndex}
+					options={EXTENT_OPTIONS}
+					value={isWholeBlock}
+					onChange={changeExtent}
 				/>
 			)}
+			{!(hasBlockChoice && isWholeBlock) && dayPicker}
 		</RecipientStep>
 	);
 }

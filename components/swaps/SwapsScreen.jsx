@@ -82,7 +82,7 @@ export default function SwapsScreen() {
 							<EmptyState
 								icon={ArrowLeftRight}
 								title={`No requests in ${group.name}`}
-								message="To give away, trade or offer a call, tap it in My schedule."
+								message="To swap a call or get cover for it, tap it in My schedule."
 							>
 								<Button label="Open My schedule" onPress={() => router.navigate('/my-schedule')} />
 							</EmptyState>

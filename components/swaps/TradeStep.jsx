@@ -11,7 +11,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useTradeOptions } from '@/hooks/swaps';
 import { formatMonth } from '@/lib/dates';
 import { groupIntoSections } from '@/lib/sections';
-import { formatCallDates, formatCallDetails, isWeekendBlock } from '@/lib/swaps';
+import { formatCallDates, formatCallDetails, isBlock, listCoverNotes } from '@/lib/swaps';
 import { joinParts } from '@/lib/text';
 
 import StepHeader from './StepHeader';
@@ -58,8 +58,9 @@ export default function TradeStep({ choice, memberId, creation, onSend, onBack }
 		<TermsRow
 			title={formatCallDates(returnCall)}
 			subtitle={joinParts(
-				isWeekendBlock(returnCall) && 'Whole weekend',
+				isBlock(returnCall) && 'Whole block',
 				formatCallDetails(returnCall, currentGroup),
+				...listCoverNotes(returnCall, currentGroup),
 			)}
 			conflicts={conflicts}
 			label="Trade"

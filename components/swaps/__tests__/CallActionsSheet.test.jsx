@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GROUP_PATH, buildGroup, buildMember } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
+import { buildSegment } from '@/dev/testing/schedules';
 import { buildSwap, buildSwapCall } from '@/dev/testing/swaps';
 
 import CallActionsSheet from '../CallActionsSheet';
@@ -57,7 +58,7 @@ it.each([
 	[['Ben Lindqvist', 'Give'], BLOCK_CALL, COLLEAGUE.id, null],
 	[['Ben Lindqvist', 'Trade'], BLOCK_CALL, COLLEAGUE.id, RETURN_CALL],
 	[['Offer to everyone', 'Send offer'], BLOCK_CALL, null, null],
-	[['Saturday only', 'Ben Lindqvist', 'Give'], DAY_CALL, COLLEAGUE.id, null],
+	[['One day', 'Ben Lindqvist', 'Give'], DAY_CALL, COLLEAGUE.id, null],
 ])('sends the request after pressing %j', async (texts, call, recipientMemberId, returnCall) => {
 	const { api, onClose } = await renderSheet();
 
@@ -88,4 +89,17 @@ it('explains that a shift in progress cannot be swapped', async () => {
 	await renderSheet({ choices: [], hasStarted: true });
 
 	expect(await screen.findByText('This shift has begun')).toBeOnTheScreen();
+});
+
+it('says that a cover stays when its call is swapped', async () => {
+	const cover = buildSegment(COLLEAGUE.id, '2027-11-13', {
+		startTime: '13:00',
+		endTime: '19:00',
+		coverId: 1,
+	});
+	await renderSheet({ choices: [buildChoice({ ...DAY_CALL, covers: [cover] })] });
+
+	await pressTexts('Offer to everyone');
+
+	expect(await screen.findByText(/^Ben Lindqvist will still cover Sat 1:00 PM/)).toBeOnTheScreen();
 });

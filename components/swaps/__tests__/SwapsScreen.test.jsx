@@ -71,7 +71,7 @@ it('names the member who has a conflict', async () => {
 		buildSwap({ conflicts: [{ memberId: 'amara', conflict: SPLIT_BLOCK_CONFLICT }] }),
 	]);
 
-	expect(await screen.findByText('You: Splits the weekend block')).toBeOnTheScreen();
+	expect(await screen.findByText('You: Splits the block')).toBeOnTheScreen();
 });
 
 it('disables Accept while offline', async () => {

@@ -2,6 +2,7 @@
 
 from evencall.features.auth.routes import router as auth_router
 from evencall.features.autofill.routes import router as autofill_router
+from evencall.features.covers.routes import router as covers_router
 from evencall.features.deleted_groups.routes import router as deleted_groups_router
 from evencall.features.events.routes import router as events_router
 from evencall.features.exports.routes import router as exports_router
@@ -14,6 +15,7 @@ from evencall.features.invites.routes import router as invites_router
 from evencall.features.limits.routes import router as limits_router
 from evencall.features.members.routes import router as members_router
 from evencall.features.messages.routes import router as messages_router
+from evencall.features.my_schedule.routes import router as my_schedule_router
 from evencall.features.notifications.routes import router as notifications_router
 from evencall.features.positions.routes import router as positions_router
 from evencall.features.preferences.routes import router as preferences_router
@@ -31,6 +33,7 @@ ROUTERS = [
     auth_router,
     autofill_router,
     deleted_groups_router,
+    covers_router,
     events_router,
     exports_router,
     feeds_router,
@@ -42,6 +45,7 @@ ROUTERS = [
     limits_router,
     members_router,
     messages_router,
+    my_schedule_router,
     notifications_router,
     positions_router,
     preferences_router,

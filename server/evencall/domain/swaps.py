@@ -1,12 +1,15 @@
-"""What a swap moves, and the conflicts that the move causes."""
+"""What a swap or a cover moves, and the conflicts that the move causes."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from datetime import date
+from datetime import date, datetime
 
 from evencall.domain.conflicts import Conflict, ConflictKind
+from evencall.domain.covers import Interval, append_covers
 from evencall.domain.dates import DateRange
-from evencall.domain.rules import find_run
+from evencall.domain.schedule import CoverUpdates, Schedule
+from evencall.domain.segments import Segment
+from evencall.domain.slot_calendar import SlotCalendar
 from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.domain.snapshot import ScheduleSnapshot
 
@@ -20,15 +23,11 @@ BLOCKING_CONFLICT_KINDS = {
 
 @dataclass(frozen=True)
 class Call:
-    """One position on one date, or on consecutive dates of one weekend block."""
+    """One position on one date, or on several dates of one block."""
 
     position_id: str
-    start_date: date
-    end_date: date
-
-    @property
-    def dates(self) -> DateRange:
-        return DateRange(self.start_date, self.end_date)
+    # In ascending order, and not always consecutive.
+    dates: tuple[date, ...]
 
     @property
     def slots(self) -> list[Slot]:
@@ -37,6 +36,10 @@ class Call:
     def has_overlap(self, other: "Call") -> bool:
         return not set(self.slots).isdisjoint(other.slots)
 
+    def has_started(self, calendar: SlotCalendar, now: datetime) -> bool:
+        definitions = filter(None, map(calendar.find_slot, self.slots))
+        return any(definition.starts_at <= now for definition in definitions)
+
 
 @dataclass(frozen=True)
 class Transfer:
@@ -44,6 +47,15 @@ class Transfer:
 
     call: Call
     member_id: str
+    # The hours that the member covers in the call's only slot. None if they become its holder.
+    cover_intervals: Sequence[Interval] | None = None
+
+    def list_segments(self) -> list[tuple[Slot, Segment | None]]:
+        """Return what the member would work; None is the whole shift."""
+        if self.cover_intervals is None:
+            return [(slot, None) for slot in self.call.slots]
+        slot = self.call.slots[0]
+        return [(slot, Segment(self.member_id, *item)) for item in self.cover_intervals]
 
 
 @dataclass(frozen=True)
@@ -53,39 +65,51 @@ class MemberConflict:
 
 
 def compute_date_span(calls: Sequence[Call]) -> DateRange:
-    return DateRange(min(call.start_date for call in calls), max(call.end_date for call in calls))
+    return DateRange(min(call.dates[0] for call in calls), max(call.dates[-1] for call in calls))
 
 
-def build_updates(transfers: Sequence[Transfer]) -> AssignmentUpdates:
-    return {slot: transfer.member_id for transfer in transfers for slot in transfer.call.slots}
+def build_updates(
+    schedule: Schedule, transfers: Sequence[Transfer]
+) -> tuple[AssignmentUpdates, CoverUpdates]:
+    updates: AssignmentUpdates = {}
+    covers = {}
+    for transfer in transfers:
+        if transfer.cover_intervals is None:
+            updates |= dict.fromkeys(transfer.call.slots, transfer.member_id)
+        elif call := schedule.find_call(transfer.call.slots[0]):
+            covers[call.slot] = append_covers(call, transfer.member_id, transfer.cover_intervals)
+    return updates, covers
 
 
-def list_movable_calls(
-    snapshot: ScheduleSnapshot, slot: Slot, current_shift_date: date
-) -> list[Call]:
-    """Return the calls that contain the future `slot`: its holder's block, if any, then its day."""
-    holder_id = snapshot.assignments[slot]
-    held_block_dates = {
-        day
-        for _, day in snapshot.schedule.calendar.list_block_slots(slot)
-        if day > current_shift_date
-        and snapshot.assignments.get(Slot(slot.position_id, day)) == holder_id
-    }
-    run = find_run(held_block_dates, slot.date)
-    day_call = Call(slot.position_id, slot.date, slot.date)
-    return [Call(slot.position_id, run.start, run.end), day_call] if len(run) > 1 else [day_call]
+def list_movable_calls(schedule: Schedule, slot: Slot, now: datetime) -> list[Call]:
+    """Return what the holder of `slot` can swap: their shifts in its block, then `slot` alone.
+
+    Shifts that have begun are left out.
+    """
+    holder_id = schedule.assignments.get(slot)
+    calls = filter(None, map(schedule.find_call, schedule.calendar.list_block_slots(slot)))
+    dates = tuple(
+        call.slot.date
+        for call in calls
+        if call.member_id == holder_id and call.definition.starts_at > now
+    )
+    choices = [dates, (slot.date,)] if slot.date in dates else [dates]
+    return [Call(slot.position_id, item) for item in dict.fromkeys(choices) if item]
 
 
 def list_transfer_conflicts(
     snapshot: ScheduleSnapshot, transfers: Sequence[Transfer]
 ) -> list[MemberConflict]:
     """Return the receivers' distinct conflicts in the schedule after all `transfers`."""
-    updated_snapshot = _narrow_snapshot(snapshot, transfers).apply_updates(build_updates(transfers))
+    updates = build_updates(snapshot.schedule, transfers)
+    updated_snapshot = _narrow_snapshot(snapshot, transfers).apply_updates(*updates)
     conflicts = (
         MemberConflict(transfer.member_id, conflict)
         for transfer in transfers
-        for slot in transfer.call.slots
-        for conflict in updated_snapshot.list_conflicts(transfer.member_id, slot)
+        for slot, segment in transfer.list_segments()
+        for conflict in updated_snapshot.list_conflicts(transfer.member_id, slot, segment)
+        # A cover leaves the block with its holder.
+        if not (segment and conflict.kind is ConflictKind.SPLIT_BLOCK)
     )
     return list(dict.fromkeys(conflicts))
 
@@ -97,8 +121,7 @@ def _narrow_snapshot(snapshot: ScheduleSnapshot, transfers: Sequence[Transfer]) 
         call.slot for item in transfers for call, _ in schedule.list_member_segments(item.member_id)
     }
     for transfer in transfers:
-        for slot in transfer.call.slots:
-            slots.update(schedule.calendar.list_block_slots(slot))
+        slots.update(schedule.calendar.list_block_slots(transfer.call.slots[0]))
     stored_calls = {
         slot: schedule.stored_calls[slot] for slot in sorted(slots) if slot in schedule.stored_calls
     }
@@ -111,7 +134,7 @@ def is_receiver_eligible(snapshot: ScheduleSnapshot, transfer: Transfer) -> bool
 
 def is_receiver_available(snapshot: ScheduleSnapshot, transfer: Transfer) -> bool:
     """Return whether the receiver is eligible, not out and not on call in another group."""
-    return not _find_availability_conflict_kinds(snapshot, transfer)
+    return _find_availability_conflict_kinds(snapshot, transfer) <= {ConflictKind.REST_HOURS}
 
 
 def _find_availability_conflict_kinds(
@@ -119,6 +142,6 @@ def _find_availability_conflict_kinds(
 ) -> set[ConflictKind]:
     return {
         conflict.kind
-        for slot in transfer.call.slots
-        for conflict in snapshot.find_availability_conflicts(transfer.member_id, slot)
+        for slot, segment in transfer.list_segments()
+        for conflict in snapshot.find_availability_conflicts(transfer.member_id, slot, segment)
     }

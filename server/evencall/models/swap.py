@@ -1,12 +1,14 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import ARRAY, CheckConstraint, Date, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
+from evencall.domain.covers import Interval, get_shift_interval
 from evencall.domain.dates import format_month
+from evencall.domain.slot_calendar import SlotCalendar, SlotDefinition
 from evencall.domain.slots import Slot
-from evencall.domain.swaps import Call, Transfer
+from evencall.domain.swaps import Call
 from evencall.models.base import ID_TYPE, Entity, require_same_group
 
 
@@ -20,17 +22,22 @@ class SwapStatus(StrEnum):
     PENDING = "pending"
     AWAITING_APPROVAL = "awaiting_approval"
     APPLIED = "applied"
+    # Applied, and then overwritten by a change other than a swap.
+    SUPERSEDED = "superseded"
     # The recipient declines, an approver rejects and the requester withdraws.
     DECLINED = "declined"
     REJECTED = "rejected"
     WITHDRAWN = "withdrawn"
     SHIFT_STARTED = "shift_started"
+    # The hours of a cover request are over.
+    EXPIRED = "expired"
     REASSIGNED = "reassigned"
     MEMBER_REMOVED = "member_removed"
+    SETTINGS_CHANGED = "settings_changed"
 
 
 class SwapRequest(Entity):
-    """A request to move call between two members."""
+    """A request to move calls between two members, or for cover of some hours of one call."""
 
     __tablename__ = "swap_requests"
     __table_args__ = (
@@ -39,13 +46,6 @@ class SwapRequest(Entity):
         require_same_group("position_id", "positions"),
         require_same_group("return_position_id", "positions"),
         Index(None, "group_id", "resolved_at"),
-        Index(
-            "uq_swap_requests_open_call",
-            "position_id",
-            "start_date",
-            unique=True,
-            postgresql_where=text("resolved_at IS NULL"),
-        ),
         CheckConstraint(
             "(resolved_at IS NULL) = (status IN ('pending', 'awaiting_approval'))",
             name="resolution",
@@ -62,23 +62,26 @@ class SwapRequest(Entity):
     declined_member_ids: Mapped[list[str]] = mapped_column(ARRAY(ID_TYPE))
     # The requester's call.
     position_id: Mapped[str] = mapped_column(ID_TYPE)
-    start_date: Mapped[date]
-    end_date: Mapped[date]
+    dates: Mapped[list[date]] = mapped_column(ARRAY(Date))
+    # The recipient covers the requester's hours, and the holder stays.
+    is_cover: Mapped[bool] = mapped_column(server_default=false())
+    # Null is the shift's own start or end.
+    cover_starts_at: Mapped[datetime | None]
+    cover_ends_at: Mapped[datetime | None]
     # The recipient's call. Set for kind=trade.
     return_position_id: Mapped[str | None] = mapped_column(ID_TYPE)
-    return_start_date: Mapped[date | None]
-    return_end_date: Mapped[date | None]
+    return_dates: Mapped[list[date] | None] = mapped_column(ARRAY(Date))
     created_at: Mapped[datetime]
     resolved_at: Mapped[datetime | None]
 
     @property
     def call(self) -> Call:
-        return Call(self.position_id, self.start_date, self.end_date)
+        return Call(self.position_id, tuple(self.dates))
 
     @property
     def return_call(self) -> Call | None:
-        if self.return_position_id and self.return_start_date and self.return_end_date:
-            return Call(self.return_position_id, self.return_start_date, self.return_end_date)
+        if self.return_position_id and self.return_dates:
+            return Call(self.return_position_id, tuple(self.return_dates))
         return None
 
     @property
@@ -97,18 +100,30 @@ class SwapRequest(Entity):
     def party_ids(self) -> set[str]:
         return set(filter(None, (self.requester_member_id, self.recipient_member_id)))
 
-    def is_open(self, current_shift_date: date) -> bool:
-        has_started = any(call.start_date <= current_shift_date for call in self.calls)
-        return self.resolved_at is None and not has_started
+    @property
+    def receiver_ids(self) -> dict[Slot, str | None]:
+        """The member to whom the request moves each of its slots."""
+        return {
+            slot: self.recipient_member_id if call == self.call else self.requester_member_id
+            for call in self.calls
+            for slot in call.slots
+        }
 
-    def compute_status(self, current_shift_date: date) -> SwapStatus:
-        """Return shift_started from the start of a shift, before the scheduled job stores it."""
-        if self.resolved_at or self.is_open(current_shift_date):
+    def compute_cover_interval(self, definition: SlotDefinition) -> Interval:
+        shift = get_shift_interval(definition)
+        return shift.compute_overlap(self.cover_starts_at, self.cover_ends_at)
+
+    def compute_status(self, calendar: SlotCalendar, now: datetime) -> SwapStatus:
+        """Return shift_started or expired from that instant, before the scheduled job stores it."""
+        if self.resolved_at:
             return self.status
-        return SwapStatus.SHIFT_STARTED
+        if self.is_cover:
+            definition = calendar.find_slot(self.slots[0])
+            interval = definition and self.compute_cover_interval(definition)
+            has_hours_left = interval and not interval.compute_overlap(now, None).is_empty
+            return self.status if has_hours_left else SwapStatus.EXPIRED
+        has_started = any(call.has_started(calendar, now) for call in self.calls)
+        return SwapStatus.SHIFT_STARTED if has_started else self.status
 
-    def list_transfers(self, recipient_member_id: str) -> list[Transfer]:
-        transfers = [Transfer(self.call, recipient_member_id)]
-        if self.return_call:
-            transfers.append(Transfer(self.return_call, self.requester_member_id))
-        return transfers
+    def is_open(self, calendar: SlotCalendar, now: datetime) -> bool:
+        return self.resolved_at is None and self.compute_status(calendar, now) is self.status

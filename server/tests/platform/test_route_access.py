@@ -61,7 +61,8 @@ def test_route_allows_exactly_its_roles(route, group, client):
         user = group.owner if role == "owner" else group.add_signed_in_member(role).user
         senders[role] = user.send
     ids = {name: str(uuid4()) for name in list_row_id_names(route)}
-    request = route.build_request(ids | {"group_id": group.id, "change_set_id": 1, "message_id": 1})
+    serial_ids = dict.fromkeys(("change_set_id", "cover_id", "message_id"), 1)
+    request = route.build_request(ids | serial_ids | {"group_id": group.id})
 
     results = {name: get_access_result(send(**request)) for name, send in senders.items()}
 

@@ -1,7 +1,3 @@
-from datetime import date
-
-from evencall.core.swaps.queries import list_slots_with_open_requests
-from evencall.domain.slots import Slot
 from tests.support.factories import GroupFixture
 from tests.support.swaps import add_swap_client
 
@@ -9,11 +5,6 @@ from tests.support.swaps import add_swap_client
 def fetch_action_counts(member):
     counts = member.user.fetch_json("GET", "/me/swap-counts")
     return {count["groupName"]: count["actionCount"] for count in counts}
-
-
-def list_requested_slots(group, member):
-    with group.open_context() as context:
-        return list_slots_with_open_requests(context.session, [member.id], context.now)
 
 
 def test_pending_give_is_visible_only_to_its_parties(requester, recipient, editor):
@@ -81,8 +72,11 @@ def test_started_request_is_not_counted(requester, recipient, clock):
     assert fetch_action_counts(recipient) == {}
 
 
-def test_requested_slots_are_listed_for_parties_only(group, requester, colleague):
+def test_offer_is_flagged_only_in_the_requesters_schedule(group, requester, colleague):
+    group.add_cover("2027-06-12", colleague.id, "2027-06-12T13:00-05:00")
     requester.create_swap("2027-06-12")
 
-    assert list_requested_slots(group, requester) == {Slot(group.position_id, date(2027, 6, 12))}
-    assert list_requested_slots(group, colleague) == set()
+    [own_call] = requester.user.fetch_json("GET", "/me/schedule")["calls"]
+    [cover] = colleague.user.fetch_json("GET", "/me/schedule")["calls"]
+
+    assert (own_call["hasSwapRequest"], cover["hasSwapRequest"]) == (True, False)

@@ -33,10 +33,16 @@ def test_only_the_day_choice_splits_the_block(requester):
 
 
 def test_trade_options_list_a_block_once_before_its_days(requester, recipient):
-    options = requester.list_trade_options(BLOCK, recipient.id)
+    options = requester.list_trade_options("2027-06-12", recipient.id)
 
     expected = [NEXT_BLOCK, *((day, day) for day in NEXT_BLOCK_DATES)]
     assert [get_dates(option["returnCall"]) for option in options] == expected
+
+
+def test_trade_options_for_a_block_are_whole_blocks(requester, recipient):
+    options = requester.list_trade_options(BLOCK, recipient.id)
+
+    assert [get_dates(option["returnCall"]) for option in options] == [NEXT_BLOCK]
 
 
 def test_trade_moves_both_blocks_whole(group, requester, recipient):

@@ -1,4 +1,4 @@
-"""The one writer of who is on call. History, closed swaps and events follow from each write.
+"""The one writer of who is on call. History, notices and swap statuses follow from each write.
 
 The caller holds the group's lock and has checked the status of each month.
 """
@@ -10,10 +10,12 @@ from sqlalchemy import bindparam, delete, func, insert
 from sqlalchemy.dialects import postgresql
 
 from evencall.core.contexts import GroupContext
+from evencall.core.schedule.call_changes import announce_call_changes
 from evencall.core.schedule.change_sets import publish_to_other_groups, record_change_set
 from evencall.core.schedule.reader import load_schedule
-from evencall.core.swaps.closing import close_swaps_for_slots
-from evencall.domain.schedule import CoverUpdates, StoredCall
+from evencall.core.swaps.reassignment import list_swapped_slots, update_swap_statuses
+from evencall.domain.covers import remove_holder_covers
+from evencall.domain.schedule import CoverUpdates, Schedule, StoredCall
 from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.models.cover import Cover
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
@@ -33,7 +35,7 @@ def write_assignments(
     """
     slots = list({**updates, **(covers or {})})
     before = load_schedule(context, {slot.date for slot in slots})
-    after = before.apply_updates(updates, covers)
+    after = _merge_holder_covers(before.apply_updates(updates, covers), slots)
     previous = {slot: before.stored_calls.get(slot, StoredCall()) for slot in slots}
     changes = {
         slot: after.stored_calls[slot]
@@ -56,16 +58,26 @@ def write_assignments(
             if call.covers != previous[slot].covers
         },
     )
-    close_swaps_for_slots(
-        context,
-        {slot for slot, call in changes.items() if call.member_id != previous[slot].member_id},
-    )
+    swapped_slots = list_swapped_slots(context, before, changes)
+    notified_ids = announce_call_changes(context, kind, before, after, changes, swapped_slots)
+    update_swap_statuses(context, kind, before, after, changes, notified_ids)
     calls = [call for slot in changes for call in (previous[slot], changes[slot])]
     member_ids = {call.member_id for call in calls if call.member_id}
     publish_to_other_groups(
         context, member_ids | {cover.member_id for call in calls for cover in call.covers}
     )
     return change_set
+
+
+def _merge_holder_covers(schedule: Schedule, slots: Sequence[Slot]) -> Schedule:
+    """Hours that a slot's holder would cover become their own."""
+    calls = (schedule.find_call(slot) for slot in slots if schedule.stored_calls[slot].covers)
+    covers = {
+        call.slot: remove_holder_covers(call.definition, call.member_id, call.covers)
+        for call in calls
+        if call
+    }
+    return schedule.apply_updates({}, covers)
 
 
 def record_manual_save(context: GroupContext, slots: Sequence[Slot]) -> None:

@@ -1,17 +1,18 @@
 """Swap request lookups."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime, timedelta
+from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Date, cast, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from evencall.core.contexts import GroupContext, MemberContext
+from evencall.core.schedule.reader import load_slot_calendar
+from evencall.domain.permissions import Permission
 from evencall.domain.slots import Slot
 from evencall.infrastructure.errors import NotFoundError
-from evencall.models.group import Group
-from evencall.models.member import Member
-from evencall.models.swap import SwapRequest
+from evencall.models.swap import SwapRequest, SwapStatus
 
 RECENT_SWAP_PERIOD = timedelta(days=30)
 MAX_RECENT_SWAP_COUNT = 20
@@ -31,47 +32,73 @@ def list_unresolved_swaps(context: GroupContext) -> Sequence[SwapRequest]:
     return context.session.scalars(
         select(SwapRequest)
         .where(SwapRequest.group_id == context.group.id, IS_UNRESOLVED)
-        .order_by(SwapRequest.start_date, SwapRequest.created_at, SwapRequest.id)
+        .order_by(SwapRequest.dates, SwapRequest.created_at, SwapRequest.id)
     ).all()
 
 
 def list_open_swaps(context: GroupContext) -> list[SwapRequest]:
-    today = context.current_shift_date
-    return [swap for swap in list_unresolved_swaps(context) if swap.is_open(today)]
+    calendar = load_slot_calendar(context)
+    return [swap for swap in list_unresolved_swaps(context) if swap.is_open(calendar, context.now)]
 
 
 def list_recently_resolved_swaps(context: MemberContext) -> Sequence[SwapRequest]:
-    """Return the latest resolved requests to which the actor was a party, newest first."""
+    """Return the latest resolved requests to which the actor was a party, newest first.
+
+    An editor also gets applied covers, which may not have waited for their approval.
+    """
+    is_visible = _build_party_filter([context.actor.id])
+    if context.has_permission(Permission.EDIT_SCHEDULE):
+        is_visible |= SwapRequest.is_cover & (SwapRequest.status == SwapStatus.APPLIED)
     return context.session.scalars(
         select(SwapRequest)
         .where(
             SwapRequest.group_id == context.group.id,
             SwapRequest.resolved_at >= context.now - RECENT_SWAP_PERIOD,
-            (SwapRequest.requester_member_id == context.actor.id)
-            | (SwapRequest.recipient_member_id == context.actor.id),
+            is_visible,
         )
         .order_by(SwapRequest.resolved_at.desc(), SwapRequest.id)
         .limit(MAX_RECENT_SWAP_COUNT)
     ).all()
 
 
-def list_slots_with_open_requests(
-    session: Session, member_ids: Collection[str], now: datetime
-) -> set[Slot]:
-    """Return the slots of every open request to which one of `member_ids` is a party."""
-    rows = session.execute(
-        select(SwapRequest, Group)
-        .join(Group, Group.id == SwapRequest.group_id)
-        .join(Member, Member.group_id == Group.id)
-        .where(
-            Member.id.in_(member_ids),
-            Member.id.in_([SwapRequest.requester_member_id, SwapRequest.recipient_member_id]),
-            IS_UNRESOLVED,
+def list_unresolved_swaps_of_members(
+    session: Session, group_ids: Collection[str], member_ids: Collection[str]
+) -> Sequence[SwapRequest]:
+    return session.scalars(
+        select(SwapRequest).where(
+            SwapRequest.group_id.in_(group_ids), IS_UNRESOLVED, _build_party_filter(member_ids)
         )
+    ).all()
+
+
+def list_swaps_for_slots(
+    context: GroupContext, slots: Collection[Slot], statuses: Collection[SwapStatus]
+) -> list[SwapRequest]:
+    """Return the requests that have one of `statuses` and name one of `slots`."""
+    dates = cast(sorted({slot.date for slot in slots}), ARRAY(Date))
+    swaps = context.session.scalars(
+        select(SwapRequest)
+        .where(
+            SwapRequest.group_id == context.group.id,
+            SwapRequest.status.in_(statuses),
+            dates.overlap(SwapRequest.dates) | dates.overlap(SwapRequest.return_dates),
+        )
+        .order_by(SwapRequest.created_at, SwapRequest.id)
     )
-    return {
-        slot
-        for swap, group in rows
-        if swap.is_open(group.calendar.compute_shift_date(now))
-        for slot in swap.slots
-    }
+    return [swap for swap in swaps if any(slot in slots for slot in swap.slots)]
+
+
+def list_agreed_swaps(context: GroupContext, slots: Collection[Slot]) -> list[SwapRequest]:
+    """Return the accepted and the applied swaps that a new holder of `slots` would cancel."""
+    calendar = load_slot_calendar(context)
+    statuses = (SwapStatus.AWAITING_APPROVAL, SwapStatus.APPLIED)
+    return [
+        swap
+        for swap in list_swaps_for_slots(context, slots, statuses)
+        if not swap.is_cover and swap.compute_status(calendar, context.now) in statuses
+    ]
+
+
+def _build_party_filter(member_ids: Collection[str]) -> ColumnElement[bool]:
+    is_requester = SwapRequest.requester_member_id.in_(member_ids)
+    return is_requester | SwapRequest.recipient_member_id.in_(member_ids)

@@ -4,12 +4,10 @@ from evencall.core.access import (
     EditScheduleAccess,
     ParticipateAccess,
     UnlockMonthAccess,
-    UserAccess,
 )
 from evencall.domain.schemas import Month
 from evencall.features.schedules import editing, locking
 from evencall.features.schedules.month_view import build_month_response
-from evencall.features.schedules.my_schedule import build_my_schedule
 from evencall.features.schedules.open_days import build_open_days_response
 from evencall.features.schedules.schemas import (
     AssignmentInput,
@@ -17,7 +15,6 @@ from evencall.features.schedules.schemas import (
     CompletionInput,
     CompletionResponse,
     MonthResponse,
-    MyScheduleResponse,
     OpenDaysResponse,
 )
 
@@ -66,9 +63,3 @@ def complete_month(access: EditScheduleAccess, month: Month) -> None:
 def unlock_month(access: UnlockMonthAccess, month: Month) -> None:
     with access.open_context() as context:
         locking.unlock_month(context, month)
-
-
-@router.get("/me/schedule")
-def get_my_schedule(access: UserAccess) -> MyScheduleResponse:
-    with access.open_context() as context:
-        return build_my_schedule(context)

@@ -76,25 +76,3 @@ class OpenDaysResponse(ApiModel):
     first_calls: list[OpenCallResponse]
     # A draft month without any call that the group reaches within 7 days. Its days are not counted.
     unfilled_month: str | None
-
-
-class MyCallResponse(ApiModel):
-    group_id: str
-    group_name: str
-    site: str
-    time_zone: str
-    is_covering: bool
-    position_id: str
-    # Null in a group that has one position.
-    position_name: str | None
-    date: dt.date
-    shift: ShiftResponse
-    holiday_labels: list[str]
-    is_draft: bool
-    has_overlap: bool
-    has_swap_request: bool
-
-
-class MyScheduleResponse(ApiModel):
-    # The shift in progress and later ones, in order of their start.
-    calls: list[MyCallResponse]

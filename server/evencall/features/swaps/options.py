@@ -1,116 +1,91 @@
 """Lists whom a member can ask to take a call, and which calls they can take in return."""
 
-from datetime import timedelta
-
 from evencall.core.contexts import MemberContext
 from evencall.core.group.positions import get_position
 from evencall.core.roster.members import get_active_member
-from evencall.core.schedule.conflict_schema import ConflictResponse
+from evencall.core.schedule.reader import compute_unfinished_dates, load_slot_calendar
 from evencall.core.schedule.snapshot import load_snapshot
+from evencall.core.swaps.colleagues import describe_colleagues
+from evencall.core.swaps.policy import SwapPolicy, load_swap_policy
 from evencall.core.swaps.queries import list_open_swaps
-from evencall.domain.conflicts import Conflict, ConflictKind
-from evencall.domain.dates import ONE_DAY, DateRange
 from evencall.domain.slots import Slot
-from evencall.domain.swaps import (
-    Call,
-    Transfer,
-    is_receiver_eligible,
-    list_movable_calls,
-    list_transfer_conflicts,
-)
-from evencall.features.swaps.creation import require_movable_call
-from evencall.features.swaps.policy import SwapPolicy, load_swap_policy
+from evencall.domain.swaps import Call, Transfer, is_receiver_eligible, list_movable_calls
+from evencall.features.swaps.creation import get_movable_call
 from evencall.features.swaps.responses import (
     build_call_response,
     build_conflict_responses,
     build_swap_responses,
 )
 from evencall.features.swaps.schemas import (
-    ColleagueStatus,
+    SwapCallInput,
     SwapChoiceResponse,
-    SwapColleagueResponse,
     SwapOptionsResponse,
     TradeOptionResponse,
 )
 
 # A colleague's calls are listed for this long before and after the requester's call.
-TRADE_SEARCH_PERIOD = timedelta(days=183)
-OUT_CONFLICT_KINDS = {ConflictKind.TIME_OFF, ConflictKind.EXCLUDED_WEEKDAY}
-ON_CALL_CONFLICT_KINDS = {ConflictKind.EXTERNAL_CALL, ConflictKind.OTHER_POSITION}
+TRADE_SEARCH_DAY_COUNT = 183
 
 
 def build_swap_options(context: MemberContext, slot: Slot) -> SwapOptionsResponse:
     get_position(context, slot.position_id)
-    today = context.current_shift_date
-    policy = load_swap_policy(context, [Call(slot.position_id, slot.date, slot.date)])
-    open_swaps = list_open_swaps(context)
-    is_held = policy.snapshot.assignments.get(slot) == context.actor.id
-    has_started = slot.date <= today
-    if has_started or not is_held:
-        return SwapOptionsResponse(has_started=has_started, open_swaps=[], choices=[])
-    slot_swaps = [swap for swap in open_swaps if slot in swap.slots]
+    calendar, actor_id = load_slot_calendar(context), context.actor.id
+    block = Call(slot.position_id, tuple(day for _, day in calendar.list_block_slots(slot)))
+    policy = load_swap_policy(context, [block])
+    schedule = policy.snapshot.schedule
+    is_held = schedule.assignments.get(slot) == actor_id
+    calls = list_movable_calls(schedule, slot, context.now) if is_held else []
+    own_swaps = [
+        swap
+        for swap in list_open_swaps(context)
+        if actor_id in swap.party_ids and any(map(block.has_overlap, swap.calls))
+    ]
+    requested_calls = [swap.call for swap in own_swaps if swap.requester_member_id == actor_id]
     return SwapOptionsResponse(
-        has_started=False,
-        open_swaps=build_swap_responses(context, slot_swaps),
+        has_started=Call(slot.position_id, (slot.date,)).has_started(calendar, context.now),
+        open_swaps=build_swap_responses(context, own_swaps),
         choices=[
-            _build_choice(context, policy, call)
-            for call in list_movable_calls(policy.snapshot, slot, today)
-            if not any(swap.call.has_overlap(call) for swap in open_swaps)
+            _build_choice(policy, call, actor_id)
+            for call in calls
+            if not any(map(call.has_overlap, requested_calls))
         ],
     )
 
 
-def _build_choice(context: MemberContext, policy: SwapPolicy, call: Call) -> SwapChoiceResponse:
-    snapshot = policy.snapshot
-    offer_recipient_ids = policy.list_offer_recipient_ids(call, context.actor.id)
-    colleague_ids = policy.participant_ids - {context.actor.id}
-    colleagues = []
-    for member_id in snapshot.availability_by_member:
-        transfer = Transfer(call, member_id)
-        if member_id in colleague_ids and is_receiver_eligible(snapshot, transfer):
-            conflicts = [item.conflict for item in list_transfer_conflicts(snapshot, [transfer])]
-            colleagues.append(
-                SwapColleagueResponse(
-                    member_id=member_id,
-                    status=_get_colleague_status(conflicts),
-                    receives_offer=member_id in offer_recipient_ids,
-                    conflicts=[ConflictResponse.model_validate(item) for item in conflicts],
-                )
-            )
-    colleagues.sort(key=lambda colleague: len(colleague.conflicts))
-    return SwapChoiceResponse(call=build_call_response(context, call), colleagues=colleagues)
-
-
-def _get_colleague_status(conflicts: list[Conflict]) -> ColleagueStatus:
-    kinds = {conflict.kind for conflict in conflicts}
-    if kinds & OUT_CONFLICT_KINDS:
-        return ColleagueStatus.OUT
-    return ColleagueStatus.ON_CALL if kinds & ON_CALL_CONFLICT_KINDS else ColleagueStatus.AVAILABLE
+def _build_choice(policy: SwapPolicy, call: Call, requester_member_id: str) -> SwapChoiceResponse:
+    transfers = (Transfer(call, item) for item in policy.list_askable_ids(requester_member_id))
+    return SwapChoiceResponse(
+        call=build_call_response(policy.snapshot.schedule, call),
+        colleagues=describe_colleagues(policy, transfers),
+    )
 
 
 def list_trade_options(
-    context: MemberContext, call: Call, member_id: str
+    context: MemberContext, call_input: SwapCallInput, member_id: str
 ) -> list[TradeOptionResponse]:
-    """Return the future calls of `member_id` that the actor is eligible for, in date order."""
+    """Return the future calls of `member_id` that the actor is eligible for, in date order.
+
+    Single days of a block are listed only in return for a single day.
+    """
     colleague = get_active_member(context, member_id)
-    today = context.current_shift_date
-    search_range = DateRange(
-        max(today + ONE_DAY, call.start_date - TRADE_SEARCH_PERIOD),
-        call.end_date + TRADE_SEARCH_PERIOD,
+    search_range = call_input.dates.add_margin(TRADE_SEARCH_DAY_COUNT).compute_overlap(
+        compute_unfinished_dates(context.now)
     )
-    snapshot = load_snapshot(context, search_range)
-    require_movable_call(context, snapshot, call, context.actor.id)
+    snapshot = load_snapshot(context, search_range or call_input.dates)
+    schedule = snapshot.schedule
+    call = get_movable_call(context, schedule, call_input, context.actor.id)
+    choice_count = 1 if len(call.dates) > 1 else None
     return_calls = dict.fromkeys(
         return_call
         for slot, holder_id in snapshot.assignments.items()
         if holder_id == colleague.id and slot.date in search_range
-        for return_call in list_movable_calls(snapshot, slot, today)
+        for return_call in list_movable_calls(schedule, slot, context.now)[:choice_count]
     )
     transfer = Transfer(call, colleague.id)
     return_transfers = [Transfer(return_call, context.actor.id) for return_call in return_calls]
     return [
         TradeOptionResponse(
-            return_call=build_call_response(context, return_transfer.call),
+            return_call=build_call_response(schedule, return_transfer.call),
             conflicts=build_conflict_responses(snapshot, [transfer, return_transfer]),
         )
         for return_transfer in return_transfers

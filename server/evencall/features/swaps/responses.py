@@ -2,15 +2,20 @@
 
 from collections.abc import Sequence
 
-from evencall.core.contexts import GroupContext, MemberContext
+from evencall.core.contexts import MemberContext
+from evencall.core.schedule.cover_hours import HoursResponse, build_hours_response
+from evencall.core.schedule.reader import load_slot_calendar
+from evencall.core.schedule.shift_schema import build_segment_responses
+from evencall.core.swaps.policy import SwapAction, SwapPolicy, load_swap_policy
 from evencall.core.swaps.queries import (
     list_recently_resolved_swaps,
     list_unresolved_swaps,
 )
 from evencall.domain.permissions import Permission
+from evencall.domain.schedule import Schedule
+from evencall.domain.slot_calendar import SlotCalendar
 from evencall.domain.snapshot import ScheduleSnapshot
-from evencall.domain.swaps import Call, Transfer, list_transfer_conflicts
-from evencall.features.swaps.policy import SwapAction, SwapPolicy, load_swap_policy
+from evencall.domain.swaps import Call, Transfer, compute_date_span, list_transfer_conflicts
 from evencall.features.swaps.schemas import (
     SwapCallResponse,
     SwapConflictResponse,
@@ -28,35 +33,55 @@ def list_visible_swaps(context: MemberContext) -> list[SwapResponse]:
         for swap in build_swap_responses(context, swaps)
         if swap.actions
         or context.actor.id in (swap.requester_member_id, swap.recipient_member_id)
-        or (is_editor and swap.status is SwapStatus.AWAITING_APPROVAL)
+        or (is_editor and swap.status in (SwapStatus.AWAITING_APPROVAL, SwapStatus.APPLIED))
     ]
 
 
 def build_swap_responses(
     context: MemberContext, swaps: Sequence[SwapRequest]
 ) -> list[SwapResponse]:
-    responses = {swap.id: _build_base_response(context, swap) for swap in swaps}
-    if open_swaps := [swap for swap in swaps if swap.is_open(context.current_shift_date)]:
-        policy = load_swap_policy(context, [call for swap in open_swaps for call in swap.calls])
-        for swap in open_swaps:
-            _add_open_swap_fields(responses[swap.id], swap, policy, context.actor.id)
-    return list(responses.values())
+    calendar = load_slot_calendar(context)
+    open_swaps = [swap for swap in swaps if swap.is_open(calendar, context.now)]
+    calls = [call for swap in open_swaps for call in swap.calls]
+    policy = load_swap_policy(context, calls) if calls else None
+    responses = []
+    for swap in swaps:
+        if policy and swap in open_swaps:
+            response = _build_base_response(context, policy.snapshot.schedule, swap)
+            _add_open_swap_fields(response, swap, policy, context.actor.id)
+        else:
+            # A closed request shows nothing of today's calls.
+            response = _build_base_response(context, Schedule(calendar, {}, {}), swap)
+        responses.append(response)
+    return responses
 
 
-def _build_base_response(context: GroupContext, swap: SwapRequest) -> SwapResponse:
+def _build_base_response(
+    context: MemberContext, schedule: Schedule, swap: SwapRequest
+) -> SwapResponse:
     return SwapResponse(
         id=swap.id,
         kind=swap.kind,
-        status=swap.compute_status(context.current_shift_date),
+        status=swap.compute_status(schedule.calendar, context.now),
         requester_member_id=swap.requester_member_id,
         recipient_member_id=swap.recipient_member_id,
-        call=build_call_response(context, swap.call),
-        return_call=build_call_response(context, swap.return_call) if swap.return_call else None,
+        call=build_call_response(schedule, swap.call),
+        return_call=build_call_response(schedule, swap.return_call) if swap.return_call else None,
+        is_cover=swap.is_cover,
+        cover_hours=_build_cover_hours(schedule.calendar, swap),
         created_at=swap.created_at,
         approver=None,
         conflicts=[],
         actions=[],
     )
+
+
+def _build_cover_hours(calendar: SlotCalendar, swap: SwapRequest) -> HoursResponse | None:
+    definition = calendar.find_slot(swap.slots[0])
+    if not swap.is_cover or definition is None:
+        return None
+    zone = calendar.group.get_zone(swap.dates[0])
+    return build_hours_response(swap.compute_cover_interval(definition), zone)
 
 
 def _add_open_swap_fields(
@@ -68,17 +93,26 @@ def _add_open_swap_fields(
     if policy.list_approver_ids(swap).isdisjoint({swap.requester_member_id, recipient_id}):
         response.approver = policy.get_required_approver(swap)
     if recipient_id:
-        transfers = swap.list_transfers(recipient_id)
+        transfers = policy.list_transfers(swap, recipient_id)
         response.conflicts = build_conflict_responses(policy.snapshot, transfers)
 
 
-def build_call_response(context: GroupContext, call: Call) -> SwapCallResponse:
-    holidays = context.group.calendar.list_holidays(call.dates)
+def build_call_response(schedule: Schedule, call: Call) -> SwapCallResponse:
+    calendar = schedule.calendar.group
+    holidays = calendar.list_holidays(compute_date_span([call]))
     return SwapCallResponse(
         position_id=call.position_id,
-        start_date=call.start_date,
-        end_date=call.end_date,
-        holiday_labels=[holiday.label for holiday in holidays],
+        start_date=call.dates[0],
+        end_date=call.dates[-1],
+        dates=list(call.dates),
+        holiday_labels=[holiday.label for holiday in holidays if holiday.date in call.dates],
+        covers=[
+            segment
+            for item in map(schedule.find_call, call.slots)
+            if item and item.covers
+            for segment in build_segment_responses(calendar, item)
+            if segment.cover_id
+        ],
     )
 
 

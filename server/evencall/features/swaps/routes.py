@@ -3,12 +3,13 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from evencall.core.access import ParticipateAccess, RuntimeDependency, UserAccess
+from evencall.core.swaps.policy import SwapAction
 from evencall.domain.schemas import Id
 from evencall.domain.slots import Slot
 from evencall.features.swaps import counts, creation, decisions, options, responses
-from evencall.features.swaps.policy import SwapAction
 from evencall.features.swaps.schemas import (
     SwapCountResponse,
+    SwapDecisionQuery,
     SwapInput,
     SwapOptionsQuery,
     SwapOptionsResponse,
@@ -44,9 +45,14 @@ def create_swap(
 
 
 @router.post("/groups/{group_id}/swaps/{swap_id}/{action}")
-def decide_swap(access: ParticipateAccess, swap_id: Id, action: SwapAction) -> SwapResponse:
+def decide_swap(
+    access: ParticipateAccess,
+    swap_id: Id,
+    action: SwapAction,
+    query: Annotated[SwapDecisionQuery, Query()],
+) -> SwapResponse:
     with access.open_context() as context:
-        swap = decisions.decide_swap(context, swap_id, action)
+        swap = decisions.decide_swap(context, swap_id, action, query.recipient_member_id)
         return responses.build_swap_responses(context, [swap])[0]
 
 
@@ -63,4 +69,4 @@ def list_trade_options(
     access: ParticipateAccess, query: Annotated[TradeOptionsQuery, Query()]
 ) -> list[TradeOptionResponse]:
     with access.open_context() as context:
-        return options.list_trade_options(context, query.build_call(), query.member_id)
+        return options.list_trade_options(context, query, query.member_id)

@@ -1,32 +1,38 @@
 from datetime import date, datetime
-from enum import StrEnum
 from typing import Self
 
 from pydantic import model_validator
 
 from evencall.core.schedule.conflict_schema import ConflictResponse
+from evencall.core.schedule.cover_hours import CoverHoursInput, HoursResponse
+from evencall.core.schedule.shift_schema import SegmentResponse
+from evencall.core.swaps.colleagues import ColleagueResponse
+from evencall.core.swaps.policy import SwapAction, SwapApprover
+from evencall.domain.dates import DateRange
+from evencall.domain.patterns import DAYS_PER_WEEK, MAX_BLOCK_WEEK_COUNT
 from evencall.domain.schemas import ApiModel, CalendarDate, Id
-from evencall.domain.swaps import Call
-from evencall.features.swaps.policy import SwapAction, SwapApprover
 from evencall.models.swap import SwapKind, SwapStatus
 
-# The longest weekend block: Friday to Sunday.
-MAX_CALL_DAY_COUNT = 3
+# The longest block, with a holiday on either side.
+MAX_CALL_DAY_COUNT = MAX_BLOCK_WEEK_COUNT * DAYS_PER_WEEK + 2
 
 
 class SwapCallInput(ApiModel):
+    """One date, or the first and last of the holder's remaining dates in a block."""
+
     position_id: Id
     start_date: CalendarDate
     end_date: CalendarDate
 
     @model_validator(mode="after")
     def validate_day_count(self) -> Self:
-        if not 1 <= len(self.build_call().dates) <= MAX_CALL_DAY_COUNT:
+        if not 1 <= len(self.dates) <= MAX_CALL_DAY_COUNT:
             raise ValueError(f"expected 1 to {MAX_CALL_DAY_COUNT} days from startDate to endDate")
         return self
 
-    def build_call(self) -> Call:
-        return Call(self.position_id, self.start_date, self.end_date)
+    @property
+    def dates(self) -> DateRange:
+        return DateRange(self.start_date, self.end_date)
 
 
 class SwapInput(ApiModel):
@@ -35,6 +41,14 @@ class SwapInput(ApiModel):
     call: SwapCallInput
     recipient_member_id: Id | None = None
     return_call: SwapCallInput | None = None
+    # Asks for cover of these hours of a one-day `call`, instead of a new holder.
+    cover: CoverHoursInput | None = None
+
+    @model_validator(mode="after")
+    def validate_cover(self) -> Self:
+        if self.cover and (self.return_call or len(self.call.dates) > 1):
+            raise ValueError("cover requires a call of one date and no returnCall")
+        return self
 
     @model_validator(mode="after")
     def validate_trade_recipient(self) -> Self:
@@ -47,6 +61,11 @@ class SwapInput(ApiModel):
         if self.return_call:
             return SwapKind.TRADE
         return SwapKind.GIVE if self.recipient_member_id else SwapKind.OFFER
+
+
+class SwapDecisionQuery(ApiModel):
+    # The recipient whom the caller saw. An offer that reopened can have another by now.
+    recipient_member_id: Id | None = None
 
 
 class SwapOptionsQuery(ApiModel):
@@ -62,7 +81,10 @@ class SwapCallResponse(ApiModel):
     position_id: str
     start_date: date
     end_date: date
+    dates: list[date]
     holiday_labels: list[str]
+    # The covered hours, which stay with their members if the call changes hands.
+    covers: list[SegmentResponse]
 
 
 class SwapConflictResponse(ApiModel):
@@ -78,6 +100,9 @@ class SwapResponse(ApiModel):
     recipient_member_id: str | None
     call: SwapCallResponse
     return_call: SwapCallResponse | None
+    is_cover: bool
+    # The requested hours of a cover. Null if the position no longer has that slot.
+    cover_hours: HoursResponse | None
     created_at: datetime
     # Whose approval is needed besides the consent of the parties. Null for a closed request.
     approver: SwapApprover | None
@@ -93,29 +118,16 @@ class SwapCountResponse(ApiModel):
     action_count: int
 
 
-class ColleagueStatus(StrEnum):
-    AVAILABLE = "available"
-    ON_CALL = "on_call"
-    OUT = "out"
-
-
-class SwapColleagueResponse(ApiModel):
-    member_id: str
-    status: ColleagueStatus
-    receives_offer: bool
-    conflicts: list[ConflictResponse]
-
-
 class SwapChoiceResponse(ApiModel):
     call: SwapCallResponse
     # The eligible colleagues who have an account, fewest conflicts first.
-    colleagues: list[SwapColleagueResponse]
+    colleagues: list[ColleagueResponse]
 
 
 class SwapOptionsResponse(ApiModel):
     has_started: bool
     open_swaps: list[SwapResponse]
-    # The weekend block, if any, then the day. Empty if no further request can be made.
+    # The rest of the block, if any, then the day. Empty if no further request can be made.
     choices: list[SwapChoiceResponse]
 
 

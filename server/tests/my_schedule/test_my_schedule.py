@@ -85,8 +85,36 @@ def test_call_with_an_open_swap_request_is_flagged(group, owner):
     assert fetch_values(owner, "hasSwapRequest") == [True, False]
 
 
-def test_calls_in_a_group_that_removed_the_user_are_omitted(group, editor, clock):
-    group.assign_days({"2027-03-10": editor.id})
-    update_row(group, Member, editor.id, user_id=None, removed_at=clock.now)
+def test_calls_in_a_group_that_removed_the_user_are_omitted(group, clock):
+    member = group.add_signed_in_member()
+    group.assign_days({"2027-03-10": member.id})
+    update_row(group, Member, member.id, user_id=None, removed_at=clock.now)
 
-    assert fetch_values(editor.user, "date") == []
+    assert fetch_values(member.user, "date") == []
+
+
+@pytest.mark.parametrize(
+    ("columns", "expected"),
+    [({}, "vacation"), ({"status": "declined"}, None), ({"type": "prefer_off"}, None)],
+)
+def test_call_inside_an_absence_in_another_group_is_flagged(group, owner, columns, expected):
+    other_group = GroupFixture(owner)
+    other_group.add_time_off(other_group.owner_member_id, "2027-03-08", "2027-03-10", **columns)
+    assign_owner(group, "2027-03-10", "2027-03-11")
+
+    assert fetch_values(owner, "absenceType") == [expected, None]
+
+
+def test_days_of_a_block_share_its_start_date(group, owner):
+    group.set_block("fri", "sat", "sun")
+    assign_owner(group, "2027-03-12", "2027-03-13", "2027-03-15")
+
+    assert fetch_values(owner, "blockStartDate") == ["2027-03-12", "2027-03-12", None]
+
+
+def test_remaining_days_of_a_block_are_a_continuation(group, owner, clock):
+    group.set_block("mon", "fri")
+    assign_owner(group, "2027-03-08", "2027-03-12", "2027-03-15")
+    clock.set_time("2027-03-12T01:00-06:00")
+
+    assert fetch_values(owner, "isContinuation") == [True, False]

@@ -2,14 +2,14 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy.orm import Session
-
-from evencall.core.contexts import GroupContext
+from evencall.core.contexts import Context, GroupContext
 from evencall.core.roster.members import load_permitted_member_ids
 from evencall.core.schedule.months import find_complete_months_by_group
 from evencall.core.schedule.snapshot import load_snapshots
+from evencall.domain.covers import is_shift_urgent, list_member_intervals, truncate_to_minute
 from evencall.domain.dates import format_month
 from evencall.domain.permissions import Permission
 from evencall.domain.snapshot import ScheduleSnapshot
@@ -40,6 +40,7 @@ class SwapApprover(StrEnum):
 
 @dataclass(frozen=True)
 class SwapPolicy:
+    now: datetime
     approval: SwapApproval
     complete_months: set[str]
     snapshot: ScheduleSnapshot
@@ -48,7 +49,30 @@ class SwapPolicy:
     editor_ids: set[str]
     owner_ids: set[str]
 
+    def is_open(self, swap: SwapRequest) -> bool:
+        return swap.is_open(self.snapshot.schedule.calendar, self.now)
+
+    def list_transfers(self, swap: SwapRequest, recipient_member_id: str) -> list[Transfer]:
+        """A cover moves only the requester's own hours, and only those still ahead."""
+        if swap.is_cover:
+            call = self.snapshot.schedule.staffed_calls[swap.slots[0]]
+            interval = swap.compute_cover_interval(call.definition)
+            remainder = interval.compute_overlap(truncate_to_minute(self.now), None)
+            intervals = list_member_intervals(call, swap.requester_member_id, remainder)
+            return [Transfer(swap.call, recipient_member_id, intervals)]
+        transfers = [Transfer(swap.call, recipient_member_id)]
+        if swap.return_call:
+            transfers.append(Transfer(swap.return_call, swap.requester_member_id))
+        return transfers
+
+    def is_urgent_cover(self, swap: SwapRequest) -> bool:
+        definition = self.snapshot.schedule.calendar.find_slot(swap.slots[0])
+        return swap.is_cover and definition is not None and is_shift_urgent(definition, self.now)
+
     def get_required_approver(self, swap: SwapRequest) -> SwapApprover | None:
+        return None if self.is_urgent_cover(swap) else self.get_configured_approver(swap)
+
+    def get_configured_approver(self, swap: SwapRequest) -> SwapApprover | None:
         """One complete month among a swap's dates is enough to require the Owner."""
         if self.approval is SwapApproval.NOT_REQUIRED:
             return None
@@ -56,28 +80,30 @@ class SwapPolicy:
             return SwapApprover.OWNER
         return SwapApprover.EDITOR
 
-    def list_approver_ids(self, swap: SwapRequest) -> set[str]:
-        match self.get_required_approver(swap):
-            case SwapApprover.OWNER:
-                return self.owner_ids
-            case SwapApprover.EDITOR:
-                return self.editor_ids
-            case None:
-                return self.editor_ids | swap.party_ids
+    def list_role_member_ids(self, approver: SwapApprover) -> set[str]:
+        return self.owner_ids if approver is SwapApprover.OWNER else self.editor_ids
 
-    def list_offer_recipient_ids(self, call: Call, requester_member_id: str) -> set[str]:
-        return {
-            member_id
-            for member_id in self.participant_ids - {requester_member_id}
-            if is_receiver_available(self.snapshot, Transfer(call, member_id))
-        }
+    def list_approver_ids(self, swap: SwapRequest) -> set[str]:
+        approver = self.get_required_approver(swap)
+        return self.list_role_member_ids(approver) if approver else self.editor_ids | swap.party_ids
 
     def list_recipient_ids(self, swap: SwapRequest) -> set[str]:
         """Return the named recipient, or for an offer everyone who can still accept it."""
         if swap.recipient_member_id:
             return {swap.recipient_member_id}
-        recipient_ids = self.list_offer_recipient_ids(swap.call, swap.requester_member_id)
-        return recipient_ids.difference(swap.declined_member_ids)
+        return self.list_offer_recipient_ids(swap)
+
+    def list_offer_recipient_ids(self, swap: SwapRequest) -> set[str]:
+        return {
+            member_id
+            for member_id in self.participant_ids - {*swap.party_ids, *swap.declined_member_ids}
+            if is_receiver_available(self.snapshot, self.list_transfers(swap, member_id)[0])
+        }
+
+    def list_askable_ids(self, requester_member_id: str) -> list[str]:
+        """Return the other members who have an account, in the group's order."""
+        member_ids = self.participant_ids - {requester_member_id}
+        return [item for item in self.snapshot.availability_by_member if item in member_ids]
 
     def list_actions(self, swap: SwapRequest, member_id: str) -> list[SwapAction]:
         actions = []
@@ -105,20 +131,21 @@ class SwapPolicy:
 
 
 def load_swap_policy(context: GroupContext, calls: Sequence[Call]) -> SwapPolicy:
-    return load_swap_policies(context.session, [context.group], calls)[context.group.id]
+    return load_swap_policies(context, [context.group], calls)[context.group.id]
 
 
 def load_swap_policies(
-    session: Session, groups: Sequence[Group], calls: Sequence[Call]
+    context: Context, groups: Sequence[Group], calls: Sequence[Call]
 ) -> dict[str, SwapPolicy]:
     """Return, by group id, the policy for requests that move any of the non-empty `calls`."""
-    group_ids = [group.id for group in groups]
+    session, group_ids = context.session, [group.id for group in groups]
     months = {format_month(day) for call in calls for day in call.dates}
     complete_months = find_complete_months_by_group(session, group_ids, months)
     snapshots = load_snapshots(session, groups, compute_date_span(calls))
     member_ids = load_permitted_member_ids(session, group_ids)
     return {
         group.id: SwapPolicy(
+            now=context.now,
             approval=group.swap_approval,
             complete_months=complete_months[group.id],
             snapshot=snapshots[group.id],

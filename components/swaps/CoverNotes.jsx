@@ -1,0 +1,10 @@
+import { Text } from '@/components/ui/text';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { listCoverNotes } from '@/lib/swaps';
+
+/** Says which covers stay in place when `calls` change hands. Null entries are left out. */
+export default function CoverNotes({ calls }) {
+	const currentGroup = useCurrentGroup();
+	const notes = calls.filter(Boolean).flatMap((call) => listCoverNotes(call, currentGroup));
+	return notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>;
+}

@@ -1,0 +1,68 @@
+// The choices and wording of the Get cover sheet. `options` is a CoverOptionsResponse.
+import { formatDate, formatTimeOfDay } from './dates';
+import { formatShiftInterval, isShiftInProgress } from './shifts';
+import { formatList } from './text';
+
+const TIME_STEP_MS = 30 * 60 * 1000;
+
+/** Returns the shift's half hours and both its ends as options. A value is YYYY-MM-DDTHH:mm. */
+export function listTimeOptions(date, { startTime, endDate, endTime }) {
+	// Wall-clock times are parsed as UTC, in which no hour is skipped or repeated.
+	const [start, end] = [`${date}T${startTime}Z`, `${endDate}T${endTime}Z`].map(Date.parse);
+	const timestamps = [start];
+	for (let next = start - (start % TIME_STEP_MS) + TIME_STEP_MS; next < end; next += TIME_STEP_MS) {
+		timestamps.push(next);
+	}
+	return [...timestamps, end].map((timestamp) => {
+		const value = new Date(timestamp).toISOString().slice(0, 16);
+		const [day, time] = value.split('T');
+		return { value, label: `${formatDate(day, 'EEE')} ${formatTimeOfDay(time)}` };
+	});
+}
+
+/** Returns the initial `{ mode, start, end }`: from now, else a gap in the shift, else all of it. */
+export function buildDefaultPeriod({ shift, segments }, now) {
+	const gap = segments.length > 1 && segments.find((segment) => !segment.memberId);
+	const [first, last] = gap ? [gap, gap] : [segments[0], segments.at(-1)];
+	const plannedMode = gap ? 'times' : 'whole';
+	return {
+		mode: isShiftInProgress(shift, now) ? 'now' : plannedMode,
+		start: `${first.startDate}T${first.startTime}`,
+		end: `${last.endDate}T${last.endTime}`,
+	};
+}
+
+/** Returns the CoverHoursInput of a period. */
+export function buildHoursInput({ mode, start, end }) {
+	const inputs = {
+		now: { startsNow: true },
+		whole: {},
+		times: { startTime: start.slice(-5), endTime: end.slice(-5) },
+	};
+	return inputs[mode];
+}
+
+export const formatHours = (hours, date, timeZone) =>
+	formatList(hours.map((shift) => formatShiftInterval({ date, shift }, timeZone)));
+
+/** Says what happens next, for a request. */
+export const formatRequestNote = ({ isUrgent }) =>
+	isUrgent
+		? 'You stay on call until a colleague accepts. No approval is needed this close to the shift.'
+		: 'The call stays yours until the request goes through.';
+
+/** Says who learns of an assignment of `hours` to `memberId`, and who does not. */
+export function formatAssignmentNote({ segments }, hours, memberId, { getMember }) {
+	const hasOverlap = (segment, { startsAt, endsAt }) =>
+		Date.parse(segment.startsAt) < Date.parse(endsAt) &&
+		Date.parse(startsAt) < Date.parse(segment.endsAt);
+	const relievedIds = segments
+		.filter((segment) => segment.memberId && hours.some((item) => hasOverlap(segment, item)))
+		.map((segment) => segment.memberId);
+	const members = [...new Set([memberId, ...relievedIds])].map(getMember);
+	const unreached = members.filter((member) => !member.hasAccount);
+	const formatNames = (items) => formatList(items.map((member) => member.displayName));
+	return unreached.length > 0
+		? `Tell ${formatNames(unreached)} yourself: only members who have signed in are notified.`
+		: `${formatNames(members)} will be notified.`;
+}
