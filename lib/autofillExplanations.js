@@ -1,15 +1,16 @@
 // Words the facts of an AutofillProposal. An explanation is `{ tone, text, details? }`, where
 // `details` is a list that continues `text` after a colon.
-import { WEEKDAY_NAMES, formatDate, formatDateRange } from './dates';
+import { formatDate, formatDateRange } from './dates';
+import { formatDays } from './dayTypes';
 import { formatCount } from './text';
 
 // Each continues "everyone …".
 const OPEN_DAY_CAUSES = {
 	no_call_share: 'is not taking call',
 	time_off: 'has time out',
-	excluded_weekday: 'never takes that weekday',
 	external_call: 'is on call at another site',
 	other_position: 'has another position',
+	rest_hours: 'would have too little rest',
 	consecutive_limit: 'would have too many days in a row',
 };
 
@@ -21,7 +22,9 @@ const HOLIDAY_SUFFIXES = {
 };
 
 const RELAXATION_TITLES = {
-	split_block: 'Weekend block split',
+	split_block: 'Block split',
+	adjoining_blocks: 'Two blocks in a row, to avoid an open day',
+	limit_exceeded: 'Above a limit',
 	short_rest: 'Fewer days between calls than the minimum',
 	holiday_above_cap: 'More holidays than the yearly limit',
 	time_off_eve: 'On call the night before time out',
@@ -34,6 +37,13 @@ const EXCLUSION_LABELS = {
 };
 
 const formatShortDate = (date) => formatDate(date, 'MMM d');
+
+function formatRequestDates({ startDate, endDate, days }) {
+	const dates = endDate
+		? formatDateRange(startDate, endDate)
+		: `from ${formatShortDate(startDate)}`;
+	return days.length > 0 ? `${formatDays(days)}, ${dates}` : dates;
+}
 
 const isProposed = (day) => day.origin === 'proposed';
 
@@ -68,7 +78,7 @@ function explainCoverage({ days, spread }) {
 		},
 		spread?.kind === 'uneven' && {
 			tone: 'info',
-			text: 'Uneven because of time out, assigned days or group rules; later months take it into account',
+			text: `Uneven because of time out, assigned days or group rules${spread.hasLaterMonth ? '; later months take it into account' : ''}`,
 		},
 	];
 }
@@ -135,14 +145,9 @@ function explainMemberFacts(month, { getMember }) {
 		{
 			tone: 'info',
 			text: 'Requests respected, though not yet approved',
-			details: [
-				...month.pendingTimeOff.map(({ memberId, startDate, endDate }) =>
-					formatDetail(memberId, formatDateRange(startDate, endDate)),
-				),
-				...month.pendingWeekdays.map(({ memberId, weekday }) =>
-					formatDetail(memberId, `no ${WEEKDAY_NAMES[weekday]}s`),
-				),
-			],
+			details: month.pendingTimeOff.map((request) =>
+				formatDetail(request.memberId, formatRequestDates(request)),
+			),
 		},
 		{
 			tone: 'info',

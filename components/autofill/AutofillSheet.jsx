@@ -20,7 +20,7 @@ import RunOptions from './RunOptions';
 import RunProgress from './RunProgress';
 
 const ENGINE_LABELS = { model: 'Optimized', fallback: 'Fallback' };
-const DEFAULT_OPTIONS = { monthCount: 1, replacesAll: false, fillsPastDays: true };
+const DEFAULT_OPTIONS = { monthCount: 1, replacesAll: false, fillsPastDays: null };
 
 const isProposalOutdated = (error) => ['proposal_stale', 'run_not_found'].includes(error.code);
 
@@ -113,16 +113,11 @@ export default function AutofillSheet({ month, onClose }) {
 		>
 			{error && <RunFailure error={error} onRetry={restartRun} />}
 			{!error && !run?.proposal && (
-				<RunProgress
-					month={options.month}
-					monthCount={options.monthCount}
-					solvedMonthCount={run?.solvedMonthCount}
-				/>
+				<RunProgress options={options} progressPercent={run?.progressPercent ?? 0} />
 			)}
 			{run?.proposal && (
 				<ProposalView
 					run={run}
-					options={options}
 					areOptionsDisabled={areOptionsDisabled}
 					onOptionsChange={changeOptions}
 				/>

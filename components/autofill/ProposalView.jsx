@@ -41,14 +41,20 @@ function MonthStepper({ months, index, onChange }) {
 }
 
 function PastDaysSwitch({ months, ...switchProps }) {
-	const dayCount = months.flatMap((month) => month.pastOpenDates).length;
-	const outcome = switchProps.value ? 'will count as worked' : 'will stay open';
+	const pastMonths = months.filter((month) => month.pastOpenDates.length > 0);
+	const filledMonths = pastMonths.filter((month) => month.fillsPastDays);
+	const isOn = filledMonths.length > 0;
+	const dayCount = (isOn ? filledMonths : pastMonths).flatMap(
+		(month) => month.pastOpenDates,
+	).length;
+	const outcome = isOn ? 'will count as worked' : 'will stay open';
 	return (
 		dayCount > 0 && (
 			<RowGroup>
 				<SwitchRow
 					title="Fill past days"
 					subtitle={`${formatCount(dayCount, 'past day')} ${outcome}`}
+					value={isOn}
 					{...switchProps}
 				/>
 			</RowGroup>
@@ -59,7 +65,7 @@ function PastDaysSwitch({ months, ...switchProps }) {
 const renderTally = ({ item }) => <ProposalTallyRow tally={item} />;
 
 /** Shows one month and one position of the proposal of `run` at a time. */
-export default function ProposalView({ run, options, areOptionsDisabled, onOptionsChange }) {
+export default function ProposalView({ run, areOptionsDisabled, onOptionsChange }) {
 	const currentGroup = useCurrentGroup();
 	const [monthIndex, setMonthIndex] = useState(0);
 	const [selectedPositionId, setSelectedPositionId] = useState(null);
@@ -69,7 +75,7 @@ export default function ProposalView({ run, options, areOptionsDisabled, onOptio
 		month.positions.find(({ positionId }) => positionId === selectedPositionId) ??
 		month.positions[0];
 	const tallies = run.proposal.tallies.filter(
-		({ year, positionId }) => month.month.startsWith(year) && positionId === position?.positionId,
+		({ year, positionId }) => year === month.tallyYear && positionId === position?.tallyId,
 	);
 
 	const header = (
@@ -88,7 +94,6 @@ export default function ProposalView({ run, options, areOptionsDisabled, onOptio
 			<ExplanationList explanations={listExplanations(run, month, position, currentGroup)} />
 			<PastDaysSwitch
 				months={months}
-				value={options.fillsPastDays}
 				disabled={areOptionsDisabled}
 				onChange={(fillsPastDays) => onOptionsChange({ fillsPastDays })}
 			/>

@@ -7,13 +7,17 @@ export const buildProposalDays = (fieldsByDay = {}, month = '2027-11') =>
 		memberId: MEMBER_IDS[index % MEMBER_IDS.length],
 		origin: 'proposed',
 		conflictKinds: [],
+		previousMemberId: null,
+		blockStartDate: null,
+		isPinnable: true,
 		...fieldsByDay[index + 1],
 	}));
 
 export const buildPositionProposal = (fields) => ({
 	positionId: 'primary',
+	tallyId: 'primary',
 	days: buildProposalDays(),
-	spread: { kind: 'even', minCallCount: 10, maxCallCount: 10 },
+	spread: { kind: 'even', minCallCount: 10, maxCallCount: 10, hasLaterMonth: true },
 	holidays: [],
 	rankedDayCount: 0,
 	preferredDayCount: 0,
@@ -23,13 +27,15 @@ export const buildPositionProposal = (fields) => ({
 
 export const buildMonthProposal = (fields) => ({
 	month: '2027-11',
+	tallyYear: 2027,
 	isComplete: false,
 	holidays: [],
 	positions: [buildPositionProposal({ days: buildProposalDays({}, fields?.month) })],
 	pastOpenDates: [],
+	fillsPastDays: true,
 	excludedMembers: [],
+	externalCalls: [],
 	pendingTimeOff: [],
-	pendingWeekdays: [],
 	...fields,
 });
 
@@ -37,7 +43,7 @@ export const buildPendingRun = (fields) => ({
 	id: 'run-1',
 	status: 'pending',
 	monthCount: 1,
-	solvedMonthCount: 0,
+	progressPercent: null,
 	engine: null,
 	proposal: null,
 	error: null,
@@ -52,8 +58,25 @@ export const buildProposedRun = ({
 	buildPendingRun({
 		status: 'proposed',
 		monthCount: months.length,
-		solvedMonthCount: months.length,
+		progressPercent: 100,
 		engine: 'model',
-		proposal: { months, tallies },
+		proposal: {
+			months,
+			filledCount: 30,
+			openCount: 0,
+			changedCount: 30,
+			overwritten: {
+				autofillCount: 0,
+				manualCount: 0,
+				swapCount: 0,
+				importCount: 0,
+				coverCount: 0,
+			},
+			isCutShort: false,
+			tallies,
+			totals: [],
+			wishes: [],
+			blockingRequests: [],
+		},
 		...fields,
 	});

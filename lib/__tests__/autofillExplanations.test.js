@@ -75,7 +75,7 @@ it('names another month that has an open day', () => {
 });
 
 it.each([
-	['split_block', 'Weekend block split'],
+	['split_block', 'Block split'],
 	['short_rest', 'Fewer days between calls than the minimum'],
 	['holiday_above_cap', 'More holidays than the yearly limit'],
 	['time_off_eve', 'On call the night before time out'],
@@ -101,12 +101,14 @@ it('warns of a kept day whose member is unavailable', () => {
 
 it('lists pending requests', () => {
 	const sentences = listSentences({
-		pendingTimeOff: [{ memberId: 'ben', startDate: '2027-11-10', endDate: '2027-11-14' }],
-		pendingWeekdays: [{ memberId: 'carmen', weekday: 2 }],
+		pendingTimeOff: [
+			{ memberId: 'ben', startDate: '2027-11-10', endDate: '2027-11-14', days: [] },
+			{ memberId: 'carmen', startDate: '2027-11-01', endDate: null, days: ['wed'] },
+		],
 	});
 
 	expect(sentences).toContain(
-		'Requests respected, though not yet approved: Ben Lindqvist (Nov 10 – 14); Carmen Ruiz (no Wednesdays)',
+		'Requests respected, though not yet approved: Ben Lindqvist (Nov 10 – 14); Carmen Ruiz (Wed, from Nov 1)',
 	);
 });
 

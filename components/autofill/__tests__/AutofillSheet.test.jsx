@@ -61,7 +61,7 @@ it('starts one run for the month when it opens', async () => {
 	const api = await renderPreview();
 
 	expect(api.listRequests('POST', RUNS_PATH).map(({ body }) => body)).toEqual([
-		{ month: '2027-11', monthCount: 1, replacesAll: false, fillsPastDays: true },
+		{ month: '2027-11', monthCount: 1, replacesAll: false, fillsPastDays: null },
 	]);
 });
 
@@ -90,11 +90,13 @@ it('labels and explains the fallback engine', async () => {
 });
 
 it('shows proposed counts beside the current totals', async () => {
-	const kept = { callCount: 51, weekendCount: 15, holidayCount: 1 };
-	const proposed = { callCount: 5, weekendCount: 2, holidayCount: 0 };
+	const kept = { callCount: 51, weekendCount: 15, holidayCount: 1, points: 51 };
+	const proposed = { callCount: 5, weekendCount: 2, holidayCount: 0, points: 5 };
 
 	await renderPreview({
-		tallies: [{ year: 2027, positionId: 'primary', memberId: 'ben', kept, proposed }],
+		tallies: [
+			{ year: 2027, positionId: 'primary', memberId: 'ben', kept, proposed, fairShare: 56 },
+		],
 	});
 
 	expect(screen.getByLabelText(/^Ben Lindqvist, Total/)).toHaveTextContent(/51 \+515 \+21$/);

@@ -1,16 +1,36 @@
-"""The model service: a stateless HTTP wrapper around the HiGHS solver."""
+"""The model service: a stateless HTTP wrapper around the search."""
+
+from collections.abc import AsyncIterator, Iterable
+from contextlib import asynccontextmanager
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
-from evencall.domain.autofill.contract import SolveRequest, SolveResponse
-from evencall.model_service.solver import solve_model
+from evencall.domain.autofill.contract import Indicator, OpenSlot, Problem, SolveUpdate, Term
+from evencall.domain.autofill.priorities import Rule
+from evencall.model_service.annealing import solve_problem
 
-MAX_BODY_BYTES = 8 * 2**20
+MAX_BODY_BYTES = 64 * 2**20
+# Its one cost cannot reach 0, so the search runs.
+WARM_UP_PROBLEM = Problem(
+    member_count=1,
+    open_slots=[OpenSlot(candidate_indexes=[0])],
+    blocks=[[0]],
+    indicators=[Indicator(slot_indexes=[0])],
+    terms=[Term(rule=Rule.YEAR_BALANCE, indicator_indexes=[0], coefficients=[1], lower=2)],
+)
 
-app = FastAPI(title="Evencall model service")
+
+@asynccontextmanager
+async def compile_search(app: FastAPI) -> AsyncIterator[None]:
+    """Numba compiles at the first call, which would otherwise delay the first request."""
+    list(solve_problem(WARM_UP_PROBLEM))
+    yield
+
+
+app = FastAPI(title="Evencall model service", lifespan=compile_search)
 app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
 
 
@@ -28,5 +48,6 @@ async def check_liveness() -> dict[str, str]:
 
 
 @app.post("/solve")
-def solve_request(request: SolveRequest) -> SolveResponse:
-    return solve_model(request)
+def stream_solution(problem: Problem) -> Iterable[SolveUpdate]:
+    """Responds in JSON Lines. The search stops at its next line if the client disconnects."""
+    yield from solve_problem(problem)

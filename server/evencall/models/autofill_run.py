@@ -18,13 +18,14 @@ class RunStatus(StrEnum):
 
 class AutofillEngine(StrEnum):
     MODEL = "model"
-    # The greedy solver filled at least one month.
     FALLBACK = "fallback"
 
 
 class RunErrorCode(StrEnum):
     FAILED = "autofill_failed"
     TIMED_OUT = "autofill_timed_out"
+    # Its member started another run before this one ended.
+    REPLACED = "autofill_replaced"
 
 
 class AutofillRun(Entity):
@@ -33,13 +34,18 @@ class AutofillRun(Entity):
     __tablename__ = "autofill_runs"
 
     group_id: Mapped[str] = define_reference("groups")
+    # Who started the run.
+    member_id: Mapped[str] = define_reference("members")
     month: Mapped[str]
     month_count: Mapped[int]
     replaces_all: Mapped[bool]
-    fills_past_days: Mapped[bool]
+    fills_past_days: Mapped[bool | None]
+    # Serialized Pins.
+    pins: Mapped[list[JsonValue]] = mapped_column(JSONB)
     status: Mapped[RunStatus]
-    solved_month_count: Mapped[int] = mapped_column(default=0)
-    enqueue_count: Mapped[int] = mapped_column(default=1)
+    # Null while the run waits for a job to start it.
+    progress_percent: Mapped[int | None]
+    start_count: Mapped[int] = mapped_column(default=0)
     # The next three are set with status=proposed. `proposal` is a serialized AutofillProposal.
     engine: Mapped[AutofillEngine | None]
     proposal: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
@@ -50,5 +56,6 @@ class AutofillRun(Entity):
     change_set_id: Mapped[int | None] = mapped_column(
         BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), index=True
     )
+    created_at: Mapped[datetime]
     # The time of the last enqueue or progress report.
     updated_at: Mapped[datetime] = mapped_column(index=True)

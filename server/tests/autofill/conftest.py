@@ -1,24 +1,24 @@
 import httpx
 import pytest
 
-from evencall.domain.autofill.contract import SolveRequest
+from evencall.domain.autofill.contract import Problem
 from tests.support.autofill import add_colleagues
 
 
 class RecordingModelTransport(httpx.BaseTransport):
-    """Forwards to the model service, unless `handler` returns a response for the SolveRequest."""
+    """Forwards to the model service, unless `handler` returns a response for the Problem."""
 
     def __init__(self, transport):
         self.handler = None
         self.http_requests = []
-        self.solve_requests = []
+        self.problems = []
         self._transport = transport
 
     def handle_request(self, request):
-        solve_request = SolveRequest.model_validate_json(request.content)
+        problem = Problem.model_validate_json(request.content)
         self.http_requests.append(request)
-        self.solve_requests.append(solve_request)
-        response = self.handler and self.handler(solve_request)
+        self.problems.append(problem)
+        response = self.handler and self.handler(problem)
         return response or self._transport.handle_request(request)
 
 

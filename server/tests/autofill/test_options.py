@@ -1,5 +1,7 @@
 from collections import Counter
 
+import pytest
+
 from tests.support.autofill import apply_autofill, get_month_proposal, preview_autofill
 
 
@@ -67,10 +69,21 @@ def test_complete_month_in_the_range_is_not_changed(group, member_ids):
     assert len(group.get_assignees("2027-05")) == 31
 
 
-def test_past_open_days_are_filled_by_default(group, member_ids):
+def test_past_days_of_a_month_without_calls_are_filled_by_default(group, member_ids):
     apply_autofill(group, "2027-01")
 
     assert len(group.get_assignees("2027-01")) == 31
+
+
+@pytest.mark.parametrize(("options", "expected_count"), [({}, 18), ({"fillsPastDays": True}, 31)])
+def test_past_open_days_of_a_month_with_calls_stay_open_unless_asked(
+    group, member_ids, options, expected_count
+):
+    group.assign_days({"2027-01-02": member_ids[1]})
+
+    apply_autofill(group, "2027-01", **options)
+
+    assert len(group.get_assignees("2027-01")) == expected_count
 
 
 def test_without_past_days_the_fill_starts_at_the_shift_in_progress(group, member_ids):

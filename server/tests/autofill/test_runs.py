@@ -13,7 +13,7 @@ def test_create_run_returns_202_with_pending_run(group):
 
     run = response.json()
     assert response.status_code == 202
-    assert (run["status"], run["solvedMonthCount"], run["monthCount"]) == ("pending", 0, 2)
+    assert (run["status"], run["progressPercent"], run["monthCount"]) == ("pending", None, 2)
 
 
 def test_preview_writes_no_assignment(group, member_ids):

@@ -1,179 +1,116 @@
-"""The request and response of POST /solve, which both solvers accept and return."""
+"""The request and response of POST /solve. A problem holds indexes and numbers, and no names."""
 
-from collections import Counter
-from collections.abc import Hashable, Iterable
-from datetime import date
+from collections.abc import Iterable
 from typing import Annotated, Self
 
-from pydantic import Field, StringConstraints, model_validator
+from pydantic import Field, NonNegativeInt, PositiveInt, model_validator
 
-from evencall.domain.autofill.call_rules import (
-    MAX_CONSECUTIVE_LIMIT,
-    MIN_DAYS_BETWEEN_CALLS_LIMIT,
-    CallRules,
-    WeekendBlock,
-)
-from evencall.domain.dates import DateRange
-from evencall.domain.schemas import ApiModel, CalendarDate
-from evencall.domain.slots import Assignments, Slot
+from evencall.domain.autofill.priorities import Rule
+from evencall.domain.schemas import ApiModel
 
-MAX_DAY_COUNT = 31
-MAX_MEMBER_COUNT = 400
-MAX_POSITION_COUNT = 8
-MAX_LIST_LENGTH = 100
-MAX_CALL_COUNT = 10_000
+MAX_MEMBER_COUNT = 1000
+# Bounds the solvers' memory: they keep one row for each member and term or indicator.
+MAX_ROW_COUNT = 15_000_000
 
-OpaqueId = Annotated[str, StringConstraints(min_length=1, max_length=100)]
-DateList = Annotated[list[date], Field(max_length=MAX_LIST_LENGTH)]
-CallCount = Annotated[int, Field(ge=0, le=MAX_CALL_COUNT)]
-Target = Annotated[float, Field(ge=-1000, le=1000, allow_inf_nan=False)]
-WeekdayRanks = Annotated[list[Annotated[int, Field(ge=1, le=7)]], Field(min_length=7, max_length=7)]
+Number = Annotated[float, Field(ge=-1e6, le=1e6)]
+Weight = Annotated[float, Field(ge=0, le=1e6)]
+Indexes = Annotated[list[NonNegativeInt], Field(min_length=1)]
 
 
-def _require_unique(field_name: str, values: Iterable[Hashable]) -> None:
-    for value, value_count in Counter(values).items():
-        if value_count > 1:
-            raise ValueError(f"{field_name}={value} occurs {value_count} times; expected once")
+class OpenSlot(ApiModel):
+    candidate_indexes: Indexes
+    # Slots of one kind count toward the same totals, so they are the likeliest to be exchanged.
+    kind: int = Field(default=0, ge=0, le=1000)
 
 
-class SolveHoliday(ApiModel):
-    key: OpaqueId
-    date: date
+class Indicator(ApiModel):
+    """Is 1 for a member who holds at least min_count of the slots, and otherwise 0."""
+
+    slot_indexes: Indexes
+    min_count: PositiveInt = Field(default=1, le=10_000)
 
 
-class SolveMember(ApiModel):
-    id: OpaqueId
-    # The ranks of Monday to Sunday; 1 is the most preferred.
-    weekday_rank: WeekdayRanks | None = None
-    # Dates after end_date decide who can finish a weekend block that crosses it.
-    unavailable_dates: DateList = Field(default_factory=list)
-    # Calls in other groups. They count toward runs and rest, and the member is unavailable.
-    external_call_dates: DateList = Field(default_factory=list)
-    # Empty unless the group avoids call on the eve of time off.
-    time_off_eve_dates: DateList = Field(default_factory=list)
+class Term(ApiModel):
+    """A cost for each member: the weight times a distance, or times its square.
+
+    The distance is from the sum of the member's indicators, each times its coefficient, to the
+    interval [lower, upper]. A list in place of a number has an entry for each member of the term.
+    """
+
+    rule: Rule
+    indicator_indexes: Indexes
+    coefficients: list[Number]
+    # Null means every member.
+    member_indexes: Indexes | None = None
+    lower: Number | list[Number] | None = None
+    upper: Number | list[Number] | None = None
+    weight: Weight | list[Weight] = 1.0
+    is_squared: bool = False
 
 
-class Candidate(ApiModel):
-    """A member who is eligible for a position, with their targets and history in it."""
-
-    member_id: OpaqueId
-    month_target: Target
-    weekend_target: Target
-    friday_target: Target
-    year_target: Target
-    # The holidays of all years that the member holds outside the range.
-    holiday_count: CallCount = 0
-    holiday_last_year: dict[OpaqueId, Annotated[int, Field(ge=1, le=9999)]] = Field(
-        default_factory=dict, max_length=MAX_LIST_LENGTH
-    )
-    # The yearly cap minus the year's holiday dates held outside the range. None means no cap.
-    holiday_allowance: CallCount | None = None
-
-
-class FixedAssignment(ApiModel):
-    date: date
-    # Need not be a candidate, nor be listed in `members`.
-    member_id: OpaqueId
-
-
-class SolvePosition(ApiModel):
-    id: OpaqueId
-    candidates: list[Candidate] = Field(max_length=MAX_MEMBER_COUNT)
-    fixed_assignments: list[FixedAssignment] = Field(
-        default_factory=list, max_length=MAX_LIST_LENGTH
-    )
-    # Dates that get no new assignment. They are not counted as unfilled and split no block.
-    skipped_dates: DateList = Field(default_factory=list)
-
-    @model_validator(mode="after")
-    def check_uniqueness(self) -> Self:
-        _require_unique("candidates.memberId", (row.member_id for row in self.candidates))
-        _require_unique("fixedAssignments.date", (row.date for row in self.fixed_assignments))
-        return self
-
-    def collect_closed_dates(self) -> set[date]:
-        """Return the dates that are fixed or skipped."""
-        return {row.date for row in self.fixed_assignments}.union(self.skipped_dates)
-
-
-class SolveRequest(ApiModel):
-    start_date: CalendarDate
-    end_date: CalendarDate
-    max_consecutive: int = Field(ge=1, le=MAX_CONSECUTIVE_LIMIT)
-    weekend_block: WeekendBlock = WeekendBlock.OFF
-    min_days_between_calls: int = Field(default=0, ge=0, le=MIN_DAYS_BETWEEN_CALLS_LIMIT)
-    holidays: list[SolveHoliday] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
-    members: list[SolveMember] = Field(max_length=MAX_MEMBER_COUNT)
-    positions: list[SolvePosition] = Field(max_length=MAX_POSITION_COUNT)
-
-    @model_validator(mode="after")
-    def check_date_range(self) -> Self:
-        if not 1 <= len(self.dates) <= MAX_DAY_COUNT:
-            raise ValueError(
-                f"startDate={self.start_date} to endDate={self.end_date} has "
-                f"{len(self.dates)} days; expected 1 to {MAX_DAY_COUNT}"
-            )
-        return self
-
-    @model_validator(mode="after")
-    def check_ids(self) -> Self:
-        _require_unique("members.id", (member.id for member in self.members))
-        _require_unique("positions.id", (position.id for position in self.positions))
-        candidate_ids = {row.member_id for item in self.positions for row in item.candidates}
-        if unknown_ids := candidate_ids - {member.id for member in self.members}:
-            raise ValueError(f"candidates.memberId={min(unknown_ids)} is not in members")
-        return self
+class Problem(ApiModel):
+    member_count: int = Field(ge=0, le=MAX_MEMBER_COUNT)
+    # In date order.
+    open_slots: list[OpenSlot]
+    # The member of each slot that stays as it is. These slots are numbered after the open ones.
+    fixed_member_indexes: list[NonNegativeInt] = Field(default_factory=list)
+    # The open slots that move together, each slot exactly once. The greedy solver keeps this order.
+    blocks: list[Indexes]
+    indicators: list[Indicator]
+    terms: list[Term]
 
     @property
-    def dates(self) -> DateRange:
-        return DateRange(self.start_date, self.end_date)
+    def unassigned_index(self) -> int:
+        """The member index of a slot that stays open. The coverage terms apply to it."""
+        return self.member_count
 
-    @property
-    def rules(self) -> CallRules:
-        return CallRules(self.max_consecutive, self.weekend_block, self.min_days_between_calls)
+    @model_validator(mode="after")
+    def check_slots(self) -> Self:
+        open_count = len(self.open_slots)
+        if sorted(index for block in self.blocks for index in block) != list(range(open_count)):
+            raise ValueError(f"blocks must hold each of {open_count} open slots exactly once")
+        _check_indexes("fixedMemberIndexes", self.fixed_member_indexes, self.member_count)
+        for slot in self.open_slots:
+            _check_indexes("candidateIndexes", slot.candidate_indexes, self.member_count)
+        slot_count = open_count + len(self.fixed_member_indexes)
+        for indicator in self.indicators:
+            _check_indexes("slotIndexes", indicator.slot_indexes, slot_count)
+        return self
 
-    def list_slots(self) -> list[Slot]:
-        return [Slot(position.id, day) for position in self.positions for day in self.dates]
-
-    def collect_fixed_assignments(self) -> Assignments:
-        """Return the fixed assignments, those outside the range included."""
-        return {
-            Slot(position.id, row.date): row.member_id
-            for position in self.positions
-            for row in position.fixed_assignments
-        }
-
-
-class ProposedAssignment(ApiModel):
-    position_id: OpaqueId
-    date: date
-    member_id: OpaqueId | None
-
-
-class SolveResponse(ApiModel):
-    # One row for each position and date of the range, fixed and skipped ones included.
-    assignments: list[ProposedAssignment] = Field(max_length=MAX_POSITION_COUNT * MAX_DAY_COUNT)
-    is_optimal: bool
-
-
-def build_response(
-    request: SolveRequest, new_assignments: Assignments, *, is_optimal: bool
-) -> SolveResponse:
-    assignments = new_assignments | request.collect_fixed_assignments()
-    rows = [
-        ProposedAssignment(
-            position_id=slot.position_id, date=slot.date, member_id=assignments.get(slot)
-        )
-        for slot in request.list_slots()
-    ]
-    return SolveResponse(assignments=rows, is_optimal=is_optimal)
+    @model_validator(mode="after")
+    def check_terms(self) -> Self:
+        row_count = (self.member_count + 1) * (len(self.terms) + len(self.indicators))
+        if row_count > MAX_ROW_COUNT:
+            raise ValueError(f"row_count={row_count}; expected at most {MAX_ROW_COUNT}")
+        for term in self.terms:
+            _check_indexes("indicatorIndexes", term.indicator_indexes, len(self.indicators))
+            _check_indexes("memberIndexes", term.member_indexes or (), self.member_count + 1)
+            _check_length("coefficients", term.coefficients, len(term.indicator_indexes))
+            member_count = len(term.member_indexes or range(self.member_count))
+            for name in ("lower", "upper", "weight"):
+                _check_length(name, getattr(term, name), member_count)
+        return self
 
 
-def collect_new_assignments(request: SolveRequest, response: SolveResponse) -> Assignments:
-    """Return the assignments of `response` that are not fixed in `request`."""
-    fixed_assignments = request.collect_fixed_assignments()
-    return {
-        slot: row.member_id
-        for row in response.assignments
-        if row.member_id and (slot := Slot(row.position_id, row.date)) not in fixed_assignments
-    }
+def _check_indexes(field_name: str, indexes: Iterable[int], count: int) -> None:
+    if (index := max(indexes, default=-1)) >= count:
+        raise ValueError(f"{field_name} has index={index}; expected below {count}")
+
+
+def _check_length(field_name: str, value: object, expected_length: int) -> None:
+    if isinstance(value, list) and len(value) != expected_length:
+        raise ValueError(f"{field_name} has {len(value)} entries; expected {expected_length}")
+
+
+class Solution(ApiModel):
+    # One for each open slot.
+    member_indexes: list[int]
+    # The search reached its time limit, so a better schedule is likely to exist.
+    is_cut_short: bool = False
+
+
+class SolveUpdate(ApiModel):
+    """One line of the response. Only the last has the solution."""
+
+    progress_percent: int = Field(ge=0, le=100)
+    solution: Solution | None = None

@@ -1,25 +1,28 @@
-"""The members whom the Day Sheet offers for a slot or a weekend block, best fit first."""
+"""The members whom the Day Sheet offers for a slot or a block, best fit first."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from sqlalchemy import select
 
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import get_position
 from evencall.core.schedule.selection import SlotSelection, list_block_slots
-from evencall.domain.autofill.problem import Problem
-from evencall.domain.autofill.terms import Rule, Score
-from evencall.domain.dates import DateRange, format_month
+from evencall.core.schedule.snapshot import load_snapshot
+from evencall.domain.autofill.calls import CallSet
+from evencall.domain.autofill.evaluation import Evaluation
+from evencall.domain.autofill.holiday_history import HolidayHistory
+from evencall.domain.autofill.inputs import FillInputs
+from evencall.domain.autofill.problems import build_problem
+from evencall.domain.dates import DateRange, format_month, get_month_range
 from evencall.domain.slots import Slot
-from evencall.domain.tallies import Tally, compute_tallies
+from evencall.domain.tallies import count_calls
 from evencall.features.autofill.day_candidate_schemas import (
     CandidateHolidayResponse,
     DayCandidateResponse,
     DayCandidatesResponse,
 )
-from evencall.features.autofill.inputs import AutofillInputs, load_autofill_inputs
-from evencall.features.autofill.schemas import AutofillOptions
-from evencall.features.autofill.solve_requests import build_solve_request
+from evencall.features.autofill.inputs import load_fill_inputs
 from evencall.models.history import ChangeSet
 from evencall.models.schedule import Assignment
 
@@ -28,18 +31,43 @@ def build_candidates_response(
     context: GroupContext, selection: SlotSelection
 ) -> DayCandidatesResponse:
     position = get_position(context, selection.position_id)
-    slot, month = Slot(position.id, selection.date), format_month(selection.date)
+    slot, month = Slot(position.id, selection.date), get_month_range(format_month(selection.date))
     block_slots = list_block_slots(context, slot)
     slots = block_slots if selection.includes_block else [slot]
-    inputs = load_autofill_inputs(context, AutofillOptions(month=month, fills_past_days=True))
+    dates = DateRange(slots[0].date, slots[-1].date)
+    inputs = load_fill_inputs(
+        context, DateRange(min(month.start, dates.start), max(month.end, dates.end))
+    )
+    position_ids = inputs.tally_inputs.list_position_ids(position.definition.tally_id)
 
-    member_ids = _rank_members(inputs, month, slots) if position.is_active_on(slot.date) else []
+    member_ids = (
+        _rank_members(inputs, position_ids, slots) if inputs.calendar.find_slot(slot) else []
+    )
     assignee_id = inputs.snapshot.assignments.get(slot)
     if assignee_id and assignee_id not in member_ids:
         member_ids.append(assignee_id)
-    tallies = compute_tallies(inputs.tally_inputs, position.definition.tally_id, slot.date.year)
+    year = next(year for year in inputs.tally_years if slot.date in year)
+    tallies = count_calls(inputs.tally_inputs.list_calls(position_ids, year))
+    history, holidays = (
+        HolidayHistory(inputs.tally_inputs),
+        inputs.calendar.group.list_holidays(dates),
+    )
+    # Trying each member in a block copies the schedule, so this one has only the nearby dates.
+    snapshot = load_snapshot(context, dates) if len(slots) > 1 else inputs.snapshot
     candidates = [
-        _build_candidate(inputs, month, slots, member_id, tallies[member_id])
+        DayCandidateResponse(
+            member_id=member_id,
+            call_count=tallies[member_id].call_count,
+            weekend_count=tallies[member_id].weekend_count,
+            month_call_count=sum(item.slot.date in month for item in tallies[member_id].fractions),
+            holidays=[
+                CandidateHolidayResponse(
+                    label=item.label, last_year=history.find_last_year(member_id, item)
+                )
+                for item in holidays
+            ],
+            conflicts=snapshot.list_combined_conflicts(member_id, slots),
+        )
         for member_id in member_ids
     ]
     return DayCandidatesResponse(
@@ -49,51 +77,30 @@ def build_candidates_response(
     )
 
 
-def _rank_members(inputs: AutofillInputs, month: str, slots: Sequence[Slot]) -> list[str]:
-    """Order the position's candidates by how much auto-fill's score rises if they take `slots`."""
-    request = build_solve_request(inputs.apply_updates(dict.fromkeys(slots)), month)
-    problem = Problem(request)
-    added_calls = problem.layout.encode_calls(slots)
+def _rank_members(inputs: FillInputs, position_ids: list[str], slots: Sequence[Slot]) -> list[str]:
+    """Order the position's members by how much auto-fill's score rises if they take `slots`.
 
-    def compute_score_increase(member_id: str) -> Score:
-        calls = problem.members[member_id].fixed_calls
-        costs = [0] * len(Rule)
-        for term in problem.iterate_terms(member_id):
-            if term.mask & added_calls:
-                new_cost = term.compute_cost(calls | added_calls)
-                costs[term.rule] += new_cost - term.compute_cost(calls)
-        return tuple(costs)
-
-    member_ids = [
-        candidate.member_id
-        for position in request.positions
-        if position.id == slots[0].position_id
-        for candidate in position.candidates
+    The targets are those of a run that fills the tally's other open slots of the month too.
+    """
+    inputs = inputs.apply_updates(dict.fromkeys(slots))
+    open_slots = [
+        definition
+        for definition in inputs.calendar.list_slots(inputs.dates)
+        if definition.slot.position_id in position_ids
+        and definition.slot not in inputs.snapshot.assignments
     ]
-    return sorted(member_ids, key=compute_score_increase)
-
-
-def _build_candidate(
-    inputs: AutofillInputs, month: str, slots: Sequence[Slot], member_id: str, tally: Tally
-) -> DayCandidateResponse:
-    holidays = [
-        CandidateHolidayResponse(
-            label=holiday.label,
-            last_year=max(
-                (year for year in tally.holiday_years.get(holiday.key, ()) if year < holiday.year),
-                default=None,
-            ),
-        )
-        for holiday in inputs.list_holidays(DateRange(slots[0].date, slots[-1].date))
-    ]
-    return DayCandidateResponse(
-        member_id=member_id,
-        call_count=tally.call_count,
-        weekend_count=tally.weekend_count,
-        month_call_count=sum(format_month(item.slot.date) == month for item in tally.fractions),
-        holidays=holidays,
-        conflicts=inputs.snapshot.list_combined_conflicts(member_id, slots),
+    calls = CallSet(replace(inputs, open_slots=open_slots))
+    position_slots = (Slot(slots[0].position_id, day) for day in inputs.dates)
+    eligible_ids = {key for slot in position_slots for key in calls.finder.list_eligible_ids(slot)}
+    member_ids = [member_id for member_id in calls.member_ids if member_id in eligible_ids]
+    slot_indexes = tuple(
+        index for index, call in enumerate(calls.open_calls) if call.definition.slot in slots
     )
+    if not slot_indexes:
+        return member_ids
+    member_indexes = [calls.member_indexes[member_id] for member_id in member_ids]
+    costs = Evaluation(build_problem(calls)).compute_transfer_costs(slot_indexes, member_indexes)
+    return sorted(member_ids, key=dict(zip(member_ids, costs.tolist(), strict=True)).__getitem__)
 
 
 def _find_latest_change(context: GroupContext, slot: Slot) -> ChangeSet | None:

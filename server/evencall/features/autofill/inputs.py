@@ -1,108 +1,142 @@
 """Everything that a run reads, loaded in one transaction so that solving needs none."""
 
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, field, replace
-from datetime import date
+from collections.abc import Collection, Mapping
+from dataclasses import dataclass, replace
+from datetime import datetime
+from hashlib import sha256
 
 from sqlalchemy import select
 
 from evencall.core.contexts import GroupContext
-from evencall.core.group.positions import list_positions
 from evencall.core.roster.members import list_active_members
 from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.snapshot import load_snapshot
 from evencall.core.tallies.inputs import load_tally_inputs
-from evencall.domain.autofill.call_rules import CallRules, WeekendBlock
-from evencall.domain.dates import DateRange, format_month, get_month_range
-from evencall.domain.holidays import HolidayOccurrence
-from evencall.domain.slots import Assignments, Slot
-from evencall.domain.snapshot import ScheduleSnapshot
-from evencall.domain.tallies import TallyInputs
+from evencall.domain.autofill.calls import CallSet
+from evencall.domain.autofill.contract import Problem
+from evencall.domain.autofill.inputs import FillInputs, list_tally_years
+from evencall.domain.dates import DateRange, format_month
+from evencall.domain.schedule import ResolvedCall
+from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.features.autofill.schemas import AutofillOptions
-from evencall.models.position import Position
-from evencall.models.time_off import ApprovalStatus, WeekdayExclusion
+from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 
 
 @dataclass(frozen=True)
-class AutofillInputs:
+class RunInputs:
     options: AutofillOptions
-    # The months of `options` that are not complete.
-    draft_months: list[str]
-    current_shift_date: date
-    has_holiday_cap: bool
-    positions: Sequence[Position]
-    # Has an entry for every member who is not removed, in the group's member order.
-    weekday_rank_by_member: Mapping[str, list[int] | None]
-    pending_exclusions: Sequence[WeekdayExclusion]
-    snapshot: ScheduleSnapshot
-    tally_inputs: TallyInputs
-    # The stored assignments that the run replaces. snapshot and tally_inputs omit them.
-    replaced_assignments: Assignments = field(default_factory=dict)
-
-    def apply_updates(self, updates: Mapping[Slot, str | None]) -> "AutofillInputs":
-        """Return the inputs as they would be after `updates`."""
-        schedule = self.tally_inputs.schedule.apply_updates(dict(updates))
-        return replace(
-            self,
-            snapshot=self.snapshot.apply_updates(dict(updates)),
-            tally_inputs=replace(self.tally_inputs, schedule=schedule),
-        )
-
-    @property
-    def rules(self) -> CallRules:
-        blocks = self.positions[0].patterns.latest.blocks
-        block_by_length = {2: WeekendBlock.SATURDAY_TO_SUNDAY, 3: WeekendBlock.FRIDAY_TO_SUNDAY}
-        weekend_block = block_by_length.get(len(blocks[0].days) if blocks else 0, WeekendBlock.OFF)
-        rules = self.snapshot.rules
-        return CallRules(rules.max_consecutive, weekend_block, rules.min_days_between_calls)
-
-    def list_holidays(self, dates: DateRange) -> list[HolidayOccurrence]:
-        return [holiday for holiday in self.tally_inputs.holidays if holiday.date in dates]
-
-    def list_active_positions(self, dates: DateRange) -> list[Position]:
-        return [position for position in self.positions if any(map(position.is_active_on, dates))]
-
-    def is_fillable(self, position: Position, day: date) -> bool:
-        """Return whether `position` may get a new assignment on `day` of a draft month."""
-        is_past = day < self.current_shift_date
-        has_slot = bool(self.snapshot.schedule.calendar.find_slot(Slot(position.id, day)))
-        return has_slot and (self.options.fills_past_days or not is_past)
+    now: datetime
+    complete_months: Collection[str]
+    # The months in which open shifts that have ended are filled.
+    past_filled_months: Collection[str]
+    # Its schedules have the pins, and lack what Replace all replaces.
+    fill: FillInputs
+    # Every slot of the run's months as it is stored.
+    stored_calls: Mapping[Slot, ResolvedCall]
+    replaced_slots: Collection[Slot]
+    pins: AssignmentUpdates
+    # How each slot got its holder. Loaded only for a run that can overwrite one.
+    change_kinds: Mapping[Slot, ChangeKind]
 
 
-def load_autofill_inputs(context: GroupContext, options: AutofillOptions) -> AutofillInputs:
-    months = options.list_months()
-    dates = DateRange(get_month_range(months[0]).start, get_month_range(months[-1]).end)
-    complete_months = find_complete_months(context, months)
-    members = list_active_members(context)
-    inputs = AutofillInputs(
-        options=options,
-        draft_months=[month for month in months if month not in complete_months],
-        current_shift_date=context.current_shift_date,
+def load_fill_inputs(context: GroupContext, dates: DateRange) -> FillInputs:
+    """Return inputs without any open slot."""
+    years = list_tally_years(dates, context.group.tally_start_month)
+    return FillInputs(
+        dates=dates,
+        open_slots=(),
+        snapshot=load_snapshot(context, DateRange(years[0].start, years[-1].end)),
+        tally_inputs=load_tally_inputs(context, years[0].start.year, years[-1].start.year),
+        weekday_ranks={member.id: member.weekday_rank for member in list_active_members(context)},
         has_holiday_cap=context.group.has_holiday_cap,
-        positions=list_positions(context),
-        weekday_rank_by_member={member.id: member.weekday_rank for member in members},
-        pending_exclusions=_list_pending_exclusions(context),
-        snapshot=load_snapshot(context, dates),
-        tally_inputs=load_tally_inputs(context, dates.start.year, dates.end.year),
     )
-    return _open_replaceable_slots(inputs) if options.replaces_all else inputs
 
 
-def _list_pending_exclusions(context: GroupContext) -> Sequence[WeekdayExclusion]:
-    return context.session.scalars(
-        select(WeekdayExclusion)
-        .filter_by(group_id=context.group.id, status=ApprovalStatus.PENDING)
-        .order_by(WeekdayExclusion.member_id, WeekdayExclusion.weekday)
-    ).all()
-
-
-def _open_replaceable_slots(inputs: AutofillInputs) -> AutofillInputs:
-    positions_by_id = {position.id: position for position in inputs.positions}
-    replaced = {
-        slot: member_id
-        for slot, member_id in inputs.snapshot.assignments.items()
-        if slot.date > inputs.current_shift_date
-        and format_month(slot.date) in inputs.draft_months
-        and positions_by_id[slot.position_id].is_active_on(slot.date)
+def load_run_inputs(context: GroupContext, options: AutofillOptions) -> RunInputs:
+    now, months = context.now, options.list_months()
+    fill = load_fill_inputs(context, options.dates)
+    calls = fill.snapshot.schedule.list_calls(options.dates)
+    complete_months = find_complete_months(context, months)
+    past_filled_months = _find_past_filled_months(options, calls)
+    draft_calls = {c.slot: c for c in calls if format_month(c.slot.date) not in complete_months}
+    pins = {
+        pin.slot: pin.member_id
+        for pin in options.pins
+        if pin.slot in draft_calls
+        and is_pinnable(draft_calls[pin.slot], now)
+        and (pin.member_id is None or pin.member_id in fill.weekday_ranks)
     }
-    return replace(inputs.apply_updates(dict.fromkeys(replaced)), replaced_assignments=replaced)
+    replaced_slots = {
+        slot
+        for slot, call in draft_calls.items()
+        if options.replaces_all
+        and call.definition.starts_at > now
+        and (call.member_id or call.covers)
+    }
+    fill = fill.apply_updates(
+        dict.fromkeys(replaced_slots) | pins, dict.fromkeys(replaced_slots, ())
+    )
+    open_slots = [
+        call.definition
+        for call in fill.snapshot.schedule.list_calls(options.dates)
+        if call.slot in draft_calls
+        and call.slot not in pins
+        and call.member_id is None
+        and call.is_open_after(call.definition.starts_at)
+        and (call.definition.ends_at > now or format_month(call.slot.date) in past_filled_months)
+    ]
+    return RunInputs(
+        options=options,
+        now=now,
+        complete_months=complete_months,
+        past_filled_months=past_filled_months,
+        fill=replace(fill, open_slots=open_slots),
+        stored_calls={call.slot: call for call in calls},
+        replaced_slots=replaced_slots,
+        pins=pins,
+        change_kinds=_load_change_kinds(context, options.dates) if replaced_slots or pins else {},
+    )
+
+
+def is_pinnable(call: ResolvedCall, now: datetime) -> bool:
+    """A run never replaces the holder of a shift that has begun."""
+    return call.member_id is None or call.definition.starts_at > now
+
+
+def compute_input_hash(inputs: RunInputs, calls: CallSet, problem: Problem) -> str:
+    """Return a digest of the problem, and of the slots that Apply keeps, writes or overwrites."""
+    availabilities = inputs.fill.snapshot.availability_by_member.values()
+    wishes = (wish for availability in availabilities for wish in availability.wishes)
+    facts = (
+        calls.member_ids,
+        [(call.definition, call.revision) for call in inputs.stored_calls.values()],
+        [definition.slot for definition in inputs.fill.open_slots],
+        [call.definition.slot for call in calls.open_calls],
+        sorted(inputs.replaced_slots),
+        list(inputs.pins),
+        sorted(wish.id for wish in wishes if wish.dates.compute_overlap(inputs.fill.dates)),
+        sorted(inputs.complete_months),
+    )
+    return sha256(f"{facts}{problem.model_dump_json()}".encode()).hexdigest()
+
+
+def _find_past_filled_months(options: AutofillOptions, calls: list[ResolvedCall]) -> set[str]:
+    months = set(options.list_months())
+    if options.fills_past_days is None:
+        return months - {format_month(c.slot.date) for c in calls if c.member_id or c.covers}
+    return months if options.fills_past_days else set()
+
+
+def _load_change_kinds(context: GroupContext, dates: DateRange) -> dict[Slot, ChangeKind]:
+    slot_columns = (AssignmentChange.position_id, AssignmentChange.date)
+    rows = context.session.execute(
+        select(*slot_columns, ChangeSet.kind)
+        .join(ChangeSet)
+        .where(
+            ChangeSet.group_id == context.group.id,
+            AssignmentChange.date.between(dates.start, dates.end),
+            AssignmentChange.new_member_id.is_distinct_from(AssignmentChange.previous_member_id),
+        )
+        .order_by(ChangeSet.id)
+    )
+    return {Slot(position_id, day): kind for position_id, day, kind in rows}

@@ -1,128 +1,146 @@
-"""One position's days in a solved month, and the facts that explain them."""
+"""One position's days in one month, and the facts that explain them."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Iterator
 from datetime import date
 from math import ceil, floor
 
-from evencall.domain.autofill.contract import Candidate
-from evencall.domain.autofill.fairness_terms import MAX_PREFERRED_RANK
-from evencall.domain.conflicts import ConflictKind
+from evencall.domain.autofill.candidates import list_hard_conflicts
+from evencall.domain.autofill.shares import TallyShares
+from evencall.domain.autofill.terms.preferences import MAX_PREFERRED_RANK
+from evencall.domain.conflicts import Conflict, ConflictKind
+from evencall.domain.dates import DateRange, format_month
+from evencall.domain.slot_calendar import SlotDefinition
 from evencall.domain.slots import Slot
-from evencall.features.autofill.proposal_schemas import (
+from evencall.domain.tallies import count_calls
+from evencall.features.autofill.holiday_explanations import explain_holidays
+from evencall.features.autofill.inputs import is_pinnable
+from evencall.features.autofill.position_schemas import (
     CallSpread,
     DayOrigin,
-    HolidayExplanation,
-    HolidayReason,
     PositionProposal,
     ProposalDay,
-    RelaxationResponse,
+    Relaxation,
+    RelaxationKind,
     SpreadKind,
 )
-from evencall.features.autofill.solved_months import SolvedMonth
-from evencall.models.position import Position
+from evencall.features.autofill.results import RunResult
+
+RELAXATION_BY_CONFLICT = {
+    ConflictKind.SPLIT_BLOCK: RelaxationKind.SPLIT_BLOCK,
+    # Week blocks that adjoin are the only run above the limit that a solver can propose.
+    ConflictKind.CONSECUTIVE_LIMIT: RelaxationKind.ADJOINING_BLOCKS,
+    ConflictKind.LIMIT_EXCEEDED: RelaxationKind.LIMIT_EXCEEDED,
+    ConflictKind.SHORT_REST: RelaxationKind.SHORT_REST,
+    ConflictKind.TIME_OFF_EVE: RelaxationKind.TIME_OFF_EVE,
+}
 
 
-def build_position_proposal(solved: SolvedMonth, position: Position) -> PositionProposal:
-    candidates = solved.candidates_by_position.get(position.id, [])
-    active_dates = filter(position.is_active_on, solved.dates)
-    days = [_build_day(solved, position, day, candidates) for day in active_dates]
-    ranks = list(_generate_weekday_ranks(solved, position))
+def build_position_proposal(
+    result: RunResult, month: DateRange, definitions: list[SlotDefinition]
+) -> PositionProposal:
+    """`definitions` are the position's slots in `month`."""
+    position_id = definitions[0].slot.position_id
+    assigned = [item for item in definitions if item.slot in result.assignments]
+    ranks = [
+        member_ranks[item.slot.date.weekday()]
+        for item in assigned
+        if not item.is_weekend
+        and (member_ranks := result.final.weekday_ranks[result.assignments[item.slot]])
+    ]
     return PositionProposal(
-        position_id=position.id,
-        days=days,
-        spread=_compute_spread(solved, days, candidates),
-        holidays=list(_explain_holidays(solved, position, candidates)),
+        position_id=position_id,
+        tally_id=result.final.calendar.positions[position_id].tally_id,
+        days=[_build_day(result, definition) for definition in definitions],
+        spread=_compute_spread(result, position_id, month),
+        holidays=list(explain_holidays(result, position_id, month)),
         ranked_day_count=len(ranks),
         preferred_day_count=sum(rank <= MAX_PREFERRED_RANK for rank in ranks),
-        relaxations=[
-            RelaxationResponse.model_validate(relaxation)
-            for relaxation in solved.relaxations
-            if relaxation.position_id == position.id
-        ],
+        relaxations=_list_relaxations(result, assigned),
     )
 
 
-def _build_day(
-    solved: SolvedMonth, position: Position, day: date, candidates: list[Candidate]
-) -> ProposalDay:
-    snapshot, slot = solved.inputs.snapshot, Slot(position.id, day)
-    member_id = snapshot.assignments.get(slot)
-    origin, conflicts = DayOrigin.PROPOSED, []
-    if member_id and solved.is_kept(slot):
-        origin = DayOrigin.KEPT
-        if day > solved.inputs.current_shift_date:
-            conflicts = list(snapshot.find_availability_conflicts(member_id, slot))
-    elif solved.is_complete or not solved.inputs.is_fillable(position, day):
-        origin = DayOrigin.SKIPPED
-    elif member_id is None:
-        for candidate in candidates:
-            conflicts += snapshot.list_conflicts(candidate.member_id, slot)[:1]
-    kinds = sorted({conflict.kind for conflict in conflicts}, key=list(ConflictKind).index)
-    return ProposalDay(date=day, member_id=member_id, origin=origin, conflict_kinds=kinds)
+def _build_day(result: RunResult, definition: SlotDefinition) -> ProposalDay:
+    inputs, slot = result.inputs, definition.slot
+    kinds = {conflict.kind for conflict in _find_conflicts(result, definition)}
+    is_draft = format_month(slot.date) not in inputs.complete_months
+    block_slots = result.final.calendar.list_block_slots(slot) if definition.block_period else None
+    return ProposalDay(
+        date=slot.date,
+        member_id=result.snapshot.assignments.get(slot),
+        origin=result.get_origin(slot),
+        conflict_kinds=[kind for kind in ConflictKind if kind in kinds] if kinds else [],
+        previous_member_id=inputs.stored_calls[slot].member_id,
+        block_start_date=block_slots[0].date if block_slots else None,
+        is_pinnable=is_draft and is_pinnable(inputs.stored_calls[slot], inputs.now),
+    )
 
 
-def _generate_weekday_ranks(solved: SolvedMonth, position: Position) -> Iterator[int]:
-    for slot, member_id in solved.new_assignments.items():
-        ranks = solved.members[member_id].weekday_rank
-        is_weekend_day = solved.inputs.rules.is_weekend_day(slot.date)
-        if ranks and slot.position_id == position.id and not is_weekend_day:
-            yield ranks[slot.date.weekday()]
+def _find_conflicts(result: RunResult, definition: SlotDefinition) -> Iterator[Conflict]:
+    snapshot, slot = result.snapshot, definition.slot
+    member_id, origin = snapshot.assignments.get(slot), result.get_origin(slot)
+    if member_id is None and origin is DayOrigin.PROPOSED:
+        for eligible_id in result.calls.finder.list_eligible_ids(slot):
+            yield from list_hard_conflicts(snapshot.list_conflicts(eligible_id, slot))[:1]
+    elif member_id and origin is DayOrigin.PINNED:
+        yield from snapshot.list_conflicts(member_id, slot)
+    elif member_id and origin is DayOrigin.KEPT and definition.starts_at > result.inputs.now:
+        for segment in snapshot.schedule.staffed_calls[slot].segments:
+            if segment.member_id == member_id:
+                yield from snapshot.find_availability_conflicts(member_id, slot, segment)
 
 
-def _compute_spread(
-    solved: SolvedMonth, days: list[ProposalDay], candidates: list[Candidate]
-) -> CallSpread | None:
-    available = [row for row in candidates if solved.has_available_day(row.member_id)]
-    if not available:
+def _list_relaxations(result: RunResult, assigned: list[SlotDefinition]) -> list[Relaxation]:
+    dates_by_key: dict[tuple[RelaxationKind, str, str | None], list[date]] = defaultdict(list)
+    for definition in assigned:
+        slot, member_id = definition.slot, result.assignments[definition.slot]
+        for conflict in result.snapshot.list_conflicts(member_id, slot):
+            if kind := RELAXATION_BY_CONFLICT.get(conflict.kind):
+                dates_by_key[kind, member_id, conflict.limit_id].append(slot.date)
+        if definition.is_holiday and (result.find_holiday_allowance(member_id, slot) or 0) < 0:
+            dates_by_key[RelaxationKind.HOLIDAY_ABOVE_CAP, member_id, None].append(slot.date)
+    return [
+        Relaxation(kind=kind, member_id=member_id, dates=dates, limit_id=limit_id)
+        for (kind, member_id, limit_id), dates in dates_by_key.items()
+    ]
+
+
+def _compute_spread(result: RunResult, position_id: str, month: DateRange) -> CallSpread | None:
+    if format_month(month.start) in result.inputs.complete_months:
         return None
-    count_by_member = Counter(day.member_id for day in days)
-    call_counts = [count_by_member[row.member_id] for row in available]
+    tally = next(
+        item
+        for item in result.tallies
+        if position_id in item.position_ids and month.start in item.year
+    )
+    slots = [slot for slot in result.list_slots(month) if slot.position_id in tally.position_ids]
+    member_ids = result.collect_available_ids(slots)
+    if not member_ids:
+        return None
+    counts = Counter(map(result.snapshot.assignments.get, slots))
+    call_counts = [counts[member_id] for member_id in member_ids]
     if max(call_counts) - min(call_counts) <= 1:
         kind = SpreadKind.EVEN
-    elif all(
-        floor(row.month_target) <= count_by_member[row.member_id] <= ceil(row.month_target)
-        for row in available
-    ):
+    elif _has_fair_points(result, tally, slots, member_ids):
         kind = SpreadKind.BY_SHARE
     else:
         kind = SpreadKind.UNEVEN
-    return CallSpread(kind=kind, min_call_count=min(call_counts), max_call_count=max(call_counts))
+    return CallSpread(
+        kind=kind,
+        min_call_count=min(call_counts),
+        max_call_count=max(call_counts),
+        has_later_month=month.end < tally.year.end,
+    )
 
 
-def _explain_holidays(
-    solved: SolvedMonth, position: Position, candidates: list[Candidate]
-) -> Iterator[HolidayExplanation]:
-    for holiday in solved.inputs.list_holidays(solved.dates):
-        slot = Slot(position.id, holiday.date)
-        if member_id := solved.inputs.snapshot.assignments.get(slot):
-            years = {row.member_id: row.holiday_last_year.get(holiday.key, 0) for row in candidates}
-            last_year = years.get(member_id, 0)
-            older_candidates = [row for row in candidates if years[row.member_id] < last_year]
-            yield HolidayExplanation(
-                label=holiday.label,
-                date=holiday.date,
-                member_id=member_id,
-                reason=_find_holiday_reason(solved, slot, older_candidates),
-                last_year=last_year or None,
-            )
-
-
-def _find_holiday_reason(
-    solved: SolvedMonth, slot: Slot, older_candidates: list[Candidate]
-) -> HolidayReason:
-    """`older_candidates` last had the holiday before the member who holds `slot`, or never."""
-    if solved.is_kept(slot):
-        return HolidayReason.KEPT
-    if not older_candidates:
-        return HolidayReason.OLDEST
-    available = [
-        candidate
-        for candidate in older_candidates
-        if slot.date not in solved.members[candidate.member_id].unavailable_dates
-    ]
-    if not available:
-        return HolidayReason.OTHERS_UNAVAILABLE
-    if all(candidate.holiday_allowance == 0 for candidate in available):
-        return HolidayReason.OTHERS_AT_CAP
-    return HolidayReason.OTHER_RULES
+def _has_fair_points(
+    result: RunResult, tally: TallyShares, slots: list[Slot], member_ids: set[str]
+) -> bool:
+    calls = list(filter(None, map(result.snapshot.schedule.staffed_calls.get, slots)))
+    points = {c.slot: c.definition.points * sum(c.compute_fractions().values()) for c in calls}
+    shares, counts = tally.compute_shares(points), count_calls(calls)
+    return all(
+        floor(share) <= counts[member_id].points <= ceil(share)
+        for member_id, share in zip(result.calls.member_ids, shares, strict=True)
+        if member_id in member_ids
+    )

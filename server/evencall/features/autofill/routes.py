@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from evencall.core.access import (
     EditScheduleAccess,
+    ParticipateAccess,
     RuntimeDependency,
 )
 from evencall.core.schedule.selection import SlotSelection
@@ -16,6 +17,8 @@ from evencall.features.autofill.schemas import (
     AutofillOptions,
     AutofillRunResponse,
 )
+from evencall.features.autofill.wish_outcomes import list_wish_outcomes
+from evencall.features.autofill.wish_schemas import WishOutcomesResponse
 from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
 
 router = APIRouter(tags=["autofill"])
@@ -54,3 +57,9 @@ def list_candidates(
 ) -> DayCandidatesResponse:
     with access.open_context() as context:
         return build_candidates_response(context, selection)
+
+
+@router.get("/groups/{group_id}/members/{member_id}/wishes")
+def list_member_wishes(access: ParticipateAccess, member_id: Id) -> WishOutcomesResponse:
+    with access.open_context() as context:
+        return list_wish_outcomes(context, member_id)

@@ -4,6 +4,7 @@ ORDER = 100
 
 ROUTES = [
     GroupRoute(EDITORS, "GET", "/candidates", query=SLOT),
+    GroupRoute(EDITORS, "GET", "/members/{member_id}/wishes"),
     GroupRoute(EDITORS, "GET", "/autofill/{run_id}"),
     GroupRoute(EDITORS, "POST", "/autofill/{run_id}/apply", overwrite=Overwrite.CHECKS_PREVIEW),
     GroupRoute(EDITORS, "DELETE", "/autofill/{run_id}", overwrite=Overwrite.NOTHING),

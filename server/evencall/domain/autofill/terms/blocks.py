@@ -1,0 +1,90 @@
+"""The rules on coverage and on blocks."""
+
+from collections.abc import Iterator
+from functools import partial
+from itertools import pairwise
+
+from evencall.domain.autofill.calls import Call, CallSet, GroupCall, group_by, has_open_call
+from evencall.domain.autofill.candidates import is_in_week_block
+from evencall.domain.autofill.priorities import Rule
+from evencall.domain.autofill.terms.specs import (
+    Summand,
+    TermSpec,
+    count_any,
+    count_each,
+    penalize_both,
+)
+from evencall.domain.dates import ONE_DAY
+from evencall.domain.rules import RULE_MARGIN_DAYS
+from evencall.domain.slots import Slot
+
+
+def generate_coverage_terms(calls: CallSet) -> Iterator[TermSpec]:
+    """An open slot costs more in an earlier position, but less than any two open slots."""
+    position_ids = list(calls.inputs.calendar.positions)
+    summands = [
+        Summand((call,), 2 * len(position_ids) - position_ids.index(call.position_id))
+        for call in calls.open_calls
+    ]
+    yield TermSpec(Rule.COVERAGE, summands, upper=0, member_index=len(calls.member_ids))
+
+
+def generate_whole_block_terms(calls: CallSet) -> Iterator[TermSpec]:
+    """Each change of member within a block costs 1. A cover is no such change."""
+    assignments = calls.inputs.snapshot.assignments
+    for block in filter(has_open_call, _list_blocks(calls)):
+        held = [call for call in block if call.member_id == assignments.get(call.definition.slot)]
+        for earlier, later in pairwise(held):
+            summands = [count_any([later]), count_any([earlier], -1)]
+            yield TermSpec(Rule.WHOLE_BLOCKS, summands, upper=0)
+
+
+def generate_adjoining_block_terms(calls: CallSet) -> Iterator[TermSpec]:
+    week_block_calls = collect_week_block_calls(calls)
+    for call in calls.list_group_calls(calls.inputs.dates.add_margin(1)):
+        if call in week_block_calls:
+            others = [
+                other
+                for other in calls.list_group_calls([call.date, call.date + ONE_DAY])
+                if other in week_block_calls
+                and other.block_key != call.block_key
+                and calls.may_hold_both(call, other)
+            ]
+            yield penalize_both(Rule.ADJOINING_BLOCKS, [call], others)
+
+
+def generate_block_continuation_terms(calls: CallSet) -> Iterator[TermSpec]:
+    """A block that ends after the range goes to a member who can finish it."""
+    inputs = calls.inputs
+    for block in filter(has_open_call, _list_blocks(calls)):
+        later_slots = [
+            slot
+            for slot in inputs.calendar.list_block_slots(block[-1].definition.slot)
+            if slot.date > inputs.dates.end and slot not in inputs.snapshot.assignments
+        ]
+        if later_slots:
+            weights = calls.compute_by_member(partial(_is_unavailable, calls, later_slots))
+            yield TermSpec(Rule.BLOCK_CONTINUATION, count_each(block[-1:]), upper=0, weight=weights)
+
+
+def collect_week_block_calls(calls: CallSet) -> set[Call]:
+    calendar = calls.inputs.calendar
+    return {
+        call
+        for block in _list_blocks(calls)
+        if is_in_week_block(calendar, block[0].definition.slot)
+        for call in block
+    }
+
+
+def _list_blocks(calls: CallSet) -> list[list[GroupCall]]:
+    """Return the calls of each block in or near the range, in date order."""
+    margin = max(calls.inputs.calendar.max_block_day_count, RULE_MARGIN_DAYS)
+    nearby_calls = calls.list_group_calls(calls.inputs.dates.add_margin(margin))
+    block_calls = (call for call in nearby_calls if call.definition.block_period)
+    return list(group_by(block_calls, lambda call: call.block_key).values())
+
+
+def _is_unavailable(calls: CallSet, slots: list[Slot], member_id: str) -> bool:
+    snapshot = calls.inputs.snapshot
+    return any(any(snapshot.find_availability_conflicts(member_id, slot)) for slot in slots)

@@ -1,0 +1,222 @@
+"""The inner loop of the search, which Numba compiles: draw a move, then keep it or undo it.
+
+Numba's disk cache notices changes to one file only, so every compiled function is in this one.
+"""
+
+from math import exp
+from random import random, seed
+from typing import NamedTuple
+
+import numpy as np
+from numba import njit
+
+from evencall.domain.autofill.evaluation import FloatArray, IntArray
+from evencall.model_service.tables import Lists, SlotTables, State, TermTables
+
+COST_TOLERANCE = 1e-6
+FOCUS_PROBABILITY = 0.5
+RANGE_EXCHANGE_PROBABILITY = 0.12
+SINGLE_TRANSFER_PROBABILITY = 0.17
+CYCLE_CLOSING_PROBABILITY = 0.75
+SAME_KIND_PROBABILITY = 0.6
+MAX_DRAW_COUNT = 60
+MAX_CHAIN_LENGTH = 6
+NOT_FOUND = -1
+# The columns of a move, which has one row for each slot that it changes.
+SLOT, NEW_MEMBER, OLD_MEMBER = range(3)
+
+
+class Round(NamedTuple):
+    seed: int
+    move_count: int
+    # A move that adds 1 to the costs times `penalties` is kept with a probability of 1 / e.
+    penalties: FloatArray
+    split_probability: float
+    # The pairs of a member and a term that have a cost to remove.
+    focus_rows: IntArray
+    slots_by_term: Lists
+
+
+@njit()
+def _draw_index(count: int) -> int:
+    return int(random() * count)
+
+
+@njit()
+def _draw_item(lists: Lists, index: int) -> int:
+    start = lists.starts[index]
+    return int(lists.values[start + _draw_index(lists.starts[index + 1] - start)])
+
+
+@njit()
+def _compute_cost(row: np.void, is_squared: bool) -> float:
+    distance = max(row["total"] - row["upper"], row["lower"] - row["total"], 0.0)
+    return float(row["weight"] * distance * (distance if is_squared else 1.0))
+
+
+@njit()
+def _assign_slot(terms: TermTables, state: State, slot: int, new_member: int) -> None:
+    indicators, term_lists = terms.indicators_by_slot, terms.terms_by_indicator
+    for member, step in ((state.member_indexes[slot], -1), (new_member, 1)):
+        for index in range(indicators.starts[slot], indicators.starts[slot + 1]):
+            indicator = indicators.values[index]
+            old_count = state.counts[member, indicator]
+            state.counts[member, indicator] += step
+            if max(old_count, old_count + step) != terms.min_counts[indicator]:
+                continue
+            for entry in range(term_lists.starts[indicator], term_lists.starts[indicator + 1]):
+                term = term_lists.values[entry]
+                if term >= state.rows.shape[1]:
+                    break
+                row, is_squared = state.rows[member, term], terms.is_squared[term]
+                old_cost = _compute_cost(row, is_squared)
+                row["total"] += step * terms.coefficients[entry]
+                state.costs[terms.rule_indexes[term]] += _compute_cost(row, is_squared) - old_cost
+    state.member_indexes[slot] = new_member
+
+
+@njit()
+def _append_block(
+    slots: SlotTables,
+    members: IntArray,
+    move: IntArray,
+    size: int,
+    slot: int,
+    receiver: int,
+    is_split: bool,
+) -> int:
+    """Add to `move` the slots of `slot`'s block that have its member, and return the new size.
+
+    A split takes `slot` alone, or with the slots before or after it, whoever holds them.
+    """
+    direction = _draw_index(3) - 1 if is_split else 0
+    new_size = size
+    for index in range(slots.blocks.starts[slot], slots.blocks.starts[slot + 1]):
+        other = slots.blocks.values[index]
+        is_on_side = other == slot or (other - slot) * direction > 0
+        if is_on_side if is_split else members[other] == members[slot]:
+            if not slots.is_candidate[other, receiver]:
+                return size
+            move[new_size, SLOT], move[new_size, NEW_MEMBER] = other, receiver
+            new_size += 1
+    return new_size
+
+
+@njit()
+def _draw_range_exchange(
+    slots: SlotTables, members: IntArray, move: IntArray, slot: int, receiver: int
+) -> int:
+    """Two members exchange all their blocks in a range of dates around `slot`."""
+    length = 1 + int(len(members) ** random())
+    start, giver, size = max(slot - _draw_index(length), 0), members[slot], 0
+    for other in range(start, min(start + length, len(members))):
+        is_block_start = slots.blocks.values[slots.blocks.starts[other]] == other
+        if is_block_start and members[other] in (giver, receiver):
+            partner = giver + receiver - members[other]
+            size = _append_block(slots, members, move, size, other, partner, False)
+    return size
+
+
+@njit()
+def _draw_held_slot(slots: SlotTables, members: IntArray, near_slot: int, member: int) -> int:
+    """Return a slot of `member`, most often a near one of the same kind."""
+    radius = 8 + int(len(members) * random() ** 3)
+    needs_same_kind = random() < SAME_KIND_PROBABILITY
+    start, end = max(near_slot - radius, 0), min(near_slot + radius + 1, len(members))
+    for _ in range(MAX_DRAW_COUNT):
+        slot = start + _draw_index(end - start)
+        is_kind_allowed = slots.kinds[slot] == slots.kinds[near_slot] or not needs_same_kind
+        if members[slot] == member and is_kind_allowed:
+            return slot
+    return NOT_FOUND
+
+
+@njit()
+def _draw_chain(
+    slots: SlotTables,
+    members: IntArray,
+    move: IntArray,
+    slot: int,
+    receiver: int,
+    split_probability: float,
+) -> int:
+    """`receiver` takes `slot` and passes on another, until a slot goes to the first giver."""
+    giver, next_slot, size = members[slot], slot, 0
+    for _ in range(1 if random() < SINGLE_TRANSFER_PROBABILITY else MAX_CHAIN_LENGTH):
+        old_size, is_split = size, random() < split_probability
+        size = _append_block(slots, members, move, size, next_slot, receiver, is_split)
+        if size == old_size:
+            return 0
+        if receiver == giver:
+            break
+        next_slot = _draw_held_slot(slots, members, slot, receiver)
+        if next_slot == NOT_FOUND:
+            break
+        is_closing = random() < CYCLE_CLOSING_PROBABILITY
+        receiver = giver if is_closing else _draw_item(slots.candidates, next_slot)
+    return size
+
+
+@njit()
+def _draw_transfer(slots: SlotTables, state: State, options: Round) -> tuple[int, int]:
+    """Return a slot and its next member: at random, or so as to lower a cost in the focus."""
+    if len(options.focus_rows) == 0 or random() >= FOCUS_PROBABILITY:
+        slot = _draw_index(len(state.member_indexes))
+        return slot, _draw_item(slots.candidates, slot)
+    focus_index = _draw_index(len(options.focus_rows))
+    member, term = options.focus_rows[focus_index, 0], options.focus_rows[focus_index, 1]
+    is_above = state.rows[member, term]["total"] > state.rows[member, term]["upper"]
+    for _ in range(MAX_DRAW_COUNT):
+        slot = _draw_item(options.slots_by_term, term)
+        if state.member_indexes[slot] == member:
+            return slot, _draw_item(slots.candidates, slot)
+        if not is_above and slots.is_candidate[slot, member]:
+            return slot, member
+    return slot, _draw_item(slots.candidates, slot)
+
+
+@njit()
+def _is_lower(costs: FloatArray, other_costs: FloatArray) -> bool:
+    for index in range(len(costs)):
+        if abs(costs[index] - other_costs[index]) > COST_TOLERANCE:
+            return bool(costs[index] < other_costs[index])
+    return False
+
+
+@njit(cache=True, nogil=True)
+def run_round(
+    slots: SlotTables,
+    terms: TermTables,
+    state: State,
+    options: Round,
+    best_member_indexes: IntArray,
+    best_costs: FloatArray,
+) -> None:
+    """Try moves on `state`. Keep the lexicographically best schedule in the two `best_` arrays."""
+    seed(options.seed)
+    members, costs, old_costs = state.member_indexes, state.costs, state.costs.copy()
+    move = np.empty((len(members) * MAX_CHAIN_LENGTH, 3), np.int64)
+    for _ in range(options.move_count):
+        slot, receiver = _draw_transfer(slots, state, options)
+        if receiver == members[slot]:
+            continue
+        if random() < RANGE_EXCHANGE_PROBABILITY:
+            size = _draw_range_exchange(slots, members, move, slot, receiver)
+        else:
+            size = _draw_chain(slots, members, move, slot, receiver, options.split_probability)
+        for rule in range(len(costs)):
+            old_costs[rule] = costs[rule]
+        for index in range(size):
+            move[index, OLD_MEMBER] = members[move[index, SLOT]]
+            _assign_slot(terms, state, move[index, SLOT], move[index, NEW_MEMBER])
+        penalty = 0.0
+        for rule in range(len(costs)):
+            penalty += options.penalties[rule] * (costs[rule] - old_costs[rule])
+        if penalty > 0 and random() >= exp(-penalty):
+            for index in range(size - 1, -1, -1):
+                _assign_slot(terms, state, move[index, SLOT], move[index, OLD_MEMBER])
+        elif _is_lower(costs, best_costs):
+            for rule in range(len(costs)):
+                best_costs[rule] = costs[rule]
+            for index in range(len(members)):
+                best_member_indexes[index] = members[index]
