@@ -5,9 +5,9 @@ import { getMonthOfDate } from '@/lib/dates';
 import { PERIODS, getMaxIndex, isSupportedDate } from '@/lib/periods';
 import { choices$ } from '@/state/choices';
 
-import { useToday } from './onCall';
+import { useCurrentCallDate } from './onCall';
 
-/** Shows the month or week of `date`. Without a date, the calendar follows today. */
+/** Shows the month or week of `date`. Without a date, the calendar follows the running call. */
 export function showCalendarDate(date) {
 	router.setParams({ date, month: date && getMonthOfDate(date) });
 }
@@ -20,30 +20,30 @@ export function showCalendarWeek(date) {
 }
 
 /** A link sets only `month`, so a `date` from another month is left over from before it. */
-function resolveFocusedDate({ month, date }, today) {
-	const dates = [date, today, `${month}-01`].filter(isSupportedDate);
-	return dates.find((item) => getMonthOfDate(item) === month) ?? today;
+function resolveFocusedDate({ month, date }, currentDate) {
+	const dates = [date, currentDate, `${month}-01`].filter(isSupportedDate);
+	return dates.find((item) => getMonthOfDate(item) === month) ?? currentDate;
 }
 
 /** Returns the month or week that the route's `month` and `date` parameters select. */
 export function useCalendarPeriod() {
 	const view = useSelector(choices$.calendarView);
-	const today = useToday();
-	const focusedDate = resolveFocusedDate(useLocalSearchParams(), today);
+	const currentDate = useCurrentCallDate();
+	const focusedDate = resolveFocusedDate(useLocalSearchParams(), currentDate);
 	const period = PERIODS[view];
 	const index = period.getIndex(focusedDate);
-	const todayIndex = period.getIndex(today);
+	const currentIndex = period.getIndex(currentDate);
 	return {
 		view,
-		today,
+		currentDate,
 		focusedDate,
 		index,
-		todayIndex,
+		currentIndex,
 		maxIndex: getMaxIndex(period),
-		title: period.formatTitle(index, today),
-		shortTitle: period.formatShortTitle(index, today),
+		title: period.formatTitle(index, currentDate),
+		shortTitle: period.formatShortTitle(index, currentDate),
 		months: period.listMonths(index),
 		showIndex: (newIndex) =>
-			showCalendarDate(newIndex === todayIndex ? undefined : period.getFirstDate(newIndex)),
+			showCalendarDate(newIndex === currentIndex ? undefined : period.getFirstDate(newIndex)),
 	};
 }

@@ -1,4 +1,8 @@
+import { useMemo } from 'react';
+
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { addDaysToDate, addMonthsToMonth, getMonthOfDate, getPhoneDate } from '@/lib/dates';
+import { resolveOnCall } from '@/lib/onCall';
 import { isShiftInProgress } from '@/lib/shifts';
 
 import { useCurrentMinute } from './clock';
@@ -11,7 +15,7 @@ const MAX_SHIFT_DATE_LAG_DAYS = 3;
  * Returns `currentDay`, the day whose shift is in progress, if it has loaded, and the `query` of the
  * months around it. They include the next month, so that a hand-off into it works offline.
  */
-export function useCurrentShift() {
+function useCurrentShift() {
 	const now = useCurrentMinute();
 	const phoneDate = getPhoneDate();
 	const query = useMonths([
@@ -19,7 +23,8 @@ export function useCurrentShift() {
 		getMonthOfDate(phoneDate),
 		addMonthsToMonth(getMonthOfDate(phoneDate), 1),
 	]);
-	const days = query.loadedMonths.flatMap((month) => month.days);
+	const { loadedMonths } = query;
+	const days = useMemo(() => loadedMonths.flatMap((month) => month.days), [loadedMonths]);
 	return { query, now, days, currentDay: days.find((day) => isShiftInProgress(day.shift, now)) };
 }
 
@@ -30,4 +35,22 @@ export function useToday() {
 		return getPhoneDate();
 	}
 	return days.findLast((day) => Date.parse(day.shift.dateStartsAt) <= now).date;
+}
+
+/**
+ * Returns the result of resolveOnCall for this minute. Unless `isKnown`, a month that could have a
+ * running call has not loaded.
+ */
+export function useOnCall() {
+	const { positions } = useCurrentGroup().group;
+	const { query, now, days, currentDay } = useCurrentShift();
+	const onCall = useMemo(() => resolveOnCall(days, positions, now), [days, positions, now]);
+	const isKnown = Boolean(currentDay && (onCall.running.length > 0 || query.data));
+	return { ...onCall, isKnown, query, now, days };
+}
+
+/** Returns the date of the running call, which at 3 AM is yesterday's, or else today's. */
+export function useCurrentCallDate() {
+	const today = useToday();
+	return useOnCall().running[0]?.date ?? today;
 }

@@ -1,11 +1,13 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
-	completeMonth,
+	completeMonths,
 	fetchCandidates,
+	fetchCommitments,
 	fetchMonth,
+	fetchOpenDays,
 	unlockMonth,
-	updateAssignment,
+	updateAssignments,
 } from '@/api/resources/schedules';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
@@ -53,28 +55,40 @@ export function useGroupRefresh() {
 	return () => invalidateGroupData(queryClient, groupId);
 }
 
+async function fetchDaySheet(groupId, selection) {
+	const [candidates, commitments] = await Promise.all([
+		fetchCandidates(groupId, selection),
+		fetchCommitments(groupId, selection.date),
+	]);
+	return { ...candidates, commitments };
+}
+
+/** The data is a DayCandidatesResponse with the date's `commitments`, so neither shows alone. */
 export function useCandidates(selection) {
 	const { groupId } = useCurrentGroup();
 	return useQuery({
 		queryKey: buildGroupKey(groupId, 'candidates', selection),
-		queryFn: () => fetchCandidates(groupId, selection),
+		queryFn: () => fetchDaySheet(groupId, selection),
 		// A cached list would show old conflicts, then reorder under the editor's finger.
 		gcTime: 0,
-		// Keeps the weekend block switch on screen while the list for its new value loads.
+		// Keeps the block switch on screen while the list for its new value loads.
 		placeholderData: (previousData, previousQuery) =>
 			previousQuery?.queryKey.at(-1).positionId === selection.positionId ? previousData : undefined,
 	});
 }
 
-/** Saves a list of AssignmentInput in order, and stops at the first that fails. */
-export function useUpdateAssignments() {
-	return useGroupMutation(async (groupId, assignments) => {
-		for (const assignment of assignments) {
-			await updateAssignment(groupId, assignment);
-		}
+/** Loads only for a scheduler. */
+export function useOpenDays() {
+	const { groupId, hasPermission } = useCurrentGroup();
+	return useQuery({
+		queryKey: buildGroupKey(groupId, 'openDays'),
+		queryFn: () => fetchOpenDays(groupId),
+		enabled: hasPermission('edit_schedule'),
 	});
 }
 
-export const useCompleteMonth = () => useGroupMutation(completeMonth);
+export const useUpdateAssignments = () => useGroupMutation(updateAssignments);
+
+export const useCompleteMonths = () => useGroupMutation(completeMonths);
 
 export const useUnlockMonth = () => useGroupMutation(unlockMonth);

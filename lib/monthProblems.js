@@ -1,7 +1,9 @@
-// The lines that "Mark complete" lists before it locks a month.
-import { formatAssignedConflicts } from './conflicts';
+// The user's wording of open days, and of "Mark complete".
+import { describeCallConflicts } from './conflicts';
 import { addDaysToDate, formatDate, formatDateRange } from './dates';
-import { hasConflict, isOpen } from './days';
+import { isOpen } from './days';
+import { listPositionIds } from './monthChips';
+import { formatCount, formatList } from './text';
 
 /** Returns "Nov 3, Nov 8 – 12" for sorted `dates`. */
 function formatDateRuns(dates) {
@@ -18,7 +20,7 @@ function formatDateRuns(dates) {
 
 /** Returns one line for each position that has open days. */
 export function describeOpenDays(days, { group }) {
-	const hasSeveralPositions = days.some((day) => day.assignments.length > 1);
+	const hasSeveralPositions = listPositionIds(days).length > 1;
 	return group.positions.flatMap(({ id, name }) => {
 		const openDates = days
 			.filter((day) => day.assignments.some((item) => item.positionId === id && isOpen(item)))
@@ -28,12 +30,24 @@ export function describeOpenDays(days, { group }) {
 	});
 }
 
-/** Returns one line for each assignment that has conflicts. */
-export function describeConflicts(days, { getMember, positionsById }) {
-	return days.flatMap(({ date, assignments }) =>
-		assignments.filter(hasConflict).map(({ memberId, conflicts }) => {
-			const reasons = formatAssignedConflicts(conflicts, positionsById).join('; ');
-			return `${formatDate(date, 'MMM d')}, ${getMember(memberId).displayName}: ${reasons}`;
-		}),
+/** Returns one line for each member who has a conflict in a call. */
+export const describeConflicts = (days, currentGroup) =>
+	days.flatMap(({ date, assignments }) =>
+		assignments.flatMap((assignment) => describeCallConflicts(date, assignment, currentGroup)),
 	);
+
+export const formatMonthNames = (months) =>
+	formatList(months.map((month) => formatDate(month, 'MMMM')));
+
+/** Returns "April and May are final". */
+export const formatFinalMonths = (months) =>
+	`${formatMonthNames(months)} ${months.length > 1 ? 'are' : 'is'} final`;
+
+/** Returns the Calendar's banner for an OpenDaysResponse, or null if nothing needs doing. */
+export function formatOpenDaysAlert({ dayCount, firstCalls, unfilledMonth }) {
+	if (dayCount > 0) {
+		const date = formatDate(firstCalls[0].date);
+		return `${formatCount(dayCount, 'open day')}${dayCount > 1 ? ', the first' : ''} on ${date}`;
+	}
+	return unfilledMonth && `${formatDate(unfilledMonth, 'MMMM')} has no calls yet`;
 }

@@ -8,6 +8,8 @@ const DEFAULT_CHOICES = {
 	appearance: 'system',
 	// month or week
 	calendarView: 'month',
+	// By group id: `{ hasCalls, hasOpenedQrCode, isFinished }` of the Owner's checklist.
+	setupProgressByGroup: {},
 };
 
 /** The choices that survive a restart. Read them with `useSelector`. */

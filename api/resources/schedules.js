@@ -13,12 +13,20 @@ export const fetchMonth = (groupId, month) =>
 export const fetchCandidates = (groupId, params) =>
 	sendRequest('GET', `/groups/${groupId}/candidates`, { params });
 
-/** @param {Schemas['AssignmentInput']} data */
-export const updateAssignment = (groupId, data) =>
-	sendRequest('PUT', `/groups/${groupId}/assignments`, { data });
+/** @returns {Promise<Schemas['CommitmentResponse'][]>} */
+export const fetchCommitments = (groupId, date) =>
+	sendRequest('GET', `/groups/${groupId}/commitments`, { params: { date } });
 
-export const completeMonth = (groupId, month) =>
-	sendRequest('POST', `/groups/${groupId}/months/${month}/complete`);
+/** @returns {Promise<Schemas['OpenDaysResponse']>} */
+export const fetchOpenDays = (groupId) => sendRequest('GET', `/groups/${groupId}/open-days`);
+
+/** @param {Schemas['AssignmentInput'][]} assignments */
+export const updateAssignments = (groupId, assignments) =>
+	sendRequest('PATCH', `/groups/${groupId}/assignments`, { data: { assignments } });
+
+/** @returns {Promise<Schemas['CompletionResponse']>} */
+export const completeMonths = (groupId, months) =>
+	sendRequest('POST', `/groups/${groupId}/months/complete`, { data: { months } });
 
 export const unlockMonth = (groupId, month) =>
 	sendRequest('POST', `/groups/${groupId}/months/${month}/unlock`);

@@ -26,12 +26,12 @@ export default function CalendarScreen() {
 	const isOnline = useIsOnline();
 	const period = useCalendarPeriod();
 	const query = useMonths(period.months);
-	const [editedDate, setEditedDate] = useState(null);
+	const [editedSlot, setEditedSlot] = useState(null);
 	// Keeps the offline copy of My schedule current, also for a user who never opens that tab.
 	useMySchedule();
 
 	const openDay = useCallback(
-		(date, monthStatus) => {
+		(date, monthStatus, positionId) => {
 			if (!canEdit) {
 				showCalendarWeek(date);
 			} else if (monthStatus === 'complete') {
@@ -39,7 +39,7 @@ export default function CalendarScreen() {
 			} else if (!isOnline) {
 				showToast('You can edit again when you are back online.', 'info');
 			} else {
-				setEditedDate(date);
+				setEditedSlot({ date, positionId });
 			}
 		},
 		[canEdit, isOnline],
@@ -61,7 +61,13 @@ export default function CalendarScreen() {
 				/>
 			</View>
 			<PeriodView period={period} query={query} onDayPress={openDay} />
-			{editedDate && <DaySheet date={editedDate} onClose={() => setEditedDate(null)} />}
+			{editedSlot && (
+				<DaySheet
+					date={editedSlot.date}
+					initialPositionId={editedSlot.positionId}
+					onClose={() => setEditedSlot(null)}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import CoverButton from '@/components/covers/CoverButton';
 import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
@@ -74,6 +75,9 @@ export default function CandidateList({
 				/>
 			</RowGroup>
 			{latestChange && <LatestChange change={latestChange} />}
+			{assignment.segments.some((segment) => segment.memberId) && (
+				<CoverButton date={date} assignment={assignment} className="-mt-2 self-start px-0" />
+			)}
 		</View>
 	);
 	const header = (blockSwitch || isLongList) && (

@@ -2,15 +2,18 @@ import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, View } from 'react-native';
 
-import MemberChip from '@/components/members/MemberChip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { mergeClassNames } from '@/lib/classNames';
-import { describeDay, hasConflict, isOpen, splitChipAssignments } from '@/lib/days';
+import { describeDay, hasConflict } from '@/lib/days';
 
-function DayNumber({ day, isToday, isCompact }) {
+import DayChip from './DayChip';
+
+const CHIP_HEIGHTS = { large: 26, compact: 18, stacked: 14 };
+
+function DayNumber({ day, isCurrent, isCompact }) {
 	return (
 		<View className="flex-row items-center justify-center">
 			<View className="w-3">
@@ -22,8 +25,8 @@ function DayNumber({ day, isToday, isCompact }) {
 			<View
 				className={mergeClassNames(
 					'min-w-[22px] justify-center rounded-full',
-					isCompact ? 'h-[18px]' : 'h-[22px]',
-					isToday && 'bg-primary',
+					isCompact ? 'h-4' : 'h-[22px]',
+					isCurrent && 'bg-primary',
 				)}
 			>
 				<Text
@@ -31,7 +34,7 @@ function DayNumber({ day, isToday, isCompact }) {
 					className={[
 						'text-center font-medium text-sm',
 						isCompact && 'text-xs',
-						isToday && 'font-semibold text-white',
+						isCurrent && 'font-semibold text-white',
 					]}
 				>
 					{Number(day.date.slice(-2))}
@@ -46,81 +49,85 @@ function DayNumber({ day, isToday, isCompact }) {
 	);
 }
 
-function DayFooter({ outCount, positionCount, hiddenAssignments }) {
-	const hasText = positionCount === 1 || hiddenAssignments.length > 0;
+function HiddenCount({ layout: { hiddenCount, hasHiddenOpenCall } }) {
 	return (
-		<View
-			className={mergeClassNames(
-				'flex-row items-center justify-center gap-1',
-				hasText ? 'h-3.5' : 'h-2',
-			)}
+		<Text
+			allowFontScaling={false}
+			className={['font-medium text-xs', hasHiddenOpenCall ? 'text-destructive' : 'text-muted']}
 		>
-			{hiddenAssignments.length > 0 && (
-				<Text
-					allowFontScaling={false}
-					className={[
-						'font-medium text-xs',
-						hiddenAssignments.some(isOpen) ? 'text-destructive' : 'text-muted',
-					]}
-				>
-					+{hiddenAssignments.length}
-				</Text>
-			)}
-			{outCount > 0 && positionCount === 1 && (
+			+{hiddenCount}
+		</Text>
+	);
+}
+
+function OutDot({ className }) {
+	return <View className={mergeClassNames('h-[5px] w-[5px] rounded-full bg-outline', className)} />;
+}
+
+function DayFooter({ outCount, layout, hasHiddenCount }) {
+	const hasOutText = layout.chips.length <= 1;
+	return (
+		<View className="min-h-2 flex-row items-center justify-center gap-1">
+			{hasHiddenCount && <HiddenCount layout={layout} />}
+			{outCount > 0 && !hasOutText && <OutDot />}
+			{outCount > 0 && hasOutText && (
 				<Text allowFontScaling={false} className="text-xs text-muted">
 					{outCount} out
 				</Text>
-			)}
-			{outCount > 0 && positionCount !== 1 && (
-				<View className="h-[5px] w-[5px] rounded-full bg-outline" />
 			)}
 		</View>
 	);
 }
 
-/** The `dayComponent` of MonthGrid. */
+/** The `dayComponent` of MonthGrid. A compact cell has no footer; its marks move beside the chips. */
 export default function DayCell({ date, marking, onPress }) {
 	const currentGroup = useCurrentGroup();
 	if (!marking) {
 		return null;
 	}
-	const { day, isToday, isCompact, isUnscheduled, isPressable } = marking;
-	const { viewer, getMember } = currentGroup;
-	const { visible, hidden } = splitChipAssignments(day.assignments, viewer.id);
+	const { day, layout, isCurrent, isCompact, isUnscheduled, isPressable, highlightedId } = marking;
+	const outCount = day.outMemberIds?.length;
+	const hasHiddenCount = layout.hiddenCount > 0 && !isUnscheduled;
+	const compactSize = layout.chips.length > 1 ? 'stacked' : 'compact';
 	const Container = isPressable ? Pressable : View;
+
+	function renderChip(chip, index) {
+		const regularSize = index === 0 ? 'large' : 'compact';
+		const size = isCompact ? compactSize : regularSize;
+		return (
+			<View key={index} className={isCompact ? 'mt-px flex-row items-center' : 'mt-0.5 flex-row'}>
+				<View className="flex-1">
+					<DayChip
+						chip={chip}
+						height={CHIP_HEIGHTS[size]}
+						isCompact={size !== 'large'}
+						isUnscheduled={isUnscheduled}
+						highlightedId={highlightedId}
+					/>
+				</View>
+				{isCompact && hasHiddenCount && index > 0 && <HiddenCount layout={layout} />}
+			</View>
+		);
+	}
+
 	return (
 		<Container
 			accessible
 			role={isPressable ? 'button' : 'img'}
-			aria-label={describeDay(day, currentGroup, { isToday })}
+			aria-label={describeDay(day, currentGroup, { isCurrent })}
 			className={mergeClassNames(
-				'w-full flex-1 px-[3px] pt-px',
+				'w-full flex-1 px-[3px]',
+				isCompact ? 'pt-px' : 'pt-[3px]',
 				isPressable && 'active:opacity-60',
 			)}
 			{...(isPressable && { onPress: () => onPress(date) })}
 		>
-			<View className="max-h-1 grow" />
-			<DayNumber day={day} isToday={isToday} isCompact={isCompact} />
-			{isUnscheduled ? (
-				<View className="mt-0.5 h-[26px] shrink rounded-[7px] border border-dashed border-border" />
-			) : (
-				visible.map(({ positionId, memberId }, index) => (
-					<MemberChip
-						key={positionId}
-						member={memberId ? getMember(memberId) : null}
-						isSolid={memberId === viewer.id}
-						isCompact={isCompact || index > 0}
-						className="mt-0.5 min-h-[15px] shrink"
-					/>
-				))
+			<DayNumber day={day} isCurrent={isCurrent} isCompact={isCompact} />
+			{layout.chips.map(renderChip)}
+			{!isCompact && (
+				<DayFooter outCount={outCount} layout={layout} hasHiddenCount={hasHiddenCount} />
 			)}
-			{(!isCompact || hidden.length > 0) && (
-				<DayFooter
-					outCount={day.outMemberIds?.length}
-					positionCount={isUnscheduled ? 1 : day.assignments.length}
-					hiddenAssignments={isUnscheduled ? [] : hidden}
-				/>
-			)}
+			{isCompact && outCount > 0 && <OutDot className="absolute right-0.5 top-0.5" />}
 		</Container>
 	);
 }

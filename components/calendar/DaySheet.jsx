@@ -10,30 +10,57 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useCurrentMinute } from '@/hooks/clock';
 import { showOverwriteToast } from '@/hooks/overwriteToast';
 import { useCandidates, useMonth, useUpdateAssignments } from '@/hooks/schedules';
 import { formatDate, getMonthOfDate } from '@/lib/dates';
 import { hasConflict, isOpen } from '@/lib/days';
 import { formatApiError } from '@/lib/errors';
+import { listSaveWarnings } from '@/lib/saveWarnings';
 import { formatShiftInterval } from '@/lib/shifts';
 import { joinParts } from '@/lib/text';
 
+import BlockSwitch from './BlockSwitch';
 import CandidateList from './CandidateList';
-import WeekendBlockSwitch from './WeekendBlockSwitch';
 
-function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
+function selectInitialCall(assignments, positionId) {
+	const requestedCall = assignments.find((item) => item.positionId === positionId);
+	return (
+		requestedCall ?? assignments.find(isOpen) ?? assignments.find(hasConflict) ?? assignments[0]
+	);
+}
+
+function DayEditor({ day, initialPositionId, onClose, ...sheetProps }) {
 	const { date, assignments } = day;
-	const { groupId, positionsById } = useCurrentGroup();
+	const currentGroup = useCurrentGroup();
+	const { group, groupId, positionsById, activePositions } = currentGroup;
 	const queryClient = useQueryClient();
+	const now = useCurrentMinute();
 	const update = useUpdateAssignments();
 	const [positionId, setPositionId] = useState(
-		(assignments.find(isOpen) ?? assignments.find(hasConflict) ?? assignments[0]).positionId,
+		selectInitialCall(assignments, initialPositionId).positionId,
 	);
-	const [includesBlock, setIncludesBlock] = useState(true);
 	// The unsaved member id of each position that the editor has touched; null leaves it open.
 	const [choices, setChoices] = useState({});
+	// By position id; a position without an entry saves its whole block.
+	const [blockChoices, setBlockChoices] = useState({});
+	const isBlockIncluded = (id) => blockChoices[id] ?? true;
+	const includesBlock = isBlockIncluded(positionId);
 	const query = useCandidates({ positionId, date, includesBlock });
-	const positionName = assignments.length > 1 && positionsById[positionId]?.name;
+	const assignment = assignments.find((item) => item.positionId === positionId);
+	const inputs = Object.entries(choices).map(([id, memberId]) => ({
+		positionId: id,
+		date,
+		memberId,
+		includesBlock: isBlockIncluded(id),
+	}));
+	const commitments = query.data?.commitments ?? [];
+	const warnings = listSaveWarnings(inputs, { day, commitments, now }, currentGroup);
+	const subtitle = joinParts(
+		(assignments.length > 1 || activePositions.length > 1) && positionsById[positionId]?.name,
+		...day.holidayLabels,
+		formatShiftInterval({ date, shift: assignment.shift }, group.timeZone),
+	);
 	const isOverwritten = update.error?.code === 'later_save_won';
 
 	function handleSaveError(error) {
@@ -43,28 +70,21 @@ function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
 		}
 	}
 
-	function saveChoices() {
-		const inputs = Object.entries(choices).map(([chosenPositionId, memberId]) => ({
-			positionId: chosenPositionId,
-			date,
-			memberId,
-			includesBlock,
-		}));
-		update.mutate(inputs, { onSuccess: () => onClose(), onError: handleSaveError });
-	}
-
 	const saveButton = (
 		<SaveButton
-			disabled={Object.keys(choices).length === 0}
+			disabled={inputs.length === 0}
 			isLoading={update.isPending}
-			onPress={saveChoices}
+			onPress={() =>
+				update.mutate(inputs, { onSuccess: () => onClose(), onError: handleSaveError })
+			}
 		/>
 	);
 	return (
 		<Sheet
-			subtitle={joinParts(positionName, subtitle)}
+			subtitle={subtitle}
 			isFullHeight
 			action={saveButton}
+			footer={warnings.length > 0 && <Callout variant="warning" message={warnings.join('\n')} />}
 			query={query}
 			onClose={onClose}
 			{...sheetProps}
@@ -91,15 +111,15 @@ function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
 						key={positionId}
 						blockSwitch={
 							blockDates.length > 1 && (
-								<WeekendBlockSwitch
+								<BlockSwitch
 									blockDates={blockDates}
 									value={includesBlock}
-									onChange={setIncludesBlock}
+									onChange={(value) => setBlockChoices({ ...blockChoices, [positionId]: value })}
 								/>
 							)
 						}
 						date={date}
-						assignment={assignments.find((item) => item.positionId === positionId)}
+						assignment={assignment}
 						candidates={candidates}
 						latestChange={latestChange}
 						choices={choices}
@@ -112,31 +132,41 @@ function DayEditor({ day, subtitle, onClose, ...sheetProps }) {
 	);
 }
 
-/** Assigns the positions of `date`, whose month has already loaded. */
-export default function DaySheet({ date, onClose }) {
-	const { group } = useCurrentGroup();
-	const day = useMonth(getMonthOfDate(date)).data?.days.find((item) => item.date === date);
-	if (!day) {
-		return null;
-	}
+/** Assigns the positions of `date`, beginning with `initialPositionId` if it has a slot. */
+export default function DaySheet({ date, initialPositionId, onClose }) {
+	const monthQuery = useMonth(getMonthOfDate(date));
+	const day = monthQuery.data?.days.find((item) => item.date === date);
 	const sheetProps = {
 		title: formatDate(date, 'EEEE, MMM d'),
-		subtitle: joinParts(...day.holidayLabels, formatShiftInterval(day, group.timeZone)),
 		permission: 'edit_schedule',
 		onClose,
 	};
+	if (!day) {
+		return (
+			<Sheet isFullHeight {...sheetProps}>
+				<QueryView query={monthQuery} />
+			</Sheet>
+		);
+	}
 	if (day.assignments.length === 0) {
 		return (
 			<Sheet {...sheetProps}>
 				<EmptyState
 					icon={CalendarOff}
 					title="No call on this day"
-					message="None of the group’s positions is in use on this date."
+					message="The group’s hours, under Group settings, include no call on this date."
 				/>
 			</Sheet>
 		);
 	}
 	// The key discards the choices if a position is added or retired while the sheet is open.
 	const positionIds = day.assignments.map(({ positionId }) => positionId);
-	return <DayEditor key={positionIds.join()} day={day} {...sheetProps} />;
+	return (
+		<DayEditor
+			key={positionIds.join()}
+			day={day}
+			initialPositionId={initialPositionId}
+			{...sheetProps}
+		/>
+	);
 }

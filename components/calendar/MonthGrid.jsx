@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { WeekdayHeader } from '@/components/ui/weekday-header';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { buildMonthChips, listPositionIds } from '@/lib/monthChips';
 import { countWeeksInMonth } from '@/lib/periods';
 
 import DayCell from './DayCell';
@@ -16,16 +18,14 @@ const CALENDAR_THEME = {
 	},
 };
 
-// Indexed by the most positions that a day has: one, two, and three or more.
-const MIN_ROW_HEIGHTS = [62, 68, 72];
-const COMPACT_ROW_HEIGHTS = [46, 66, 78];
+// Indexed by the month's positions: one, two, and three or more. Below REGULAR, cells are compact.
+const REGULAR_ROW_HEIGHTS = [66, 78, 86];
+const COMPACT_ROW_HEIGHTS = [44, 48, 48];
 
 const EmptyHeader = () => null;
 
-function selectRowHeight(heights, days) {
-	const positionCount = Math.max(1, ...days.map((day) => day.assignments.length));
-	return heights[Math.min(positionCount, heights.length) - 1];
-}
+const selectRowHeight = (heights, positionCount) =>
+	heights[Math.min(Math.max(positionCount, 1), heights.length) - 1];
 
 function GridBackground({ weekCount }) {
 	return (
@@ -44,7 +44,8 @@ function GridBackground({ weekCount }) {
 /**
  * A month of the current group, whose weeks share the available height unless `isCompact`.
  * Each of `days` has `date` and `assignments`, and optionally `holidayLabels`, `outMemberIds` and a
- * `marker` (`{ icon, label }`). `isUnscheduled` draws open days as blanks.
+ * `marker` (`{ icon, label }`). `isUnscheduled` draws open days as blanks. The calls of
+ * `highlightedId` are solid and all others gray.
  *
  * Calendar compares each day's marking by value, so a change re-renders only its own cells,
  * provided that `onDayPress({ dateString })` is stable.
@@ -52,18 +53,31 @@ function GridBackground({ weekCount }) {
 export default function MonthGrid({
 	month,
 	days,
-	today,
+	currentDate,
+	highlightedId = null,
 	isCompact = false,
 	isUnscheduled = false,
 	onDayPress,
 }) {
 	const [measuredHeight, setMeasuredHeight] = useState(0);
 	const weekCount = countWeeksInMonth(month);
-	const rowHeights = isCompact ? COMPACT_ROW_HEIGHTS : MIN_ROW_HEIGHTS;
-	const minHeight = weekCount * selectRowHeight(rowHeights, days);
-	const options = { isCompact, isUnscheduled, isPressable: Boolean(onDayPress) };
+	const { group, viewer } = useCurrentGroup();
+	const usedIds = listPositionIds(days);
+	const positionIds = group.positions.map(({ id }) => id).filter((id) => usedIds.includes(id));
+	const minHeight = weekCount * selectRowHeight(COMPACT_ROW_HEIGHTS, positionIds.length);
+	const regularHeight = weekCount * selectRowHeight(REGULAR_ROW_HEIGHTS, positionIds.length);
+	const options = {
+		isCompact: isCompact || (measuredHeight > 0 && measuredHeight < regularHeight),
+		isUnscheduled,
+		isPressable: Boolean(onDayPress),
+		highlightedId,
+	};
+	const layouts = buildMonthChips(days, positionIds, highlightedId ?? viewer.id);
 	const markedDates = Object.fromEntries(
-		days.map((day) => [day.date, { ...options, day, isToday: day.date === today }]),
+		days.map((day, index) => [
+			day.date,
+			{ ...options, day, layout: layouts[index], isCurrent: day.date === currentDate },
+		]),
 	);
 	return (
 		<View style={{ flexGrow: isCompact ? 0 : 1 }}>

@@ -5,7 +5,8 @@ import { QueryView } from '@/components/ui/query-view';
 import { Skeleton } from '@/components/ui/skeleton';
 import { WeekdayHeader } from '@/components/ui/weekday-header';
 import { useMonth } from '@/hooks/schedules';
-import { hasNoAssignee } from '@/lib/days';
+import { isUnscheduledMonth } from '@/lib/days';
+import { filterDaysByPosition } from '@/lib/monthChips';
 import { countWeeksInMonth } from '@/lib/periods';
 
 import MonthGrid from './MonthGrid';
@@ -21,25 +22,26 @@ function MonthSkeleton({ month }) {
 	);
 }
 
-export default memo(function MonthPage({ month, today, isCurrent, onDayPress }) {
+export default memo(function MonthPage({ month, currentDate, focus, isCurrent, onDayPress }) {
 	const query = useMonth(month);
 	const status = query.data?.status;
 	const handleDayPress = useCallback(
-		({ dateString }) => onDayPress(dateString, status),
-		[onDayPress, status],
+		({ dateString }) => onDayPress(dateString, status, focus.positionId),
+		[onDayPress, status, focus.positionId],
 	);
 	if (!isCurrent && !query.data) {
 		return null;
 	}
 	return (
 		<QueryView query={query} skeleton={<MonthSkeleton month={month} />}>
-			{({ days }) => (
-				<View className="grow px-2 pb-1">
+			{(schedule) => (
+				<View className="grow px-2">
 					<MonthGrid
 						month={month}
-						days={days}
-						today={today}
-						isUnscheduled={status === 'draft' && hasNoAssignee(days)}
+						days={filterDaysByPosition(schedule.days, focus.positionId)}
+						currentDate={currentDate}
+						highlightedId={focus.memberId}
+						isUnscheduled={isUnscheduledMonth(schedule)}
 						onDayPress={isCurrent ? handleDayPress : null}
 					/>
 				</View>

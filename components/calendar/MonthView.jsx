@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -5,19 +6,20 @@ import { useGroupRefresh } from '@/hooks/schedules';
 import { getMonthByIndex } from '@/lib/periods';
 
 import MonthActions from './MonthActions';
+import MonthLegend from './MonthLegend';
 import MonthPage from './MonthPage';
 import Pager from './Pager';
 import PeriodHeader from './PeriodHeader';
 import SummaryCard from './SummaryCard';
+import UnlockButton from './UnlockButton';
 
 export default function MonthView({ period, query, onDayPress }) {
 	const refreshGroup = useGroupRefresh();
+	const [focus, setFocus] = useState({ positionId: null, memberId: null });
 	const schedule = query.data?.[0];
 	return (
-		<ScrollContent onRefresh={refreshGroup} className="gap-0 px-0 pb-0 pt-1">
-			<View className="px-4">
-				<SummaryCard schedule={schedule} />
-			</View>
+		<ScrollContent onRefresh={refreshGroup} className="gap-0 p-0">
+			<SummaryCard schedule={schedule} />
 			<PeriodHeader period={period} months={query.data} />
 			{schedule && <MonthActions key={schedule.month} schedule={schedule} />}
 			<Pager
@@ -27,12 +29,19 @@ export default function MonthView({ period, query, onDayPress }) {
 				renderPage={(index, isCurrent) => (
 					<MonthPage
 						month={getMonthByIndex(index)}
-						today={period.today}
+						currentDate={period.currentDate}
+						focus={focus}
 						isCurrent={isCurrent}
 						onDayPress={onDayPress}
 					/>
 				)}
 			/>
+			{schedule && (
+				<View className="flex-row items-center">
+					<MonthLegend days={schedule.days} focus={focus} onFocusChange={setFocus} />
+					<UnlockButton key={schedule.month} schedule={schedule} />
+				</View>
+			)}
 		</ScrollContent>
 	);
 }

@@ -31,7 +31,7 @@ export default function NextStepCard({ needsMembers }) {
 	};
 	return (
 		<>
-			<Card className="min-h-[76px] flex-row items-center gap-3 py-2">
+			<Card className="min-h-[70px] flex-row items-center gap-3 py-1">
 				<View className="flex-1">
 					<Text
 						className={['font-semibold text-sm', needsMembers ? 'text-tint' : 'text-destructive']}

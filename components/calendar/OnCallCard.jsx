@@ -1,29 +1,84 @@
+import Moon from 'lucide-react-native/icons/moon';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { showCalendarWeek } from '@/hooks/calendarPeriod';
-import { findOnCallMember } from '@/lib/days';
-import { formatShiftEnd } from '@/lib/shifts';
+import { findSuccessor } from '@/lib/onCall';
+import { describeTurn } from '@/lib/onCallLabels';
 import { joinParts } from '@/lib/text';
 
 import AssigneeAvatar from './AssigneeAvatar';
+import CallButton from './CallButton';
+import OnCallSheet from './OnCallSheet';
 
-const CARD_CLASSES = 'min-h-[76px] flex-row items-center gap-3 py-2';
+const CARD_CLASSES = 'min-h-[70px] flex-row items-center gap-3 py-1';
 
-function OtherCallsText({ calls }) {
-	const openCalls = calls.filter((call) => !call.member);
+/** Names the other running positions or, if there are none, who takes over. */
+function OtherCallsText({ otherCalls, successor }) {
+	const openCalls = otherCalls.filter((call) => !call.member);
 	if (openCalls.length > 0) {
 		const subject =
 			openCalls.length > 1 ? `${openCalls.length} positions` : openCalls[0].positionName;
 		return <Text className="font-medium text-sm text-destructive">{subject} not assigned</Text>;
 	}
-	const [{ positionName, member }] = calls;
-	return calls.length > 1
-		? `${calls.length} more positions`
-		: `${positionName} ${member.displayName}`;
+	if (otherCalls.length > 1) {
+		return `${otherCalls.length} more positions`;
+	}
+	return otherCalls.length === 1
+		? `${otherCalls[0].positionName} ${otherCalls[0].name}`
+		: `then ${successor.member ? successor.name : 'nobody'}`;
+}
+
+function RunningSummary({ call, otherCalls, successor }) {
+	const { member, name, positionName, coverLabel, endLabel } = call;
+	return (
+		<>
+			<AssigneeAvatar member={member} size={44} />
+			<View className="flex-1">
+				<View className="flex-row items-center gap-1.5">
+					{member && <View className="h-[7px] w-[7px] rounded-full bg-success" />}
+					<Text
+						numberOfLines={1}
+						className={['shrink font-medium text-sm', member ? 'text-success' : 'text-muted']}
+					>
+						{joinParts('On call now', positionName)}
+					</Text>
+				</View>
+				<Text variant="header" numberOfLines={2} className={!member && 'text-destructive'}>
+					{name}
+				</Text>
+				<Text variant="caption" numberOfLines={3}>
+					{coverLabel ? `${coverLabel} until ${endLabel}` : `Until ${endLabel}`}
+					{(otherCalls.length > 0 || successor) && (
+						<>
+							{' · '}
+							<OtherCallsText otherCalls={otherCalls} successor={successor} />
+						</>
+					)}
+				</Text>
+			</View>
+		</>
+	);
+}
+
+function IdleSummary({ nextCall }) {
+	return (
+		<>
+			<IconCircle icon={Moon} color="muted" />
+			<View className="flex-1">
+				<Text variant="header">No call right now</Text>
+				{nextCall && (
+					<Text variant="caption">
+						{joinParts(`Next begins ${nextCall.startLabel}`, nextCall.positionName, nextCall.name)}
+					</Text>
+				)}
+			</View>
+		</>
+	);
 }
 
 function UnknownOnCallCard({ query }) {
@@ -37,7 +92,7 @@ function UnknownOnCallCard({ query }) {
 	}
 	return (
 		<Pressable role="button" className="active:opacity-60" onPress={() => query.refetch()}>
-			<Card className="min-h-[76px] justify-center py-2">
+			<Card className="min-h-[70px] justify-center py-1">
 				<Text variant="header">Can’t tell who is on call</Text>
 				<Text variant="caption">
 					{query.isPaused
@@ -49,50 +104,38 @@ function UnknownOnCallCard({ query }) {
 	);
 }
 
-/** `day` is the day whose shift is in progress. A press opens its week, which lists every position. */
-export default function OnCallCard({ day, query }) {
-	const { group, getMember, positionsById } = useCurrentGroup();
-	if (!day) {
+/** `onCall` is from useOnCall. A press lists every position. */
+export default function OnCallCard({ onCall }) {
+	const { query, isKnown, running, upcoming, now } = onCall;
+	const currentGroup = useCurrentGroup();
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	if (!isKnown) {
 		return <UnknownOnCallCard query={query} />;
 	}
-	const [firstCall, ...otherCalls] = day.assignments.map((assignment) => ({
-		positionName: positionsById[assignment.positionId]?.name ?? '',
-		member: findOnCallMember(assignment, getMember),
-	}));
-	const member = firstCall?.member;
+	const describe = (turn) => turn && describeTurn(turn, currentGroup, now);
+	const [call, ...otherCalls] = running.map(describe);
 	return (
-		<Pressable
-			role="button"
-			accessibilityHint="Opens this week"
-			className="active:opacity-60"
-			onPress={() => showCalendarWeek(day.date)}
-		>
-			<Card className={CARD_CLASSES}>
-				<AssigneeAvatar member={member} size={44} />
-				<View className="flex-1">
-					<View className="flex-row items-center gap-1.5">
-						{member && <View className="h-[7px] w-[7px] rounded-full bg-success" />}
-						<Text
-							numberOfLines={1}
-							className={['shrink font-medium text-sm', member ? 'text-success' : 'text-muted']}
-						>
-							{joinParts('On call now', otherCalls.length > 0 && firstCall.positionName)}
-						</Text>
-					</View>
-					<Text variant="header" numberOfLines={2} className={!member && 'text-destructive'}>
-						{member?.displayName ?? 'Not assigned'}
-					</Text>
-					<Text variant="caption" numberOfLines={2}>
-						Until {formatShiftEnd(day, group.timeZone)}
-						{otherCalls.length > 0 && (
-							<>
-								{' · '}
-								<OtherCallsText calls={otherCalls} />
-							</>
-						)}
-					</Text>
-				</View>
-			</Card>
-		</Pressable>
+		<View className="flex-row items-center rounded-xl bg-card">
+			<Pressable
+				role="button"
+				accessibilityHint="Shows who is on call and who is next"
+				className="flex-1 active:opacity-60"
+				onPress={() => setIsSheetOpen(true)}
+			>
+				<Card className={CARD_CLASSES}>
+					{call ? (
+						<RunningSummary
+							call={call}
+							otherCalls={otherCalls}
+							successor={describe(findSuccessor(running[0], upcoming))}
+						/>
+					) : (
+						<IdleSummary nextCall={describe(upcoming[0])} />
+					)}
+				</Card>
+			</Pressable>
+			<CallButton member={call?.member} className="-ml-2 mr-2.5" />
+			{isSheetOpen && <OnCallSheet onCall={onCall} onClose={() => setIsSheetOpen(false)} />}
+		</View>
 	);
 }

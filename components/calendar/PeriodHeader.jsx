@@ -29,13 +29,13 @@ function StatusBadge({ months }) {
 
 /** `period` comes from useCalendarPeriod; `months` is absent until they have loaded. */
 export default function PeriodHeader({ period, months }) {
-	const { view, title, shortTitle, index, todayIndex, maxIndex, showIndex } = period;
+	const { view, title, shortTitle, index, currentIndex, maxIndex, showIndex } = period;
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 	const isNarrow =
 		useWindowDimensions().width < title.length * TITLE_CHARACTER_WIDTH + CONTROLS_WIDTH;
-	const hasTodayButton = index !== todayIndex;
+	const hasTodayButton = index !== currentIndex;
 	return (
-		<View className="min-h-12 flex-row items-center pl-4">
+		<View className="min-h-11 flex-row items-center pl-4">
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1.5">
 				<Pressable
 					role="button"
@@ -56,7 +56,7 @@ export default function PeriodHeader({ period, months }) {
 					label="Today"
 					variant="link"
 					className="-mr-1.5 min-w-11 px-0"
-					onPress={() => showIndex(todayIndex)}
+					onPress={() => showIndex(currentIndex)}
 				/>
 			)}
 			<IconButton

@@ -1,90 +1,102 @@
-import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
-import { InlineWarning } from '@/components/ui/callout';
+import CoverButton from '@/components/covers/CoverButton';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { mergeClassNames } from '@/lib/classNames';
-import { formatAssignedConflicts } from '@/lib/conflicts';
-import { findOnCallMember } from '@/lib/days';
-import { formatShiftInterval } from '@/lib/shifts';
+import { formatDate } from '@/lib/dates';
+import { isOpen } from '@/lib/days';
+import { hasShiftEnded } from '@/lib/shifts';
 
-import AssigneeAvatar from './AssigneeAvatar';
 import DateColumn from './DateColumn';
 import HolidayLabel from './HolidayLabel';
+import SegmentRow from './SegmentRow';
+
+const IMMINENT_CALL_MS = 24 * 60 * 60 * 1000;
+
+/** Other calls get cover through Swap or the Day Sheet, so that a week is not a column of buttons. */
+function hasCoverShortcut(assignment, monthStatus, now) {
+	const { shift, segments } = assignment;
+	const isImminent = Date.parse(shift.startsAt) - now <= IMMINENT_CALL_MS;
+	const isLockedOpen = monthStatus === 'complete' && isOpen(assignment);
+	const hasCover = segments.some((segment) => segment.coverId);
+	return !hasShiftEnded(shift, now) && (isImminent || isLockedOpen || hasCover);
+}
 
 function DayDetails({ day }) {
-	const { group, getMember } = useCurrentGroup();
+	const { getMember } = useCurrentGroup();
 	const outNames = day.outMemberIds.map((id) => getMember(id).displayName);
 	return (
-		<View>
-			<Text variant="caption">{formatShiftInterval(day, group.timeZone)}</Text>
+		<>
 			<HolidayLabel labels={day.holidayLabels} />
 			{outNames.length > 0 && <Text variant="caption">Out: {outNames.join(', ')}</Text>}
-		</View>
+		</>
 	);
 }
 
-function Assignee({ assignment, isInProgress, hasPositionName = false, children }) {
-	const { viewer, getMember, positionsById } = useCurrentGroup();
-	const { positionId, memberId, conflicts } = assignment;
-	const member = isInProgress
-		? findOnCallMember(assignment, getMember)
-		: memberId && getMember(memberId);
-	return (
-		<View className="flex-row items-center gap-3">
-			<AssigneeAvatar member={member} size={hasPositionName ? 32 : 38} />
-			<View className="flex-1">
-				<Text
-					variant="label"
-					className={[hasPositionName && 'text-md', !member && 'text-destructive']}
-				>
-					{member?.displayName ?? 'Open'}
-					{memberId === viewer.id && ' (you)'}
-				</Text>
-				{hasPositionName && <Text variant="caption">{positionsById[positionId]?.name}</Text>}
-				{children}
-				{formatAssignedConflicts(conflicts, positionsById).map((message) => (
-					<InlineWarning key={message} message={message} />
-				))}
-			</View>
-		</View>
-	);
-}
-
-export default memo(function WeekDayRow({ day, monthStatus, isToday, isInProgress, onPress }) {
+function WeekCall({ date, assignment, monthStatus, now, hasPositionName, onPress, children }) {
 	const Container = onPress ? Pressable : View;
+	const pressProps = { role: 'button', accessibilityHint: `Edits ${formatDate(date)}`, onPress };
 	return (
-		<Container
-			className={mergeClassNames(
-				'min-h-[76px] flex-1 flex-row items-center gap-3 px-3.5 py-2.5',
-				day.assignments.length > 1 && 'items-start',
-				onPress && 'active:opacity-60',
+		<View>
+			<Container
+				className={mergeClassNames('min-h-11 justify-center gap-2', onPress && 'active:opacity-60')}
+				{...(onPress && pressProps)}
+			>
+				{assignment.segments.map((segment, index) => (
+					<SegmentRow
+						key={segment.startsAt}
+						date={date}
+						assignment={assignment}
+						segment={segment}
+						now={now}
+						hasPositionName={hasPositionName}
+					>
+						{index === assignment.segments.length - 1 && children}
+					</SegmentRow>
+				))}
+			</Container>
+			{hasCoverShortcut(assignment, monthStatus, now) && (
+				<CoverButton date={date} assignment={assignment} className="-mb-2 ml-12 self-start px-0" />
 			)}
-			{...(onPress && { role: 'button', onPress: () => onPress(day.date, monthStatus) })}
-		>
-			<DateColumn date={day.date} isToday={isToday} />
-			<View className="flex-1 gap-1.5">
-				{day.assignments.length === 1 ? (
-					<Assignee assignment={day.assignments[0]} isInProgress={isInProgress}>
-						<DayDetails day={day} />
-					</Assignee>
-				) : (
-					<>
-						{day.assignments.map((assignment) => (
-							<Assignee
-								key={assignment.positionId}
-								assignment={assignment}
-								isInProgress={isInProgress}
-								hasPositionName
-							/>
-						))}
-						<DayDetails day={day} />
-					</>
-				)}
-			</View>
-			{isInProgress && <Badge label="Now" color="success" className="-ml-2 bg-background" />}
-		</Container>
+		</View>
 	);
-});
+}
+
+/** `onPress(date, monthStatus, positionId)` makes each call a button. */
+export default function WeekDayRow({
+	day,
+	monthStatus,
+	isCurrent,
+	now,
+	hasPositionNames,
+	onPress,
+}) {
+	const { date, assignments } = day;
+	const hasOneCall = assignments.length === 1;
+	return (
+		<View className="flex-1 justify-center px-3.5 py-2.5">
+<View className="flex-row items-center gap-3">
+			<View className="self-start pt-0.5">
+				<DateColumn date={date} isToday={isCurrent} />
+			</View>
+			<View className="flex-1 gap-1.5">
+				{assignments.length === 0 && <Text variant="description">No call</Text>}
+				{assignments.map((assignment) => (
+					<WeekCall
+						key={assignment.positionId}
+						date={date}
+						assignment={assignment}
+						monthStatus={monthStatus}
+						now={now}
+						hasPositionName={hasPositionNames}
+						onPress={onPress && (() => onPress(date, monthStatus, assignment.positionId))}
+					>
+						{hasOneCall && <DayDetails day={day} />}
+					</WeekCall>
+				))}
+				{!hasOneCall && <DayDetails day={day} />}
+			</View>
+		</View></View>
+	);
+}

@@ -8,13 +8,13 @@ import { ListSkeleton } from '@/components/ui/skeleton';
 import { useCurrentMinute } from '@/hooks/clock';
 import { useGroupRefresh, useMonths } from '@/hooks/schedules';
 import { getMonthOfDate } from '@/lib/dates';
+import { listPositionIds } from '@/lib/monthChips';
 import { listWeekDates } from '@/lib/periods';
-import { isShiftInProgress } from '@/lib/shifts';
 
 import SwapButton from './SwapButton';
 import WeekDayRow from './WeekDayRow';
 
-function WeekList({ dates, months, today, focusedDate, isCurrent, onDayPress }) {
+function WeekList({ dates, months, currentDate, focusedDate, isCurrent, onDayPress }) {
 	const now = useCurrentMinute();
 	const refreshControl = useRefreshControl(useGroupRefresh());
 	const scrollViewRef = useRef(null);
@@ -22,6 +22,7 @@ function WeekList({ dates, months, today, focusedDate, isCurrent, onDayPress }) 
 	const rows = months.flatMap(({ status, days }) =>
 		days.filter((day) => dates.includes(day.date)).map((day) => ({ day, status })),
 	);
+	const hasPositionNames = listPositionIds(rows.map(({ day }) => day)).length > 1;
 
 	function scrollToRowOnce({ nativeEvent }) {
 		if (!hasScrolledRef.current) {
@@ -49,8 +50,9 @@ function WeekList({ dates, months, today, focusedDate, isCurrent, onDayPress }) 
 							<WeekDayRow
 								day={day}
 								monthStatus={status}
-								isToday={day.date === today}
-								isInProgress={isShiftInProgress(day.shift, now)}
+								isCurrent={day.date === currentDate}
+								now={now}
+								hasPositionNames={hasPositionNames}
 								onPress={onDayPress}
 							/>
 							<SwapButton day={day} now={now} />

@@ -4,12 +4,14 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
 import Pager from './Pager';
 import PeriodHeader from './PeriodHeader';
+import SummaryCard from './SummaryCard';
 import WeekPage from './WeekPage';
 
 export default function WeekView({ period, query, onDayPress }) {
 	const canEdit = useCurrentGroup().hasPermission('edit_schedule');
 	return (
 		<View className="flex-1">
+			<SummaryCard schedule={query.data?.[0]} />
 			<PeriodHeader period={period} months={query.data} />
 			<Pager
 				index={period.index}
@@ -18,7 +20,7 @@ export default function WeekView({ period, query, onDayPress }) {
 				renderPage={(index, isCurrent) => (
 					<WeekPage
 						weekIndex={index}
-						today={period.today}
+						currentDate={period.currentDate}
 						focusedDate={period.focusedDate}
 						isCurrent={isCurrent}
 						onDayPress={isCurrent && canEdit ? onDayPress : null}

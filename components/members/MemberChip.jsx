@@ -9,9 +9,12 @@ import { mergeClassNames } from '@/lib/classNames';
 const DARK_SURFACE_ALPHA = '52';
 const MAX_FULL_SIZE_LABEL_LENGTH = 3;
 
-function getChipColors(member, isSolid, palette) {
+function getChipColors(member, { isSolid, isMuted }, palette) {
 	if (!member) {
 		return { textColor: palette.destructive };
+	}
+	if (isMuted) {
+		return { backgroundColor: palette.card, textColor: palette.muted };
 	}
 	if (isSolid) {
 		return { backgroundColor: member.color, textColor: palette.primaryForeground };
@@ -23,9 +26,15 @@ function getChipColors(member, isSolid, palette) {
 }
 
 /** A day's assignee in a month grid, or "Open" if `member` is null. The viewer's own are solid. */
-export default function MemberChip({ member, isSolid = false, isCompact = false, className }) {
-	const { backgroundColor, textColor } = getChipColors(member, isSolid, usePalette());
-	const label = member?.initials ?? 'Open';
+export default function MemberChip({
+	member,
+	label = member?.initials ?? 'Open',
+	isSolid = false,
+	isMuted = false,
+	isCompact = false,
+	className,
+}) {
+	const { backgroundColor, textColor } = getChipColors(member, { isSolid, isMuted }, usePalette());
 	const hasSmallText = isCompact || label.length > MAX_FULL_SIZE_LABEL_LENGTH;
 	return (
 		<View

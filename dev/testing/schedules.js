@@ -4,6 +4,7 @@ import { GROUP_PATH } from './groups';
 import { InMemoryApi } from './InMemoryApi';
 
 export const ASSIGNMENTS_PATH = `${GROUP_PATH}/assignments`;
+export const OPEN_DAYS_PATH = `${GROUP_PATH}/open-days`;
 
 const buildInstant = (date, time) =>
 	new Date(`${date}T${time}:00-06:00`).toISOString().replace('.000', '');
@@ -49,6 +50,15 @@ export const buildAssignment = (memberId, fields) => ({
 	...fields,
 });
 
+/** Returns Ben's call on `date`, which Carmen covers from 13:00. */
+export const buildCoveredAssignment = (date) =>
+	buildAssignment('ben', {
+		segments: [
+			buildSegment('ben', date, { endTime: '13:00' }),
+			buildSegment('carmen', date, { startTime: '13:00', endTime: '07:00', coverId: 1 }),
+		],
+	});
+
 const addShift = (date, { startTime, endTime, ...assignment }) => ({
 	shift: buildShift(date, startTime, endTime),
 	segments: [buildSegment(assignment.memberId, date, { startTime, endTime })],
@@ -56,7 +66,7 @@ const addShift = (date, { startTime, endTime, ...assignment }) => ({
 	conflicts: assignment.conflicts.map((item) => ({ memberId: assignment.memberId, ...item })),
 });
 
-function buildMonth(month, { status = 'draft', days = {}, positionIds = ['primary'] }) {
+export function buildMonth(month, { status = 'draft', days = {}, positionIds = ['primary'] }) {
 	const dates = Array.from({ length: 31 }, (_, index) => addDaysToDate(`${month}-01`, index));
 	const openAssignments = positionIds.map((positionId) => buildAssignment(null, { positionId }));
 	const buildDay = (date) => ({
@@ -70,11 +80,24 @@ function buildMonth(month, { status = 'draft', days = {}, positionIds = ['primar
 	return { month, status, days: dates.filter((date) => date.startsWith(month)).map(buildDay) };
 }
 
+/** Returns the OpenDaysResponse of whole open days on `dates`. */
+export const buildOpenDays = (dates, { monthStatus = 'draft', ...fields } = {}) => ({
+	dayCount: dates.length,
+	callCount: dates.length,
+	firstCalls: dates.map((date) => ({
+		date,
+		monthStatus,
+		assignment: addShift(date, buildAssignment(null)),
+	})),
+	unfilledMonth: null,
+	...fields,
+});
+
 /** Serves every month with `status`. A day is open unless `days` has its DayResponse fields. */
 export const createCalendarApi = (options = {}) =>
-	new InMemoryApi().setResponse('GET', ASSIGNMENTS_PATH, ({ params }) =>
-		buildMonth(params.month, options),
-	);
+	new InMemoryApi()
+		.setResponse('GET', ASSIGNMENTS_PATH, ({ params }) => buildMonth(params.month, options))
+		.setResponse('GET', OPEN_DAYS_PATH, buildOpenDays([]));
 
 /** Returns the `days` option for one assignee a date. */
 export const buildAssignedDays = (memberIdByDate) =>

@@ -55,7 +55,7 @@ test('a second editor sees a save live, and overwriting it tells the first', asy
 test.describe('after an offline cold start', () => {
 	test('Calendar and My schedule show the last synced data', async ({ page }) => {
 		const { today } = await restartOfflineBeforeHandOff(page);
-		await expect(getDayCell(page, today)).toHaveAccessibleName(/Today, Amara Okafor/);
+		await expect(getDayCell(page, today)).toHaveAccessibleName(/Amara Okafor/);
 
 		await page.getByRole('tab', { name: 'My schedule' }).tap();
 

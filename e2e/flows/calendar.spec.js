@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { getMonthOfDate } from '../../lib/dates';
 import { createAccount } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { getDayCell } from '../support/calendar';
-import { getRelativeMonth } from '../support/dates';
+import { assignRotation, getDayCell } from '../support/calendar';
+import { getDateFromToday, getRelativeMonth } from '../support/dates';
 import { swipeHorizontally } from '../support/gestures';
 import { createOwnedGroup } from '../support/groups';
 import { joinGroup } from '../support/members';
@@ -84,6 +85,52 @@ test('a six-week month with three positions fits between the safe areas', async 
 	await expect(getDayCell(page, '2027-05-31')).toBeInViewport({ ratio: 0.99 });
 });
 
+test('a six-week month with two positions and an open day fits 360 x 640', async ({ page }) => {
+	const group = await createOwnedGroup({ site: 'Riverside Medical Center' });
+	await group.addPositions(['Backup'], { startDate: '2027-05-01' });
+	await group.assignDay('2027-05-31', group.memberId);
+	await page.setViewportSize({ width: 360, height: 640 });
+
+	await openApp(page, group, '/?month=2027-05');
+
+	await expect(page.getByRole('button', { name: /open days/ })).toBeVisible();
+	await expect(getDayCell(page, '2027-05-31')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a Schedule Editor covers a sick call of a final month in 4 taps', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Carmen Ruiz'] });
+	const dates = [getDateFromToday(-1), getDateFromToday(0), getDateFromToday(1)];
+	for (const date of dates) {
+		await group.assignDay(date, group.memberId);
+	}
+	await group.sendRequest('POST', '/months/complete', { months: dates.map(getMonthOfDate) });
+	await openAsRole(page, group, 'schedule_editor');
+
+	await page.getByRole('button', { name: 'On call now' }).tap();
+	await page.getByRole('button', { name: 'Get cover' }).tap();
+	await page.getByRole('radio', { name: 'Carmen Ruiz' }).tap();
+	await page.getByRole('button', { name: 'Assign cover' }).tap();
+
+	await expect(page.getByText('Covering for Amara Okafor', { exact: true })).toBeVisible();
+});
+
+test('the banner lists the final days of a removed member, which cover then fills', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Ben Lindqvist', 'Carmen Ruiz'] });
+	const month = getRelativeMonth(2);
+	await assignRotation(group, month, [group.memberId]);
+	await group.assignDay(`${month}-10`, group.colleagueIds[0]);
+	await group.completeMonth(month);
+	await group.sendRequest('DELETE', `/members/${group.colleagueIds[0]}`);
+	await openApp(page, group);
+
+	await page.getByRole('button', { name: '1 open day' }).tap();
+	await page.getByRole('button', { name: 'Get cover' }).tap();
+	await page.getByRole('radio', { name: 'Carmen Ruiz' }).tap();
+	await page.getByRole('button', { name: 'Assign cover' }).tap();
+
+	await expect(page.getByText('No open days')).toBeVisible();
+});
+
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
 	test.describe(`on a phone in ${timezoneId}`, () => {
 		test.use({ timezoneId });
@@ -92,11 +139,11 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
 			await openApp(page, await createOwnedGroup(), '/?month=2027-03');
 			await getDayCell(page, '2027-03-28').tap();
 			await page.getByRole('radio', { name: 'Amara Okafor' }).tap();
-			const saveRequest = page.waitForRequest((request) => request.method() === 'PUT');
+			const saveRequest = page.waitForRequest((request) => request.method() === 'PATCH');
 
 			await page.getByRole('button', { name: 'Save' }).tap();
 
-			expect((await saveRequest).postDataJSON().date).toBe('2027-03-28');
+			expect((await saveRequest).postDataJSON().assignments[0].date).toBe('2027-03-28');
 			await expect(getDayCell(page, '2027-03-28')).toHaveText('28AO');
 		});
 

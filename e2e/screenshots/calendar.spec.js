@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createAccount, signInToSeededGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
-import { getDayCell } from '../support/calendar';
+import { assignRotation, getDayCell } from '../support/calendar';
 import { tapButton } from '../support/controls';
 import { createOwnedGroup } from '../support/groups';
 import {
@@ -16,22 +16,33 @@ import { captureLoadStates, captureScreen } from '../support/screenshots';
 // Has six weeks and Memorial Day.
 const MONTH = '2027-05';
 
-/** Opens MONTH at noon on the 11th, filled in rotation with one open day and one vacation. */
-async function openFilledMonth(page, { positionNames = [], rules = {}, ...groupOptions }) {
+const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri'];
+
+/**
+ * Opens MONTH at 2 PM on the 11th, filled in rotation with one open day and one vacation.
+ * `positions` are position inputs, of which the first changes the group's own.
+ */
+async function openFilledMonth(page, { positions: [first, ...others] = [], ...groupOptions }) {
 	const group = await createOwnedGroup({ site: 'Riverside Medical Center', ...groupOptions });
-	await group.sendRequest('PUT', '/rules', rules);
-	await group.addPositions(positionNames, { startDate: `${MONTH}-01` });
-	const { members, positions } = await group.sendRequest('GET', '');
-	const { days } = await group.sendRequest('GET', `/assignments?month=${MONTH}`);
-	for (const [dayIndex, { date }] of days.filter((day) => day.date !== `${MONTH}-18`).entries()) {
-		for (const [positionIndex, { id }] of positions.entries()) {
-			await group.assignDay(date, members[(dayIndex + positionIndex * 3) % members.length].id, id);
-		}
+	if (first) {
+		await group.sendRequest('PUT', `/positions/${group.positionId}`, first);
 	}
-	await group.addVacation(members[1].id, `${MONTH}-12`, `${MONTH}-16`);
-	await page.clock.install({ time: `${MONTH}-11T12:00:00-05:00` });
+	for (const position of others) {
+		await group.sendRequest('POST', '/positions', { startDate: `${MONTH}-01`, ...position });
+	}
+	const memberIds = [group.memberId, ...group.colleagueIds];
+	await assignRotation(group, MONTH, memberIds, [`${MONTH}-18`]);
+	await group.addVacation(memberIds[1], `${MONTH}-12`, `${MONTH}-16`);
+	await page.clock.install({ time: `${MONTH}-11T14:00:00-05:00` });
 	await openApp(page, group);
 	await expect(getDayCell(page, `${MONTH}-31`)).toBeVisible();
+	return group;
+}
+
+async function captureOnCallSheet(page, name) {
+	await page.getByRole('button', { name: 'On call now' }).tap();
+	await captureScreen(page, name);
+	await page.getByRole('button', { name: 'Close' }).tap();
 }
 
 async function captureWeek(page, name) {
@@ -53,31 +64,66 @@ test('Calendar of a practice', async ({ page }) => {
 	await captureDaySheet(page, `${MONTH}-13`, 'day-sheet');
 	await page.getByRole('button', { name: 'Mark complete' }).tap();
 	await captureScreen(page, 'calendar-complete');
-	await page.getByRole('button', { name: 'Cancel' }).tap();
+	await page.getByRole('button', { name: 'Complete anyway' }).tap();
+	await expect(page.getByText('May is final')).toBeVisible();
+	await captureScreen(page, 'calendar-unreached');
+	await page.getByRole('button', { name: 'Close' }).tap();
+	await page.getByRole('switch', { name: 'Highlight Ben Lindqvist' }).tap();
+	await captureScreen(page, 'calendar-highlight');
 	await captureWeek(page, 'calendar-week');
+	await page.getByRole('button', { name: '1 open day' }).tap();
+	await expect(page.getByText('May 2027 · Final')).toBeVisible();
+	await captureScreen(page, 'open-days');
+});
+
+test('Calendar of a weekly group with a cover', async ({ page }) => {
+	const group = await openFilledMonth(page, {
+		colleagueNames: PRACTICE_NAMES,
+		positions: [{ name: 'Call', blocks: [{ days: [...WEEKDAYS, 'sat', 'sun'] }] }],
+	});
+	const memberId = group.colleagueIds[1];
+	await group.sendRequest('PATCH', `/members/${memberId}`, { phoneNumber: '312-555-0142' });
+	const slot = { positionId: group.positionId, date: `${MONTH}-11` };
+	await group.sendRequest('POST', '/covers', { ...slot, memberId, startTime: '13:00' });
+	await expect(page.getByText(/^Covering for/)).toBeVisible();
+	await captureScreen(page, 'calendar-weekly');
+	await captureWeek(page, 'calendar-week-cover');
+});
+
+test('Calendar of a day and night group', async ({ page }) => {
+	const everyDay = [...WEEKDAYS, 'sat', 'sun'];
+	await openFilledMonth(page, {
+		colleagueNames: PRACTICE_NAMES,
+		positions: [
+			{ name: 'Day', shifts: [{ days: WEEKDAYS, startTime: '07:00', endTime: '19:00' }] },
+			{ name: 'Night', shifts: [{ days: everyDay, startTime: '19:00', endTime: '07:00' }] },
+		],
+	});
+	await captureScreen(page, 'calendar-day-night');
+	await captureOnCallSheet(page, 'on-call-day-night');
 });
 
 test('Calendar of a department', async ({ page }) => {
 	await openFilledMonth(page, {
 		colleagueNames: DEPARTMENT_NAMES,
-		positionNames: POSITION_NAMES,
-		rules: { weekendBlock: 'saturday_to_sunday' },
+		positions: ['Primary', ...POSITION_NAMES].map((name) => ({
+			name,
+			blocks: [{ days: ['sat', 'sun'] }],
+		})),
 		name: LONG_GROUP_NAME,
 	});
 	await captureScreen(page, 'calendar-department');
+	await captureOnCallSheet(page, 'on-call-department');
 	await captureDaySheet(page, `${MONTH}-22`, 'day-sheet-department');
 	await captureWeek(page, 'calendar-week-department');
-});
-
-test('Calendar with two positions', async ({ page }) => {
-	await openFilledMonth(page, { colleagueNames: PRACTICE_NAMES, positionNames: ['Backup'] });
-	await captureScreen(page, 'calendar-two-positions');
 });
 
 test('Calendar of a new group', async ({ page }) => {
 	await openApp(page, await createOwnedGroup(), '/?month=2040-09');
 	await expect(page.getByText('Who takes call?')).toBeVisible();
 	await captureScreen(page, 'calendar-empty');
+	await page.getByRole('button', { name: 'Set up your group' }).tap();
+	await captureScreen(page, 'setup-checklist');
 });
 
 test('Calendar without calls, and the month picker', async ({ page }) => {

@@ -1,19 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-	GROUP_PATH,
-	buildGroup,
-	buildMember,
-	buildPosition,
-	buildViewOnlyGroup,
-} from '@/dev/testing/groups';
+import { buildGroup, buildMember, buildPosition, buildViewOnlyGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
 import {
 	ASSIGNMENTS_PATH,
+	OPEN_DAYS_PATH,
 	buildAssignedDays,
 	buildAssignment,
-	buildConflict,
+	buildCoveredAssignment,
+	buildOpenDays,
 	createCalendarApi,
 } from '@/dev/testing/schedules';
 import { selectCalendarView } from '@/hooks/calendarPeriod';
@@ -166,34 +162,99 @@ it.each([
 	expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
-describe('Mark complete', () => {
-	it('lists the open days', async () => {
-		await renderCalendar({ days: buildAssignedDays({ '2027-11-02': 'ben' }) });
+describe('on a Sunday at 3 AM', () => {
+	const options = {
+		now: '2027-11-14T03:00:00-06:00',
+		days: buildAssignedDays({ '2027-11-13': 'ben', '2027-11-14': 'carmen' }),
+	};
 
-		await pressControl('Mark complete');
+	it.each(['month', 'week'])('names Saturday’s member as on call in the %s view', async (view) => {
+		selectCalendarView(view);
+		await renderCalendar(options);
 
-		expect(await screen.findByText('Nov 1, Nov 3 – 30')).toBeOnTheScreen();
+		const card = await screen.findByRole('button', { name: /On call now/ });
+
+		expect(card).toHaveTextContent(/Ben Lindqvist/);
 	});
 
-	it('lists the conflicts', async () => {
-		const conflicts = [buildConflict('consecutive_limit', { dayCount: 3, limit: 2 })];
-		const assignments = [buildAssignment('ben', { conflicts })];
-		await renderCalendar({ days: { '2027-11-17': { assignments } } });
+	it('opens the week of Saturday', async () => {
+		selectCalendarView('week');
+		await renderCalendar(options);
 
-		await pressControl('Mark complete');
-
-		const expected = 'Nov 17, Ben Lindqvist: 3 days in a row (limit 2)';
-		expect(await screen.findByText(expected)).toBeOnTheScreen();
+		expect(await screen.findByText('Nov 7 – 13')).toBeOnTheScreen();
+		expect(await screen.findByText('Now')).toBeOnTheScreen();
 	});
 
-	it('completes the visible month after confirmation', async () => {
-		const path = `${GROUP_PATH}/months/2027-12/complete`;
-		const api = await renderCalendar({ url: '/?month=2027-12' });
-		api.setResponse('POST', path, null);
+	it('marks Saturday in the month', async () => {
+		await renderCalendar(options);
 
-		await pressControl('Mark complete');
-		await pressControl('Complete anyway');
-
-		expect(await screen.findByText(/December is final/)).toBeOnTheScreen();
+		expect(await screen.findByLabelText(/, Now, /)).toHaveAccessibleName(/^Saturday, November 13/);
 	});
+});
+
+it('leaves a day without a slot blank', async () => {
+	const days = { ...buildAssignedDays({ '2027-11-12': 'ben' }), '2027-11-13': { assignments: [] } };
+	await renderCalendar({ days });
+
+	expect(await screen.findByLabelText('Saturday, November 13, No call')).toHaveTextContent('13');
+});
+
+describe('with a cover from 1 PM', () => {
+	const days = { '2027-11-10': { assignments: [buildCoveredAssignment('2027-11-10')] } };
+
+	it('shows both members in the month', async () => {
+		await renderCalendar({ days });
+
+		const cell = await screen.findByLabelText(/November 10.*Covering for Ben Lindqvist/);
+
+		expect(cell).toHaveTextContent('10BLCR');
+	});
+
+	it('shows the hours of each, and for whom, in the week', async () => {
+		selectCalendarView('week');
+		await renderCalendar({ days });
+
+		expect(await screen.findByText('Covering for Ben Lindqvist')).toBeOnTheScreen();
+		expect(screen.getByText('7:00 AM – 1:00 PM')).toBeOnTheScreen();
+		expect(screen.getByText('1:00 PM – Thu 7:00 AM')).toBeOnTheScreen();
+	});
+});
+
+describe('with three positions', () => {
+	const options = { group: buildGroup({ positions: POSITIONS }), days: THREE_POSITION_DAYS };
+
+	it('shows only the position that is picked in the filter', async () => {
+		await renderCalendar(options);
+
+		await pressControl('Showing All positions');
+		fireEvent.press(await screen.findByRole('radio', { name: 'Echo' }));
+
+		expect(await screen.findByLabelText(/November 17/)).toHaveTextContent('17BL');
+	});
+
+	it('gives a chip to the member who is highlighted in the legend', async () => {
+		await renderCalendar(options);
+
+		await pressControl('Highlight Ben Lindqvist');
+
+		expect(screen.getByLabelText(/November 17/)).toHaveTextContent('17AOBL+1');
+	});
+});
+
+it('has no position filter in a group with one position', async () => {
+	await renderCalendar({ days: buildAssignedDays({ '2027-11-12': 'ben' }) });
+
+	await screen.findByLabelText('Highlight Ben Lindqvist');
+
+	expect(screen.queryByLabelText(/^Showing/)).toBeNull();
+});
+
+it('opens the list of open days from the banner', async () => {
+	const openDays = buildOpenDays(['2027-12-10', '2028-01-10']);
+	const api = createCalendarApi().setResponse('GET', OPEN_DAYS_PATH, openDays);
+	await renderScreen(<CalendarScreen />, { api });
+
+	fireEvent.press(await screen.findByText('2 open days, the first on Fri, Dec 10'));
+
+	expect(screen).toHavePathname('/more/open-days');
 });

@@ -23,6 +23,8 @@ async function renderDaySheet({
 	members = [BEN],
 	candidate,
 	days,
+	commitments = [],
+	now,
 } = {}) {
 	const tallies = { callCount: 55, weekendCount: 16, monthCallCount: 4 };
 	const candidates = members.map(({ id }) => ({
@@ -34,19 +36,22 @@ async function renderDaySheet({
 	}));
 	const api = createCalendarApi({ days, positionIds: positions.map(({ id }) => id) })
 		.setResponse('GET', `${GROUP_PATH}/candidates`, { blockDates, latestChange: null, candidates })
-		.setResponse('PUT', ASSIGNMENTS_PATH, null);
+		.setResponse('GET', `${GROUP_PATH}/commitments`, commitments)
+		.setResponse('PATCH', ASSIGNMENTS_PATH, null);
 	const group = buildGroup({ members: [buildMember('Amara Okafor'), ...members], positions });
 	const onClose = jest.fn();
-	await renderScreen(<DaySheet date={DATE} onClose={onClose} />, { api, group });
+	await renderScreen(<DaySheet date={DATE} onClose={onClose} />, { api, group, now });
 	return { api, onClose };
 }
 
 const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 
-async function saveAndListBodies({ api, onClose }) {
+async function saveAndListInputs({ api, onClose }) {
 	fireEvent.press(screen.getByLabelText('Save'));
 	await waitFor(() => expect(onClose).toHaveBeenCalled());
-	return api.listRequests('PUT', ASSIGNMENTS_PATH).map(({ body }) => body);
+	const [request, ...otherRequests] = api.listRequests('PATCH', ASSIGNMENTS_PATH);
+	expect(otherRequests).toEqual([]);
+	return request.body.assignments;
 }
 
 it('shows a candidate’s tallies and holiday history', async () => {
@@ -63,17 +68,17 @@ it('saves a candidate who has a conflict', async () => {
 
 	await pressText('On vacation Nov 24 – 28');
 
-	expect(await saveAndListBodies(sheet)).toMatchObject([{ date: DATE, memberId: BEN.id }]);
+	expect(await saveAndListInputs(sheet)).toMatchObject([{ date: DATE, memberId: BEN.id }]);
 });
 
-it('saves the choice of each position', async () => {
+it('saves the choice of each position in one request', async () => {
 	const sheet = await renderDaySheet({ positions: [PRIMARY, BACKUP] });
 
 	await pressText('Leave this day open');
 	await pressText('Backup');
 	await pressText('Ben Lindqvist');
 
-	expect(await saveAndListBodies(sheet)).toMatchObject([
+	expect(await saveAndListInputs(sheet)).toMatchObject([
 		{ positionId: PRIMARY.id, memberId: null },
 		{ positionId: BACKUP.id, memberId: BEN.id },
 	]);
@@ -99,18 +104,18 @@ it('filters a long list of candidates by the search text', async () => {
 	expect(screen.getByRole('radio')).toHaveTextContent(/Ben Lindqvist/);
 });
 
-it.each([true, false])('saves the weekend block switch as %s', async (includesBlock) => {
+it.each([true, false])('saves the block switch as %s', async (includesBlock) => {
 	const sheet = await renderDaySheet({ blockDates: [DATE, '2027-11-28'] });
 	await pressText('Ben Lindqvist');
 
-	fireEvent(screen.getByLabelText('Whole weekend block'), 'valueChange', includesBlock);
+	fireEvent(screen.getByLabelText('All 2 days together'), 'valueChange', includesBlock);
 
-	expect(await saveAndListBodies(sheet)).toMatchObject([{ includesBlock }]);
+	expect(await saveAndListInputs(sheet)).toMatchObject([{ includesBlock }]);
 });
 
 it('keeps the choice and shows the error when the save fails', async () => {
 	const { api } = await renderDaySheet();
-	api.setError('PUT', ASSIGNMENTS_PATH, 403, 'month_locked');
+	api.setError('PATCH', ASSIGNMENTS_PATH, 403, 'month_locked');
 	await pressText('Ben Lindqvist');
 
 	fireEvent.press(screen.getByLabelText('Save'));
@@ -122,10 +127,43 @@ it('keeps the choice and shows the error when the save fails', async () => {
 it('closes with the overwrite toast when a later save won', async () => {
 	const sheet = await renderDaySheet();
 	const laterChange = { date: DATE, positionId: PRIMARY.id };
-	sheet.api.setError('PUT', ASSIGNMENTS_PATH, 409, 'later_save_won', laterChange);
+	sheet.api.setError('PATCH', ASSIGNMENTS_PATH, 409, 'later_save_won', laterChange);
 	await pressText('Ben Lindqvist');
 
-	await saveAndListBodies(sheet);
+	await saveAndListInputs(sheet);
 
 	expect(screen.getByText(/left Sat, Nov 27 open after your save/)).toBeOnTheScreen();
+});
+
+describe('when Ben’s call is left open', () => {
+	const days = { [DATE]: { assignments: [buildAssignment(BEN.id, { positionId: PRIMARY.id })] } };
+	const buildCommitment = (fields) => ({
+		positionId: PRIMARY.id,
+		date: DATE,
+		memberId: BEN.id,
+		swapMemberIds: [],
+		coverMemberIds: [],
+		...fields,
+	});
+
+	it.each([
+		[{ swapMemberIds: ['amara', BEN.id] }, /cancels the swap that Amara Okafor and Ben Lindqvist/],
+		[{ coverMemberIds: ['amara'] }, /cover by Amara Okafor on Nov 27 stays/],
+	])('warns of the commitment %# only after the choice', async (fields, expected) => {
+		await renderDaySheet({ days, commitments: [buildCommitment(fields)] });
+		await pressText('Ben Lindqvist');
+		expect(screen.queryByText(expected)).toBeNull();
+
+		await pressText('Leave this day open');
+
+		expect(await screen.findByText(expected)).toBeOnTheScreen();
+	});
+
+	it('warns that a running call changes for the hours already worked', async () => {
+		await renderDaySheet({ days, now: `${DATE}T14:00:00-06:00` });
+
+		await pressText('Leave this day open');
+
+		expect(await screen.findByText(/^This call has begun/)).toBeOnTheScreen();
+	});
 });

@@ -1,9 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { buildGroup, buildMember, buildPosition } from '@/dev/testing/groups';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
-import { buildAssignedDays, buildAssignment, createCalendarApi } from '@/dev/testing/schedules';
+import {
+	buildAssignedDays,
+	buildAssignment,
+	buildCoveredAssignment,
+	createCalendarApi,
+} from '@/dev/testing/schedules';
 import { useToday } from '@/hooks/onCall';
 
 import SummaryCard from '../SummaryCard';
@@ -14,13 +20,15 @@ const DAYS = buildAssignedDays({
 	'2027-03-02': 'carmen',
 });
 
-async function renderOfflineCard(now, group) {
-	const api = createCalendarApi({ days: DAYS });
+async function renderOfflineCard(now, { group, days = DAYS } = {}) {
+	const api = createCalendarApi({ days });
 	await renderScreen(<SummaryCard />, { api, group, now });
-	await screen.findByText('On call now');
+	await screen.findByText(/^On call now/);
 	api.isReachable = false;
 	await setIsOnline(false);
 }
+
+const getCard = () => screen.getByRole('button', { name: /On call now/ });
 
 const advanceOneMinute = () => act(() => jest.advanceTimersByTimeAsync(60_000));
 
@@ -45,12 +53,73 @@ it('names nobody once every saved shift has ended', async () => {
 	expect(await screen.findByText('Can’t tell who is on call')).toBeOnTheScreen();
 });
 
-it('shows "Not assigned" for a removed member', async () => {
-	const members = [buildMember('Amara Okafor'), buildMember('Ben Lindqvist', { isRemoved: true })];
+it('hands off offline to a cover, and says for whom and until when', async () => {
+	const days = { '2027-03-01': { assignments: [buildCoveredAssignment('2027-03-01')] } };
+	await renderOfflineCard('2027-03-01T12:59:00-06:00', { days });
+	expect(getCard()).toHaveTextContent(/Ben LindqvistUntil Mon 1:00 PM · then Carmen Ruiz/);
 
-	await renderOfflineCard('2027-03-01T12:00:00-06:00', buildGroup({ members }));
+	await advanceOneMinute();
 
-	expect(screen.getByText('Not assigned')).toBeOnTheScreen();
+	expect(getCard()).toHaveTextContent(/Carmen RuizCovering for Ben Lindqvist until Tue 7:00 AM/);
+});
+
+it('hands off offline from the day position to the night position', async () => {
+	const assignments = [
+		buildAssignment('ben', { positionId: 'day', startTime: '07:00', endTime: '19:00' }),
+		buildAssignment('carmen', { positionId: 'night', startTime: '19:00', endTime: '07:00' }),
+	];
+	const group = buildGroup({ positions: [buildPosition('Day'), buildPosition('Night')] });
+	const days = { '2027-03-01': { assignments } };
+	await renderOfflineCard('2027-03-01T18:59:00-06:00', { days, group });
+	expect(getCard()).toHaveTextContent(/DayBen LindqvistUntil Mon 7:00 PM · then Carmen Ruiz$/);
+
+	await advanceOneMinute();
+
+	expect(getCard()).toHaveTextContent(/NightCarmen Ruiz/);
+	expect(getCard()).not.toHaveTextContent(/Ben/);
+});
+
+it('shows the end of a member’s whole week', async () => {
+	const dates = [1, 2, 3, 4, 5, 6, 7].map((day) => `2027-03-0${day}`);
+	const days = buildAssignedDays(Object.fromEntries(dates.map((date) => [date, 'ben'])));
+
+	await renderOfflineCard('2027-03-01T12:00:00-06:00', { days });
+
+	expect(getCard()).toHaveTextContent(/Until Mon, Mar 8, 7:00 AM/);
+});
+
+it('says when the next call begins on a Saturday without a slot', async () => {
+	const mondayCall = buildAssignment('ben', { startTime: '09:00', endTime: '19:00' });
+	const days = {
+		'2027-03-06': { assignments: [] },
+		'2027-03-07': { assignments: [] },
+		'2027-03-08': { assignments: [mondayCall] },
+	};
+	const api = createCalendarApi({ days });
+
+	await renderScreen(<SummaryCard />, { api, now: '2027-03-06T12:00:00-06:00' });
+
+	expect(await screen.findByText('Next begins Mon 9:00 AM · Ben Lindqvist')).toBeOnTheScreen();
+	expect(screen.queryByText('Not assigned')).toBeNull();
+});
+
+it('lists who is next when pressed', async () => {
+	await renderOfflineCard('2027-03-01T12:00:00-06:00');
+
+	fireEvent.press(getCard());
+
+	expect(await screen.findByText('Next: Carmen Ruiz, from Tue 7:00 AM')).toBeOnTheScreen();
+});
+
+it('dials the member on call while offline', async () => {
+	const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+	const phone = { phoneNumber: '312-555-0142', phoneUri: 'tel:3125550142' };
+	const members = [buildMember('Amara Okafor'), buildMember('Ben Lindqvist', phone)];
+	await renderOfflineCard('2027-03-01T12:00:00-06:00', { group: buildGroup({ members }) });
+
+	fireEvent.press(screen.getByLabelText('Call Ben Lindqvist'));
+
+	expect(openUrl).toHaveBeenCalledWith('tel:3125550142');
 });
 
 it('names a later position that has nobody on call', async () => {
@@ -69,9 +138,9 @@ it.each([
 	['America/Chicago', 'Until Tue 7:00 AM'],
 	['America/Regina', 'Until Tue 7:00 AM CST'],
 ])('shows the hand-off of a group in %s as "%s"', async (timeZone, expected) => {
-	await renderOfflineCard('2027-03-01T12:00:00-06:00', buildGroup({ timeZone }));
+	await renderOfflineCard('2027-03-01T12:00:00-06:00', { group: buildGroup({ timeZone }) });
 
-	expect(screen.getByText(expected)).toBeOnTheScreen();
+	expect(screen.getByText(`${expected} · then Carmen Ruiz`)).toBeOnTheScreen();
 });
 
 it('changes the group’s date at its midnight, before the hand-off', async () => {

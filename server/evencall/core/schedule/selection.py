@@ -1,5 +1,7 @@
 """Resolves the slots that the Day Sheet reads and writes."""
 
+from collections.abc import Collection
+
 from pydantic import model_validator
 
 from evencall.core.contexts import GroupContext
@@ -11,20 +13,30 @@ from evencall.domain.slots import Slot
 
 
 def list_block_slots(context: GroupContext, slot: Slot) -> list[Slot]:
-    """Return `slot` and the editable slots of its block, in date order.
+    return list_editable_slots(context, [slot])
+
+
+def list_editable_slots(context: GroupContext, slots: Collection[Slot]) -> list[Slot]:
+    """Return `slots` and the editable slots of their blocks, by position and date.
 
     Days in a complete month, and earlier days whose shift has begun, keep their assignee.
     """
     calendar = load_slot_calendar(context)
-    block_slots = filter(None, map(calendar.find_slot, calendar.list_block_slots(slot)))
-    slots = [item.slot for item in block_slots if item.slot >= slot or item.starts_at > context.now]
-    complete_months = find_complete_months(context, (format_month(item.date) for item in slots))
+    block_slots = [
+        item.slot
+        for slot in slots
+        for item in filter(None, map(calendar.find_slot, calendar.list_block_slots(slot)))
+        if item.slot >= slot or item.starts_at > context.now
+    ]
+    complete_months = find_complete_months(
+        context, (format_month(item.date) for item in block_slots)
+    )
     editable_slots = {
         item
-        for item in slots
+        for item in block_slots
         if item.date.year <= MAX_YEAR and format_month(item.date) not in complete_months
     }
-    return sorted(editable_slots | {slot})
+    return sorted(editable_slots.union(slots))
 
 
 class SlotSelection(ApiModel):

@@ -11,7 +11,7 @@ from evencall.core.group.positions import get_position
 from evencall.core.roster.members import get_active_member
 from evencall.core.schedule.months import require_draft_months
 from evencall.core.schedule.reader import load_slot_calendar
-from evencall.core.schedule.selection import list_block_slots
+from evencall.core.schedule.selection import list_editable_slots
 from evencall.core.schedule.writer import record_manual_save, write_assignments
 from evencall.domain.dates import format_month
 from evencall.domain.slots import AssignmentUpdates, Slot
@@ -52,7 +52,7 @@ def _list_selected_slots(context: MemberContext, item: AssignmentInput) -> list[
         if not load_slot_calendar(context).find_slot(slot):
             detail = f"position_id={slot.position_id} has no slot on date={slot.date}"
             raise ConflictError("position_inactive", detail)
-    return list_block_slots(context, slot) if item.includes_block else [slot]
+    return list_editable_slots(context, [slot]) if item.includes_block else [slot]
 
 
 def _list_replaced_assignments(

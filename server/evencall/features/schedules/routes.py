@@ -5,13 +5,14 @@ from evencall.core.access import (
     ParticipateAccess,
     UnlockMonthAccess,
 )
-from evencall.domain.schemas import Month
-from evencall.features.schedules import editing, locking
+from evencall.domain.schemas import CalendarDate, Month
+from evencall.features.schedules import commitments, editing, locking
 from evencall.features.schedules.month_view import build_month_response
 from evencall.features.schedules.open_days import build_open_days_response
 from evencall.features.schedules.schemas import (
     AssignmentInput,
     AssignmentListInput,
+    CommitmentResponse,
     CompletionInput,
     CompletionResponse,
     MonthResponse,
@@ -39,6 +40,12 @@ def update_assignment(access: EditScheduleAccess, body: AssignmentInput) -> None
 def update_assignments(access: EditScheduleAccess, body: AssignmentListInput) -> None:
     with access.open_context() as context:
         editing.update_assignments(context, body.assignments)
+
+
+@router.get("/groups/{group_id}/commitments")
+def list_commitments(access: EditScheduleAccess, date: CalendarDate) -> list[CommitmentResponse]:
+    with access.open_context() as context:
+        return commitments.list_commitments(context, date)
 
 
 @router.get("/groups/{group_id}/open-days")

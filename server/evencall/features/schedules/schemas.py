@@ -52,6 +52,17 @@ class AssignmentListInput(ApiModel):
     ]
 
 
+class CommitmentResponse(ApiModel):
+    position_id: str
+    date: dt.date
+    # The holder.
+    member_id: str | None
+    # The parties to the agreed swap that another holder would cancel.
+    swap_member_ids: list[str]
+    # The members whose cover stays when the holder changes.
+    cover_member_ids: list[str]
+
+
 class CompletionInput(ApiModel):
     months: Annotated[list[Month], Field(min_length=1, max_length=MAX_COMPLETED_MONTH_COUNT)]
 

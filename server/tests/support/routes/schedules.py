@@ -18,6 +18,7 @@ ROUTES = [
         {"assignments": [{**SLOT, "date": "2027-02-02", "memberId": "{member_id}"}]},
         overwrite=Overwrite.LATER_WINS,
     ),
+    GroupRoute(EDITORS, "GET", "/commitments", query={"date": "2027-02-01"}),
     GroupRoute(EDITORS, "GET", "/open-days"),
     GroupRoute(
         EDITORS, "POST", "/months/complete", {"months": ["2027-11"]}, overwrite=Overwrite.NOTHING

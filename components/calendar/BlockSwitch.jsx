@@ -1,0 +1,17 @@
+import { RowGroup } from '@/components/ui/card';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { formatDate } from '@/lib/dates';
+
+export default function BlockSwitch({ blockDates, value, onChange }) {
+	const [firstLabel, lastLabel] = [formatDate(blockDates[0]), formatDate(blockDates.at(-1))];
+	return (
+		<RowGroup>
+			<SwitchRow
+				title={`All ${blockDates.length} days together`}
+				subtitle={`${firstLabel} ${blockDates.length === 2 ? 'and' : 'to'} ${lastLabel}`}
+				value={value}
+				onChange={onChange}
+			/>
+		</RowGroup>
+	);
+}
