@@ -82,7 +82,8 @@ test('Calendar of a weekly group with a cover', async ({ page }) => {
 		positions: [{ name: 'Call', blocks: [{ days: [...WEEKDAYS, 'sat', 'sun'] }] }],
 	});
 	const memberId = group.colleagueIds[1];
-	await group.sendRequest('PATCH', `/members/${memberId}`, { phoneNumber: '312-555-0142' });
+	const profile = { displayName: 'Carmen Ruiz', color: '#0F766E', isCovering: false };
+	await group.sendRequest('PUT', `/members/${memberId}`, { ...profile, phoneNumber: '312-555-0142' });
 	const slot = { positionId: group.positionId, date: `${MONTH}-11` };
 	await group.sendRequest('POST', '/covers', { ...slot, memberId, startTime: '13:00' });
 	await expect(page.getByText(/^Covering for/)).toBeVisible();
