@@ -18,6 +18,7 @@ from evencall.features.deleted_groups.jobs import erase_due_groups
 from evencall.features.imports.jobs import parse_import, process_stale_uploads
 from evencall.features.invites.jobs import process_stale_invites, send_invite
 from evencall.features.notifications.jobs import deliver_notice, process_stale_notices
+from evencall.features.schedules.jobs import alert_open_slots
 from evencall.features.swaps.jobs import close_started_swaps
 from evencall.features.users.jobs import erase_due_accounts, warn_of_pending_erasures
 from evencall.infrastructure.job_names import JobName
@@ -28,6 +29,8 @@ from evencall.models.schedule_import import ImportUpload
 logger = logging.getLogger(__name__)
 
 SCHEDULE_INTERVAL_SECONDS = 10
+# The alert reads every group's schedule.
+OPEN_SLOT_INTERVAL_SECONDS = 15 * 60
 
 QUEUED_JOBS: dict[JobName, Callable[[Runtime, str], None]] = {
     JobName.RUN_AUTOFILL: run_autofill,
@@ -68,14 +71,19 @@ def run_scheduled_jobs(runtime: Runtime) -> None:
 
 
 def schedule_jobs(scheduler: BaseScheduler, runtime: Runtime) -> None:
-    """Run the scheduled jobs at start-up and then every SCHEDULE_INTERVAL_SECONDS."""
+    """Run the scheduled jobs at start-up and then at their intervals."""
     # The recheck waits for Microsoft, so it has a thread of its own.
-    for job in (run_scheduled_jobs, recheck_accounts):
+    seconds_by_job = {
+        run_scheduled_jobs: SCHEDULE_INTERVAL_SECONDS,
+        recheck_accounts: SCHEDULE_INTERVAL_SECONDS,
+        alert_open_slots: OPEN_SLOT_INTERVAL_SECONDS,
+    }
+    for job, seconds in seconds_by_job.items():
         scheduler.add_job(
             job,
             "interval",
             [runtime],
-            seconds=SCHEDULE_INTERVAL_SECONDS,
+            seconds=seconds,
             next_run_time=runtime.adapters.get_current_time(),
             misfire_grace_time=None,
         )
