@@ -39,7 +39,11 @@ function TurnRow({ turn, now, isRunning = false }) {
 			{nextCall && (
 				<Text variant="caption">{`Next: ${nextCall.name}, from ${nextCall.startLabel}`}</Text>
 			)}
-			<CoverButton date={turn.date} assignment={turn.assignment} className="-mb-2.5 self-start px-0" />
+			<CoverButton
+				date={turn.date}
+				assignment={turn.assignment}
+				className="-mb-2.5 self-start px-0"
+			/>
 		</ListRow>
 	);
 }

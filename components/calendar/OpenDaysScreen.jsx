@@ -36,7 +36,12 @@ function AssignmentSheet({ call, onClose }) {
 	const { groupId } = useCurrentGroup();
 	const { date, assignment } = call;
 	return needsCover(call) ? (
-		<CoverSheet groupId={groupId} positionId={assignment.positionId} date={date} onClose={onClose} />
+		<CoverSheet
+			groupId={groupId}
+			positionId={assignment.positionId}
+			date={date}
+			onClose={onClose}
+		/>
 	) : (
 		<DaySheet date={date} initialPositionId={assignment.positionId} onClose={onClose} />
 	);
@@ -55,7 +60,15 @@ function OpenCallRow({ call, onAssign }) {
 			title={group.positions.length > 1 ? positionsById[assignment.positionId]?.name : 'Open'}
 			subtitle={intervals.join(', ')}
 			leading={<DateColumn date={date} />}
-			action={<Button label={label} aria-label={`${label} ${formatDate(date)}`} variant="link" requiresNetwork onPress={onAssign} />}
+			action={
+				<Button
+					label={label}
+					aria-label={`${label} ${formatDate(date)}`}
+					variant="link"
+					requiresNetwork
+					onPress={onAssign}
+				/>
+			}
 		/>
 	);
 }

@@ -76,27 +76,28 @@ export default function WeekDayRow({
 	const hasOneCall = assignments.length === 1;
 	return (
 		<View className="flex-1 justify-center px-3.5 py-2.5">
-<View className="flex-row items-center gap-3">
-			<View className="self-start pt-0.5">
-				<DateColumn date={date} isToday={isCurrent} />
+			<View className="flex-row items-center gap-3">
+				<View className="self-start pt-0.5">
+					<DateColumn date={date} isToday={isCurrent} />
+				</View>
+				<View className="flex-1 gap-1.5">
+					{assignments.length === 0 && <Text variant="description">No call</Text>}
+					{assignments.map((assignment) => (
+						<WeekCall
+							key={assignment.positionId}
+							date={date}
+							assignment={assignment}
+							monthStatus={monthStatus}
+							now={now}
+							hasPositionName={hasPositionNames}
+							onPress={onPress && (() => onPress(date, monthStatus, assignment.positionId))}
+						>
+							{hasOneCall && <DayDetails day={day} />}
+						</WeekCall>
+					))}
+					{!hasOneCall && <DayDetails day={day} />}
+				</View>
 			</View>
-			<View className="flex-1 gap-1.5">
-				{assignments.length === 0 && <Text variant="description">No call</Text>}
-				{assignments.map((assignment) => (
-					<WeekCall
-						key={assignment.positionId}
-						date={date}
-						assignment={assignment}
-						monthStatus={monthStatus}
-						now={now}
-						hasPositionName={hasPositionNames}
-						onPress={onPress && (() => onPress(date, monthStatus, assignment.positionId))}
-					>
-						{hasOneCall && <DayDetails day={day} />}
-					</WeekCall>
-				))}
-				{!hasOneCall && <DayDetails day={day} />}
-			</View>
-		</View></View>
+		</View>
 	);
 }

@@ -114,7 +114,9 @@ test('a Schedule Editor covers a sick call of a final month in 4 taps', async ({
 	await expect(page.getByText('Covering for Amara Okafor', { exact: true })).toBeVisible();
 });
 
-test('the banner lists the final days of a removed member, which cover then fills', async ({ page }) => {
+test('the banner lists the final days of a removed member, which cover then fills', async ({
+	page,
+}) => {
 	const group = await createOwnedGroup({ colleagueNames: ['Ben Lindqvist', 'Carmen Ruiz'] });
 	const month = getRelativeMonth(2);
 	await assignRotation(group, month, [group.memberId]);

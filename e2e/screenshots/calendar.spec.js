@@ -83,7 +83,10 @@ test('Calendar of a weekly group with a cover', async ({ page }) => {
 	});
 	const memberId = group.colleagueIds[1];
 	const profile = { displayName: 'Carmen Ruiz', color: '#0F766E', isCovering: false };
-	await group.sendRequest('PUT', `/members/${memberId}`, { ...profile, phoneNumber: '312-555-0142' });
+	await group.sendRequest('PUT', `/members/${memberId}`, {
+		...profile,
+		phoneNumber: '312-555-0142',
+	});
 	const slot = { positionId: group.positionId, date: `${MONTH}-11` };
 	await group.sendRequest('POST', '/covers', { ...slot, memberId, startTime: '13:00' });
 	await expect(page.getByText(/^Covering for/)).toBeVisible();

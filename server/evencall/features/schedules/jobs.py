@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Sequence
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, exists, insert, select
 
 from evencall.core.contexts import GroupContext, lock_group
 from evencall.core.outbox import queue_notice
@@ -23,6 +23,7 @@ from evencall.features.schedules.open_days import compute_loaded_dates
 from evencall.infrastructure.runtime import Runtime
 from evencall.infrastructure.transaction import Transaction
 from evencall.models.group import Group
+from evencall.models.group_deletion import GroupDeletion
 from evencall.models.open_slot_alert import OpenSlotAlert
 
 logger = logging.getLogger(__name__)
@@ -35,7 +36,8 @@ def alert_open_slots(runtime: Runtime) -> None:
     with runtime.begin_transaction() as transaction:
         first_date = compute_unfinished_dates(transaction.now).start
         transaction.session.execute(delete(OpenSlotAlert).where(OpenSlotAlert.date < first_date))
-        groups = transaction.session.scalars(select(Group)).all()
+        is_deleted = exists().where(GroupDeletion.group_id == Group.id)
+        groups = transaction.session.scalars(select(Group).where(~is_deleted)).all()
     for index in range(0, len(groups), GROUP_BATCH_SIZE):
         with runtime.begin_transaction(is_read_only=True) as transaction:
             group_ids = list(_find_new_slots(transaction, groups[index : index + GROUP_BATCH_SIZE]))
