@@ -4,6 +4,7 @@ export class FakePushService {
 	permissionRequestCount = 0;
 	hasOpenedSystemSettings = false;
 	presentedNotices = [];
+	reminders = [];
 	backgroundTask = null;
 	isBackgroundTaskStarted = false;
 	#tapListener = null;
@@ -24,6 +25,10 @@ export class FakePushService {
 
 	async presentNotice(notice) {
 		this.presentedNotices.push(notice);
+	}
+
+	async replaceReminders(reminders) {
+		this.reminders = reminders;
 	}
 
 	async dismissNotices() {

@@ -6,6 +6,7 @@ import { ApiError } from '@/api/ApiError';
 import { configureApiClient, getBearerToken, setBearerToken } from '@/api/client';
 import { acknowledgeNotice, fetchPendingNotices, registerDevice } from '@/api/resources/notices';
 import { visibleThreadGroupId$ } from '@/state/messages';
+import { refreshReminders } from '@/state/reminders';
 import { readCredentials } from '@/state/session';
 
 import { showToast } from './toasts';
@@ -82,5 +83,6 @@ export function defineNoticeTask({ apiUrl, httpAdapter, pushService, secretStore
 			setBearerToken((await readCredentials(secretStore))?.bearerToken ?? null);
 		}
 		await deliverPendingNotices(pushService);
+		await refreshReminders(pushService);
 	});
 }

@@ -27,7 +27,7 @@ Notifications.setNotificationHandler({
 	}),
 });
 
-/** Presents notices as local notifications, which need no push vendor. */
+/** Presents notices and reminders as local notifications, which need no push vendor. */
 export const pushService = {
 	/** Resolves with `{ granted, canAskAgain }`. */
 	getPermission: () => Notifications.getPermissionsAsync(),
@@ -46,6 +46,33 @@ export const pushService = {
 			content: { title, body, sound: true, data: { kind, groupId, ...(month && { month }) } },
 			trigger: { channelId: CHANNEL_ID },
 		});
+	},
+
+	/**
+	 * Makes `reminders` the only scheduled notifications. One whose time has passed is left as it is,
+	 * because Android can deliver it late.
+	 */
+	async replaceReminders(reminders) {
+		await createAndroidChannel();
+		const ids = new Set(reminders.map(({ id }) => id));
+		for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+			if (!ids.has(identifier)) {
+				await Notifications.cancelScheduledNotificationAsync(identifier);
+			}
+		}
+		for (const { id, title, body, groupId, remindAt } of reminders) {
+			if (remindAt > Date.now()) {
+				await Notifications.scheduleNotificationAsync({
+					identifier: id,
+					content: { title, body, sound: true, data: { kind: 'call_reminder', groupId } },
+					trigger: {
+						type: Notifications.SchedulableTriggerInputTypes.DATE,
+						date: remindAt,
+						channelId: CHANNEL_ID,
+					},
+				});
+			}
+		}
 	},
 
 	dismissNotices: () => Notifications.dismissAllNotificationsAsync(),

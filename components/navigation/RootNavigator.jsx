@@ -6,6 +6,7 @@ import { useDismissalToTabs } from '@/hooks/groupNavigation';
 import { usePendingInviteRedirect } from '@/hooks/invites';
 import { useLiveUpdates } from '@/hooks/liveUpdates';
 import { useNoticeDelivery } from '@/hooks/notices';
+import { useReminderScheduling } from '@/hooks/reminders';
 import { useSession } from '@/hooks/session';
 
 function SignedInEffects() {
@@ -14,6 +15,7 @@ function SignedInEffects() {
 	useLiveUpdates();
 	useNoticeDelivery();
 	usePendingInviteRedirect();
+	useReminderScheduling();
 	return null;
 }
 

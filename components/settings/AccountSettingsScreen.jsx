@@ -14,6 +14,7 @@ import { choices$ } from '@/state/choices';
 
 import AccountSection from './AccountSection';
 import NoticeSwitches from './NoticeSwitches';
+import ReminderSection from './ReminderSection';
 
 const APPEARANCE_OPTIONS = [
 	{ value: 'system', label: 'Automatic' },
@@ -40,6 +41,7 @@ export default function AccountSettingsScreen() {
 				<QueryView query={settingsQuery} skeleton={<ListSkeleton rowCount={6} className="pt-6" />}>
 					{(settings) => <NoticeSwitches settings={settings} />}
 				</QueryView>
+				<ReminderSection />
 				<Section title="Appearance">
 					<SegmentedControl
 						label="Appearance"

@@ -20,7 +20,7 @@ test('two members trade days in a complete month with the Owner’s approval', a
 
 	await test.step('the requester asks in three taps', async () => {
 		await openApp(page, ben, '/my-schedule');
-		await page.getByRole('button', { name: /Cardiology/ }).tap();
+		await page.getByRole('button', { name: /7:00 AM/ }).tap();
 		await page.getByRole('button', { name: 'Carmen Ruiz' }).tap();
 		await page.getByRole('button', { name: `Trade for ${formatDate(returnDate)}` }).tap();
 		await expect(page.getByText('Swap requested')).toBeVisible();
@@ -67,7 +67,7 @@ test('a call can be offered and withdrawn while no group is selected', async ({ 
 	await assignDay(getDateFromToday(3), ben.memberId);
 	await openApp(page, ben, '/groups/my-schedule');
 
-	await page.getByRole('button', { name: /Cardiology/ }).tap();
+	await page.getByRole('button', { name: /7:00 AM/ }).tap();
 	await page.getByRole('button', { name: /Offer to everyone/ }).tap();
 	await page.getByRole('button', { name: 'Send offer' }).tap();
 	await page.getByRole('button', { name: /Swap requested/ }).tap();

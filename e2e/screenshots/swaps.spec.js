@@ -44,7 +44,7 @@ test('Call sheet', async ({ page }) => {
 	const saturday = Array.from({ length: 7 }, (_, index) => getDateFromToday(3 + index)).find(
 		(date) => formatDate(date, 'EEE') === 'Sat',
 	);
-	await group.sendRequest('PUT', '/rules', { weekendBlock: 'saturday_to_sunday' });
+	await group.setPattern({ blocks: [{ days: ['sat', 'sun'] }] });
 	await group.addPositions(['Interventional backup']);
 	const holders = [ben, ben, carmen, owner, carmen, ben, ben, carmen, carmen];
 	for (const [index, holder] of holders.entries()) {
@@ -53,7 +53,7 @@ test('Call sheet', async ({ page }) => {
 	await group.addVacation(longNameMember.memberId, saturday, addDaysToDate(saturday, 4));
 	const openSheet = () =>
 		page
-			.getByRole('button', { name: /Cardiology/ })
+			.getByRole('button', { name: /Sat – Sun/ })
 			.first()
 			.tap();
 
@@ -61,11 +61,14 @@ test('Call sheet', async ({ page }) => {
 	await openSheet();
 	await expect(page.getByText('Available')).toBeVisible();
 	await captureScreen(page, 'call-sheet');
+	await page.getByRole('radio', { name: 'One day' }).tap();
+	await captureScreen(page, 'call-sheet-one-day');
+	await page.getByRole('radio', { name: 'Whole block' }).tap();
 	await page.getByRole('button', { name: /Offer to everyone/ }).tap();
 	await captureScreen(page, 'call-sheet-offer');
 	await page.getByRole('button', { name: 'Back to colleagues' }).tap();
 	await page.getByRole('button', { name: /Carmen Ruiz/ }).tap();
-	await expect(page.getByText(/^Whole weekend/)).toBeVisible();
+	await expect(page.getByText(/^Whole block/)).toBeVisible();
 	await captureScreen(page, 'call-sheet-trade');
 	await page.getByRole('button', { name: /^Trade for Sat – Sun/ }).tap();
 	await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,3 +1,5 @@
+import { getMonthOfDate } from '../../lib/dates';
+import { getDateFromToday } from './dates';
 import { createOwnedGroup } from './groups';
 
 /** Extends `createOwnedGroup` with two View Only members who have signed in. */
@@ -17,6 +19,25 @@ export async function createSwapGroup(options) {
 				recipientMemberId: recipient?.memberId,
 				returnCall: buildCall(returnDate),
 			}),
+		setPattern: (fields) =>
+			group.sendRequest('PUT', `/positions/${group.positionId}`, { name: 'Primary', ...fields }),
+		assignCover: (date, member, hours) =>
+			group.sendRequest('POST', '/covers', {
+				positionId: group.positionId,
+				date,
+				memberId: member.memberId,
+				...hours,
+			}),
+		/** Assigns both dates whose shift can be running, and completes their months. */
+		async assignRunningShift(member) {
+			const dates = [-1, 0].map(getDateFromToday);
+			for (const date of dates) {
+				await group.assignDay(date, member.memberId);
+			}
+			for (const month of new Set(dates.map(getMonthOfDate))) {
+				await group.completeMonth(month);
+			}
+		},
 		decideSwap: (member, swap, action) =>
 			member.account.sendRequest('POST', `${path}/${swap.id}/${action}`),
 	};

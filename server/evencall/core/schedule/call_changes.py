@@ -48,6 +48,9 @@ def announce_call_changes(
 
     `swapped_slots` are those whose holder in `before` had them from a swap.
     """
+    if kind is ChangeKind.REMOVAL:
+        # Only the departing member loses calls, and the removal has a notice of its own.
+        return set()
     member_ids = list_member_ids_with_permission(context, Permission.PARTICIPATE)
     if kind is ChangeKind.MANUAL:
         # The editor chose that day and that name.
