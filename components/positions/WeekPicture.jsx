@@ -14,11 +14,12 @@ import {
 	listShiftIntervals,
 } from '@/lib/weekCoverage';
 
-const PATTERN_CLASSES = ['bg-brand', 'bg-foreground'];
+// The last pattern is solid, so that the day of a pair is lighter than its night.
+const PATTERN_CLASSES = ['bg-brand opacity-50', 'bg-brand'];
 const OTHER_POSITION_CLASS = 'bg-outline opacity-40';
 const GAP_CLASS = 'border border-dashed border-warning bg-warning-surface';
 const BLOCK_CLASSES = ['bg-success', 'bg-muted'];
-const HOUR_LABELS = ['12 AM', '6 AM', 'Noon', '6 PM', '12 AM'];
+const HOUR_LABELS = ['6 AM', 'Noon', '6 PM'];
 
 const formatPercent = (minuteCount) => `${(100 * minuteCount) / MINUTES_PER_DAY}%`;
 
@@ -89,7 +90,8 @@ export default function WeekPicture({ patterns, names, otherPatterns, shiftStart
 		intervals: listShiftIntervals(resolveShifts(shifts, shiftStart)),
 		className,
 	});
-	const ownLayers = patterns.map((pattern, index) => buildLayer(pattern, PATTERN_CLASSES[index]));
+	const patternClasses = PATTERN_CLASSES.slice(-patterns.length);
+	const ownLayers = patterns.map((pattern, index) => buildLayer(pattern, patternClasses[index]));
 	const otherIntervals = otherPatterns.flatMap((pattern) => buildLayer(pattern).intervals);
 	const ownIntervals = ownLayers.flatMap(({ intervals }) => intervals);
 	const allIntervals = [...ownIntervals, ...otherIntervals];
@@ -107,9 +109,11 @@ export default function WeekPicture({ patterns, names, otherPatterns, shiftStart
 	return (
 		<Card className="gap-2">
 			<View aria-hidden>
-				<View className="mb-0.5 ml-8 flex-row justify-between">
-					{HOUR_LABELS.map((label, index) => (
-						<AxisText key={index}>{label}</AxisText>
+				<View className="mb-0.5 ml-[38px] mr-3 flex-row justify-center">
+					{HOUR_LABELS.map((label) => (
+						<AxisText key={label} className="w-1/4 text-center">
+							{label}
+						</AxisText>
 					))}
 				</View>
 				{WEEKDAYS.map((day, dayIndex) => (
@@ -118,7 +122,7 @@ export default function WeekPicture({ patterns, names, otherPatterns, shiftStart
 			</View>
 			<View accessible className="flex-row flex-wrap gap-x-3 gap-y-1">
 				{names.map((name, index) => (
-					<LegendEntry key={name} label={name} className={PATTERN_CLASSES[index]} />
+					<LegendEntry key={name} label={name} className={patternClasses[index]} />
 				))}
 				{remainder.length > 0 && (
 					<LegendEntry label="Other positions" className={OTHER_POSITION_CLASS} />

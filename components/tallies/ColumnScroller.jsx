@@ -1,8 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
 
 const EDGE_SHADOW = { boxShadow: '-4px 0 10px 3px rgba(120, 120, 128, 0.35)' };
 // Keeps part of the last visible column in view after a page.
@@ -17,7 +19,7 @@ export default function ColumnScroller({ children }) {
 	const hasHiddenColumns = contentWidth - offset - width > 1;
 
 	return (
-		<View className="flex-1 overflow-hidden">
+		<View className="flex-1 overflow-hidden pt-3">
 			<ScrollView
 				ref={scrollViewRef}
 				testID="columns"
@@ -33,15 +35,21 @@ export default function ColumnScroller({ children }) {
 			</ScrollView>
 			{hasHiddenColumns && (
 				<>
-					<View className="absolute -right-px bottom-0 top-12 w-px" style={EDGE_SHADOW} />
-					<IconButton
-						icon={ChevronRight}
-						label="More columns"
-						size={18}
-						circleClassName="bg-card"
-						className="absolute right-0 top-1 bg-background"
+					<View className="absolute -right-px bottom-0 top-[60px] w-px" style={EDGE_SHADOW} />
+					<Pressable
+						role="button"
+						hitSlop={{ bottom: 16 }}
+						className="absolute right-3 top-0 h-7 flex-row items-center pl-3 active:opacity-60"
 						onPress={() => scrollViewRef.current.scrollTo({ x: offset + width * PAGE_RATIO })}
-					/>
+					>
+						<Text
+							maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+							className="font-medium text-sm text-tint"
+						>
+							More columns
+						</Text>
+						<Icon as={ChevronRight} color="tint" size={16} />
+					</Pressable>
 				</>
 			)}
 		</View>

@@ -64,7 +64,7 @@ export default function TallyTable({ rows, unit, holidays, onMemberPress }) {
 	return (
 		<View>
 			<View className="-mr-4 flex-row">
-				<View className="w-32">
+				<View className="w-32 pt-3">
 					{visibleRows.map((row, index) => (
 						<Fragment key={row.memberId}>
 							{hasHeader(index) && <NameHeader />}

@@ -45,7 +45,7 @@ function listTables({ positions, totals }, positionsById) {
 	const totalsTable = {
 		id: 'totals',
 		label: 'All positions',
-		threshold: 'well above fair share of all positions together',
+		threshold: 'well above fair share in total',
 		rows: totals,
 	};
 	return totals.length > 0 ? [totalsTable, ...tables] : tables;

@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from dev_server import accounts
 from dev_server.identity_provider import build_account_claims
+from dev_server.seed_call_kinds import seed_day_and_night_group, seed_weekly_group
 from dev_server.seed_messages import seed_messages
 from dev_server.seed_requests import seed_swap_offer, seed_time_off_request
 from evencall.core.contexts import MemberContext, UserContext
@@ -44,6 +45,11 @@ def seed_database(transaction: Transaction) -> None:
     end_of_month = today + relativedelta(day=31)
     _seed_cardiology(transaction, DateRange(today + relativedelta(years=-2, day=1), end_of_month))
     _seed_heart_center(transaction, DateRange(today.replace(day=1), end_of_month))
+    recent_dates = DateRange(today + relativedelta(months=-2, day=1), end_of_month)
+    seed_weekly_group(_create_user_context(transaction, accounts.WEEKLY_OWNER_EMAIL), recent_dates)
+    seed_day_and_night_group(
+        _create_user_context(transaction, accounts.DAY_AND_NIGHT_OWNER_EMAIL), recent_dates
+    )
 
 
 def create_user(transaction: Transaction, email: str) -> User:
@@ -97,10 +103,13 @@ def _seed_heart_center(transaction: Transaction, history_range: DateRange) -> No
     _fill_history(context, members, history_range, excluded=set())
 
 
+def _create_user_context(transaction: Transaction, email: str) -> UserContext:
+    return UserContext(transaction, create_user(transaction, email), login_session_id="")
+
+
 def _create_group(transaction: Transaction, email: str, name: str, site: str) -> MemberContext:
-    context = UserContext(transaction, create_user(transaction, email), login_session_id="")
     body = CreateGroupInput(name=name, site=site, time_zone="America/Chicago")
-    return create_group(context, body)
+    return create_group(_create_user_context(transaction, email), body)
 
 
 def _add_account(context: MemberContext, email: str, role: Role) -> Member:

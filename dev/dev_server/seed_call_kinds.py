@@ -1,6 +1,6 @@
 """A group that takes call by the week, and one that has day and night shifts."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 from evencall.core.contexts import MemberContext, UserContext
 from evencall.core.roster.creation import create_member
@@ -9,6 +9,7 @@ from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import DateRange
 from evencall.domain.patterns import DAYS_PER_WEEK, WEEKDAYS
 from evencall.domain.rules import BalancePeriod
+from evencall.domain.slots import AssignmentUpdates
 from evencall.features.groups.schemas import CreateGroupInput
 from evencall.features.groups.service import create_group
 from evencall.features.limits.schemas import LimitInput
@@ -45,7 +46,7 @@ def seed_weekly_group(owner: UserContext, dates: DateRange) -> None:
     context, member_ids = _create_group(owner, WEEKLY_GROUP, WEEKLY_NAMES)
     context.group.balance_period = BalancePeriod.YEAR
     # The ordinal of a Monday is 1 more than a multiple of 7.
-    updates = {
+    updates: AssignmentUpdates = {
         item.slot: member_ids[(item.slot.date.toordinal() - 1) // DAYS_PER_WEEK % len(member_ids)]
         for item in load_slot_calendar(context).list_slots(dates)
     }
@@ -58,7 +59,7 @@ def seed_day_and_night_group(owner: UserContext, dates: DateRange) -> None:
     calendar = load_slot_calendar(context)
     offsets = dict(zip(calendar.positions, (0, NIGHT_ROTATION_OFFSET), strict=True))
     slots = (item.slot for item in calendar.list_slots(dates))
-    updates = {
+    updates: AssignmentUpdates = {
         slot: member_ids[(slot.date.toordinal() + offsets[slot.position_id]) % len(member_ids)]
         for slot in slots
     }
@@ -66,7 +67,7 @@ def seed_day_and_night_group(owner: UserContext, dates: DateRange) -> None:
 
 
 def _create_group(
-    owner: UserContext, fields: dict[str, Sequence[object]], colleague_names: Sequence[str]
+    owner: UserContext, fields: Mapping[str, object], colleague_names: Sequence[str]
 ) -> tuple[MemberContext, list[str]]:
     body = CreateGroupInput.model_validate({**fields, "timeZone": "America/Chicago"})
     context = create_group(owner, body)

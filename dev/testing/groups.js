@@ -48,6 +48,8 @@ export function buildPosition(name, fields) {
 		blocks: [],
 		points: {},
 		tallyPositionId: null,
+		callInLine: '',
+		callInUri: null,
 		...fields,
 	};
 }

@@ -24,6 +24,8 @@ export function upgradeGroup({ weekendBlock, ...group }) {
 		blocks: days.length > 0 ? [block] : [],
 		points: {},
 		tallyPositionId: null,
+		callInLine: '',
+		callInUri: null,
 	});
 	return {
 		...group,

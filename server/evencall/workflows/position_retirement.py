@@ -61,4 +61,5 @@ def retire_position(context: GroupContext, plan: RetirementPlan) -> None:
         effective_date=plan.end_date + ONE_DAY,
     )
     plan.position.end_date = plan.end_date
+    context.group.revision += 1
     context.publish_change(EventType.GROUP_CHANGED)

@@ -9,6 +9,7 @@ from evencall.core.outbox import queue_notice
 from evencall.core.roster.members import list_active_members
 from evencall.core.schedule.change_sets import publish_to_other_groups, record_change_set
 from evencall.core.schedule.writer import write_assignments
+from evencall.core.swaps.closing import close_impossible_swaps
 from evencall.domain.dates import format_month
 from evencall.domain.notices import NoticeKind
 from evencall.domain.settings_effects import EffectKind, find_moved_members
@@ -46,6 +47,7 @@ def apply_settings_change(
         context.group.calendar_settings = plan.after.calendar.group.settings
     context.group.revision += 1
     _notify_moved_members(context, plan)
+    close_impossible_swaps(context)
     context.publish_change(EventType.GROUP_CHANGED)
     publish_to_other_groups(context, [member.id for member in list_active_members(context)])
 

@@ -13,6 +13,7 @@ from evencall.core.group.upcoming_changes import list_upcoming_changes
 from evencall.core.roster.responses import build_member_responses
 from evencall.domain.pattern_schemas import build_shift_schemas
 from evencall.domain.permissions import PERMISSIONS_BY_ROLE
+from evencall.domain.phone_numbers import build_phone_uri
 from evencall.models.position import Position
 
 
@@ -61,6 +62,8 @@ def _build_position_responses(
             blocks=position.patterns.latest.blocks,
             points={rule.day: rule.points for rule in position.patterns.latest.points},
             tally_position_id=position.tally_position_id,
+            call_in_line=position.call_in_line,
+            call_in_uri=build_phone_uri(position.call_in_line) if position.call_in_line else None,
             eligible_member_ids=sorted(
                 row.member_id for row in eligibilities if row.position_id == position.id
             ),

@@ -29,6 +29,9 @@ class PositionResponse(ApiModel):
     blocks: list[BlockSchema]
     points: dict[DayType, float]
     tally_position_id: str | None
+    # Empty if the position has no line of its own.
+    call_in_line: str
+    call_in_uri: str | None
 
 
 class GroupResponse(ApiModel):

@@ -13,6 +13,7 @@ from evencall.core.roster.eligibility import set_eligible_members
 from evencall.core.roster.members import list_members
 from evencall.core.schedule.reader import load_assigned_ranges, load_schedule
 from evencall.core.stale_forms import require_unchanged
+from evencall.core.swaps.closing import close_impossible_swaps
 from evencall.domain.dates import ONE_DAY, DateRange
 from evencall.features.positions.schemas import CreatePositionInput, PositionInput
 from evencall.infrastructure.errors import ConflictError
@@ -45,6 +46,7 @@ def create_position(context: GroupContext, body: CreatePositionInput) -> None:
     member_ids = body.eligible_member_ids or [member.id for member in list_members(context)]
     for position in positions:
         set_eligible_members(context, position.id, member_ids)
+    context.group.revision += 1
     context.publish_change(EventType.GROUP_CHANGED)
 
 
@@ -56,7 +58,9 @@ def update_position(context: MemberContext, position_id: str, body: PositionInpu
     require_unique_name(others, body.name)
     change = SettingsChange(body.collect_pattern_values(), position)
     apply_settings_change(context, change, body.effective_date, body.preview_hash)
-    position.name = body.name
+    if body.name != position.name:
+        position.name = body.name
+        context.group.revision += 1
     position.is_public = body.is_public
     if body.start_date and body.start_date != position.start_date:
         _require_no_call_before(context, position_id, body.start_date)
@@ -67,6 +71,7 @@ def update_position(context: MemberContext, position_id: str, body: PositionInpu
         _set_tally_position(context, position, body.tally_position_id)
     if body.eligible_member_ids:
         set_eligible_members(context, position_id, body.eligible_member_ids)
+        close_impossible_swaps(context)
     context.publish_change(EventType.GROUP_CHANGED)
 
 
