@@ -4,19 +4,19 @@ import { Linking } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { showToast } from '@/lib/toasts';
 
-/** Dials `member`, which needs no data connection. Absent if they have no phone number. */
-export default function CallButton({ member, className }) {
-	if (!member?.phoneUri) {
+/** Dials the `phone` from describeTurn, which needs no data connection. Absent without one. */
+export default function CallButton({ phone, className }) {
+	if (!phone) {
 		return null;
 	}
 	const dialNumber = () =>
-		Linking.openURL(member.phoneUri).catch(() =>
-			showToast(`This device can’t place calls. The number is ${member.phoneNumber}.`, 'info'),
+		Linking.openURL(phone.uri).catch(() =>
+			showToast(`This device can’t place calls. The number is ${phone.number}.`, 'info'),
 		);
 	return (
 		<IconButton
 			icon={Phone}
-			label={`Call ${member.displayName}`}
+			label={`Call ${phone.label}`}
 			color="success"
 			size={20}
 			circleClassName="h-10 w-10 bg-background"

@@ -134,7 +134,7 @@ export default function OnCallCard({ onCall }) {
 					)}
 				</Card>
 			</Pressable>
-			<CallButton member={call?.member} className="-ml-2 mr-2.5" />
+			<CallButton phone={call?.phone} className="-ml-2 mr-2.5" />
 			{isSheetOpen && <OnCallSheet onCall={onCall} onClose={() => setIsSheetOpen(false)} />}
 		</View>
 	);

@@ -32,7 +32,7 @@ function TurnRow({ turn, now, isRunning = false }) {
 					<AssigneeAvatar member={call.member} size={38} />
 				</View>
 			}
-			action={isRunning && <CallButton member={call.member} className="mx-2.5" />}
+			action={isRunning && <CallButton phone={call.phone} className="mx-2.5" />}
 			className="py-2.5"
 		>
 			{call.coverLabel && <Text variant="caption">{call.coverLabel}</Text>}

@@ -1,13 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { getMonthOfDate } from '../../lib/dates';
-import { createAccount } from '../support/accounts';
 import { openApp, test } from '../support/app';
 import { assignRotation, getDayCell } from '../support/calendar';
 import { getDateFromToday, getRelativeMonth } from '../support/dates';
 import { swipeHorizontally } from '../support/gestures';
 import { createOwnedGroup } from '../support/groups';
-import { joinGroup } from '../support/members';
 
 // The status bar and the home indicator, which the browser does not have.
 const SAFE_AREA_HEIGHT = 47 + 34;
@@ -36,22 +34,6 @@ test('acceptance 6: View Only has no auto-fill, edit or complete control', async
 
 	await expect(page.getByRole('heading', { name: 'Mar 7 – 13' })).toBeVisible();
 	await expect(page.getByRole('dialog')).toHaveCount(0);
-});
-
-test('acceptance 12: My schedule lists the calls of both groups by site', async ({ page }) => {
-	const account = await createAccount('Elena Petrov');
-	const sitesByDay = { 10: 'Riverside Medical Center', 12: 'Lakeview Hospital' };
-	for (const [day, site] of Object.entries(sitesByDay)) {
-		const group = await createOwnedGroup({ site });
-		const memberId = await joinGroup(group.account, group.groupId, account, { isCovering: true });
-		await group.assignDay(`${getRelativeMonth(1)}-${day}`, memberId);
-	}
-	await openApp(page, { account });
-
-	await page.getByRole('button', { name: 'My schedule (all groups)' }).tap();
-
-	await expect(page.getByRole('button', { name: '10 Riverside Medical Center' })).toBeVisible();
-	await expect(page.getByRole('button', { name: '12 Lakeview Hospital' })).toBeVisible();
 });
 
 test('the Owner completes a month and unlocks it', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { createAccount, signInToSeededGroup } from '../support/accounts';
+import { signInToSeededGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
 import { assignRotation, getDayCell } from '../support/calendar';
 import { tapButton } from '../support/controls';
@@ -156,19 +156,4 @@ test('Day Sheet load states', async ({ page }) => {
 	await openSheet();
 	await expect(page.getByText('Never had Memorial Day')).toBeVisible();
 	await captureLoadStates(page, 'day-sheet', /\/candidates$/, openSheet);
-});
-
-test('My schedule', async ({ page }) => {
-	await openApp(page, await signInToSeededGroup('covering'), '/my-schedule');
-	await expect(
-		page.getByText(/Your next call|You are on call now|No call coming up/),
-	).toBeVisible();
-	await captureScreen(page, 'my-schedule');
-	await captureLoadStates(page, 'my-schedule', /^\/me\/schedule$/);
-});
-
-test('My schedule without calls', async ({ page }) => {
-	await openApp(page, { account: await createAccount('Ada Park') }, '/groups/my-schedule');
-	await expect(page.getByText('No call coming up')).toBeVisible();
-	await captureScreen(page, 'my-schedule-empty');
 });

@@ -12,8 +12,7 @@ function findBlockStartDate(date, weekendBlock) {
 
 function upgradeDay(day, group) {
 	const shift = upgradeShift(day);
-	const { startsAt, endsAt, startTime, endDate, endTime } = shift;
-	const interval = { startsAt, endsAt, startDate: day.date, startTime, endDate, endTime };
+	const { dateStartsAt, ...interval } = shift;
 
 	function upgradeAssignment(assignment) {
 		const isOpen = assignment.conflicts.some(isOpenedByRemoval);
@@ -21,9 +20,9 @@ function upgradeDay(day, group) {
 		return {
 			...assignment,
 			memberId,
-			conflicts,
+			conflicts: conflicts.map((conflict) => ({ ...conflict, memberId })),
 			shift,
-			segments: [{ ...interval, memberId, coverId: null }],
+			segments: [{ ...interval, startDate: day.date, memberId, coverId: null }],
 			blockStartDate: findBlockStartDate(day.date, group.weekendBlock),
 		};
 	}
