@@ -1,11 +1,9 @@
+import { useSelector } from '@legendapp/state/react';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import {
-	decideWeekdayExclusion,
-	fetchPreferences,
-	updatePreferences,
-} from '@/api/resources/preferences';
+import { fetchPreferences, updatePreferences } from '@/api/resources/preferences';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { preferenceDrafts$ } from '@/state/preferences';
 
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
@@ -20,12 +18,35 @@ export function usePreferences(memberId) {
 	});
 }
 
-export function useUpdatePreferences(memberId) {
-	const queryClient = useQueryClient();
-	return useGroupMutation(async (groupId, changes) => {
-		const preferences = await updatePreferences(groupId, memberId, changes);
-		queryClient.setQueryData(buildPreferencesKey(groupId, memberId), preferences);
-	});
+/** Returns the current group's unsaved preferences, or undefined, and the setter. */
+export function usePreferenceDraft() {
+	const { groupId } = useCurrentGroup();
+	const draft = useSelector(() => preferenceDrafts$.get()[groupId]);
+	const setDraft = (newDraft) =>
+		preferenceDrafts$.set((drafts) => ({ ...drafts, [groupId]: newDraft }));
+	return [draft, setDraft];
 }
 
-export const useDecideWeekdayExclusion = () => useGroupMutation(decideWeekdayExclusion);
+/** Saves a draft. A change made while the request is in flight stays unsaved. */
+export function useSavePreferenceDraft() {
+	const queryClient = useQueryClient();
+	return useGroupMutation(async (groupId, draft) => {
+		const { memberId, ...changes } = draft;
+		const draft$ = preferenceDrafts$[groupId];
+		const replaceSeen = (seen) => draft$.set((latest) => latest && { ...latest, seen });
+		try {
+			const preferences = await updatePreferences(groupId, memberId, changes);
+			queryClient.setQueryData(buildPreferencesKey(groupId, memberId), preferences);
+			if (draft$.peek() === draft) {
+				draft$.delete();
+			} else {
+				replaceSeen({ weekdayRank: preferences.weekdayRank });
+			}
+		} catch (error) {
+			if (error.code === 'form_stale') {
+				replaceSeen(error.currentValues);
+			}
+			throw error;
+		}
+	});
+}

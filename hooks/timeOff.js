@@ -1,24 +1,56 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import {
+	copyAbsences,
 	createTimeOff,
 	decideTimeOff,
 	deleteTimeOff,
+	fetchCopyableAbsences,
 	fetchPendingTimeOffCount,
-	fetchTimeOff,
+	fetchShortage,
+	fetchTimeOffPage,
+	fetchWishOutcomes,
 	updateTimeOff,
 } from '@/api/resources/timeOff';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 
-import { useGroupMutation } from './groupMutation';
+import { useGroupMutation, useUncachedGroupRead } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
 
-/** The entries of `year`, or if it is null, those that are pending or not over. */
-export function useTimeOff(year) {
+// A change between two page requests can shift an entry onto both pages.
+const selectEntries = ({ pages }) => [
+	...new Map(pages.flatMap((page) => page.entries).map((entry) => [entry.id, entry])).values(),
+];
+
+/** `filter` can have `year`, `roundId` and `memberId`. By default: all that is pending or not over. */
+export function useTimeOff(filter = {}) {
+	const { groupId } = useCurrentGroup();
+	return useInfiniteQuery({
+		queryKey: buildGroupKey(groupId, 'timeOff', filter),
+		queryFn: ({ pageParam }) => fetchTimeOffPage(groupId, { ...filter, offset: pageParam }),
+		initialPageParam: 0,
+		getNextPageParam: (page) => page.nextOffset,
+		select: selectEntries,
+	});
+}
+
+/** The outcome of each scheduled run of dates of the wish `entry`. */
+export function useWishOutcomes(entry, { enabled = true } = {}) {
 	const { groupId } = useCurrentGroup();
 	return useQuery({
-		queryKey: buildGroupKey(groupId, 'timeOff', year),
-		queryFn: () => fetchTimeOff(groupId, year),
+		queryKey: buildGroupKey(groupId, 'wishOutcomes', entry.memberId),
+		queryFn: () => fetchWishOutcomes(groupId, entry.memberId),
+		select: ({ wishes }) => wishes.filter(({ timeOffId }) => timeOffId === entry.id),
+		enabled,
+	});
+}
+
+export function useCopyableAbsences() {
+	const { groupId } = useCurrentGroup();
+	return useQuery({
+		queryKey: buildGroupKey(groupId, 'copyableAbsences'),
+		queryFn: () => fetchCopyableAbsences(groupId),
+		gcTime: 0,
 	});
 }
 
@@ -33,6 +65,10 @@ export function usePendingTimeOffCount() {
 	});
 	return isEditor && data ? data.requestCount : 0;
 }
+
+export const useShortageCheck = () => useUncachedGroupRead(fetchShortage);
+
+export const useCopyAbsences = () => useGroupMutation(copyAbsences);
 
 export const useCreateTimeOff = () => useGroupMutation(createTimeOff);
 

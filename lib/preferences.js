@@ -1,7 +1,7 @@
 // A rank lists the ranks of Monday to Sunday, from 1. An order lists weekdays, first choice first.
 import { WEEKDAY_NAMES } from './dates';
 
-export const WEEKDAYS = [...WEEKDAY_NAMES.keys()];
+const WEEKDAYS = [...WEEKDAY_NAMES.keys()];
 
 /** A null `rank` gives Monday to Sunday. */
 export const convertRankToOrder = (rank) =>
@@ -14,18 +14,9 @@ export function moveWeekday(order, weekday, toIndex) {
 	return [...others.slice(0, toIndex), weekday, ...others.slice(toIndex)];
 }
 
-/** Returns the editable values of a PreferencesResponse, as a PreferencesInput. */
-export const getPreferenceValues = ({ weekdayRank, exclusions }) => ({
-	weekdayRank,
-	excludedWeekdays: exclusions
-		.filter(({ status }) => status !== 'declined')
-		.map(({ weekday }) => weekday),
-});
-
-/** Returns the fields of `values` that differ from `savedValues`. */
-export const omitUnchangedValues = (values, savedValues) =>
-	Object.fromEntries(
-		Object.entries(values).filter(
-			([name, value]) => JSON.stringify(value) !== JSON.stringify(savedValues[name]),
-		),
-	);
+export const formatRank = (rank) =>
+	rank
+		? convertRankToOrder(rank)
+				.map((weekday) => WEEKDAY_NAMES[weekday])
+				.join(', ')
+		: 'No ranking';

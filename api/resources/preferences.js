@@ -12,7 +12,3 @@ export const fetchPreferences = (groupId, memberId) =>
  */
 export const updatePreferences = (groupId, memberId, data) =>
 	sendRequest('PATCH', `/groups/${groupId}/members/${memberId}/preferences`, { data });
-
-/** @param {Schemas['ApprovalDecisionInput'] & { id: string }} decision */
-export const decideWeekdayExclusion = (groupId, { id, status }) =>
-	sendRequest('POST', `/groups/${groupId}/weekday-exclusions/${id}/decision`, { data: { status } });

@@ -7,6 +7,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { Fragment } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AbsenceOffer from '@/components/time-off/AbsenceOffer';
 import { Icon } from '@/components/ui/icon';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { usePalette } from '@/context/PaletteProvider';
@@ -36,38 +37,41 @@ export default function GroupTabs() {
 	const requestCount = useSwapActionCount() + usePendingTimeOffCount();
 	useDestinationNavigation(groupId);
 	return (
-		<Tabs
-			// The key discards each screen's local state when the group changes.
-			screenLayout={({ children }) => <Fragment key={groupId}>{children}</Fragment>}
-			screenOptions={{
-				headerShown: false,
-				tabBarActiveTintColor: palette.tint,
-				tabBarInactiveTintColor: palette.muted,
-				tabBarAllowFontScaling: false,
-				tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-				tabBarLabelStyle: {
-					fontFamily: 'Inter_500Medium',
-					fontWeight: 'normal',
-					fontSize: 11,
-					lineHeight: 14,
-					marginHorizontal: -4,
-					maxWidth: 80,
-				},
-				tabBarBadgeStyle: {
-					backgroundColor: palette.brand,
-					fontFamily: 'Inter_600SemiBold',
-					fontSize: 11,
-				},
-			}}
-		>
-			<Tabs.Screen name="index" options={buildTabOptions('Calendar', CalendarDays)} />
-			<Tabs.Screen name="my-schedule" options={buildTabOptions('My schedule', Stethoscope)} />
-			<Tabs.Screen name="tallies" options={buildTabOptions('Tallies', Scale)} />
-			<Tabs.Screen
-				name="messages"
-				options={buildTabOptions('Messages', MessageCircle, unreadMessageCount)}
-			/>
-			<Tabs.Screen name="more" options={buildTabOptions('More', LayoutGrid, requestCount)} />
-		</Tabs>
+		<>
+			<Tabs
+				// The key discards each screen's local state when the group changes.
+				screenLayout={({ children }) => <Fragment key={groupId}>{children}</Fragment>}
+				screenOptions={{
+					headerShown: false,
+					tabBarActiveTintColor: palette.tint,
+					tabBarInactiveTintColor: palette.muted,
+					tabBarAllowFontScaling: false,
+					tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+					tabBarLabelStyle: {
+						fontFamily: 'Inter_500Medium',
+						fontWeight: 'normal',
+						fontSize: 11,
+						lineHeight: 14,
+						marginHorizontal: -4,
+						maxWidth: 80,
+					},
+					tabBarBadgeStyle: {
+						backgroundColor: palette.brand,
+						fontFamily: 'Inter_600SemiBold',
+						fontSize: 11,
+					},
+				}}
+			>
+				<Tabs.Screen name="index" options={buildTabOptions('Calendar', CalendarDays)} />
+				<Tabs.Screen name="my-schedule" options={buildTabOptions('My schedule', Stethoscope)} />
+				<Tabs.Screen name="tallies" options={buildTabOptions('Tallies', Scale)} />
+				<Tabs.Screen
+					name="messages"
+					options={buildTabOptions('Messages', MessageCircle, unreadMessageCount)}
+				/>
+				<Tabs.Screen name="more" options={buildTabOptions('More', LayoutGrid, requestCount)} />
+			</Tabs>
+			<AbsenceOffer />
+		</>
 	);
 }

@@ -1,31 +1,40 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import GroupScreen from '@/components/groups/GroupScreen';
 import MemberPickerRow from '@/components/members/MemberPickerRow';
 import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { DiscardAlert } from '@/components/ui/discard-alert';
+import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { usePreferences, useUpdatePreferences } from '@/hooks/preferences';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { usePreferenceDraft, usePreferences, useSavePreferenceDraft } from '@/hooks/preferences';
+import { formatApiError } from '@/lib/errors';
+import { formatRank } from '@/lib/preferences';
+import { showToast } from '@/lib/toasts';
 
 import PreferencesForm from './PreferencesForm';
+
+function formatSaveError({ code, parameters, currentValues }) {
+	const changes = currentValues && [`Saved ranking: ${formatRank(currentValues.weekdayRank)}`];
+	return formatApiError({ code, parameters: { ...parameters, changes } });
+}
 
 export default function PreferencesScreen() {
 	const navigation = useNavigation();
 	const { viewer, activeMembers, hasPermission } = useCurrentGroup();
-	const [memberId, setMemberId] = useState(viewer.id);
-	const [changes, setChanges] = useState({});
+	const [draft, setDraft] = usePreferenceDraft();
+	const [memberId, setMemberId] = useState(draft?.memberId ?? viewer.id);
 	// The step that waits for the user to confirm that the changes are discarded.
 	const [blockedStep, setBlockedStep] = useState(null);
 	const preferencesQuery = usePreferences(memberId);
-	const update = useUpdatePreferences(memberId);
-	const isDirty = Object.keys(changes).length > 0;
+	const update = useSavePreferenceDraft();
+	const isDirty = Boolean(draft);
 
 	usePreventRemove(isDirty, ({ data }) =>
 		setBlockedStep({ onContinue: () => navigation.dispatch(data.action) }),
@@ -40,19 +49,8 @@ export default function PreferencesScreen() {
 	}
 
 	function discardChanges() {
-		setChanges({});
+		setDraft(undefined);
 		blockedStep.onContinue();
-	}
-
-	function saveChanges() {
-		update.mutate(changes, {
-			onError: showErrorToast,
-			onSuccess: () => {
-				// A change made while the request was in flight stays unsaved.
-				setChanges((latestChanges) => (latestChanges === changes ? {} : latestChanges));
-				showToast('Preferences saved');
-			},
-		});
 	}
 
 	const saveButton = (
@@ -62,12 +60,15 @@ export default function PreferencesScreen() {
 			requiresNetwork
 			disabled={!isDirty}
 			isLoading={update.isPending}
-			onPress={saveChanges}
+			onPress={() => update.mutate(draft, { onSuccess: () => showToast('Preferences saved') })}
 		/>
 	);
 
 	return (
 		<GroupScreen title="Preferences" backHref="/more" action={saveButton} query={preferencesQuery}>
+			{isDirty && update.isError && (
+				<Callout variant="error" message={formatSaveError(update.error)} className="mx-4 my-2" />
+			)}
 			<ScrollContent className="gap-3">
 				{hasPermission('edit_schedule') && activeMembers.length > 1 && (
 					<RowGroup>
@@ -80,11 +81,19 @@ export default function PreferencesScreen() {
 							key={memberId}
 							memberId={memberId}
 							preferences={preferences}
-							changes={changes}
-							onChange={setChanges}
+							draft={draft}
+							onChange={setDraft}
 						/>
 					)}
 				</QueryView>
+				<RowGroup>
+					<ListRow
+						title="Days without call, and wishes"
+						subtitle="Add them in Time Out. They can repeat."
+						hasChevron
+						onPress={() => router.push('/more/time-off')}
+					/>
+				</RowGroup>
 			</ScrollContent>
 			{blockedStep && (
 				<DiscardAlert onConfirm={discardChanges} onClose={() => setBlockedStep(null)} />

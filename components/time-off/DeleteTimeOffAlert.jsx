@@ -1,20 +1,28 @@
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
+import { TIME_OFF_TYPES } from '@/constants/timeOff';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { useCurrentYear } from '@/hooks/currentYear';
 import { useDeleteTimeOff } from '@/hooks/timeOff';
-import { formatDateRange } from '@/lib/dates';
+import { joinParts } from '@/lib/text';
+import { formatPeriod } from '@/lib/timeOff';
 
 export default function DeleteTimeOffAlert({ entry, onClose }) {
 	const { viewer, getMember } = useCurrentGroup();
-	const member = getMember(entry.memberId);
 	const deletion = useDeleteTimeOff();
-	const dates = formatDateRange(entry.startDate, entry.endDate);
+	const period = formatPeriod(entry, useCurrentYear());
+	const { displayName } = getMember(entry.memberId);
+	const summary = joinParts(displayName, TIME_OFF_TYPES[entry.type].label, period);
+	const consequence =
+		entry.groupIds?.length > 1
+			? `It is deleted in ${entry.groupIds.length} of your groups.`
+			: 'Auto-fill will no longer take it into account.';
 	return (
 		<ConfirmationAlert
 			title="Delete this time out?"
-			message={`It will no longer keep ${member.displayName} off call on ${dates}.`}
+			message={`${summary}\n${consequence}`}
 			confirmLabel="Delete"
 			isDestructive
-			permission={member.id === viewer.id ? undefined : 'edit_schedule'}
+			permission={entry.memberId === viewer.id ? undefined : 'edit_schedule'}
 			onConfirm={() => deletion.mutateAsync(entry.id)}
 			onClose={onClose}
 		/>

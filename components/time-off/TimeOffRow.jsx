@@ -1,30 +1,34 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 
 import { OverflowMenu } from '@/components/ui/action-menu';
-import { TIME_OFF_TYPES } from '@/constants/timeOff';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { useDecideTimeOff } from '@/hooks/timeOff';
-import { countDaysBetween, getMonthOfDate } from '@/lib/dates';
-import { formatCount, joinParts } from '@/lib/text';
-import { formatTimeOffDates } from '@/lib/timeOff';
+import { useTimeOffDecision } from '@/hooks/timeOffDecision';
+import { getMonthOfDate } from '@/lib/dates';
+import { formatPeriod, isWishType } from '@/lib/timeOff';
 
-import DecisionButtons, { submitDecision } from './DecisionButtons';
-import RequestSummary from './RequestSummary';
+import DecisionButtons from './DecisionButtons';
+import EntrySummary from './EntrySummary';
+import ShortageAlert from './ShortageAlert';
 
-export default function TimeOffRow({ entry, currentYear, showsMember, onEdit, onDelete }) {
+/** `onOpenDialog` receives `editor`, `outcomes` or `deletion`. */
+export default function TimeOffRow({ entry, currentYear, showsMember, onOpenDialog }) {
 	const member = useCurrentGroup().getMember(entry.memberId);
-	const decision = useDecideTimeOff();
-	const { label, icon } = TIME_OFF_TYPES[entry.type];
-	const period = formatTimeOffDates(entry, currentYear);
-	const dayCount = countDaysBetween(entry.startDate, entry.endDate) + 1;
-	const description = `${member.displayName}, ${period}`;
+	const decision = useTimeOffDecision();
+	const isWish = isWishType(entry.type);
+	const description = `${member.displayName}, ${formatPeriod(entry, currentYear)}`;
 	const actions = [
-		entry.canEdit && { label: 'Edit', icon: Pencil, onPress: onEdit },
+		entry.canEdit && { label: 'Edit', icon: Pencil, onPress: () => onOpenDialog('editor') },
+		isWish && {
+			label: 'Was it granted?',
+			icon: ListChecks,
+			onPress: () => onOpenDialog('outcomes'),
+		},
 		entry.assignedDates.length > 0 && {
 			label: 'Show the call in Calendar',
 			icon: CalendarDays,
@@ -34,29 +38,35 @@ export default function TimeOffRow({ entry, currentYear, showsMember, onEdit, on
 			entry.status === 'declined' && {
 				label: 'Approve',
 				icon: Check,
-				onPress: () => submitDecision(decision, entry, 'approved'),
+				onPress: () => decision.decideEntries([entry], 'approved'),
 			},
 		entry.canDecide &&
 			entry.status === 'approved' && {
 				label: 'Decline',
 				icon: X,
-				onPress: () => submitDecision(decision, entry, 'declined'),
+				onPress: () => decision.decideEntries([entry], 'declined'),
 			},
-		entry.canEdit && { label: 'Delete', icon: Trash, isDestructive: true, onPress: onDelete },
+		entry.canEdit && {
+			label: 'Delete',
+			icon: Trash,
+			isDestructive: true,
+			onPress: () => onOpenDialog('deletion'),
+		},
 	];
 
 	return (
 		<>
-			<RequestSummary
-				request={entry}
-				icon={icon}
-				period={period}
-				details={joinParts(label, formatCount(dayCount, 'day'))}
+			<EntrySummary
+				entry={entry}
+				currentYear={currentYear}
 				showsMember={showsMember}
 				action={<OverflowMenu title={description} actions={actions} />}
-				onPress={entry.canEdit ? onEdit : undefined}
+				onPress={entry.canEdit ? () => onOpenDialog(isWish ? 'outcomes' : 'editor') : undefined}
 			/>
-			<DecisionButtons mutation={decision} request={entry} description={description} />
+			{entry.canDecide && entry.status === 'pending' && (
+				<DecisionButtons decision={decision} entries={[entry]} description={description} isOnCard />
+			)}
+			{decision.shortage && <ShortageAlert {...decision.shortage} />}
 		</>
 	);
 }

@@ -1,10 +1,17 @@
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plane from 'lucide-react-native/icons/plane';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import GroupScreen from '@/components/groups/GroupScreen';
+import AskForRequestsSheet from '@/components/request-rounds/AskForRequestsSheet';
+import RequestRoundRow from '@/components/request-rounds/RequestRoundRow';
+import { OverflowMenu } from '@/components/ui/action-menu';
 import { AddButton } from '@/components/ui/add-button';
-import { CardList } from '@/components/ui/card-list';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -12,13 +19,13 @@ import { YearStepper } from '@/components/ui/year-stepper';
 import { CONTENT_SIZED_CHILDREN } from '@/constants/layout';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useCurrentYear } from '@/hooks/currentYear';
-import { useTimeOff } from '@/hooks/timeOff';
-import { buildTimeOffSections } from '@/lib/timeOff';
+import { useRequestRounds } from '@/hooks/requestRounds';
+import { usePendingTimeOffCount, useTimeOff } from '@/hooks/timeOff';
+import { buildRoundHref } from '@/lib/requestRounds';
 
-import DeleteTimeOffAlert from './DeleteTimeOffAlert';
-import TimeOffRow from './TimeOffRow';
+import DecideSeveralSheet from './DecideSeveralSheet';
+import TimeOffList from './TimeOffList';
 import TimeOffSheet from './TimeOffSheet';
-import WeekdayExclusionRow from './WeekdayExclusionRow';
 
 const SCOPE_OPTIONS = [
 	{ value: 'viewer', label: 'Mine' },
@@ -32,14 +39,18 @@ const PERIOD_OPTIONS = [
 export default function TimeOffScreen() {
 	const { viewer, hasPermission } = useCurrentGroup();
 	const isEditor = hasPermission('edit_schedule');
-	const currentYear = useCurrentYear();
 	const [scope, setScope] = useState(isEditor ? 'group' : 'viewer');
 	const [period, setPeriod] = useState('upcoming');
-	const [year, setYear] = useState(currentYear);
-	const [dialog, setDialog] = useState(null);
-	const timeOffQuery = useTimeOff(period === 'year' ? year : null);
+	const [year, setYear] = useState(useCurrentYear());
+	const [sheetName, setSheetName] = useState(null);
 	const showsMember = scope === 'group';
-	const closeDialog = () => setDialog(null);
+	const timeOffQuery = useTimeOff({
+		year: period === 'year' ? year : undefined,
+		memberId: showsMember ? undefined : viewer.id,
+	});
+	const rounds = useRequestRounds().data ?? [];
+	const canDecideSeveral = usePendingTimeOffCount() > 1 && showsMember;
+	const closeSheet = () => setSheetName(null);
 
 	function includeEntryInScope(entry) {
 		if (entry.memberId !== viewer.id) {
@@ -47,22 +58,46 @@ export default function TimeOffScreen() {
 		}
 	}
 
-	function renderRow(item) {
-		return 'weekday' in item ? (
-			<WeekdayExclusionRow exclusion={item} showsMember={showsMember} />
-		) : (
-			<TimeOffRow
-				entry={item}
-				currentYear={currentYear}
-				showsMember={showsMember}
-				onEdit={() => setDialog({ name: 'editor', entry: item })}
-				onDelete={() => setDialog({ name: 'deletion', entry: item })}
-			/>
-		);
-	}
+	const menu = isEditor && (
+		<OverflowMenu
+			title="Time Out"
+			actions={[
+				{
+					label: 'Ask for requests',
+					description: 'Collect everyone’s dates by a deadline',
+					icon: Megaphone,
+					onPress: () => setSheetName('round'),
+				},
+			]}
+		/>
+	);
+	const header = (rounds.length > 0 || canDecideSeveral) && (
+		<>
+			{rounds.length > 0 && (
+				<RowGroup>
+					{rounds.map((round) => (
+						<RequestRoundRow
+							key={round.id}
+							round={round}
+							onPress={() => router.push(buildRoundHref(round))}
+						/>
+					))}
+				</RowGroup>
+			)}
+			{canDecideSeveral && (
+				<Button
+					label="Decide several at once"
+					icon={ListChecks}
+					variant="secondary"
+					requiresNetwork
+					onPress={() => setSheetName('decisions')}
+				/>
+			)}
+		</>
+	);
 
 	return (
-		<GroupScreen title="Time Out" backHref="/more" query={timeOffQuery}>
+		<GroupScreen title="Time Out" backHref="/more" action={menu} query={timeOffQuery}>
 			<View className="gap-1 px-4 py-1">
 				<View className="flex-row flex-wrap gap-2" style={CONTENT_SIZED_CHILDREN}>
 					<SegmentedControl
@@ -83,32 +118,29 @@ export default function TimeOffScreen() {
 				{period === 'year' && <YearStepper value={year} onChange={setYear} />}
 			</View>
 			<QueryView query={timeOffQuery}>
-				{(timeOff) => (
-					<CardList
-						sections={buildTimeOffSections(timeOff, showsMember ? null : viewer.id)}
-						renderRow={renderRow}
+				{() => (
+					<TimeOffList
+						query={timeOffQuery}
+						showsMember={showsMember}
+						header={header}
 						empty={
 							<EmptyState
 								icon={Plane}
 								title={period === 'year' ? `No time out in ${year}` : 'No time out coming up'}
-								message="Tap + to add a vacation, CME or other days without call. Auto-fill keeps them free."
+								message="Tap + to add a vacation, other days without call, or a wish. Auto-fill takes them into account."
 							/>
 						}
-						onRefresh={timeOffQuery.refetch}
 						hasAddButton
 					/>
 				)}
 			</QueryView>
 			<AddButton
 				label={isEditor ? 'Add time out' : 'Request time out'}
-				onPress={() => setDialog({ name: 'editor' })}
+				onPress={() => setSheetName('entry')}
 			/>
-			{dialog?.name === 'editor' && (
-				<TimeOffSheet entry={dialog.entry} onSaved={includeEntryInScope} onClose={closeDialog} />
-			)}
-			{dialog?.name === 'deletion' && (
-				<DeleteTimeOffAlert entry={dialog.entry} onClose={closeDialog} />
-			)}
+			{sheetName === 'entry' && <TimeOffSheet onSaved={includeEntryInScope} onClose={closeSheet} />}
+			{sheetName === 'decisions' && <DecideSeveralSheet onClose={closeSheet} />}
+			{sheetName === 'round' && <AskForRequestsSheet onClose={closeSheet} />}
 		</GroupScreen>
 	);
 }

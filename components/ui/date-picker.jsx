@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { mergeClassNames } from '@/lib/classNames';
-import { addDaysToDate, formatDate } from '@/lib/dates';
+import { addDaysToDate, formatDate, getMonthOfDate } from '@/lib/dates';
 
 import { IconButton } from './icon-button';
 import { PickerRow } from './picker-row';
@@ -16,33 +17,46 @@ import { WeekdayHeader } from './weekday-header';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
-function MonthHeader({ month, addMonth }) {
+function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
 	return (
 		<>
 			<View className="flex-row items-center">
 				<Text variant="header" aria-live="polite" className="flex-1">
 					{month.toString('MMMM yyyy')}
 				</Text>
-				<IconButton icon={ChevronLeft} label="Previous month" onPress={() => addMonth(-1)} />
-				<IconButton icon={ChevronRight} label="Next month" onPress={() => addMonth(1)} />
+				<IconButton
+					icon={ChevronLeft}
+					label="Previous month"
+					disabled={disableArrowLeft}
+					onPress={() => addMonth(-1)}
+				/>
+				<IconButton
+					icon={ChevronRight}
+					label="Next month"
+					disabled={disableArrowRight}
+					onPress={() => addMonth(1)}
+				/>
 			</View>
 			<WeekdayHeader />
 		</>
 	);
 }
 
-function DateButton({ date, state, marking, onPress }) {
-	const isEndpoint = marking?.startingDay || marking?.endingDay;
+function DateButton({ date, state, marking = {}, onPress }) {
+	const { isSelected = false, startingDay, endingDay, note } = marking;
+	const isEndpoint = startingDay || endingDay;
+	const dateLabel = formatDate(date.dateString, 'EEEE, MMMM d, yyyy');
 	return (
 		<Pressable
 			role="checkbox"
-			aria-label={formatDate(date.dateString, 'EEEE, MMMM d, yyyy')}
-			aria-checked={Boolean(marking)}
+			aria-label={[dateLabel, note?.description].filter(Boolean).join(', ')}
+			aria-checked={isSelected}
 			className={mergeClassNames(
-				'h-11 w-full items-center justify-center active:opacity-60',
-				marking && (isEndpoint ? 'bg-primary' : 'bg-card'),
-				marking?.startingDay && 'rounded-l-xl',
-				marking?.endingDay && 'rounded-r-xl',
+				'min-h-11 w-full items-center justify-center active:opacity-60',
+				note?.isHighlighted && 'rounded-xl border border-tint',
+				isSelected && (isEndpoint ? 'bg-primary' : 'bg-card'),
+				startingDay && 'rounded-l-xl',
+				endingDay && 'rounded-r-xl',
 			)}
 			onPress={() => onPress(date)}
 		>
@@ -55,29 +69,56 @@ function DateButton({ date, state, marking, onPress }) {
 			>
 				{date.day}
 			</Text>
+			{note && (
+				<Text
+					maxFontSizeMultiplier={1}
+					className={[
+						'h-3.5 font-medium text-[11px] leading-[14px]',
+						isEndpoint ? 'text-white' : 'text-warning',
+					]}
+				>
+					{note.caption}
+				</Text>
+			)}
 		</Pressable>
 	);
 }
 
-function markDateRange(startDate, endDate) {
-	const markedDates = {};
+function markDates(startDate, endDate, notesByDate) {
+	const markedDates = Object.fromEntries(
+		Object.entries(notesByDate).map(([date, note]) => [date, { note }]),
+	);
 	for (let date = startDate; date && date <= endDate; date = addDaysToDate(date, 1)) {
-		markedDates[date] = { startingDay: date === startDate, endingDay: date === endDate };
+		markedDates[date] = {
+			...markedDates[date],
+			isSelected: true,
+			startingDay: date === startDate,
+			endingDay: date === endDate,
+		};
 	}
 	return markedDates;
 }
 
-/** A month of dates with `startDate` to `endDate` selected. Either can be absent. */
-export function DateGrid({ startDate, endDate, onDatePress }) {
+/**
+ * A month of dates with `startDate` to `endDate` selected. Either can be absent. `notesByDate` has
+ * `{ caption, description, isHighlighted }` for each date of the only months that can be shown.
+ */
+export function DateGrid({ startDate, endDate, notesByDate = {}, onDatePress }) {
+	const notedMonths = Object.keys(notesByDate).map(getMonthOfDate);
+	const initialDate = startDate ?? Object.keys(notesByDate)[0];
+	const [month, setMonth] = useState(initialDate && getMonthOfDate(initialDate));
 	return (
 		<Calendar
-			current={startDate ?? undefined}
-			markedDates={markDateRange(startDate, endDate ?? startDate)}
+			current={initialDate}
+			markedDates={markDates(startDate, endDate ?? startDate, notesByDate)}
+			disableArrowLeft={month <= notedMonths[0]}
+			disableArrowRight={month >= notedMonths.at(-1)}
 			hideExtraDays
 			theme={CALENDAR_THEME}
 			style={{ paddingLeft: 0, paddingRight: 0 }}
 			customHeader={MonthHeader}
 			dayComponent={DateButton}
+			onMonthChange={({ dateString }) => setMonth(getMonthOfDate(dateString))}
 			onDayPress={({ dateString }) => onDatePress(dateString)}
 		/>
 	);

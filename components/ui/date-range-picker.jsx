@@ -27,13 +27,13 @@ function Endpoint({ label, date, isActive }) {
 
 /**
  * `value` is `{ startDate, endDate }` or null. One tap selects a single day, and a second tap on a
- * later day extends the range to it.
+ * later day extends the range to it. `notesByDate` is that of DateGrid.
  */
-export function DateRangePicker({ errorMessage, value, onChange }) {
+export function DateRangePicker({ notesByDate, errorMessage, value, onChange }) {
 	const [isChoosingEnd, setIsChoosingEnd] = useState(false);
 
 	function selectDate(date) {
-		const isEndDate = isChoosingEnd && date >= value.startDate;
+		const isEndDate = isChoosingEnd && value !== null && date >= value.startDate;
 		playSelectionHaptic();
 		onChange({ startDate: isEndDate ? value.startDate : date, endDate: date });
 		setIsChoosingEnd(!isEndDate);
@@ -44,10 +44,19 @@ export function DateRangePicker({ errorMessage, value, onChange }) {
 			<Section errorMessage={errorMessage}>
 				<View className="flex-row gap-2">
 					<Endpoint label="First day" date={value?.startDate} isActive={!value} />
-					<Endpoint label="Last day" date={value?.endDate} isActive={isChoosingEnd} />
+					<Endpoint
+						label="Last day"
+						date={value?.endDate}
+						isActive={isChoosingEnd && value !== null}
+					/>
 				</View>
 			</Section>
-			<DateGrid startDate={value?.startDate} endDate={value?.endDate} onDatePress={selectDate} />
+			<DateGrid
+				notesByDate={notesByDate}
+				startDate={value?.startDate}
+				endDate={value?.endDate}
+				onDatePress={selectDate}
+			/>
 		</View>
 	);
 }

@@ -26,11 +26,12 @@ test('dragging a weekday to the top saves it as the first choice', async ({ page
 
 test('leaving Preferences with unsaved changes asks first', async ({ page }) => {
 	await openPreferences(page);
-	await page.getByRole('checkbox', { name: 'Never on Friday' }).tap();
+	await page.getByRole('button', { name: /^Friday/ }).tap();
+	await page.getByRole('button', { name: 'Make first choice' }).tap();
 
 	await page.getByRole('button', { name: 'Back' }).tap();
 	await page.getByRole('button', { name: 'Keep editing' }).tap();
-	await expect(page.getByRole('checkbox', { name: 'Never on Friday' })).toBeChecked();
+	await expect(page.getByRole('button', { name: 'Friday, choice 1 of 7' })).toBeVisible();
 
 	await page.getByRole('button', { name: 'Back' }).tap();
 	await page.getByRole('button', { name: 'Discard' }).tap();

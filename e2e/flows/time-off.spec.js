@@ -36,6 +36,7 @@ test('a View Only member requests time off through the date picker', async ({ pa
 
 test('an editor approves a request that covers a call', async ({ page }) => {
 	const { group, requester, path } = await createGroupWithRequester();
+	await group.addSignedInMember('Felix Tran');
 	await group.assignDay(`${NEXT_YEAR}-03-12`, requester.memberId);
 	await requester.account.sendRequest('POST', path, {
 		startDate: `${NEXT_YEAR}-03-10`,
@@ -73,3 +74,39 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
 		});
 	});
 }
+
+test('a member answers a request round from My schedule', async ({ page }) => {
+	const { group, requester } = await createGroupWithRequester();
+	await group.addVacation(group.memberId, `${NEXT_YEAR}-03-10`, `${NEXT_YEAR}-03-10`);
+	const round = { month: `${NEXT_YEAR}-03`, deadline: `${NEXT_YEAR}-02-01` };
+	await group.sendRequest('POST', '/request-rounds', round);
+	await openApp(page, requester, '/my-schedule');
+
+	await page.getByRole('button', { name: 'Requests for March' }).tap();
+	await page.getByRole('checkbox', { name: `March 10, ${NEXT_YEAR}, 1 colleague out` }).tap();
+	await page.getByRole('checkbox', { name: `March 12, ${NEXT_YEAR}` }).tap();
+	await page.getByRole('button', { name: 'Add Mar 10 – 12' }).tap();
+	await page.getByRole('button', { name: 'Save' }).tap();
+	await page.getByRole('button', { name: 'Done', exact: true }).tap();
+
+	await expect(page.getByText('You’re done, and can still add days')).toBeVisible();
+	const [{ answers }] = await group.sendRequest('GET', '/request-rounds');
+	expect(answers).toContainEqual({ memberId: requester.memberId, status: 'answered' });
+});
+
+test('an editor is warned before approving a request that leaves nobody', async ({ page }) => {
+	const { group, requester, path } = await createGroupWithRequester();
+	const date = `${NEXT_YEAR}-03-10`;
+	await group.addVacation(group.memberId, date, date);
+	await requester.account.sendRequest('POST', path, {
+		startDate: date,
+		endDate: date,
+		type: 'out',
+	});
+	await openApp(page, group, '/more/time-off');
+
+	await page.getByRole('button', { name: 'Approve Dev Mehta' }).tap();
+	await page.getByRole('button', { name: 'Approve anyway' }).tap();
+
+	await expect(page.getByText('Request approved')).toBeVisible();
+});

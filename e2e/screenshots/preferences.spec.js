@@ -15,11 +15,6 @@ test('Preferences', async ({ page }) => {
 	const releaseDrag = await dragWeekday(page, 'Thursday', 'Tuesday');
 	await releaseDrag();
 	await captureScreen(page, 'preferences');
-
-	await page.getByRole('checkbox', { name: 'Never on Friday' }).tap();
-	await page.getByRole('button', { name: 'Save' }).tap();
-	await page.getByText('Every Friday').evaluate((element) => element.scrollIntoView());
-	await captureScreen(page, 'preferences-excluded-weekday');
 	await captureLoadStates(page, 'preferences', /\/preferences$/);
 });
 

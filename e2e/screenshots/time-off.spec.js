@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { createGroup } from '../support/accounts';
 import { openApp, test } from '../support/app';
 import { pickNextMonthDays } from '../support/controls';
 import { NEXT_YEAR } from '../support/dates';
@@ -29,9 +30,10 @@ async function createGroupWithTimeOff() {
 		startDate,
 		endDate,
 	});
-	await requester.account.sendRequest('PATCH', `${groupPath}/members/${memberId}/preferences`, {
-		excludedWeekdays: [1],
-	});
+	const repetition = { endDate: null, days: ['wed'], weeksOfMonth: [2, 4] };
+	await addEntry(requester, '01-01', '01-01', { type: 'no_call', ...repetition });
+	await owner.assignDay(`${NEXT_YEAR}-03-20`, memberId);
+	await addEntry(requester, '03-20', '03-20', { type: 'prefer_off' });
 	return { owner, requester };
 }
 
@@ -41,12 +43,22 @@ test('Time Out for an editor', async ({ page }) => {
 	await expect(page.getByText('Waiting for approval')).toBeVisible();
 	await captureScreen(page, 'time-off-editor');
 
+	await page.getByRole('button', { name: 'Decide several at once' }).tap();
+	await page.getByRole('checkbox', { name: /Vacation/ }).tap();
+	await captureScreen(page, 'time-off-decisions');
+	await page.getByRole('button', { name: 'Close' }).tap();
+
 	await page.getByRole('button', { name: 'Add time out' }).tap();
 	await page.getByRole('button', { name: 'Save' }).tap();
 	await expect(page.getByText('Choose at least one day.')).toBeVisible();
 	await captureScreen(page, 'time-off-sheet-invalid');
 	await pickNextMonthDays(page, 10, 19);
 	await captureScreen(page, 'time-off-sheet');
+
+	await page.getByRole('radio', { name: 'No call' }).tap();
+	await page.getByRole('switch', { name: 'Repeats' }).tap();
+	await page.getByRole('checkbox', { name: 'Wednesday', exact: true }).tap();
+	await captureScreen(page, 'time-off-sheet-repeating');
 });
 
 test('Time Out for a View Only member', async ({ page }) => {
@@ -55,9 +67,42 @@ test('Time Out for a View Only member', async ({ page }) => {
 	await expect(page.getByText('Declined')).toBeVisible();
 	await captureScreen(page, 'time-off');
 
+	await page.getByText('Not granted').tap();
+	await captureScreen(page, 'time-off-wish');
+	await page.getByRole('button', { name: 'Close' }).tap();
+
 	await page.getByRole('radio', { name: 'By year' }).tap();
 	await expect(page.getByText('No time out in')).toBeVisible();
 	await captureScreen(page, 'time-off-empty');
 	await page.getByRole('radio', { name: 'Upcoming' }).tap();
 	await captureLoadStates(page, 'time-off', /\/time-off$/);
+});
+
+test('Time Out in a second group', async ({ page }) => {
+	const owner = await createOwnedGroup();
+	await createGroup(owner.account, { name: 'Electrophysiology', site: 'Lakeside Hospital' });
+	await openApp(page, owner, '/more/time-off');
+	await page.getByRole('button', { name: 'Add time out' }).tap();
+	await page.getByLabel('Note (optional)').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'time-off-sheet-groups');
+});
+
+test('Ask for requests', async ({ page }) => {
+	const { owner } = await createGroupWithTimeOff();
+	const round = { month: `${NEXT_YEAR}-03`, monthCount: 3, deadline: `${NEXT_YEAR}-02-01` };
+	await owner.addVacation(owner.memberId, `${NEXT_YEAR}-03-22`, `${NEXT_YEAR}-03-24`);
+	await owner.sendRequest('POST', '/request-rounds', round);
+	await openApp(page, owner, '/more/time-off');
+	await page.getByRole('button', { name: 'Actions for Time Out' }).tap();
+	await page.getByRole('button', { name: 'Ask for requests' }).tap();
+	await captureScreen(page, 'requests-sheet');
+	await page.getByRole('button', { name: 'Close' }).tap();
+
+	await page.getByRole('button', { name: 'Requests for' }).tap();
+	await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
+	await captureScreen(page, 'requests');
+	await page.getByRole('button', { name: 'Members' }).tap();
+	await captureScreen(page, 'requests-answers');
+	await page.getByRole('button', { name: 'Close' }).tap();
+	await captureLoadStates(page, 'requests', /\/days$/);
 });

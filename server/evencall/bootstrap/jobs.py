@@ -18,6 +18,7 @@ from evencall.features.deleted_groups.jobs import erase_due_groups
 from evencall.features.imports.jobs import parse_import, process_stale_uploads
 from evencall.features.invites.jobs import process_stale_invites, send_invite
 from evencall.features.notifications.jobs import deliver_notice, process_stale_notices
+from evencall.features.request_rounds.jobs import remind_unanswered_members
 from evencall.features.schedules.jobs import alert_open_slots
 from evencall.features.swaps.jobs import close_started_swaps
 from evencall.features.users.jobs import erase_due_accounts, warn_of_pending_erasures
@@ -50,6 +51,7 @@ SCHEDULED_JOBS: list[Callable[[Runtime], None]] = [
     process_stale_invites,
     process_stale_notices,
     close_started_swaps,
+    remind_unanswered_members,
     warn_of_pending_erasures,
     erase_due_accounts,
     erase_due_groups,

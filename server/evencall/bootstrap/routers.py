@@ -20,6 +20,7 @@ from evencall.features.notifications.routes import router as notifications_route
 from evencall.features.positions.routes import router as positions_router
 from evencall.features.preferences.routes import router as preferences_router
 from evencall.features.public.routes import router as public_router
+from evencall.features.request_rounds.routes import router as request_rounds_router
 from evencall.features.schedules.routes import router as schedules_router
 from evencall.features.swaps.routes import router as swaps_router
 from evencall.features.tallies.routes import router as tallies_router
@@ -49,6 +50,7 @@ ROUTERS = [
     notifications_router,
     positions_router,
     preferences_router,
+    request_rounds_router,
     swaps_router,
     tallies_router,
     time_off_router,

@@ -48,6 +48,13 @@ class TimeOffPeriod:
     def is_wish(self) -> bool:
         return self.type in WISH_TYPES
 
+    @property
+    def is_repeating(self) -> bool:
+        return bool(self.days or self.weeks_of_month)
+
+    def list_dates(self, date_range: DateRange) -> list[date]:
+        return [day for day in self.dates.compute_overlap(date_range) if self.includes_date(day)]
+
     def includes_date(self, day: date) -> bool:
         return (
             day in self.dates
@@ -61,6 +68,20 @@ class TimeOffPeriod:
         has_position = not self.position_ids or slot.position_id in self.position_ids
         return has_position and self.includes_date(slot.date)
 
+    def includes_period(self, other: "TimeOffPeriod") -> bool:
+        """Return whether `other` asks for nothing beyond this period."""
+        return (
+            (other.type is self.type or not (self.is_wish or other.is_wish))
+            and self.dates.compute_overlap(other.dates) == other.dates
+            and _includes_selection(self.position_ids, other.position_ids)
+            and _includes_selection(self.days, other.days)
+            and _includes_selection(self.weeks_of_month, other.weeks_of_month)
+        )
+
+
+def _includes_selection(selection: Collection[object], other: Collection[object]) -> bool:
+    return not selection or (bool(other) and set(other) <= set(selection))
+
 
 @dataclass
 class Availability:
@@ -70,8 +91,6 @@ class Availability:
     # The pending and approved entries that bind.
     time_off: list[TimeOffPeriod] = field(default_factory=list)
     wishes: list[TimeOffPeriod] = field(default_factory=list)
-    # The date from which the member never takes each excluded weekday.
-    exclusion_start_by_weekday: dict[int, date] = field(default_factory=dict)
     # The same user's hours in other groups.
     external_duties: list[Duty] = field(default_factory=list)
     removed_at: datetime | None = None
@@ -96,6 +115,3 @@ class Availability:
     def is_time_off_eve(self, day: date) -> bool:
         """The shift of such a day runs into the first morning on which the member is out."""
         return self.is_out(day + ONE_DAY) and not self.is_out(day)
-
-    def is_weekday_excluded(self, day: date) -> bool:
-        return day >= self.exclusion_start_by_weekday.get(day.weekday(), date.max)

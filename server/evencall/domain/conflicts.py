@@ -12,7 +12,6 @@ class ConflictKind(StrEnum):
     NOT_ELIGIBLE = "not_eligible"
     NO_CALL_SHARE = "no_call_share"
     TIME_OFF = "time_off"
-    EXCLUDED_WEEKDAY = "excluded_weekday"
     EXTERNAL_CALL = "external_call"
     # The member's shift in another position overlaps this one.
     OTHER_POSITION = "other_position"
@@ -43,7 +42,7 @@ class Conflict:
     day_count: int | None = None
     # The group's setting for those two and for rest_hours.
     limit: int | None = None
-    # Set for time_off. end_date is None for an entry that repeats without an end.
+    # Set for time_off. end_date is None for an entry that repeats.
     time_off_type: TimeOffType | None = None
     start_date: date | None = None
     end_date: date | None = None

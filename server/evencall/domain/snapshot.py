@@ -89,10 +89,8 @@ class ScheduleSnapshot:
                 ConflictKind.TIME_OFF,
                 time_off_type=period.type,
                 start_date=period.dates.start,
-                end_date=period.dates.end if period.dates.end < date.max else None,
+                end_date=None if period.is_repeating else period.dates.end,
             )
-        if availability.is_weekday_excluded(slot.date):
-            yield Conflict(ConflictKind.EXCLUDED_WEEKDAY)
         if availability.external_duties:
             conflicts = self._find_duty_conflicts(duty, availability.external_duties)
             yield from dict.fromkeys(conflicts)

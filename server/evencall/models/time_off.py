@@ -1,16 +1,18 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import ARRAY, CheckConstraint, Index, SmallInteger, Text, UniqueConstraint, text
+from sqlalchemy import ARRAY, CheckConstraint, Index, SmallInteger, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evencall.domain.availability import TimeOffType
+from evencall.domain.availability import TimeOffPeriod, TimeOffType
+from evencall.domain.dates import DateRange
+from evencall.domain.patterns import DayType
 from evencall.infrastructure.encryption import EncryptedText
-from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
+from evencall.models.base import ID_TYPE, Entity, require_same_group
 
 
 class ApprovalStatus(StrEnum):
-    """Scheduling respects an entry unless it is declined."""
+    """Scheduling respects an entry unless it is declined. A wish is always approved."""
 
     PENDING = "pending"
     APPROVED = "approved"
@@ -28,6 +30,10 @@ class TimeOff(Entity):
 
     group_id: Mapped[str] = mapped_column(ID_TYPE)
     member_id: Mapped[str] = mapped_column(ID_TYPE)
+    # Equal among the copies of one entry in a user's groups. Never sent to a client.
+    link_id: Mapped[str] = mapped_column(
+        ID_TYPE, server_default=text("gen_random_uuid()"), index=True
+    )
     start_date: Mapped[date]
     # Null for an entry that repeats without an end.
     end_date: Mapped[date | None]
@@ -36,25 +42,20 @@ class TimeOff(Entity):
     days: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     weeks_of_month: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), server_default="{}")
     type: Mapped[TimeOffType]
-    note: Mapped[str] = mapped_column(EncryptedText)
+    note: Mapped[str | None] = mapped_column(EncryptedText)
     status: Mapped[ApprovalStatus]
     created_at: Mapped[datetime]
+    # When an edit last made the entry ask for more than before.
+    extended_at: Mapped[datetime | None]
 
-
-class WeekdayExclusion(Entity):
-    """A weekday on which a member never takes call."""
-
-    __tablename__ = "weekday_exclusions"
-    __table_args__ = (
-        require_same_group("member_id", "members"),
-        UniqueConstraint("member_id", "weekday"),
-        CheckConstraint("weekday BETWEEN 0 AND 6", name="weekday"),
-    )
-
-    group_id: Mapped[str] = define_reference("groups")
-    member_id: Mapped[str] = mapped_column(ID_TYPE)
-    # Monday is 0.
-    weekday: Mapped[int]
-    # The rule does not apply to earlier dates, which were scheduled without it.
-    start_date: Mapped[date]
-    status: Mapped[ApprovalStatus]
+    @property
+    def period(self) -> TimeOffPeriod:
+        return TimeOffPeriod(
+            dates=DateRange(self.start_date, self.end_date or date.max),
+            type=self.type,
+            is_pending=self.status is ApprovalStatus.PENDING,
+            id=self.id,
+            position_ids=tuple(self.position_ids),
+            days=tuple(map(DayType, self.days)),
+            weeks_of_month=tuple(self.weeks_of_month),
+        )

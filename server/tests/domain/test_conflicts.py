@@ -1,6 +1,5 @@
 """Days are numbers in March 2027, whose 1st is a Monday."""
 
-from calendar import WEDNESDAY
 from datetime import date
 
 import pytest
@@ -33,8 +32,9 @@ def build_external_duty(day):
     return Duty(build_date(day), compute_start(day), compute_start(day + 1), is_full_day=True)
 
 
-def build_time_off(first_day, last_day, time_off_type=TimeOffType.VACATION):
-    return TimeOffPeriod(DateRange(build_date(first_day), build_date(last_day)), time_off_type)
+def build_time_off(first_day, last_day, time_off_type=TimeOffType.VACATION, **fields):
+    dates = DateRange(build_date(first_day), build_date(last_day))
+    return TimeOffPeriod(dates, time_off_type, **fields)
 
 
 def build_snapshot(
@@ -66,7 +66,7 @@ def list_kinds(snapshot, day, member_id="amara"):
         ({"call_shares": [DatedShare(build_date(11), 100)]}, "no_call_share"),
         ({"time_off": [build_time_off(8, 10)]}, "time_off"),
         ({"time_off": [build_time_off(10, 12, TimeOffType.NO_CALL)]}, "time_off"),
-        ({"exclusion_start_by_weekday": {WEDNESDAY: build_date(10)}}, "excluded_weekday"),
+        ({"time_off": [build_time_off(1, 31, TimeOffType.NO_CALL, days=["wed"])]}, "time_off"),
         ({"external_duties": [build_external_duty(10)]}, "external_call"),
     ],
 )
@@ -79,7 +79,7 @@ def test_unavailable_member_has_one_conflict(fields, expected_kind):
     [
         {"removed_at": compute_start(11)},
         {"time_off": [build_time_off(8, 9), build_time_off(11, 12)]},
-        {"exclusion_start_by_weekday": {WEDNESDAY: build_date(11)}},
+        {"time_off": [build_time_off(1, 31, TimeOffType.NO_CALL, days=["thu"])]},
     ],
 )
 def test_unavailability_on_other_dates_is_no_conflict(fields):

@@ -14,7 +14,7 @@ def test_member_sets_own_rank(physician, preferences_path):
 
 @pytest.mark.parametrize(
     ("body", "expected_rank"),
-    [({"weekdayRank": None}, None), ({"excludedWeekdays": [1]}, WEEKDAY_RANK)],
+    [({"weekdayRank": None}, None), ({}, WEEKDAY_RANK)],
 )
 def test_only_explicit_null_clears_rank(physician, preferences_path, body, expected_rank):
     physician.user.fetch_json("PATCH", preferences_path, RANK_BODY)
@@ -27,6 +27,12 @@ def test_only_explicit_null_clears_rank(physician, preferences_path, body, expec
 @pytest.mark.parametrize("rank", [[], [1, 2, 3], [1, 1, 2, 3, 4, 5, 6], [0, 1, 2, 3, 4, 5, 6]])
 def test_update_returns_422_unless_rank_is_a_permutation(physician, preferences_path, rank):
     assert physician.user.send("PATCH", preferences_path, {"weekdayRank": rank}).status_code == 422
+
+
+def test_update_returns_422_for_unknown_field(physician, preferences_path):
+    response = physician.user.send("PATCH", preferences_path, {"excludedWeekdays": [1]})
+
+    assert response.status_code == 422
 
 
 def test_editor_sets_rank_of_member_without_account(group, owner):

@@ -41,3 +41,11 @@ def list_entries(group):
         return user.fetch_json("GET", f"{group.path}/time-off", params=params)["entries"]
 
     return fetch_entries
+
+
+@pytest.fixture
+def add_entry(group, vacation_body):
+    def send_request(user, **fields):
+        return user.fetch_json("POST", f"{group.path}/time-off", {**vacation_body, **fields})
+
+    return send_request

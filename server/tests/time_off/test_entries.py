@@ -75,9 +75,9 @@ def test_write_returns_404_for_entry_of_another_group(owner, pending_entry, vaca
 
 
 @pytest.mark.parametrize("method", ["PUT", "DELETE"])
-def test_write_publishes_schedule_change(owner, entry_path, vacation_body, event_bus, method):
+def test_write_publishes_schedule_change(requester, entry_path, vacation_body, event_bus, method):
     event_bus.events.clear()
 
-    owner.fetch_json(method, entry_path, {**vacation_body, "type": "out"})
+    requester.user.fetch_json(method, entry_path, {**vacation_body, "type": "out"})
 
     assert [event.type for event in event_bus.events] == [EventType.SCHEDULE_CHANGED]

@@ -1,4 +1,13 @@
 import pytest
+from sqlalchemy import text
+
+from evencall.features.time_off.schemas import PAGE_SIZE
+
+INSERT_ENTRIES = text("""
+    INSERT INTO time_off (id, group_id, member_id, start_date, end_date, type, status, created_at)
+    SELECT gen_random_uuid(), group_id, id, '2027-03-01', '2027-03-02', 'out', 'approved', now()
+    FROM members, generate_series(0, 65535) WHERE id = :member_id
+""")
 
 
 @pytest.mark.usefixtures("pending_entry")
@@ -53,3 +62,42 @@ def test_year_list_has_entries_that_overlap_the_year(group, owner, list_entries)
     group.add_time_off(group.owner_member_id, "2027-01-01", "2027-01-02")
 
     assert [entry["endDate"] for entry in list_entries(owner, year=2026)] == ["2026-01-01"]
+
+
+def test_entry_lists_date_on_which_member_covers_a_colleague(
+    group, requester, pending_entry, list_entries
+):
+    group.assign_days({"2027-03-11": group.owner_member_id, "2027-03-12": requester.id})
+    group.add_cover("2027-03-11", requester.id)
+    group.add_cover("2027-03-12", group.owner_member_id)
+
+    assert list_entries(requester.user)[0]["assignedDates"] == ["2027-03-11"]
+
+
+@pytest.mark.usefixtures("pending_entry")
+def test_list_filters_by_member(group, owner, requester, add_entry, list_entries):
+    add_entry(owner)
+
+    entries = list_entries(owner, memberId=requester.id)
+
+    assert [entry["memberId"] for entry in entries] == [requester.id]
+
+
+def test_pages_have_each_entry_once_with_pending_first(group, owner, pending_entry):
+    for _ in range(PAGE_SIZE):
+        group.add_time_off(group.owner_member_id, "2027-02-01", "2027-02-02")
+    path = f"{group.path}/time-off"
+
+    first_page = owner.fetch_json("GET", path)
+    last_page = owner.fetch_json("GET", path, params={"offset": first_page["nextOffset"]})
+
+    entry_ids = [entry["id"] for entry in first_page["entries"] + last_page["entries"]]
+    assert (entry_ids[0], len(set(entry_ids))) == (pending_entry["id"], PAGE_SIZE + 1)
+    assert (len(last_page["entries"]), last_page["nextOffset"]) == (1, None)
+
+
+def test_list_succeeds_with_more_entries_than_sql_parameters(group, owner, list_entries):
+    with group.open_context() as context:
+        context.session.execute(INSERT_ENTRIES, {"member_id": group.owner_member_id})
+
+    assert len(list_entries(owner)) == PAGE_SIZE

@@ -133,6 +133,19 @@ def test_weekend_setting_becomes_block_of_each_position(client):
     assert [item["blocks"][0]["days"] for item in positions] == [["fri", "sat", "sun"]] * 2
 
 
+def test_excluded_weekdays_become_repeating_entries(client):
+    entries = fetch_json(client, "/time-off")["entries"]
+
+    assert [
+        (item["type"], item["days"], item["status"], item["startDate"], item["note"])
+        for item in entries
+        if item["endDate"] is None
+    ] == [
+        ("no_call", ["tue"], "pending", "2027-01-15", ""),
+        ("no_call", ["wed"], "approved", "2027-01-15", ""),
+    ]
+
+
 def test_swaps_keep_their_status_and_parties(client):
     actual = fetch_json(client, "/swaps", EXPECTED["requesterUserId"])
 

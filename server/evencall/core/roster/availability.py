@@ -16,7 +16,6 @@ from evencall.domain.rules import Duty
 from evencall.models.group import Group
 from evencall.models.member import CallShare, Member
 from evencall.models.position import Eligibility
-from evencall.models.time_off import ApprovalStatus, WeekdayExclusion
 
 # Time zones and hand-offs move another group's date by at most this much.
 MAX_DATE_OFFSET_DAYS = 3
@@ -40,12 +39,6 @@ MEMBERS_QUERY = (
     .join(CallShare, CallShare.member_id == Member.id)
     .where(Member.group_id.in_(bindparam("group_ids")))
     .order_by(Member.sort_order, CallShare.start_date.nulls_first())
-)
-EXCLUSIONS_QUERY = select(
-    WeekdayExclusion.member_id, WeekdayExclusion.weekday, WeekdayExclusion.start_date
-).where(
-    WeekdayExclusion.group_id.in_(bindparam("group_ids")),
-    WeekdayExclusion.status != ApprovalStatus.DECLINED,
 )
 OTHER_MEMBERSHIPS_QUERY = (
     select(Member.id, OtherMember.id.label("other_member_id"), Group)
@@ -80,10 +73,6 @@ def load_availabilities(
     for member_id, periods in load_time_off_periods(session, calendars, dates).items():
         availabilities[member_id].time_off = [item for item in periods if not item.is_wish]
         availabilities[member_id].wishes = [item for item in periods if item.is_wish]
-    for member_id, weekday, start_date in session.connection().execute(
-        EXCLUSIONS_QUERY, parameters
-    ):
-        availabilities[member_id].exclusion_start_by_weekday[weekday] = start_date
     if calendar_by_shared_member:
         duties = _load_external_duties(session, calendar_by_shared_member, dates)
         for member_id, member_duties in duties.items():

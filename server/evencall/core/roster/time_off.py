@@ -5,11 +5,10 @@ from collections.abc import Collection
 from datetime import date
 
 from sqlalchemy import ColumnElement, bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, defer
 
 from evencall.domain.availability import TimeOffPeriod
 from evencall.domain.dates import DateRange
-from evencall.domain.patterns import DayType
 from evencall.models.time_off import ApprovalStatus, TimeOff
 
 DateValue = date | ColumnElement[date]
@@ -23,17 +22,8 @@ def build_overlap_filter(start: DateValue, end: DateValue) -> ColumnElement[bool
 
 
 PERIODS_QUERY = (
-    select(
-        TimeOff.id,
-        TimeOff.member_id,
-        TimeOff.start_date,
-        TimeOff.end_date,
-        TimeOff.type,
-        TimeOff.status,
-        TimeOff.position_ids,
-        TimeOff.days,
-        TimeOff.weeks_of_month,
-    )
+    select(TimeOff)
+    .options(defer(TimeOff.note))
     .where(
         TimeOff.group_id.in_(bindparam("group_ids")),
         build_overlap_filter(bindparam("start"), bindparam("end")),
@@ -49,16 +39,6 @@ def load_time_off_periods(
     """Return, by member id, the entries that overlap `dates` and are not declined."""
     parameters = {"group_ids": list(group_ids), "start": dates.start, "end": dates.end}
     periods_by_member = defaultdict(list)
-    for row in session.execute(PERIODS_QUERY, parameters):
-        periods_by_member[row.member_id].append(
-            TimeOffPeriod(
-                dates=DateRange(row.start_date, row.end_date or date.max),
-                type=row.type,
-                is_pending=row.status is ApprovalStatus.PENDING,
-                id=row.id,
-                position_ids=tuple(row.position_ids),
-                days=tuple(map(DayType, row.days)),
-                weeks_of_month=tuple(row.weeks_of_month),
-            )
-        )
+    for entry in session.scalars(PERIODS_QUERY, parameters):
+        periods_by_member[entry.member_id].append(entry.period)
     return periods_by_member

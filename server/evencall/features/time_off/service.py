@@ -1,87 +1,123 @@
-"""Creates, edits, decides and deletes time off entries."""
+"""Creates, edits and deletes time off entries.
 
-from sqlalchemy import func, select
+A member's own action applies to the entry's copies in all of their groups. An editor's action on
+someone else's entry applies to the editor's group only.
+"""
+
+from collections import Counter
+from collections.abc import Collection, Mapping, Sequence
+from uuid import uuid4
 
 from evencall.core.contexts import MemberContext
-from evencall.features.time_off import approval
-from evencall.features.time_off.schemas import (
-    CreateTimeOffInput,
-    TimeOffDecisionInput,
-    TimeOffInput,
-)
-from evencall.infrastructure.errors import ConflictError, NotFoundError
+from evencall.core.group.positions import list_positions
+from evencall.core.roster.availability_access import get_editable_member
+from evencall.core.roster.time_off_limit import enforce_time_off_limit
+from evencall.core.stale_forms import require_unchanged
+from evencall.domain.availability import ABSENCE_TYPES
+from evencall.domain.notices import NoticeKind
+from evencall.features.time_off import copies, editing
+from evencall.features.time_off.notices import notify_editors, notify_members
+from evencall.features.time_off.queries import get_editable_entry
+from evencall.features.time_off.responses import build_time_off_responses
+from evencall.features.time_off.schemas import CreateTimeOffInput, TimeOffFields, TimeOffInput
+from evencall.infrastructure.errors import NotFoundError
 from evencall.infrastructure.events import EventType
-from evencall.models.time_off import ApprovalStatus, TimeOff
+from evencall.models.time_off import TimeOff
 
-MAX_ENTRY_COUNT_PER_MEMBER = 2000
+# By group id.
+Contexts = Mapping[str, MemberContext]
 
 
 def create_time_off(context: MemberContext, body: CreateTimeOffInput) -> TimeOff:
-    member = approval.get_editable_member(context, body.member_id or context.actor.id)
-    _enforce_entry_limit(context, member.id)
-    entry = TimeOff(
-        group_id=context.group.id,
-        member_id=member.id,
-        status=approval.get_initial_status(context),
-        created_at=context.now,
-    )
-    _copy_input(body, entry)
-    context.session.add(entry)
-    approval.notify_editors(context, entry)
-    context.publish_change(EventType.SCHEDULE_CHANGED)
+    member = get_editable_member(context, body.member_id or context.actor.id)
+    contexts = _load_writable_contexts(context, member.id)
+    _validate_ids(context, contexts, body)
+    default_ids = list(contexts) if body.type in ABSENCE_TYPES else []
+    group_ids = {context.group.id, *(default_ids if body.group_ids is None else body.group_ids)}
+    entry = editing.build_entry(context, member.id, body, str(uuid4()))
+    new_copies = [editing.build_copy(contexts[key], entry) for key in group_ids - {entry.group_id}]
+    _add_entries(context, [entry, *new_copies])
+    notify_editors(contexts.values(), [entry, *new_copies])
+    notify_members(context, NoticeKind.TIME_OFF_CHANGED, [entry])
+    _publish_changes(contexts, group_ids)
     return entry
 
 
 def update_time_off(context: MemberContext, time_off_id: str, body: TimeOffInput) -> TimeOff:
-    """An editor's change keeps the status. Anyone else's makes the entry a request again."""
-    entry = _get_editable_entry(context, time_off_id)
-    _copy_input(body, entry)
-    needs_approval = context.session.is_modified(entry) and not approval.is_editor(context)
-    if needs_approval and entry.status is not ApprovalStatus.PENDING:
-        entry.status = ApprovalStatus.PENDING
-        approval.notify_editors(context, entry)
-    context.publish_change(EventType.SCHEDULE_CHANGED)
+    """Only the changed fields reach the other copies, whose editors may have changed the rest."""
+    entry = get_editable_entry(context, time_off_id)
+    contexts = _load_writable_contexts(context, entry.member_id)
+    require_unchanged(body, build_time_off_responses(context, [entry])[0])
+    _validate_ids(context, contexts, body)
+    entries = _list_writable_copies(context, entry)
+    previous_ids = {item.group_id for item in entries}
+    group_ids = previous_ids if body.group_ids is None else {entry.group_id, *body.group_ids}
+
+    changes = editing.collect_changes(entry, body)
+    if changes:
+        notify_members(context, NoticeKind.TIME_OFF_CHANGED, [entry])
+    requests = []
+    for item in entries:
+        if item.group_id not in group_ids:
+            context.session.delete(item)
+            continue
+        previous_status = item.status
+        item_changes = changes if item is entry else editing.omit_local_changes(changes)
+        editing.apply_changes(contexts[item.group_id], item, item_changes)
+        if item.status is not previous_status:
+            requests.append(item)
+    new_copies = [editing.build_copy(contexts[key], entry) for key in group_ids - previous_ids]
+    _add_entries(context, new_copies)
+    notify_editors(contexts.values(), [*requests, *new_copies])
+    _publish_changes(contexts, group_ids | previous_ids)
     return entry
-
-
-def decide_time_off(context: MemberContext, time_off_id: str, body: TimeOffDecisionInput) -> None:
-    entry = _get_editable_entry(context, time_off_id)
-    if (entry.start_date, entry.end_date) != (body.start_date, body.end_date):
-        detail = (
-            f"time_off_id={entry.id} has dates={entry.start_date}..{entry.end_date};"
-            f" expected {body.start_date}..{body.end_date}"
-        )
-        raise ConflictError("time_off_changed", detail)
-    approval.record_decision(context, entry, body.status)
 
 
 def delete_time_off(context: MemberContext, time_off_id: str) -> None:
-    context.session.delete(_get_editable_entry(context, time_off_id))
+    entry = get_editable_entry(context, time_off_id)
+    contexts = _load_writable_contexts(context, entry.member_id)
+    entries = _list_writable_copies(context, entry)
+    notify_members(context, NoticeKind.TIME_OFF_CHANGED, [entry])
+    for item in entries:
+        context.session.delete(item)
+    _publish_changes(contexts, {item.group_id for item in entries})
+
+
+def copy_absences(context: MemberContext, time_off_ids: Collection[str]) -> int:
+    """Copy the actor's absences from other groups into this one; return how many were copied.
+
+    An id that is no longer copyable, because it was deleted or copied meanwhile, is skipped.
+    """
+    sources = copies.list_copyable_absences(context)
+    entries = [editing.build_copy(context, item) for item in sources if item.id in time_off_ids]
+    _add_entries(context, entries)
+    notify_editors([context], entries)
     context.publish_change(EventType.SCHEDULE_CHANGED)
+    return len(entries)
 
 
-def _get_editable_entry(context: MemberContext, time_off_id: str) -> TimeOff:
-    entry = context.session.get(TimeOff, time_off_id)
-    if entry is None or entry.group_id != context.group.id:
-        raise NotFoundError("time_off_not_found", f"group has no time_off_id={time_off_id}")
-    approval.get_editable_member(context, entry.member_id)
-    return entry
+def _load_writable_contexts(context: MemberContext, member_id: str) -> Contexts:
+    is_own = member_id == context.actor.id
+    return copies.load_actor_contexts(context) if is_own else {context.group.id: context}
 
 
-def _enforce_entry_limit(context: MemberContext, member_id: str) -> None:
-    query = select(func.count()).where(
-        TimeOff.group_id == context.group.id, TimeOff.member_id == member_id
-    )
-    if context.session.execute(query).scalar_one() >= MAX_ENTRY_COUNT_PER_MEMBER:
-        detail = f"member_id={member_id} has reached entry_count={MAX_ENTRY_COUNT_PER_MEMBER}"
-        raise ConflictError("time_off_limit_reached", detail, {"limit": MAX_ENTRY_COUNT_PER_MEMBER})
+def _list_writable_copies(context: MemberContext, entry: TimeOff) -> list[TimeOff]:
+    return copies.load_copies(context, [entry])[entry.link_id] or [entry]
 
 
-def _copy_input(body: TimeOffInput, entry: TimeOff) -> None:
-    entry.start_date = body.start_date
-    entry.end_date = body.end_date
-    entry.type = body.type
-    entry.note = body.note
-    entry.position_ids = body.position_ids
-    entry.days = list(body.days)
-    entry.weeks_of_month = body.weeks_of_month
+def _validate_ids(context: MemberContext, contexts: Contexts, body: TimeOffFields) -> None:
+    if unknown_ids := set(body.group_ids or ()) - set(contexts):
+        detail = f"groupIds has group_id={min(unknown_ids)}, in which the caller cannot write it"
+        raise NotFoundError("time_off_group_not_found", detail)
+    if unknown_ids := set(body.position_ids) - {item.id for item in list_positions(context)}:
+        raise NotFoundError("position_not_found", f"group has no position_id={min(unknown_ids)}")
+
+
+def _add_entries(context: MemberContext, entries: Sequence[TimeOff]) -> None:
+    enforce_time_off_limit(context, Counter(entry.member_id for entry in entries))
+    context.session.add_all(entries)
+
+
+def _publish_changes(contexts: Contexts, group_ids: Collection[str]) -> None:
+    for group_id in group_ids:
+        contexts[group_id].publish_change(EventType.SCHEDULE_CHANGED)

@@ -1,0 +1,15 @@
+import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
+import { formatDateList } from '@/lib/timeOff';
+
+export default function ShortageAlert({ dates, onConfirm, onClose }) {
+	return (
+		<ConfirmationAlert
+			title="Too few people left"
+			message={`If you approve, too few people are left to take call on ${formatDateList(dates)}.`}
+			confirmLabel="Approve anyway"
+			permission="edit_schedule"
+			onConfirm={onConfirm}
+			onClose={onClose}
+		/>
+	);
+}
