@@ -13,7 +13,7 @@ import { openGroup, useGroup } from './groups';
 // Android reports a permission that was never requested as denied, so the request is recorded here.
 const PERMISSION_REQUESTED_KEY = 'evencall.hasRequestedNoticePermission';
 
-const ACCESS_ENDED_KINDS = ['member_removed', 'group_deleted'];
+const ACCESS_ENDED_KINDS = ['member_removed', 'group_deleted', 'deleted_group_received'];
 
 const HREF_BY_KIND_PATTERN = [
 	[/^message_/, '/messages'],

@@ -30,8 +30,13 @@ class NoticeKind(StrEnum):
     MEMBER_MERGED = "member_merged"
     MEMBER_REMOVED = "member_removed"
     GROUP_DELETED = "group_deleted"
+    DELETED_GROUP_RECEIVED = "deleted_group_received"
     GROUP_RESTORED = "group_restored"
 
 
 # The only kinds that reach a member who no longer has access to the group.
-ACCESS_ENDED_KINDS = (NoticeKind.MEMBER_REMOVED, NoticeKind.GROUP_DELETED)
+ACCESS_ENDED_KINDS = (
+    NoticeKind.MEMBER_REMOVED,
+    NoticeKind.GROUP_DELETED,
+    NoticeKind.DELETED_GROUP_RECEIVED,
+)

@@ -52,7 +52,9 @@ def replace_owner(context: GroupContext, owner: Member, new_owner: Member) -> No
     # The unique index on the Owner role is checked for each row, so the demotion is written first.
     context.session.flush()
     new_owner.role = Role.OWNER
-    queue_notice(context, NoticeKind.OWNERSHIP_RECEIVED, [new_owner.id])
+    # The members of a deleted group have no user_id.
+    kind = NoticeKind.OWNERSHIP_RECEIVED if new_owner.user_id else NoticeKind.DELETED_GROUP_RECEIVED
+    queue_notice(context, kind, [new_owner.id])
     if owner.id != context.actor_member_id:
         queue_notice(context, NoticeKind.ROLE_CHANGED, [owner.id])
     context.publish_change(EventType.GROUP_CHANGED)

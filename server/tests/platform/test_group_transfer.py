@@ -46,3 +46,13 @@ def test_new_owner_restores_group_that_former_owner_deleted(runtime, group, owne
     transfer_group(runtime, "Cardiology", successor.email)
 
     assert successor.send("POST", f"/deleted-groups/{group.id}/restore").is_success
+
+
+def test_new_owner_of_deleted_group_is_notified(runtime, group, owner, mailer):
+    successor = group.add_signed_in_member().user
+    owner.fetch_json("DELETE", group.path)
+
+    transfer_group(runtime, "Cardiology", successor.email)
+
+    assert mailer.messages[-1]["To"] == successor.email
+    assert "can restore it" in mailer.messages[-1]["Subject"]

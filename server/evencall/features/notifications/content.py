@@ -48,6 +48,7 @@ BODY_TEMPLATES_BY_SWITCH = {
         NoticeKind.MEMBER_MERGED: "Another entry and its calls were merged into yours",
         NoticeKind.MEMBER_REMOVED: "You were removed from this group",
         NoticeKind.GROUP_DELETED: "This group and its schedule were deleted",
+        NoticeKind.DELETED_GROUP_RECEIVED: "You now own this deleted group and can restore it",
         NoticeKind.GROUP_RESTORED: "This group and its schedule were restored",
     },
     NoticeSwitch.MESSAGES: {NoticeKind.MESSAGE_CREATED: "New message"},
