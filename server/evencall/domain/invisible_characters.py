@@ -13,6 +13,12 @@ BLANK_CHARACTERS = frozenset(
 JOINERS = "\N{ZERO WIDTH NON-JOINER}\N{ZERO WIDTH JOINER}"
 
 
+def require_visible_text(text: str) -> str:
+    if not remove_invisible_characters(text):
+        raise ValueError("expected at least one visible character")
+    return text
+
+
 def remove_invisible_characters(text: str, kept_characters: str = "") -> str:
     """Return `text` with single spaces between its words and nothing invisible in them."""
     visible_text = "".join(

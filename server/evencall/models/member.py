@@ -3,6 +3,7 @@ from datetime import date, datetime
 from sqlalchemy import (
     ARRAY,
     CheckConstraint,
+    Dialect,
     ForeignKey,
     Index,
     SmallInteger,
@@ -11,9 +12,23 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
+from evencall.domain.invisible_characters import remove_invisible_characters
 from evencall.domain.permissions import Role
 from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
+
+BLANK_NAME_LABEL = "Unnamed member"
+
+
+class DisplayNameText(EncryptedText):
+    """Version 0.1.0 stored names without a visible character, and a migration has no key."""
+
+    cache_ok = True
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> str | None:
+        name = super().process_result_value(value, dialect)
+        is_blank = name and not name.isascii() and not remove_invisible_characters(name)
+        return BLANK_NAME_LABEL if is_blank else name
 
 
 class Member(Entity):
@@ -39,7 +54,7 @@ class Member(Entity):
     former_user_id: Mapped[str | None] = mapped_column(
         ID_TYPE, ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
-    display_name: Mapped[str] = mapped_column(EncryptedText)
+    display_name: Mapped[str] = mapped_column(DisplayNameText)
     phone_number: Mapped[str | None] = mapped_column(EncryptedText)
     role: Mapped[Role]
     color: Mapped[str]
