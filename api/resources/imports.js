@@ -4,7 +4,7 @@ import { sendRequest } from '../client';
 /** @typedef {import('../schema').components['schemas']} Schemas */
 
 const MAX_FILE_SIZE = 10 * 1024 * 1024;
-// Covers the upload of the largest file on a slow connection.
+// Covers the upload, the preview and Apply of the largest file.
 const IMPORT_TIMEOUT_MS = 120_000;
 
 /** @returns {Promise<Schemas['ImportUploadResponse']>} */
@@ -42,7 +42,10 @@ export const correctImportReading = (groupId, uploadId, data) =>
  * @returns {Promise<Schemas['ImportPreviewResponse']>}
  */
 export const fetchImportPreview = (groupId, uploadId, data) =>
-	sendRequest('POST', `/groups/${groupId}/imports/${uploadId}/preview`, { data });
+	sendRequest('POST', `/groups/${groupId}/imports/${uploadId}/preview`, {
+		data,
+		timeout: IMPORT_TIMEOUT_MS,
+	});
 
 /** @returns {Promise<Schemas['AppliedImportResponse']>} */
 export const applyImport = (groupId, { uploadId, ...data }) =>

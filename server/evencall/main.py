@@ -1,7 +1,6 @@
 """The API's production entry point: `uvicorn evencall.main:app`."""
 
 import gc
-import sys
 
 from evencall.bootstrap.application import create_app
 from evencall.bootstrap.production import build_production_adapters, load_production_settings
@@ -14,6 +13,3 @@ app = create_app(settings, build_production_adapters(settings))
 app.add_middleware(RequireHttpsMiddleware, public_url=settings.public_url)
 # Objects created at import live as long as the process; full collections need not scan them.
 gc.freeze()
-# After each SQL statement a request waits this long for a thread that computes, such as the
-# preview of a large import, to release the GIL. The default is 5 ms.
-sys.setswitchinterval(0.001)

@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from evencall.bootstrap.routers import ROUTERS
 from evencall.bootstrap.write_routes import wrap_write_routes
 from evencall.infrastructure.adapters.interfaces import Adapters
+from evencall.infrastructure.child_processes import preload_module
 from evencall.infrastructure.error_handlers import ErrorResponse, register_error_handlers
 from evencall.infrastructure.middleware import (
     PRIVACY_HEADERS,
@@ -33,6 +34,7 @@ def declare_api() -> FastAPI:
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    preload_module(__name__)
     app = declare_api()
     app.state.runtime = Runtime(settings, adapters)
     app.add_middleware(BodyLimitMiddleware)

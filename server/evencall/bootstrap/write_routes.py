@@ -1,4 +1,4 @@
-"""Runs every write route that has an `access` parameter through its WriteRequest."""
+"""Rate limits every write route that has an `access` parameter, and runs its WriteRequest."""
 
 import inspect
 from collections.abc import Callable
@@ -11,6 +11,7 @@ from starlette.routing import BaseRoute
 
 from evencall.core.access import Caller, GroupCaller
 from evencall.core.idempotency import IDEMPOTENCY_HEADER
+from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
 
 IDEMPOTENCY_PARAMETER = {
     "name": IDEMPOTENCY_HEADER,
@@ -43,6 +44,9 @@ def _wrap_endpoint(endpoint: Callable[..., object]) -> Callable[..., object]:
     @wraps(endpoint)
     def run_endpoint(access: Caller | GroupCaller, **arguments: object) -> object:
         caller = access.caller if isinstance(access, GroupCaller) else access
+        enforce_rate_limit(
+            caller.runtime, RateLimit.WRITES_PER_LOGIN_SESSION, caller.login_session_id
+        )
         return caller.write_request.run_route(partial(endpoint, access=access, **arguments))
 
     return run_endpoint

@@ -7,8 +7,9 @@ thread. A read ends with the block. A write commits when the route returns, befo
 
 from collections.abc import AsyncIterator, Iterator
 from contextlib import AbstractContextManager, contextmanager, nullcontext
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -78,7 +79,9 @@ async def get_caller(
     login_session_id = decode_bearer_token(runtime.settings, bearer.credentials, now)
     is_read_only = request.method == "GET"
     idempotency_key = None if is_read_only else await read_idempotency_key(request)
-    write_request = WriteRequest(runtime, login_session_id, now, idempotency_key)
+    write_request = WriteRequest(
+        partial(runtime.begin_transaction, now=now), login_session_id, idempotency_key
+    )
     lock_key = request.path_params.get("group_id", login_session_id)
     async with nullcontext() if is_read_only else runtime.write_limiter.admit_write(lock_key):
         yield Caller(runtime, login_session_id, now, is_read_only, write_request)
@@ -89,32 +92,52 @@ UserAccess = Annotated[Caller, Depends(get_caller, scope="function")]
 
 
 @dataclass(frozen=True)
-class GroupCaller:
-    caller: Caller
+class GroupRequirement:
+    """The user of a login session must have `permission` in a group."""
+
+    login_session_id: str
     group_id: str
     permission: Permission
 
-    @contextmanager
-    def open_context(self) -> Iterator[MemberContext]:
-        """Every request other than a GET holds the group's row lock until its route returns."""
-        with self.caller.begin_transaction() as transaction:
-            context = self._authorize_member(transaction)
-            if not self.caller.is_read_only:
-                lock_group(transaction, self.group_id)
-                # The membership or role may have changed during the wait for the lock.
-                context = self._authorize_member(transaction)
-            yield context
+    def build_context(self, transaction: Transaction, *, is_read_only: bool) -> MemberContext:
+        context = self._authorize_member(transaction)
+        if is_read_only:
+            return context
+        lock_group(transaction, self.group_id)
+        # The membership or role may have changed during the wait for the lock.
+        return self._authorize_member(transaction)
 
     def _authorize_member(self, transaction: Transaction) -> MemberContext:
-        parameters = {"group_id": self.group_id, "login_session_id": self.caller.login_session_id}
+        parameters = {"group_id": self.group_id, "login_session_id": self.login_session_id}
         row = transaction.session.execute(MEMBERSHIP_QUERY, parameters).one_or_none()
         if row is None:
-            user = get_signed_in_user(transaction, self.caller.login_session_id)
+            user = get_signed_in_user(transaction, self.login_session_id)
             detail = f"user_id={user.id} has no group with group_id={self.group_id}"
             raise NotFoundError("group_not_found", detail)
         context = MemberContext(transaction, row.Group, row.Member)
         context.require_permission(self.permission)
         return context
+
+
+@dataclass(frozen=True)
+class GroupCaller:
+    caller: Caller
+    group_id: str
+    permission: Permission
+
+    @property
+    def requirement(self) -> GroupRequirement:
+        return GroupRequirement(self.caller.login_session_id, self.group_id, self.permission)
+
+    @contextmanager
+    def open_context(self) -> Iterator[MemberContext]:
+        """Every request other than a GET holds the group's row lock until its route returns."""
+        with self.caller.begin_transaction() as transaction:
+            yield self.requirement.build_context(transaction, is_read_only=self.caller.is_read_only)
+
+    def copy_as_read_only(self) -> "GroupCaller":
+        """The copy authorizes a POST without taking the group's row lock."""
+        return replace(self, caller=replace(self.caller, is_read_only=True))
 
 
 @dataclass(frozen=True)

@@ -17,6 +17,10 @@ class ApiError(Exception):
         self.detail = detail
         self.parameters = dict(parameters or {})
 
+    def __reduce__(self) -> tuple[object, ...]:
+        """The default would unpickle with `__init__(detail)`, which lacks required arguments."""
+        return Exception.__new__, (type(self), *self.args), vars(self)
+
 
 class UnauthorizedError(ApiError):
     status_code = 401

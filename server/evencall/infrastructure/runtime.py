@@ -1,19 +1,20 @@
 """The objects that live as long as a process, and the transaction of one request or job."""
 
 import logging
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from datetime import datetime
 
 from limits.storage import MemoryStorage
-from sqlalchemy.orm import Session
 
 from evencall.infrastructure.adapters.interfaces import Adapters
-from evencall.infrastructure.database import create_database_engine, create_unpooled_engine
-from evencall.infrastructure.database_watchdog import DatabaseWatchdog
+from evencall.infrastructure.child_processes import ChildProcessRunner
+from evencall.infrastructure.events import Event
 from evencall.infrastructure.identity_provider import IdentityProviderClient
+from evencall.infrastructure.job_names import JobName
 from evencall.infrastructure.settings import Settings
 from evencall.infrastructure.transaction import Transaction
+from evencall.infrastructure.transaction_factory import TransactionFactory
 from evencall.infrastructure.write_limiter import WriteLimiter
 
 logger = logging.getLogger(__name__)
@@ -27,45 +28,36 @@ class Runtime:
         # Counts within this process while adapters.rate_limit_storage is unavailable.
         self.fallback_rate_limit_storage = MemoryStorage()
         self.rate_limit_fallback_deadline = 0.0
-        self.engine = create_database_engine(settings)
-        self.unpooled_engine = create_unpooled_engine(settings)
+        self._transaction_factory = TransactionFactory(settings)
+        self.engine = self._transaction_factory.engine
+        self.unpooled_engine = self._transaction_factory.unpooled_engine
         self.write_limiter = WriteLimiter(settings.database_pool_size)
-        self._watchdog = DatabaseWatchdog(self.engine, self.unpooled_engine)
-        # Every statement of a read sees one snapshot, so a response never mixes two states.
-        self._read_only_engine = self.engine.execution_options(
-            isolation_level="REPEATABLE READ", postgresql_readonly=True
-        )
+        self.child_processes = ChildProcessRunner()
 
     @contextmanager
     def begin_transaction(
         self, *, is_read_only: bool = False, now: datetime | None = None
     ) -> Iterator[Transaction]:
         """Commit when the block exits normally, then publish its events and enqueue its jobs."""
-        engine = self._read_only_engine if is_read_only else self.engine
-        with (
-            self._watchdog.watch_transaction(),
-            Session(engine, expire_on_commit=False) as session,
-            session.begin(),
-        ):
-            transaction = Transaction(
-                session, self.settings, now or self.adapters.get_current_time()
-            )
+        with self._transaction_factory.begin_transaction(
+            now or self.adapters.get_current_time(), is_read_only=is_read_only
+        ) as transaction:
             yield transaction
-        self._publish_events(transaction)
-        self._enqueue_jobs(transaction)
+        self.publish_events(transaction.events)
+        self.enqueue_jobs(transaction.jobs)
 
-    def _publish_events(self, transaction: Transaction) -> None:
+    def publish_events(self, events: Sequence[Event]) -> None:
         """A failure must not fail a committed write; clients also refetch on a timer."""
         try:
-            for event in transaction.events:
+            for event in events:
                 self.adapters.event_bus.publish_event(event)
         except Exception:
-            logger.exception("failed to publish events; event_count=%d", len(transaction.events))
+            logger.exception("failed to publish events; event_count=%d", len(events))
 
-    def _enqueue_jobs(self, transaction: Transaction) -> None:
+    def enqueue_jobs(self, jobs: Sequence[tuple[JobName, str]]) -> None:
         """A failure must not fail a committed write; scheduled jobs enqueue stale rows again."""
         try:
-            for name, record_id in transaction.jobs:
+            for name, record_id in jobs:
                 self.adapters.job_queue.enqueue_job(name, record_id)
         except Exception:
-            logger.exception("failed to enqueue jobs=%s", transaction.jobs)
+            logger.exception("failed to enqueue jobs=%s", jobs)

@@ -1,6 +1,8 @@
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, select
 
+from evencall.features.imports.jobs import parse_import
+from evencall.models.schedule_import import ImportUpload, UploadStatus
 from tests.support.factories import GroupFixture, UserClient
 from tests.support.group_routes import GROUP_ROUTES
 from tests.support.populated_group import create_populated_group
@@ -22,6 +24,12 @@ def count_statements(user, request):
     return len(statements)
 
 
+def list_pending_upload_ids(runtime):
+    with runtime.engine.connect() as connection:
+        query = select(ImportUpload.id).filter_by(status=UploadStatus.PENDING)
+        return connection.scalars(query).all()
+
+
 def count_statements_by_route(client, job_queue, size):
     owner = UserClient(client)
     group, ids = create_populated_group(owner, size)
@@ -33,10 +41,15 @@ def count_statements_by_route(client, job_queue, size):
         **{path: {"method": "GET", "url": path} for path in USER_PATHS},
         **{str(route): route.build_request(ids) for route in GROUP_ROUTES},
     }
-    # A job runs outside the request in production.
-    job_queue.is_failing = True
-    counts = {name: count_statements(owner, request) for name, request in requests.items()}
-    job_queue.is_failing = False
+    counts = {}
+    for name, request in requests.items():
+        # A job runs outside the request in production.
+        job_queue.is_failing = True
+        counts[name] = count_statements(owner, request)
+        job_queue.is_failing = False
+        # A later route can need the file that this one asked the worker to read.
+        for upload_id in list_pending_upload_ids(owner.runtime):
+            parse_import(owner.runtime, upload_id)
     return counts
 
 

@@ -53,7 +53,8 @@ def _find_overlaps(plan: ImportPlan, schedule: Schedule) -> Iterator[MemberConfl
 def _find_upcoming_conflicts(context: GroupContext, plan: ImportPlan) -> Iterator[MemberConflict]:
     today = context.current_shift_date
     last_date = max([plan.dates.end, *(entry.end_date for entry in plan.time_off)])
-    dates = DateRange(today, min(last_date, today + HORIZON))
+    first_date = min([plan.dates.start, *(entry.start_date for entry in plan.time_off)])
+    dates = DateRange(max(first_date, today), min(last_date, today + HORIZON))
     if not dates:
         return
     snapshot = _apply_plan(load_snapshot(context, dates), plan)

@@ -1,12 +1,11 @@
-from contextlib import AbstractContextManager
-from dataclasses import replace
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Query, UploadFile
 from starlette.formparsers import MultiPartParser
 
-from evencall.core.access import EditScheduleAccess, GroupCaller, RuntimeDependency
-from evencall.core.contexts import MemberContext
+from evencall.core.access import EditScheduleAccess, RuntimeDependency
+from evencall.core.large_operations import run_operation
 from evencall.domain.schemas import Id
 from evencall.features.imports import service, uploads
 from evencall.features.imports.dates import DateOrder
@@ -28,11 +27,6 @@ MultiPartParser.spool_max_size = MAX_UPLOAD_BODY_BYTES
 router = APIRouter(tags=["imports"])
 
 
-def _open_read_only_context(access: GroupCaller) -> AbstractContextManager[MemberContext]:
-    """Authorize a POST without taking the group's row lock."""
-    return replace(access, caller=replace(access.caller, is_read_only=True)).open_context()
-
-
 @router.post("/groups/{group_id}/imports", status_code=201)
 def upload_schedule_file(
     access: EditScheduleAccess,
@@ -41,7 +35,7 @@ def upload_schedule_file(
     date_order: Annotated[DateOrder, Query(alias="dateOrder")] = DateOrder.MONTH_FIRST,
 ) -> ImportUploadResponse:
     """The worker reads the file. While `status` is `pending`, poll the upload."""
-    with _open_read_only_context(access) as context:
+    with access.copy_as_read_only().open_context() as context:
         enforce_rate_limit(runtime, RateLimit.IMPORTS_PER_USER, str(context.actor.user_id))
     content = file.file.read()
     check_file(file.filename or "", content)
@@ -73,16 +67,18 @@ def correct_import_reading(
 def preview_import(
     access: EditScheduleAccess, upload_id: Id, body: ImportChoices
 ) -> ImportPreviewResponse:
-    with _open_read_only_context(access) as context:
-        return service.preview_import(context, upload_id, body)
+    preview = partial(service.preview_import, upload_id=upload_id, choices=body)
+    count_slots = partial(uploads.count_upload_slots, upload_id=upload_id)
+    return run_operation(access.copy_as_read_only(), preview, count_slots)
 
 
 @router.post("/groups/{group_id}/imports/{upload_id}/apply")
 def apply_import(
     access: EditScheduleAccess, upload_id: Id, body: ApplyImportInput
 ) -> AppliedImportResponse:
-    with access.open_context() as context:
-        return service.apply_import(context, upload_id, body)
+    apply = partial(service.apply_import, upload_id=upload_id, body=body)
+    count_slots = partial(uploads.count_upload_slots, upload_id=upload_id)
+    return run_operation(access, apply, count_slots)
 
 
 @router.delete("/groups/{group_id}/imports/{upload_id}", status_code=204)

@@ -8,10 +8,11 @@ from datetime import timedelta
 from sqlalchemy import delete, select
 
 from evencall.core.contexts import GroupContext
+from evencall.core.large_operations import estimate_slot_count
 from evencall.features.imports.content import UploadContent
 from evencall.features.imports.errors import ScheduleFileError
 from evencall.features.imports.options import ReadingOptions
-from evencall.features.imports.upload_schemas import ImportUploadResponse
+from evencall.features.imports.upload_schemas import ImportFileSummary, ImportUploadResponse
 from evencall.infrastructure.errors import ConflictError, NotFoundError
 from evencall.infrastructure.job_names import JobName
 from evencall.models.schedule_import import ImportUpload, UploadStatus
@@ -83,6 +84,20 @@ def load_content(upload: ImportUpload) -> UploadContent:
         detail = f"upload_id={upload.id} has status={upload.status}; expected ready"
         raise ConflictError("import_pending", detail)
     return UploadContent.model_validate_json(upload.content)
+
+
+def count_upload_slots(context: GroupContext, upload_id: str) -> int:
+    """Return how many rows or slots a plan compares, or 0 if the upload is not ready."""
+    result = context.session.scalar(
+        select(ImportUpload.result).filter_by(
+            id=upload_id, group_id=context.group.id, status=UploadStatus.READY
+        )
+    )
+    summary = ImportFileSummary.model_validate_json(result) if result else None
+    if not (summary and summary.start_date and summary.end_date):
+        return 0
+    day_count = (summary.end_date - summary.start_date).days + 1
+    return max(summary.row_count, estimate_slot_count(context, day_count))
 
 
 def delete_upload(context: GroupContext, upload_id: str) -> None:
