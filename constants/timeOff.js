@@ -5,7 +5,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 
-const ABSENCE_DESCRIPTION = 'Counts as out days. The calls are made up on other days.';
+const ABSENCE_DESCRIPTION = 'Out days. Calls are made up on other days.';
 
 /** Each `description` says what the type does to fairness. */
 export const TIME_OFF_TYPES = {
@@ -15,16 +15,16 @@ export const TIME_OFF_TYPES = {
 	no_call: {
 		label: 'No call',
 		icon: PhoneOff,
-		description: 'At work, so not out days. The calls are made up on other days.',
+		description: 'Not out days. Calls are made up on other days.',
 	},
 	prefer_on: {
 		label: 'Would like call',
 		icon: ThumbsUp,
-		description: 'A wish, granted if it stays fair. It adds no extra calls.',
+		description: 'A wish, granted if fair. It adds no extra calls.',
 	},
 	prefer_off: {
 		label: 'Rather not',
 		icon: ThumbsDown,
-		description: 'A wish, granted if it stays fair. It means no fewer calls.',
+		description: 'A wish, granted if fair. It means no fewer calls.',
 	},
 };

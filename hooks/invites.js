@@ -16,6 +16,7 @@ import { useServices } from '@/context/ServicesContext';
 import { findRecipientName, isEmailAddress, parseEmailList } from '@/lib/pastedLists';
 import { formatCount } from '@/lib/text';
 import { MAX_NAME_LENGTH } from '@/schemas/member';
+import { offerAbsenceCopies } from '@/state/timeOff';
 
 import { useDebouncedValue } from './debouncedValue';
 import { useGroupMutation } from './groupMutation';
@@ -90,6 +91,7 @@ export function useAcceptInvite(token) {
 		mutationFn: () => acceptInvite(token),
 		onSuccess: ({ groupId }) => {
 			invalidateGroupData(queryClient, groupId);
+			offerAbsenceCopies(groupId);
 		},
 		onError: () => {
 			queryClient.invalidateQueries({ queryKey: buildPreviewKey(token) });

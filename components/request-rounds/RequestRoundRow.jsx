@@ -12,7 +12,7 @@ function formatProgress({ answers, viewerStatus }) {
 export default function RequestRoundRow({ round, detail = formatProgress(round), onPress }) {
 	return (
 		<ListRow
-			title={`Requests for ${formatRoundMonths(round)}`}
+			title={`${formatRoundMonths(round)} requests`}
 			subtitle={joinParts(formatDeadline(round), detail)}
 			leading={<IconCircle icon={Megaphone} color={round.isOverdue ? 'warning' : 'tint'} />}
 			hasChevron

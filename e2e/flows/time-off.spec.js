@@ -82,7 +82,7 @@ test('a member answers a request round from My schedule', async ({ page }) => {
 	await group.sendRequest('POST', '/request-rounds', round);
 	await openApp(page, requester, '/my-schedule');
 
-	await page.getByRole('button', { name: 'Requests for March' }).tap();
+	await page.getByRole('button', { name: `March ${NEXT_YEAR} requests` }).tap();
 	await page.getByRole('checkbox', { name: `March 10, ${NEXT_YEAR}, 1 colleague out` }).tap();
 	await page.getByRole('checkbox', { name: `March 12, ${NEXT_YEAR}` }).tap();
 	await page.getByRole('button', { name: 'Add Mar 10 – 12' }).tap();

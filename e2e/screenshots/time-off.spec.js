@@ -5,6 +5,7 @@ import { openApp, test } from '../support/app';
 import { pickNextMonthDays } from '../support/controls';
 import { NEXT_YEAR } from '../support/dates';
 import { createOwnedGroup } from '../support/groups';
+import { sendInvite } from '../support/members';
 import { LONG_NAME } from '../support/names';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
@@ -87,6 +88,21 @@ test('Time Out in a second group', async ({ page }) => {
 	await captureScreen(page, 'time-off-sheet-groups');
 });
 
+test('the offer of absences on joining a group', async ({ page }) => {
+	const doctor = await createOwnedGroup();
+	const site = await createOwnedGroup({ name: 'Electrophysiology' });
+	await doctor.addVacation(doctor.memberId, `${NEXT_YEAR}-03-10`, `${NEXT_YEAR}-03-14`);
+	const token = await sendInvite(site.account, site.groupId, doctor.account.email);
+	await openApp(page, doctor, `/invites/${token}`);
+	await page.getByRole('button', { name: 'Join' }).tap();
+	await expect(page.getByText('Bring your time out?')).toBeVisible();
+	await captureScreen(page, 'time-off-offer');
+
+	await page.getByRole('button', { name: 'Bring 1 entry' }).tap();
+
+	await expect(page.getByText('1 entry added to Time Out')).toBeVisible();
+});
+
 test('Ask for requests', async ({ page }) => {
 	const { owner } = await createGroupWithTimeOff();
 	const round = { month: `${NEXT_YEAR}-03`, monthCount: 3, deadline: `${NEXT_YEAR}-02-01` };
@@ -98,7 +114,7 @@ test('Ask for requests', async ({ page }) => {
 	await captureScreen(page, 'requests-sheet');
 	await page.getByRole('button', { name: 'Close' }).tap();
 
-	await page.getByRole('button', { name: 'Requests for' }).tap();
+	await page.getByRole('button', { name: `${NEXT_YEAR} requests` }).tap();
 	await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
 	await captureScreen(page, 'requests');
 	await page.getByRole('button', { name: 'Members' }).tap();
