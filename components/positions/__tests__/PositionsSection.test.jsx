@@ -135,3 +135,17 @@ it('states the kept and removed calls before a position is retired', async () =>
 		await screen.findByText(/Nov 30, 2027 and keeps 21 upcoming calls\. 31 later calls/),
 	).toBeOnTheScreen();
 });
+
+it('shows the new counts when the schedule changed before the retirement', async () => {
+	const preview = { endDate: '2027-11-30', keptCallCount: 0, removedCallCount: 31 };
+	const api = new InMemoryApi();
+	const { positions } = await renderPositions(['Primary', 'Backup'], api);
+	const path = `${GROUP_PATH}/positions/${positions[1].id}/retirement`;
+	api.setResponse('GET', path, preview).setStaleForm('POST', path, { removedCallCount: 62 });
+	await pressButton('Actions for Backup');
+	await pressButton('Retire');
+
+	await pressButton('Retire position');
+
+	expect(await screen.findByText(/62 later calls will be removed/)).toBeOnTheScreen();
+});

@@ -1,8 +1,11 @@
+from random import Random
+
 import pytest
 
 from tests.support.history import list_change_sets
 
 LATER_HAND_OFF = {"name": "Cardiology", "timeZone": "America/Chicago", "shiftStart": "17:30"}
+WEEK = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 SATURDAY_SHIFT = {"days": ["sat"], "startTime": "07:00", "endTime": "07:00"}
 
 
@@ -36,6 +39,31 @@ def test_default_date_changes_nothing_that_was_worked(group, ben_id):
         "completeMonths": ["2027-02"],
         "changesOnCallNow": False,
     }
+
+
+def test_default_date_keeps_worked_hours_for_random_changes(group, ben_id, clock):
+    random = Random(1)
+    night_id = group.add_position("Night")
+    group.set_pattern(night_id, shifts=[{"days": WEEK, "startTime": "19:00", "endTime": "07:00"}])
+    for position_id in (group.position_id, night_id):
+        members = [ben_id, group.owner_member_id]
+        group.assign_days({f"2027-01-{d}": members[d % 2] for d in range(10, 25)}, position_id)
+
+    for _ in range(60):
+        clock.advance_time(minutes=47)
+        start, end = (f"{random.randrange(24):02}:30" for _ in range(2))
+        zone = random.choice(["America/Chicago", "America/Los_Angeles", "Europe/London"])
+        shift = {"days": random.sample(WEEK, 6), "startTime": start, "endTime": end}
+        bodies = [
+            {"group": LATER_HAND_OFF | {"timeZone": zone, "shiftStart": start}},
+            {"position": {"shifts": [shift]}, "positionId": night_id},
+            {"position": {"shifts": [shift | {"days": WEEK}]}, "positionId": night_id},
+        ]
+        body = random.choice(bodies)
+
+        preview = fetch_preview(group, **body)
+
+        assert (preview["workedCallCount"], preview["changesOnCallNow"]) == (0, False), body
 
 
 def test_earlier_date_reports_worked_calls_and_new_member_on_call(group, ben_id):
