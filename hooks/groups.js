@@ -14,6 +14,7 @@ import {
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { selectGroup } from '@/state/choices';
 import { groupDestination$ } from '@/state/navigation';
+import { offerAbsenceCopies } from '@/state/timeOff';
 
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey, buildUserKey } from './queryKeys';
@@ -49,6 +50,7 @@ export function useCreateGroup() {
 		onSuccess: (group) => {
 			queryClient.setQueryData(buildGroupKey(group.id, 'details'), group);
 			queryClient.invalidateQueries({ queryKey: buildUserKey() });
+			offerAbsenceCopies(group.id);
 		},
 	});
 }

@@ -2,9 +2,10 @@
 
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from evencall.core.stale_forms import FormInput
+from evencall.domain.invisible_characters import require_visible_text
 from evencall.domain.pattern_schemas import PatternInput
 from evencall.domain.schemas import CalendarDate, constrain_text
 
@@ -24,4 +25,6 @@ class DatedFormInput(FormInput):
 
 
 class NamedPatternInput(PatternInput):
-    name: Annotated[str, constrain_text(1, MAX_POSITION_NAME_LENGTH)]
+    name: Annotated[
+        str, constrain_text(1, MAX_POSITION_NAME_LENGTH), AfterValidator(require_visible_text)
+    ]

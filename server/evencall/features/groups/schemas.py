@@ -9,6 +9,7 @@ from evencall.core.group.settings_inputs import (
 )
 from evencall.domain.call_shares import FULL_SHARE_PERCENT
 from evencall.domain.holiday_catalog import DEFAULT_HOLIDAYS, HolidayList, HolidaySchema
+from evencall.domain.invisible_characters import require_visible_text
 from evencall.domain.pattern_schemas import LocalTime, PatternInput
 from evencall.domain.permissions import Role
 from evencall.domain.rules import (
@@ -24,7 +25,7 @@ from evencall.workflows.settings_previews import SettingsPreview
 
 
 class GroupDetailsInput(ApiModel):
-    name: Annotated[str, constrain_text(2, 60)]
+    name: Annotated[str, constrain_text(2, 60), AfterValidator(require_visible_text)]
     site: Annotated[str, constrain_text(0, 80)] = ""
     time_zone: Annotated[str, AfterValidator(validate_time_zone)]
     max_consecutive: int = Field(default=2, ge=1, le=MAX_CONSECUTIVE_LIMIT)
