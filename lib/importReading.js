@@ -23,6 +23,7 @@ export const LAYOUT_OPTIONS = [
 
 const IGNORE_OPTION = { value: 'ignore', label: 'Not used' };
 const NAME_OPTION = { value: 'name', label: 'Name' };
+const FIRST_NAME_OPTION = { value: 'first_name', label: 'First name' };
 const TASK_OPTION = { value: 'task', label: 'Task or position' };
 const TABLE_ROLE_OPTIONS = [
 	{ value: 'date', label: 'Date', description: 'A day, a range, or the first day of one' },
@@ -32,16 +33,17 @@ const TABLE_ROLE_OPTIONS = [
 	{ value: 'week_start', label: 'Week', description: 'Seven days from this date' },
 	{ value: 'weekend_start', label: 'Weekend', description: 'From this date through Sunday' },
 	{ value: 'weekday', label: 'Weekday' },
-	{ value: 'first_name', label: 'First name' },
+	{ value: 'month', label: 'Month or year', description: 'Of the day numbers in the Date column' },
+	FIRST_NAME_OPTION,
 	{ value: 'start_time', label: 'Start time' },
 	{ value: 'end_time', label: 'End time' },
 	IGNORE_OPTION,
 ];
 
-/** In the layouts with dates across, only the columns to their left have a role. */
+/** In the layouts with dates across, only the columns beside them have a role. */
 export function listRoleOptions(layout) {
 	if (layout === 'staff_rows') {
-		return [NAME_OPTION, IGNORE_OPTION];
+		return [NAME_OPTION, FIRST_NAME_OPTION, IGNORE_OPTION];
 	}
 	return layout.endsWith('calendar') ? [TASK_OPTION, IGNORE_OPTION] : TABLE_ROLE_OPTIONS;
 }

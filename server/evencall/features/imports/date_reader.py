@@ -12,6 +12,7 @@ from evencall.features.imports.dates import (
     DateOrder,
     MonthTitle,
     find_year,
+    is_title_text,
     parse_month_title,
     parse_weekday,
     parse_year,
@@ -22,6 +23,7 @@ from evencall.features.imports.dates import (
 from evencall.features.imports.sheets import Row
 
 DAY_NUMBER_PATTERN = re.compile(r"([1-9]|0[1-9]|[12]\d|3[01])(?:st|nd|rd|th|\.0?)?")
+MONTH_NUMBER_PATTERN = re.compile(r"0?[1-9]|1[0-2]")
 # Months further apart than this, as December and January are, belong to adjacent years.
 MAX_MONTH_STEP = 9
 MAX_RANGE_DAY_COUNT = 366
@@ -46,6 +48,17 @@ class DateReader:
         self.title = parse_month_title(text) or self.title
         if (year := find_year(text)) and not self.is_year_fixed:
             self.year, self.previous_month = year, None
+
+    def read_month_cell(self, row: Row, text: str) -> None:
+        """`text` is a month's name or number, a year, or both."""
+        if MONTH_NUMBER_PATTERN.fullmatch(text):
+            self.title = MonthTitle(int(text), None)
+        elif is_title_text(text):
+            self.read_title(text)
+        else:
+            # The rows below must not take the month above.
+            self.title = None
+            raise row.build_error("import_date_invalid", "{value} is not a month or a year", text)
 
     def resolve_month(self, row: Row) -> date:
         """Return the first day of the month to which the day numbers in `row` belong."""

@@ -21,6 +21,12 @@ ADD_ACTIONS = (NameAction.ADD_MEMBER, NameAction.ADD_PAST_MEMBER)
 MAX_CANDIDATE_COUNT = 20
 # A footnote mark or a remark such as `(swap)`. One with a digit may be a time, and is kept.
 ANNOTATION_PATTERN = re.compile(r"[*†‡]+|\([^()\d]*\)|\[[^\[\]\d]*\]")
+# Such a remark says that the person works part of the shift or none, so the editor decides.
+RESTRICTION_PATTERN = re.compile(
+    r"\b([ap]\.?m|morning|afternoon|evening|days?|nights?|half|until|till?|from|after|before|only"
+    r"|off|out|away|vac|vacation|pto|cme|leave|sick|no|not|cancell?ed|back ?up)\b",
+    re.IGNORECASE,
+)
 
 
 class NameResolver:
@@ -109,6 +115,10 @@ class NameResolver:
 
     def _apply_match(self, index: int) -> tuple[NameAction | None, str | None]:
         """`Doe` is not matched to the member Jane Doe if the file also has a John Doe."""
+        if self._names[index] != (written_name := self._written_names[index]) and any(
+            map(RESTRICTION_PATTERN.search, ANNOTATION_PATTERN.findall(written_name))
+        ):
+            return None, None
         member_id = self._matches[index].person_id
         is_exact = bool(self._member_index.find_exact_ids(self._names[index]))
         if member_id and (is_exact or not self._list_longer_names(index)):

@@ -34,6 +34,8 @@ class ColumnRole(StrEnum):
     # The first day of a weekend, which ends on Sunday.
     WEEKEND_START = "weekend_start"
     WEEKDAY = "weekday"
+    # The month or the year of the day numbers in the date column.
+    MONTH = "month"
     NAME = "name"
     FIRST_NAME = "first_name"
     TASK = "task"

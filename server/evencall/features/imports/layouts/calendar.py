@@ -1,6 +1,5 @@
 """The layouts with dates across a row: wall calendars, QGenda's export, and grids of staff."""
 
-import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
@@ -8,6 +7,7 @@ from datetime import date
 
 from evencall.features.imports.layouts import cells
 from evencall.features.imports.layouts.lines import LineKey, label_lines
+from evencall.features.imports.layouts.margins import Margins
 from evencall.features.imports.layouts.side_by_side import split_side_by_side
 from evencall.features.imports.layouts.table_header import is_date_heading
 from evencall.features.imports.layouts.weekday_header import (
@@ -16,14 +16,13 @@ from evencall.features.imports.layouts.weekday_header import (
     parse_date_header,
 )
 from evencall.features.imports.layouts.weeks import Week, split_weeks
-from evencall.features.imports.options import ColumnRole, Layout
+from evencall.features.imports.options import Layout
 from evencall.features.imports.reading import CellUse, Entry, SheetReading, UnusedReason
-from evencall.features.imports.sheets import Row, Sheet, normalize_heading
+from evencall.features.imports.sheets import Row, Sheet
 from evencall.features.imports.times import CLOCK_TIME_PATTERN
 
-PERSON_HEADING_PATTERN = re.compile(
-    r"(staff|name|physician|provider|doctor|attending|clinician|resident|person|member)s?( name)?"
-)
+# Fewer than MIN_DAY_COUNT dates make a header only if the editor has chosen the layout.
+MIN_DECLARED_DAY_COUNT = 2
 
 
 def has_day_header(sheet: Sheet) -> bool:
@@ -39,74 +38,30 @@ def has_day_header(sheet: Sheet) -> bool:
 def read_calendar(reading: SheetReading) -> None:
     numbered_entries: list[tuple[Entry, LineKey]] = []
     reading.layout = reading.correction.layout or Layout.CALENDAR
+    min_day_count = MIN_DAY_COUNT if has_day_header(reading.sheet) else MIN_DECLARED_DAY_COUNT
     for rows in split_side_by_side(reading.sheet.rows):
-        if not (weeks := split_weeks(reading, rows)):
+        if not (weeks := split_weeks(reading, rows, min_day_count)):
             continue
-        label_index = _find_label_column(reading, rows, weeks)
-        reading.layout = reading.correction.layout or _detect_layout(rows, weeks, label_index)
-        _set_roles(reading, rows, weeks, label_index)
+        margins = Margins(reading, rows, weeks)
+        reading.layout = reading.correction.layout or _detect_layout(weeks, margins)
+        margins.record_roles()
         weeks = _drop_day_notes(reading, weeks)
         if reading.layout is Layout.CALENDAR:
             for week in weeks:
-                numbered_entries.extend(_read_names(reading, week, label_index))
+                numbered_entries.extend(_read_names(reading, week, margins.label_index))
         elif reading.layout is Layout.STAFF_ROWS:
-            _read_staff_rows(reading, weeks, label_index)
+            _read_staff_rows(reading, weeks, margins)
         else:
             _read_pairs(reading, weeks)
     for entry in label_lines(numbered_entries):
         reading.add_entry(entry)
 
 
-def _list_margin_indexes(rows: Sequence[Row], weeks: Sequence[Week]) -> range:
-    first_day_index = min(min(week.date_by_column) for week in weeks)
-    return range(min(min(row.cells) for row in rows), first_day_index)
-
-
-def _find_person_headings(rows: Sequence[Row], weeks: Sequence[Week], index: int) -> list[Row]:
-    return [
-        row
-        for row in rows
-        if row.number <= weeks[0].date_row.number + 1
-        and PERSON_HEADING_PATTERN.fullmatch(normalize_heading(row.get_cell(index)))
-    ]
-
-
-def _find_label_column(reading: SheetReading, rows: Sequence[Row], weeks: Sequence[Week]) -> int:
-    """Return the column left of the days that names each row's task or person, or -1."""
-    roles = reading.get_corrected_roles()
-    indexes = [
-        index
-        for index in _list_margin_indexes(rows, weeks)
-        if roles.get(index) is not ColumnRole.IGNORE
-        and any(index in row.cells for week in weeks for row in week.rows)
-    ]
-    return max(
-        indexes,
-        key=lambda index: (index in roles, bool(_find_person_headings(rows, weeks, index)), index),
-        default=-1,
-    )
-
-
-def _detect_layout(rows: Sequence[Row], weeks: Sequence[Week], label_index: int) -> Layout:
+def _detect_layout(weeks: Sequence[Week], margins: Margins) -> Layout:
     day_cells = [texts for _, _, texts in _list_day_cells(weeks)]
     if 2 * sum(len(set(texts.values())) > 1 for texts in day_cells) > len(day_cells):
         return Layout.PAIRED_CALENDAR
-    labels = {row.get_cell(label_index) for week in weeks for row in week.rows} - {""}
-    values = (text for texts in day_cells for text in texts.values())
-    is_grid = _find_person_headings(rows, weeks, label_index) or cells.has_more_task_words(
-        values, labels
-    )
-    return Layout.STAFF_ROWS if labels and is_grid else Layout.CALENDAR
-
-
-def _set_roles(
-    reading: SheetReading, rows: Sequence[Row], weeks: Sequence[Week], label_index: int
-) -> None:
-    label_role = ColumnRole.NAME if reading.layout is Layout.STAFF_ROWS else ColumnRole.TASK
-    for index in _list_margin_indexes(rows, weeks):
-        reading.roles[index] = label_role if index == label_index else ColumnRole.IGNORE
-    for row in _find_person_headings(rows, weeks, label_index):
-        reading.mark_cells(row, [label_index], CellUse.HEADING)
+    return Layout.STAFF_ROWS if margins.names_people(margins.label_index) else Layout.CALENDAR
 
 
 def _list_rows(week: Week) -> Iterator[Row]:
@@ -181,15 +136,17 @@ def _read_names(
         note_row_count += row.number > week.date_row.number and not (is_open or any(names.values()))
 
 
-def _read_staff_rows(reading: SheetReading, weeks: Sequence[Week], label_index: int) -> None:
+def _read_staff_rows(reading: SheetReading, weeks: Sequence[Week], margins: Margins) -> None:
+    label_index, first_name_index = margins.label_index, margins.first_name_index
     for row, day, texts in _list_day_cells(weeks):
         people = cells.read_names(reading, row, label_index, row.get_cell(label_index))
         for index, text in texts.items() if people else ():
             for task in cells.read_tasks(reading, row, index, text):
-                reading.mark_cells(row, [label_index], CellUse.NAME)
+                reading.mark_cells(row, [label_index, first_name_index], CellUse.NAME)
                 reading.mark_cells(row, [index], CellUse.TASK)
                 for person in people:
-                    reading.add_entry(Entry(day, task, person.name, row.number))
+                    name = f"{row.get_cell(first_name_index)} {person.name}".strip()
+                    reading.add_entry(Entry(day, task, name, row.number))
 
 
 def _read_pairs(reading: SheetReading, weeks: Sequence[Week]) -> None:

@@ -2,7 +2,9 @@
 
 from collections import Counter
 from collections.abc import Mapping, Sequence
+from dataclasses import replace
 
+from evencall.features.imports.dates import parse_month_title
 from evencall.features.imports.layouts.amion import find_amion_roles
 from evencall.features.imports.layouts.cells import (
     has_more_task_words,
@@ -10,7 +12,11 @@ from evencall.features.imports.layouts.cells import (
     is_time_off_title,
 )
 from evencall.features.imports.layouts.table_block import BlockReader
-from evencall.features.imports.layouts.table_columns import DATE_ROLES, detect_roles
+from evencall.features.imports.layouts.table_columns import (
+    DATE_ROLES,
+    detect_roles,
+    has_day_numbers,
+)
 from evencall.features.imports.layouts.table_header import (
     find_date_column,
     find_header_index,
@@ -49,12 +55,39 @@ def read_table(reading: SheetReading) -> None:
     reading.layout = reading.correction.layout or _detect_layout(reading, header, dated_rows)
     if header and is_header(header, date_index):
         reading.mark_cells(header, header.cells, CellUse.HEADING)
+    if header and has_day_numbers(dated_rows, date_index) and _has_month_columns(reading, header):
+        _read_month_columns(reading, titles, header, rows, date_index)
+        return
     blocks = _split_blocks(reading.roles)
     has_one_task = _has_one_task(reading, header, blocks)
     for block in blocks:
         default_task = _find_default_task(titles, block)
         reader = BlockReader(reading, block, default_task, has_one_task=has_one_task)
         reader.read_rows(titles, header, rows)
+
+
+def _list_name_indexes(roles: Roles) -> list[int]:
+    return [index for index, role in roles.items() if role is ColumnRole.NAME]
+
+
+def _has_month_columns(reading: SheetReading, header: Row) -> bool:
+    labels = [header.get_cell(index) for index in _list_name_indexes(reading.roles)]
+    has_one_date = sum(role in DATE_ROLES for role in reading.roles.values()) == 1
+    is_list = has_one_date and reading.layout is Layout.LIST
+    return is_list and len(labels) > 1 and all(map(parse_month_title, labels))
+
+
+def _read_month_columns(
+    reading: SheetReading, titles: Sequence[Row], header: Row, rows: Sequence[Row], date_index: int
+) -> None:
+    """Read a year on one page: `Day, Jan, Feb, ...` above a day number and a name a month."""
+    for row in titles:
+        if not is_footer(row):
+            reading.read_title(row)
+    for index in _list_name_indexes(reading.roles):
+        reading.read_title(replace(header, cells={index: header.cells[index]}))
+        roles = {date_index: ColumnRole.DATE, index: ColumnRole.NAME}
+        BlockReader(reading, roles, "", has_one_task=True).read_rows([], None, rows)
 
 
 def _find_role(roles: Mapping[int, ColumnRole], *expected_roles: ColumnRole) -> int | None:
@@ -94,11 +127,13 @@ def _split_blocks(roles: Roles) -> list[Roles]:
 
 
 def _detect_layout(reading: SheetReading, header: Row | None, rows: Sequence[Row]) -> Layout:
-    indexes = [index for index, role in reading.roles.items() if role is ColumnRole.NAME]
+    indexes = _list_name_indexes(reading.roles)
     if header is None or len(indexes) < 2:
         return Layout.LIST
     cells = (row.cells[index] for row in rows for index in indexes if index in row.cells)
-    is_grid = has_more_task_words(cells, map(header.get_cell, indexes))
+    labels = [header.get_cell(index) for index in indexes]
+    member_count = sum(map(reading.known_names.is_member, labels))
+    is_grid = 2 * member_count > len(labels) or has_more_task_words(cells, labels)
     return Layout.STAFF_COLUMNS if is_grid else Layout.LIST
 
 
@@ -106,7 +141,7 @@ def _has_one_task(reading: SheetReading, header: Row | None, blocks: Sequence[Ro
     """Return whether the heading above the names is merely a word such as `Name`."""
     labels: Counter[str] = Counter()
     for block in blocks:
-        indexes = [index for index, role in block.items() if role is ColumnRole.NAME]
+        indexes = _list_name_indexes(block)
         block_labels = [header.get_cell(index) if header else "" for index in indexes]
         labels |= Counter(list(filter(None, block_labels)) or block_labels)
     return labels.total() == 1 and not any(map(reading.known_names.is_position, labels))

@@ -87,7 +87,12 @@ class BlockReader:
         return cells.join_task_parts(*map(row.get_cell, self._indexes[role]))
 
     def _read_title(self, row: Row) -> None:
-        if not cells.is_footer(row):
+        """A position's name above a table is the task of the rows that name none."""
+        texts = row.list_distinct_values()
+        if len(texts) == 1 and self._reading.known_names.is_position(texts[0]):
+            self._default_task = texts[0]
+            self._reading.mark_cells(row, row.cells, CellUse.TASK)
+        elif not cells.is_footer(row):
             self._reading.read_title(row)
 
     def _read_header(self, header: Row | None) -> None:
@@ -125,7 +130,10 @@ class BlockReader:
 
     def _read_row(self, row: Row, line_index: int) -> None:
         people = {index: self._read_people(row, index) for index in self._labels}
+        month_indexes = [key for key in self._indexes[ColumnRole.MONTH] if key in row.cells]
         try:
+            for index in month_indexes:
+                self._reading.dates.read_month_cell(row, row.cells[index])
             dates = self._parse_dates(row)
         except ScheduleFileError as error:
             if any(people.values()):
@@ -133,7 +141,9 @@ class BlockReader:
                 self._reading.undated_row_numbers.add(row.number)
             return
         date_indexes = [*self._indexes[ColumnRole.END_DATE], *self._indexes[ColumnRole.WEEKDAY]]
-        self._reading.mark_cells(row, [self._date_index, *date_indexes], CellUse.DATE)
+        self._reading.mark_cells(
+            row, [self._date_index, *date_indexes, *month_indexes], CellUse.DATE
+        )
         hours = self._parse_hours(row)
         is_grid = self._reading.layout is Layout.STAFF_COLUMNS
         for index, names in people.items():

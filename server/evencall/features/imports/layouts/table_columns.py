@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable, Mapping, Sequence
 from itertools import groupby
 
+from evencall.features.imports.date_reader import DAY_NUMBER_PATTERN
 from evencall.features.imports.dates import (
     has_date_form,
     is_weekday_prefix,
@@ -22,6 +23,7 @@ IGNORED_HEADING_PATTERN = re.compile(
     r"|(cell |mobile |office |home |work )?phone( number)?|pager( number)?"
     r"|holidays?( name)?|month|year|total|status"
 )
+MONTH_HEADINGS = ("month", "year")
 END_HEADING_PATTERN = re.compile(r"((\w+ )?(end|stop|last day)|to|through|thru|until)( .*)?")
 START_HEADING_PATTERN = re.compile(r"(\w+ )?(start|begin|from)( .*)?")
 WEEKDAY_HEADING_PATTERN = re.compile(r"|day|week ?day|dow|day of (the )?week")
@@ -52,9 +54,17 @@ def detect_roles(
             label and label == date_label and _is_majority(values, is_date_value)
         )
         roles[index] = _detect_role(label, values, known_names, is_date_column=bool(is_date_column))
+    if has_day_numbers(rows, date_index):
+        month_indexes = (key for key in labels if normalize_heading(labels[key]) in MONTH_HEADINGS)
+        roles |= dict.fromkeys(month_indexes, ColumnRole.MONTH)
     _resolve_adjacent_dates(roles, date_index, has_header=bool(header))
     _resolve_name_columns(roles, labels, values_by_index)
     return roles
+
+
+def has_day_numbers(rows: Sequence[Row], date_index: int) -> bool:
+    texts = {row.get_cell(date_index).lower() for row in rows}
+    return _is_majority(texts, DAY_NUMBER_PATTERN.fullmatch)
 
 
 def _detect_role(

@@ -55,16 +55,16 @@ def build_header_error(row: Row) -> ScheduleFileError:
     return row.build_error("import_weekday_header_invalid", cause)
 
 
-def parse_date_header(row: Row) -> list[DayColumns]:
-    """Return an empty list unless `row` has MIN_DAY_COUNT dates, or a month's day numbers."""
-    if len(row.cells) < MIN_DAY_COUNT:
+def parse_date_header(row: Row, min_day_count: int = MIN_DAY_COUNT) -> list[DayColumns]:
+    """Return an empty list unless `row` has `min_day_count` dates, or a month's day numbers."""
+    if len(row.cells) < min_day_count:
         return []
     cells = _drop_repeats(row.cells)
     indexes = [index for index, text in cells.items() if split_date(text.partition("\n")[0])]
     numbers = {index: int(text) for index, text in cells.items() if DAY_PATTERN.fullmatch(text)}
     if list(numbers.values())[:MIN_MONTH_LENGTH] == list(range(1, MIN_MONTH_LENGTH + 1)):
         indexes = list(numbers)
-    if len(indexes) < MIN_DAY_COUNT:
+    if len(indexes) < min_day_count:
         return []
     return [DayColumns(index_range, None) for index_range in _build_ranges(indexes)]
 

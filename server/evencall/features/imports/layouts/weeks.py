@@ -41,8 +41,8 @@ class Week:
     is_last: bool = True
 
 
-def split_weeks(reading: SheetReading, rows: Sequence[Row]) -> list[Week]:
-    splitter = WeekSplitter(reading)
+def split_weeks(reading: SheetReading, rows: Sequence[Row], min_day_count: int) -> list[Week]:
+    splitter = WeekSplitter(reading, min_day_count)
     for row, next_row in zip_longest(rows, rows[1:]):
         splitter.add_row(row, next_row)
     weeks = splitter.weeks
@@ -54,7 +54,8 @@ def split_weeks(reading: SheetReading, rows: Sequence[Row]) -> list[Week]:
 
 
 class WeekSplitter:
-    def __init__(self, reading: SheetReading) -> None:
+    def __init__(self, reading: SheetReading, min_day_count: int) -> None:
+        self._min_day_count = min_day_count
         self.weeks: list[Week] = []
         self._reading, self._dates = reading, reading.dates
         self._days: list[DayColumns] = []
@@ -110,7 +111,7 @@ class WeekSplitter:
         if is_footer(row):
             return None
         if not self._days or self._days[0].weekday is None:
-            self._days = parse_date_header(row) or self._days
+            self._days = parse_date_header(row, self._min_day_count) or self._days
         indexes = {day: day.find_first_index(row) for day in self._days}
         first_indexes = {day: index for day, index in indexes.items() if index is not None}
         texts = {day: row.cells[index] for day, index in first_indexes.items()}
