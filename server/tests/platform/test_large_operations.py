@@ -7,7 +7,7 @@ from evencall.core import large_operations
 from evencall.infrastructure.child_processes import ChildProcessRunner
 from evencall.infrastructure.errors import ServiceUnavailableError
 from evencall.infrastructure.events import EventType
-from tests.support.imports import apply_import, fetch_preview, send_import, upload_rows
+from tests.support.imports import apply_import, fetch_preview, send_import, undo_import, upload_rows
 
 
 @pytest.fixture
@@ -50,6 +50,20 @@ def test_retry_returns_reply_that_child_process_stored(group, upload_path):
 
     assert first.is_success
     assert retry.json() == first.json()
+
+
+def test_child_process_undoes_import(group, upload_path):
+    result = apply_import(group, upload_path)
+
+    assert undo_import(group, result)["restoredSlotCount"] == 2
+
+
+def test_child_process_applies_autofill(group, owner, upload_path):
+    run = owner.fetch_json("POST", f"{group.path}/autofill", {"month": "2027-06"})
+
+    owner.fetch_json("POST", f"{group.path}/autofill/{run['id']}/apply")
+
+    assert group.get_assignees("2027-06")["2027-06-12"]
 
 
 def test_runner_recovers_after_child_crashes():

@@ -17,6 +17,7 @@ from evencall.core.swaps.reassignment import list_swapped_slots, update_swap_sta
 from evencall.domain.covers import remove_holder_covers
 from evencall.domain.schedule import CoverUpdates, Schedule, StoredCall
 from evencall.domain.slots import AssignmentUpdates, Slot
+from evencall.infrastructure.bulk_insert import build_bulk_insert
 from evencall.models.cover import Cover
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 from evencall.models.schedule import Assignment, AssignmentSource
@@ -104,8 +105,14 @@ def _upsert_assignments(
         "change_set_id": change_set.id,
         "updated_by_member_id": context.actor_member_id,
     }
-    statement = postgresql.insert(Assignment).values(
-        group_id=context.group.id, revision=1, updated_at=context.now, **shared_values
+    rows = [{**slot._asdict(), "member_id": member_id} for slot, member_id in changes.items()]
+    statement = build_bulk_insert(
+        Assignment,
+        rows,
+        group_id=context.group.id,
+        revision=1,
+        updated_at=context.now,
+        **shared_values,
     )
     statement = statement.on_conflict_do_update(
         index_elements=[Assignment.position_id, Assignment.date],
@@ -116,8 +123,7 @@ def _upsert_assignments(
             **shared_values,
         },
     )
-    rows = [{**slot._asdict(), "member_id": member_id} for slot, member_id in changes.items()]
-    context.session.connection().execute(statement, rows)
+    context.session.connection().execute(statement)
 
 
 def _insert_history(
@@ -128,7 +134,6 @@ def _insert_history(
 ) -> None:
     rows = [
         {
-            "change_set_id": change_set.id,
             **slot._asdict(),
             "previous_member_id": previous[slot].member_id,
             "new_member_id": call.member_id,
@@ -137,7 +142,8 @@ def _insert_history(
         }
         for slot, call in changes.items()
     ]
-    context.session.connection().execute(insert(AssignmentChange), rows)
+    statement = build_bulk_insert(AssignmentChange, rows, change_set_id=change_set.id)
+    context.session.connection().execute(statement)
 
 
 def _replace_covers(context: GroupContext, covers: CoverUpdates) -> None:

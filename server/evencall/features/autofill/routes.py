@@ -1,12 +1,16 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from sqlalchemy import select
 
 from evencall.core.access import (
     EditScheduleAccess,
     ParticipateAccess,
     RuntimeDependency,
 )
+from evencall.core.contexts import GroupContext
+from evencall.core.large_operations import estimate_slot_count, run_operation
 from evencall.core.schedule.selection import SlotSelection
 from evencall.domain.schemas import Id
 from evencall.features.autofill import service
@@ -20,6 +24,9 @@ from evencall.features.autofill.schemas import (
 from evencall.features.autofill.wish_outcomes import list_wish_outcomes
 from evencall.features.autofill.wish_schemas import WishOutcomesResponse
 from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
+from evencall.models.autofill_run import AutofillRun
+
+MAX_MONTH_DAY_COUNT = 31
 
 router = APIRouter(tags=["autofill"])
 
@@ -41,8 +48,8 @@ def get_autofill_run(access: EditScheduleAccess, run_id: Id) -> AutofillRunRespo
 
 @router.post("/groups/{group_id}/autofill/{run_id}/apply")
 def apply_autofill_run(access: EditScheduleAccess, run_id: Id) -> AppliedRunResponse:
-    with access.open_context() as context:
-        return AppliedRunResponse.model_validate(service.apply_run(context, run_id))
+    apply = partial(_apply_run, run_id=run_id)
+    return run_operation(access, apply, partial(_count_run_slots, run_id=run_id))
 
 
 @router.delete("/groups/{group_id}/autofill/{run_id}", status_code=204)
@@ -63,3 +70,12 @@ def list_candidates(
 def list_member_wishes(access: ParticipateAccess, member_id: Id) -> WishOutcomesResponse:
     with access.open_context() as context:
         return list_wish_outcomes(context, member_id)
+
+
+def _apply_run(context: GroupContext, run_id: str) -> AppliedRunResponse:
+    return AppliedRunResponse.model_validate(service.apply_run(context, run_id))
+
+
+def _count_run_slots(context: GroupContext, run_id: str) -> int:
+    query = select(AutofillRun.month_count).filter_by(id=run_id, group_id=context.group.id)
+    return estimate_slot_count(context, (context.session.scalar(query) or 0) * MAX_MONTH_DAY_COUNT)

@@ -1,8 +1,12 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from sqlalchemy import select
 
 from evencall.core.access import EditScheduleAccess, ParticipateAccess
+from evencall.core.contexts import GroupContext
+from evencall.core.large_operations import run_operation
 from evencall.domain.schemas import SerialId
 from evencall.features.history import service, undo
 from evencall.features.history.schemas import (
@@ -11,6 +15,7 @@ from evencall.features.history.schemas import (
     UndoInput,
     UndoResponse,
 )
+from evencall.models.history import ChangeSet
 
 MAX_OFFSET = 1_000_000
 
@@ -35,13 +40,19 @@ def list_assignment_changes(
 
 @router.get("/groups/{group_id}/history/{change_set_id}/undo")
 def preview_undo(access: EditScheduleAccess, change_set_id: SerialId) -> UndoResponse:
-    with access.open_context() as context:
-        return undo.preview_undo(context, change_set_id)
+    preview = partial(undo.preview_undo, change_set_id=change_set_id)
+    return run_operation(access, preview, partial(_count_changes, change_set_id=change_set_id))
 
 
 @router.post("/groups/{group_id}/history/{change_set_id}/undo")
 def undo_change_set(
     access: EditScheduleAccess, change_set_id: SerialId, body: UndoInput | None = None
 ) -> UndoResponse:
-    with access.open_context() as context:
-        return undo.undo_change_set(context, change_set_id, body.plan_hash if body else None)
+    plan_hash = body.plan_hash if body else None
+    apply = partial(undo.undo_change_set, change_set_id=change_set_id, plan_hash=plan_hash)
+    return run_operation(access, apply, partial(_count_changes, change_set_id=change_set_id))
+
+
+def _count_changes(context: GroupContext, change_set_id: int) -> int:
+    query = select(ChangeSet.change_count).filter_by(id=change_set_id, group_id=context.group.id)
+    return context.session.scalar(query) or 0

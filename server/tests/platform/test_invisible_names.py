@@ -1,0 +1,35 @@
+import pytest
+
+from evencall.models.member import Member
+
+INVISIBLE_NAME = "\N{ZERO WIDTH SPACE}\N{WORD JOINER}"
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"name": INVISIBLE_NAME},
+        {"holidays": [{"key": "custom", "label": INVISIBLE_NAME, "rule": "03-01"}]},
+    ],
+)
+def test_create_group_refuses_invisible_name(owner, fields):
+    response = owner.send("POST", "/groups", {"name": "Urology", "timeZone": "UTC", **fields})
+
+    assert response.status_code == 422
+    assert "visible character" in response.json()["detail"]
+
+
+def test_create_position_refuses_invisible_name(group, owner):
+    body = {"name": INVISIBLE_NAME, "eligibleMemberIds": [group.owner_member_id]}
+
+    response = owner.send("POST", f"{group.path}/positions", body)
+
+    assert response.status_code == 422
+    assert "visible character" in response.json()["detail"]
+
+
+def test_stored_invisible_member_name_has_label(group, owner, ben_id):
+    with group.open_context() as context:
+        context.session.get_one(Member, ben_id).display_name = INVISIBLE_NAME
+
+    assert "Unnamed member" in owner.send("GET", group.path).text
