@@ -1,28 +1,20 @@
 import { useMemo } from 'react';
 
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { addDaysToDate, addMonthsToMonth, getMonthOfDate, getPhoneDate } from '@/lib/dates';
-import { resolveOnCall } from '@/lib/onCall';
+import { getPhoneDate } from '@/lib/dates';
+import { listOnCallMonths, resolveOnCall } from '@/lib/onCall';
 import { isShiftInProgress } from '@/lib/shifts';
 
 import { useCurrentMinute } from './clock';
 import { useMonths } from './schedules';
 
-// In any two time zones, the date of the shift in progress is at most this far behind the phone's.
-const MAX_SHIFT_DATE_LAG_DAYS = 3;
-
 /**
  * Returns `currentDay`, the day whose shift is in progress, if it has loaded, and the `query` of the
- * months around it. They include the next month, so that a hand-off into it works offline.
+ * months around it.
  */
 function useCurrentShift() {
 	const now = useCurrentMinute();
-	const phoneDate = getPhoneDate();
-	const query = useMonths([
-		getMonthOfDate(addDaysToDate(phoneDate, -MAX_SHIFT_DATE_LAG_DAYS)),
-		getMonthOfDate(phoneDate),
-		addMonthsToMonth(getMonthOfDate(phoneDate), 1),
-	]);
+	const query = useMonths(listOnCallMonths());
 	const { loadedMonths } = query;
 	const days = useMemo(() => loadedMonths.flatMap((month) => month.days), [loadedMonths]);
 	return { query, now, days, currentDay: days.find((day) => isShiftInProgress(day.shift, now)) };

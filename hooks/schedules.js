@@ -10,6 +10,7 @@ import {
 	updateAssignments,
 } from '@/api/resources/schedules';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { listOnCallMonths } from '@/lib/onCall';
 
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey, invalidateGroupData } from './queryKeys';
@@ -17,7 +18,8 @@ import { buildGroupKey, invalidateGroupData } from './queryKeys';
 const buildMonthQuery = (groupId, month) => ({
 	queryKey: buildGroupKey(groupId, 'month', month),
 	queryFn: () => fetchMonth(groupId, month),
-	meta: { isPersisted: true },
+	// Browsing a large group's other months must not displace On call now from the offline copy.
+	meta: { isPersisted: true, isOptional: !listOnCallMonths().includes(month) },
 });
 
 export function useMonth(month) {

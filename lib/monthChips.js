@@ -3,25 +3,48 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { isOpen, listCallMemberIds } from './days';
 
-const MAX_CHIP_COUNT = 2;
+const MAX_MEMBERS_PER_CHIP = 2;
 const SUNDAY = 0;
+
+// For one, two, and three or more positions: the sizes of a cell, from the largest.
+const CELL_SIZES = [
+	[
+		{ rowHeight: 66, chipHeights: [26], hasFooter: true, isCompact: false },
+		{ rowHeight: 44, chipHeights: [18], hasFooter: false, isCompact: true },
+	],
+	[
+		{ rowHeight: 78, chipHeights: [26, 18], hasFooter: true, isCompact: false },
+		{ rowHeight: 58, chipHeights: [18, 18], hasFooter: false, isCompact: true },
+		{ rowHeight: 48, chipHeights: [14, 14], hasFooter: false, isCompact: true },
+	],
+	[
+		{ rowHeight: 87, chipHeights: [26, 18], hasFooter: true, isCompact: false },
+		{ rowHeight: 67, chipHeights: [17, 17], hasFooter: true, isCompact: true },
+		{ rowHeight: 48, chipHeights: [16], hasFooter: true, isCompact: true },
+	],
+];
+
+/** Returns the largest cell size that fits `rowHeight`, or else the smallest. */
+export function selectCellSize(positionCount, rowHeight) {
+	const sizes = CELL_SIZES[Math.min(Math.max(positionCount, 1), CELL_SIZES.length) - 1];
+	return sizes.find((size) => size.rowHeight <= rowHeight) ?? sizes.at(-1);
+}
 
 export const listPositionIds = (days) => [
 	...new Set(days.flatMap((day) => day.assignments.map(({ positionId }) => positionId))),
 ];
 
-/** Returns the first items and, in place of the last of them, a later one that `isPreferred`. */
-function selectFirstItems(items, isPreferred) {
+/** Returns the first `count` items; a later one that `isPreferred` replaces the last of them. */
+function selectFirstItems(items, count, isPreferred) {
 	const index = items.findIndex(isPreferred);
-	return index < MAX_CHIP_COUNT
-		? items.slice(0, MAX_CHIP_COUNT)
-		: [...items.slice(0, MAX_CHIP_COUNT - 1), items[index]];
+	return index < count ? items.slice(0, count) : [...items.slice(0, count - 1), items[index]];
 }
 
 /** While all positions fit, each keeps its row, which is undefined on a day without its slot. */
-function selectRows({ assignments }, positionIds, memberId) {
-	if (positionIds.length > MAX_CHIP_COUNT) {
-		return selectFirstItems(assignments, (item) => listCallMemberIds(item).includes(memberId));
+function selectRows({ assignments }, { positionIds, memberId, maxChipCount }) {
+	if (positionIds.length > maxChipCount) {
+		const hasMember = (assignment) => listCallMemberIds(assignment).includes(memberId);
+		return selectFirstItems(assignments, maxChipCount, hasMember);
 	}
 	return positionIds.map((id) => assignments.find(({ positionId }) => positionId === id));
 }
@@ -38,8 +61,8 @@ function getBarKey(assignment) {
  * Returns `{ chips, hiddenCount, hasHiddenOpenCall }` for each of the consecutive `days`. A call of
  * `memberId` always has a chip. A chip is null for an empty row, or has one or two `memberIds`.
  */
-export function buildMonthChips(days, positionIds, memberId) {
-	const rowsByDay = days.map((day) => selectRows(day, positionIds, memberId));
+export function buildMonthChips(days, { positionIds, memberId, maxChipCount }) {
+	const rowsByDay = days.map((day) => selectRows(day, { positionIds, memberId, maxChipCount }));
 	return days.map((day, dayIndex) => {
 		const rows = rowsByDay[dayIndex];
 		const chips = rows.map((assignment, rowIndex) => {
@@ -52,7 +75,7 @@ export function buildMonthChips(days, positionIds, memberId) {
 			const memberIds = listCallMemberIds(assignment);
 			const preferredId = memberIds.includes(null) ? null : memberId;
 			return {
-				memberIds: selectFirstItems(memberIds, (id) => id === preferredId),
+				memberIds: selectFirstItems(memberIds, MAX_MEMBERS_PER_CHIP, (id) => id === preferredId),
 				joinsPrevious: isJoined(-1),
 				joinsNext: isJoined(1),
 				hasLabel: !isJoined(-1) || parseISO(day.date).getDay() === SUNDAY,

@@ -1,6 +1,20 @@
 // Finds who is on call at an instant, and who is next, in the segments that the server sent.
+import { addDaysToDate, addMonthsToMonth, getMonthOfDate, getPhoneDate } from './dates';
 import { findCoveredMemberId } from './days';
 import { hasShiftEnded, isShiftInProgress } from './shifts';
+
+// In any two time zones, the date of the shift in progress is at most this far behind the phone's.
+const MAX_SHIFT_DATE_LAG_DAYS = 3;
+
+/** Returns the months that can have a running call, and the next, so that its hand-off works offline. */
+export function listOnCallMonths() {
+	const phoneDate = getPhoneDate();
+	return [
+		getMonthOfDate(addDaysToDate(phoneDate, -MAX_SHIFT_DATE_LAG_DAYS)),
+		getMonthOfDate(phoneDate),
+		addMonthsToMonth(getMonthOfDate(phoneDate), 1),
+	];
+}
 
 const getStartTime = (turn) => Date.parse(turn.segment.startsAt);
 

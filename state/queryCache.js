@@ -15,7 +15,7 @@ const STORAGE_KEY = 'evencall.queries';
 // A copy that is older than the previous format is discarded and fetched again.
 const FORMAT_VERSION = 2;
 const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
-// Android cannot read an AsyncStorage value above 2 MB. A month with six positions is up to 45 KB.
+// Android cannot read an AsyncStorage value above 2 MB. A month with 12 positions is about 200 KB.
 const MAX_STORED_LENGTH = 1_500_000;
 const MAX_NETWORK_RETRY_COUNT = 3;
 const STALE_TIME_MS = 30_000;
@@ -46,10 +46,10 @@ export function createQueryClient() {
 	});
 }
 
-/** Puts the queries in use first, then the most recently fetched. */
+/** Puts the queries in use first, unless `meta.isOptional`, then the most recently fetched. */
 function sortByPriority(queries, queryClient) {
-	const getRank = ({ queryHash }) =>
-		queryClient.getQueryCache().get(queryHash)?.isActive() ? 0 : 1;
+	const getRank = ({ queryHash, meta }) =>
+		queryClient.getQueryCache().get(queryHash)?.isActive() && !meta.isOptional ? 0 : 1;
 	return [...queries].sort(
 		(first, second) =>
 			getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt,

@@ -4,11 +4,12 @@ import { formatDate } from '@/lib/dates';
 
 export default function BlockSwitch({ blockDates, value, onChange }) {
 	const [firstLabel, lastLabel] = [formatDate(blockDates[0]), formatDate(blockDates.at(-1))];
+	const isPair = blockDates.length === 2;
 	return (
 		<RowGroup>
 			<SwitchRow
-				title={`All ${blockDates.length} days together`}
-				subtitle={`${firstLabel} ${blockDates.length === 2 ? 'and' : 'to'} ${lastLabel}`}
+				title={isPair ? 'Both days together' : `All ${blockDates.length} days together`}
+				subtitle={`${firstLabel} ${isPair ? 'and' : 'to'} ${lastLabel}`}
 				value={value}
 				onChange={onChange}
 			/>

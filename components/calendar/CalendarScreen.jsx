@@ -8,7 +8,6 @@ import { CONTENT_SIZED_CHILDREN } from '@/constants/layout';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { selectCalendarView, showCalendarWeek, useCalendarPeriod } from '@/hooks/calendarPeriod';
 import { useIsOnline } from '@/hooks/connectivity';
-import { useMySchedule } from '@/hooks/mySchedule';
 import { useMonths } from '@/hooks/schedules';
 import { showToast } from '@/lib/toasts';
 
@@ -27,8 +26,6 @@ export default function CalendarScreen() {
 	const period = useCalendarPeriod();
 	const query = useMonths(period.months);
 	const [editedSlot, setEditedSlot] = useState(null);
-	// Keeps the offline copy of My schedule current, also for a user who never opens that tab.
-	useMySchedule();
 
 	const openDay = useCallback(
 		(date, monthStatus, positionId) => {

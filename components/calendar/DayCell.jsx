@@ -11,8 +11,6 @@ import { describeDay, hasConflict } from '@/lib/days';
 
 import DayChip from './DayChip';
 
-const CHIP_HEIGHTS = { large: 26, compact: 18, stacked: 14 };
-
 function DayNumber({ day, isCurrent, isCompact }) {
 	return (
 		<View className="flex-row items-center justify-center">
@@ -49,26 +47,21 @@ function DayNumber({ day, isCurrent, isCompact }) {
 	);
 }
 
-function HiddenCount({ layout: { hiddenCount, hasHiddenOpenCall } }) {
-	return (
-		<Text
-			allowFontScaling={false}
-			className={['font-medium text-xs', hasHiddenOpenCall ? 'text-destructive' : 'text-muted']}
-		>
-			+{hiddenCount}
-		</Text>
-	);
-}
-
 function OutDot({ className }) {
 	return <View className={mergeClassNames('h-[5px] w-[5px] rounded-full bg-outline', className)} />;
 }
 
-function DayFooter({ outCount, layout, hasHiddenCount }) {
-	const hasOutText = layout.chips.length <= 1;
+function DayFooter({ outCount, hiddenCount, hasHiddenOpenCall, hasOutText }) {
 	return (
 		<View className="min-h-2 flex-row items-center justify-center gap-1">
-			{hasHiddenCount && <HiddenCount layout={layout} />}
+			{hiddenCount > 0 && (
+				<Text
+					allowFontScaling={false}
+					className={['font-medium text-xs', hasHiddenOpenCall ? 'text-destructive' : 'text-muted']}
+				>
+					+{hiddenCount}
+				</Text>
+			)}
 			{outCount > 0 && !hasOutText && <OutDot />}
 			{outCount > 0 && hasOutText && (
 				<Text allowFontScaling={false} className="text-xs text-muted">
@@ -79,37 +72,16 @@ function DayFooter({ outCount, layout, hasHiddenCount }) {
 	);
 }
 
-/** The `dayComponent` of MonthGrid. A compact cell has no footer; its marks move beside the chips. */
+/** The `dayComponent` of MonthGrid. */
 export default function DayCell({ date, marking, onPress }) {
 	const currentGroup = useCurrentGroup();
 	if (!marking) {
 		return null;
 	}
-	const { day, layout, isCurrent, isCompact, isUnscheduled, isPressable, highlightedId } = marking;
+	const { day, layout, size, isCurrent, isUnscheduled, isPressable, highlightedId } = marking;
+	const { chipHeights, hasFooter, isCompact } = size;
 	const outCount = day.outMemberIds?.length;
-	const hasHiddenCount = layout.hiddenCount > 0 && !isUnscheduled;
-	const compactSize = layout.chips.length > 1 ? 'stacked' : 'compact';
 	const Container = isPressable ? Pressable : View;
-
-	function renderChip(chip, index) {
-		const regularSize = index === 0 ? 'large' : 'compact';
-		const size = isCompact ? compactSize : regularSize;
-		return (
-			<View key={index} className={isCompact ? 'mt-px flex-row items-center' : 'mt-0.5 flex-row'}>
-				<View className="flex-1">
-					<DayChip
-						chip={chip}
-						height={CHIP_HEIGHTS[size]}
-						isCompact={size !== 'large'}
-						isUnscheduled={isUnscheduled}
-						highlightedId={highlightedId}
-					/>
-				</View>
-				{isCompact && hasHiddenCount && index > 0 && <HiddenCount layout={layout} />}
-			</View>
-		);
-	}
-
 	return (
 		<Container
 			accessible
@@ -123,11 +95,27 @@ export default function DayCell({ date, marking, onPress }) {
 			{...(isPressable && { onPress: () => onPress(date) })}
 		>
 			<DayNumber day={day} isCurrent={isCurrent} isCompact={isCompact} />
-			{layout.chips.map(renderChip)}
-			{!isCompact && (
-				<DayFooter outCount={outCount} layout={layout} hasHiddenCount={hasHiddenCount} />
+			<View className={isCompact ? 'mt-px gap-px' : 'mt-0.5 gap-0.5'}>
+				{layout.chips.map((chip, index) => (
+					<DayChip
+						key={index}
+						chip={chip}
+						height={chipHeights[index]}
+						isCompact={isCompact || index > 0}
+						isUnscheduled={isUnscheduled}
+						highlightedId={highlightedId}
+					/>
+				))}
+			</View>
+			{hasFooter && (
+				<DayFooter
+					outCount={outCount}
+					hiddenCount={isUnscheduled ? 0 : layout.hiddenCount}
+					hasHiddenOpenCall={layout.hasHiddenOpenCall}
+					hasOutText={!isCompact && chipHeights.length === 1}
+				/>
 			)}
-			{isCompact && outCount > 0 && <OutDot className="absolute right-0.5 top-0.5" />}
+			{!hasFooter && outCount > 0 && <OutDot className="absolute right-0.5 top-0.5" />}
 		</Container>
 	);
 }

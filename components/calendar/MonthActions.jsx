@@ -28,8 +28,10 @@ function selectNextAction(schedule, now) {
 
 /** A scheduler's actions on a draft month. The next step is the button, and the other a link. */
 export default function MonthActions({ schedule }) {
-	const { hasPermission } = useCurrentGroup();
-	const nextActionName = selectNextAction(schedule, useCurrentMinute());
+	const { activeMembers, hasPermission } = useCurrentGroup();
+	const now = useCurrentMinute();
+	// In a group of one, the next step is NextStepCard's.
+	const nextActionName = activeMembers.length > 1 && selectNextAction(schedule, now);
 	const [openActionName, setOpenActionName] = useState(null);
 	const [completion, setCompletion] = useState(null);
 	const closeAction = () => setOpenActionName(null);
@@ -53,7 +55,7 @@ export default function MonthActions({ schedule }) {
 	return (
 		<>
 			{schedule.status === 'draft' && hasPermission('edit_schedule') && (
-				<View className="flex-row gap-2 px-4">{ACTIONS.map(renderAction)}</View>
+				<View className="flex-row justify-around gap-2 px-4">{ACTIONS.map(renderAction)}</View>
 			)}
 			{openActionName === 'autofill' && (
 				<AutofillSheet month={schedule.month} onClose={closeAction} />

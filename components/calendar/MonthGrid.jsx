@@ -4,7 +4,7 @@ import { Calendar } from 'react-native-calendars';
 
 import { WeekdayHeader } from '@/components/ui/weekday-header';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { buildMonthChips, listPositionIds } from '@/lib/monthChips';
+import { buildMonthChips, listPositionIds, selectCellSize } from '@/lib/monthChips';
 import { countWeeksInMonth } from '@/lib/periods';
 
 import DayCell from './DayCell';
@@ -18,14 +18,7 @@ const CALENDAR_THEME = {
 	},
 };
 
-// Indexed by the month's positions: one, two, and three or more. Below REGULAR, cells are compact.
-const REGULAR_ROW_HEIGHTS = [66, 78, 86];
-const COMPACT_ROW_HEIGHTS = [44, 48, 48];
-
 const EmptyHeader = () => null;
-
-const selectRowHeight = (heights, positionCount) =>
-	heights[Math.min(Math.max(positionCount, 1), heights.length) - 1];
 
 function GridBackground({ weekCount }) {
 	return (
@@ -59,20 +52,25 @@ export default function MonthGrid({
 	isUnscheduled = false,
 	onDayPress,
 }) {
-	const [measuredHeight, setMeasuredHeight] = useState(0);
+	const [measuredHeight, setMeasuredHeight] = useState(null);
 	const weekCount = countWeeksInMonth(month);
 	const { group, viewer } = useCurrentGroup();
 	const usedIds = listPositionIds(days);
 	const positionIds = group.positions.map(({ id }) => id).filter((id) => usedIds.includes(id));
-	const minHeight = weekCount * selectRowHeight(COMPACT_ROW_HEIGHTS, positionIds.length);
-	const regularHeight = weekCount * selectRowHeight(REGULAR_ROW_HEIGHTS, positionIds.length);
+	const minHeight = weekCount * selectCellSize(positionIds.length, 0).rowHeight;
+	const rowHeight = isCompact ? 0 : (measuredHeight ?? Infinity) / weekCount;
+	const size = selectCellSize(positionIds.length, rowHeight);
 	const options = {
-		isCompact: isCompact || (measuredHeight > 0 && measuredHeight < regularHeight),
+		size,
 		isUnscheduled,
 		isPressable: Boolean(onDayPress),
 		highlightedId,
 	};
-	const layouts = buildMonthChips(days, positionIds, highlightedId ?? viewer.id);
+	const layouts = buildMonthChips(days, {
+		positionIds,
+		memberId: highlightedId ?? viewer.id,
+		maxChipCount: size.chipHeights.length,
+	});
 	const markedDates = Object.fromEntries(
 		days.map((day, index) => [
 			day.date,
@@ -97,7 +95,7 @@ export default function MonthGrid({
 						hideExtraDays
 						disableMonthChange
 						theme={CALENDAR_THEME}
-						style={{ height: Math.max(measuredHeight, minHeight) }}
+						style={{ height: Math.max(measuredHeight ?? 0, minHeight) }}
 						customHeader={EmptyHeader}
 						dayComponent={DayCell}
 						onDayPress={onDayPress}

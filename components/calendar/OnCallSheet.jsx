@@ -10,7 +10,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { describeTurn } from '@/lib/onCallLabels';
-import { joinParts } from '@/lib/text';
 
 import AssigneeAvatar from './AssigneeAvatar';
 import CallButton from './CallButton';
@@ -23,10 +22,6 @@ function TurnRow({ turn, now, isRunning = false }) {
 		<ListRow
 			title={call.name}
 			titleClassName={!call.member && 'text-destructive'}
-			subtitle={joinParts(
-				call.positionName,
-				isRunning ? `Until ${call.endLabel}` : `From ${call.startLabel}`,
-			)}
 			leading={
 				<View className="self-start pt-0.5">
 					<AssigneeAvatar member={call.member} size={38} />
@@ -35,6 +30,10 @@ function TurnRow({ turn, now, isRunning = false }) {
 			action={isRunning && <CallButton phone={call.phone} className="mx-2.5" />}
 			className="py-2.5"
 		>
+			{call.positionName && <Text className="text-sm">{call.positionName}</Text>}
+			<Text variant="caption">
+				{isRunning ? `Until ${call.endLabel}` : `From ${call.startLabel}`}
+			</Text>
 			{call.coverLabel && <Text variant="caption">{call.coverLabel}</Text>}
 			{nextCall && (
 				<Text variant="caption">{`Next: ${nextCall.name}, from ${nextCall.startLabel}`}</Text>

@@ -7,7 +7,6 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatMemberConflicts } from '@/lib/conflicts';
 import { formatCoverLabel } from '@/lib/days';
 import { formatShiftInterval, isShiftInProgress } from '@/lib/shifts';
-import { joinParts } from '@/lib/text';
 
 import AssigneeAvatar from './AssigneeAvatar';
 
@@ -30,11 +29,11 @@ export default function SegmentRow({ date, assignment, segment, now, hasPosition
 						<Badge label="Now" color="success" className="bg-background py-0.5" />
 					)}
 				</View>
+				{hasPositionName && (
+					<Text className="text-sm">{positionsById[assignment.positionId]?.name}</Text>
+				)}
 				<Text variant="caption">
-					{joinParts(
-						hasPositionName && positionsById[assignment.positionId]?.name,
-						formatShiftInterval({ date, shift: segment }, group.timeZone),
-					)}
+					{formatShiftInterval({ date, shift: segment }, group.timeZone)}
 				</Text>
 				{coverLabel && <Text variant="caption">{coverLabel}</Text>}
 				{children}

@@ -20,6 +20,16 @@ test('History', async ({ page }) => {
 	const swap = await group.createSwap(ben, `${month}-10`, group.owner, `${month}-20`);
 	await group.decideSwap(group.owner, swap, 'accept');
 	await group.sendRequest('POST', `/months/${month}/unlock`);
+	const slot = { positionId: group.positionId, date: `${month}-20` };
+	await group.sendRequest('POST', '/covers', {
+		...slot,
+		memberId: group.memberId,
+		startTime: '13:00',
+	});
+	await group.sendRequest('PUT', `/positions/${group.positionId}`, {
+		name: 'Call',
+		points: { sat: 2 },
+	});
 	await expect(page.getByText(/\d unlocked$/)).toBeVisible();
 	await captureScreen(page, 'history');
 

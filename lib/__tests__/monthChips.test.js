@@ -8,7 +8,11 @@ function buildBlockChips(memberIds) {
 		date: `2027-11-${12 + index}`,
 		assignments: [buildAssignment(memberId, { blockStartDate: '2027-11-12' })],
 	}));
-	return buildMonthChips(days, ['primary'], 'amara').map(({ chips }) => chips[0]);
+	return buildMonthChips(days, {
+		positionIds: ['primary'],
+		memberId: 'amara',
+		maxChipCount: 1,
+	}).map(({ chips }) => chips[0]);
 }
 
 it('joins the days of a block, and labels the bar once in each week', () => {
@@ -30,7 +34,11 @@ it('keeps the second position in its row on a day without the first', () => {
 		{ date: '2027-11-13', assignments: [buildAssignment('ben', { positionId: 'night' })] },
 	];
 
-	const [{ chips }] = buildMonthChips(days, ['day', 'night'], 'amara');
+	const [{ chips }] = buildMonthChips(days, {
+		positionIds: ['day', 'night'],
+		memberId: 'amara',
+		maxChipCount: 2,
+	});
 
 	expect(chips).toMatchObject([null, { memberIds: ['ben'] }]);
 });

@@ -74,6 +74,18 @@ it('drops the oldest query that is not in use when the size limit is reached', a
 	expect(await listRestoredNames()).toEqual(['current', 'newer']);
 });
 
+it('drops an optional query in use before an older one that is not optional', async () => {
+	const queries = ['current', 'browsed', 'adjacent'].map((name) => ({
+		...buildQuery(name, LARGE_DATA),
+		meta: { isPersisted: true, isOptional: name !== 'current' },
+	}));
+	queries.forEach((query) => new QueryObserver(queryClient, query).subscribe(() => {}));
+
+	await fetchQueries(...queries);
+
+	expect(await listRestoredNames()).toEqual(['current', 'adjacent']);
+});
+
 it('does not complete a throttled write after the cache is erased', async () => {
 	await queryClient.prefetchQuery(buildQuery('month', 'days'));
 

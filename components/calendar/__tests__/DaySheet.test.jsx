@@ -108,7 +108,7 @@ it.each([true, false])('saves the block switch as %s', async (includesBlock) => 
 	const sheet = await renderDaySheet({ blockDates: [DATE, '2027-11-28'] });
 	await pressText('Ben Lindqvist');
 
-	fireEvent(screen.getByLabelText('All 2 days together'), 'valueChange', includesBlock);
+	fireEvent(screen.getByLabelText('Both days together'), 'valueChange', includesBlock);
 
 	expect(await saveAndListInputs(sheet)).toMatchObject([{ includesBlock }]);
 });

@@ -1,3 +1,4 @@
+from evencall.models.open_slot_alert import OpenSlotAlert
 from tests.support.route import ALL_ROLES, EDITORS, OWNER, SLOT, GroupRoute, Overwrite
 
 ORDER = 500
@@ -32,4 +33,7 @@ def create_rows(population):
     group = population.group
     group.add_cover("2027-01-31", group.owner_member_id, "2027-01-31T13:00-06:00")
     population.send_as_owner("POST", "/months/2027-01/complete")
+    with group.open_context() as context:
+        slot = {"position_id": group.position_id, "date": context.current_shift_date}
+        context.session.add(OpenSlotAlert(group_id=group.id, **slot))
     return {}
