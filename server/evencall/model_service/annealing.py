@@ -1,6 +1,7 @@
 """Simulated annealing over the whole range, in one stage for each rule, in order of priority."""
 
 from collections.abc import Iterator
+from itertools import count
 from time import monotonic
 
 import numpy as np
@@ -25,12 +26,14 @@ MIN_STAGE_MOVE_COUNT, MAX_STAGE_MOVE_COUNT = 10_000, 400_000
 # A move also changes blocks that the rule ignores, so each of its own counts this many times.
 RELATED_BLOCK_COUNT = 4
 # One for each round, in cost units. The first rounds are cold, which is enough for most rules.
-TEMPERATURES = (*[0.1] * 15, *np.geomspace(0.9, 0.1, 85))
+TEMPERATURES = (*[0.1] * 15, *np.geomspace(0.5, 0.1, 85))
 # The weight of an earlier rule rises after a round that ends in violating it, and otherwise falls.
-START_WEIGHT, MIN_WEIGHT, MAX_WEIGHT = 4.0, 0.3, 10_000.0
-WEIGHT_INCREASE, WEIGHT_DECREASE = 1.8, 0.9
+START_WEIGHT, MIN_WEIGHT, MAX_WEIGHT = 2.0, 0.2, 10_000.0
+WEIGHT_INCREASE, WEIGHT_DECREASE = 1.4, 0.8
 # After so many such rounds in a row, the search goes back to the best schedule.
-MAX_VIOLATED_ROUND_COUNT = 4
+MAX_VIOLATED_ROUND_COUNT = 6
+# A pass that still improves in its second half is repeated, except for the lesser preferences.
+MAX_PASS_COUNT, LAST_REPEATED_RULE = 3, Rule.WISHES
 SPLIT_PROBABILITY = 0.3
 SAMPLE_BLOCK_COUNT = 20
 
@@ -65,18 +68,29 @@ class _Search:
         self._open_slots_by_term = tables.list_open_slots_by_term(evaluation)
         self._slots_by_term = tables.build_lists(self._open_slots_by_term)
         self._has_open_slot = np.diff(self._slots_by_term.starts) > 0
+        self._seeds = count()
         self._cost_units = np.ones(len(RULES))
 
     def run_stage(self, rule_index: int) -> None:
         """Lower the cost of one rule. The cost of an earlier one can rise only on the way."""
         blocks = self._list_blocks(rule_index)
+        if not blocks:
+            return
         self._cost_units[rule_index] = self._estimate_cost_unit(rule_index, blocks)
+        pass_count = MAX_PASS_COUNT if rule_index <= RULES.index(LAST_REPEATED_RULE) else 1
+        for _ in range(pass_count):
+            last_round_index = self._run_pass(rule_index, self._count_moves(blocks))
+            if last_round_index < len(TEMPERATURES) // 2:
+                break
+
+    def _run_pass(self, rule_index: int, move_count: int) -> int:
+        """Return the index of the last round that found a better schedule."""
         state = tables.build_state(self._evaluation, rule_index)
         best_member_indexes, best_costs = state.member_indexes.copy(), state.costs.copy()
         weights = np.full(rule_index + 1, START_WEIGHT)
-        violated_round_counts = np.zeros(rule_index + 1)
+        violated_round_counts, last_round_index = np.zeros(rule_index + 1), 0
         for round_index, temperature in enumerate(TEMPERATURES):
-            if not blocks or best_costs[rule_index] < COST_TOLERANCE:
+            if best_costs[rule_index] < COST_TOLERANCE:
                 break
             if monotonic() > self._deadline:
                 self.is_cut_short = True
@@ -91,15 +105,17 @@ class _Search:
                 violated_round_counts[:] = 0
             weights[rule_index], is_violated[rule_index] = 1, True
             options = Round(
-                seed=rule_index * len(TEMPERATURES) + round_index,
-                move_count=self._count_moves(blocks) // len(TEMPERATURES),
+                seed=next(self._seeds),
+                move_count=move_count // len(TEMPERATURES),
                 penalties=weights / self._cost_units[: rule_index + 1] / temperature,
                 split_probability=SPLIT_PROBABILITY if _may_split_blocks(best_costs) else 0.0,
                 focus_rows=self._find_costly_rows(state, is_violated),
                 slots_by_term=self._slots_by_term,
             )
-            run_round(self._slots, self._terms, state, options, best_member_indexes, best_costs)
+            if run_round(self._slots, self._terms, state, options, best_member_indexes, best_costs):
+                last_round_index = round_index
         self._evaluation.assign_all(best_member_indexes.tolist())
+        return last_round_index
 
     def _list_blocks(self, rule_index: int) -> list[list[int]]:
         """Return the blocks whose member matters to the rule."""

@@ -191,9 +191,10 @@ def run_round(
     options: Round,
     best_member_indexes: IntArray,
     best_costs: FloatArray,
-) -> None:
-    """Try moves on `state`. Keep the lexicographically best schedule in the two `best_` arrays."""
+) -> bool:
+    """Try moves on `state`. Return whether one beat the schedule in the two `best_` arrays."""
     seed(options.seed)
+    is_improved = False
     members, costs, old_costs = state.member_indexes, state.costs, state.costs.copy()
     move = np.empty((len(members) * MAX_CHAIN_LENGTH, 3), np.int64)
     for _ in range(options.move_count):
@@ -216,7 +217,9 @@ def run_round(
             for index in range(size - 1, -1, -1):
                 _assign_slot(terms, state, move[index, SLOT], move[index, OLD_MEMBER])
         elif _is_lower(costs, best_costs):
+            is_improved = True
             for rule in range(len(costs)):
                 best_costs[rule] = costs[rule]
             for index in range(len(members)):
                 best_member_indexes[index] = members[index]
+    return is_improved

@@ -19,6 +19,16 @@ def test_member_limit_comes_before_even_totals(solve):
     assert group.count_calls("2027-03") == {"a": 7, "b": 12, "c": 12}
 
 
+def test_lowest_of_a_members_limits_applies(solve):
+    group = MemoryGroup("abc")
+    group.add_limit(13, "calls", "month")
+    group.add_limit(5, "calls", "month", member_ids=["b"])
+
+    group.fill("2027-03", solve=solve)
+
+    assert group.count_calls("2027-03") == {"a": 13, "b": 5, "c": 13}
+
+
 def test_limit_is_exceeded_only_to_avoid_an_open_day(solve):
     group = MemoryGroup("ab")
     group.add_limit(0, "calls", "month", member_ids=["a"])

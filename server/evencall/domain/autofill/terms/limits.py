@@ -1,6 +1,10 @@
 """The group's limits."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Hashable, Iterator
+from functools import partial
+from math import inf
+
+import numpy as np
 
 from evencall.domain.autofill.calls import CallSet, GroupCall, group_by
 from evencall.domain.autofill.priorities import Rule
@@ -12,12 +16,16 @@ from evencall.domain.autofill.terms.specs import (
     count_points,
 )
 from evencall.domain.dates import get_week_start
-from evencall.domain.limits import LimitUnit
+from evencall.domain.limits import Limit, LimitUnit
 
 
 def generate_limit_terms(calls: CallSet) -> Iterator[TermSpec]:
-    for limit in calls.inputs.snapshot.limits:
-        weights = calls.compute_by_member(limit.applies_to_member)
+    """Limits that differ only in their members and maximum share their terms."""
+    for limits in group_by(calls.inputs.snapshot.limits, _get_counting_key).values():
+        limit = limits[0]
+        max_counts = calls.compute_by_member(partial(_find_max_count, limits))
+        is_limited = np.isfinite(max_counts)
+        upper, weights = np.where(is_limited, max_counts, 0), is_limited.astype(np.float64)
         open_dates = {call.date for call in calls.open_calls if limit.counts_slot(call.definition)}
         windows = dict.fromkeys(
             window
@@ -29,7 +37,16 @@ def generate_limit_terms(calls: CallSet) -> Iterator[TermSpec]:
         for window in windows:
             counted = [call for call in calls.list_group_calls(window) if call in counted_calls]
             summands = COUNTERS[limit.unit](counted)
-            yield TermSpec(Rule.LIMITS, summands, upper=limit.max_count, weight=weights)
+            yield TermSpec(Rule.LIMITS, summands, upper=upper, weight=weights)
+
+
+def _get_counting_key(limit: Limit) -> Hashable:
+    selection = frozenset(limit.position_ids), frozenset(limit.days)
+    return limit.unit, limit.period, limit.period_length, selection
+
+
+def _find_max_count(limits: list[Limit], member_id: str) -> float:
+    return min((item.max_count for item in limits if item.applies_to_member(member_id)), default=inf)
 
 
 def _count_weekends(calls: list[GroupCall]) -> list[Summand]:
