@@ -46,7 +46,9 @@ def _get_counting_key(limit: Limit) -> Hashable:
 
 
 def _find_max_count(limits: list[Limit], member_id: str) -> float:
-    return min((item.max_count for item in limits if item.applies_to_member(member_id)), default=inf)
+    return min(
+        (item.max_count for item in limits if item.applies_to_member(member_id)), default=inf
+    )
 
 
 def _count_weekends(calls: list[GroupCall]) -> list[Summand]:
