@@ -1,6 +1,6 @@
 """The rules on a member's pattern of calls, shared by auto-fill and the conflict warnings."""
 
-from collections.abc import Container, Sequence
+from collections.abc import Container, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from enum import StrEnum
@@ -77,12 +77,19 @@ class CallRules:
             return True
         return all(duty.shares_block_with(duties[0]) for duty in duties)
 
-    def find_short_rest(self, call_dates: Container[date], day: date) -> int | None:
-        """Return the free days between `day` and a separate call, if fewer than the minimum."""
+    def find_short_rest(
+        self, duties_by_date: Mapping[date, Sequence[Duty]], duty: Duty
+    ) -> int | None:
+        """Return the free days between `duty` and a separate call, if fewer than the minimum.
+
+        The free days inside one block do not count.
+        """
         for free_day_count in self.short_rest_lengths:
             for step in (-ONE_DAY, ONE_DAY):
-                is_run_boundary = day + step not in call_dates
-                if is_run_boundary and day + (free_day_count + 1) * step in call_dates:
+                dates = [duty.date + offset * step for offset in range(1, free_day_count + 2)]
+                others = duties_by_date.get(dates.pop())
+                is_free = duties_by_date.keys().isdisjoint(dates)
+                if others and is_free and not any(map(duty.shares_block_with, others)):
                     return free_day_count
         return None
 

@@ -124,7 +124,7 @@ class ScheduleSnapshot:
         run_duties = (other for day in run for other in duties_by_date.get(day, ()))
         if len(run) > rules.max_consecutive and not rules.is_run_allowed([duty, *run_duties]):
             yield Conflict(ConflictKind.CONSECUTIVE_LIMIT, len(run), rules.max_consecutive)
-        if free_day_count := rules.find_short_rest(duties_by_date, slot.date):
+        if free_day_count := rules.find_short_rest(duties_by_date, duty):
             yield Conflict(ConflictKind.SHORT_REST, free_day_count, rules.min_days_between_calls)
         availability = self.availability_by_member[member_id]
         if rules.avoids_time_off_eve and availability.is_time_off_eve(slot.date):

@@ -33,8 +33,17 @@ def test_run_exceeds_max_consecutive_only_within_block(days, expected):
 )
 def test_find_short_rest_returns_free_days_to_separate_run(call_days, expected):
     rules = CallRules(max_consecutive=3, min_days_between_calls=3)
+    duty, *others = build_duties(build_slot_calendar(), *map(build_slot, [10, *call_days]))
 
-    assert rules.find_short_rest(set(map(build_date, call_days)), build_date(10)) == expected
+    assert rules.find_short_rest({other.date: [other] for other in others}, duty) == expected
+
+
+def test_free_day_inside_a_block_is_no_short_rest():
+    rules = CallRules(max_consecutive=2, min_days_between_calls=3)
+    calendar = build_slot_calendar(blocks=[{"days": ["fri", "sun"]}])
+    friday, sunday = build_duties(calendar, build_slot(5), build_slot(7))
+
+    assert rules.find_short_rest({friday.date: [friday]}, sunday) is None
 
 
 def test_find_run_joins_calls_on_both_sides():

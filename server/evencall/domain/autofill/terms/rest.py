@@ -51,12 +51,18 @@ def generate_consecutive_limit_terms(calls: CallSet) -> Iterator[TermSpec]:
 
 
 def generate_days_between_terms(calls: CallSet) -> Iterator[TermSpec]:
-    """Two calls with only free days between them cost 1 for each free day that they lack."""
+    """Two calls with only free days between them cost 1 for each free day that they lack.
+
+    Two calls of one block cost nothing.
+    """
     for free_day_count in calls.rules.short_rest_lengths:
         for window in calls.list_windows(free_day_count + 2):
+            first, last = calls.get_calls(window.start), calls.get_calls(window.end)
             between = _list_calls(calls, window.add_margin(-1))
-            summands = [count_any(calls.get_calls(day)) for day in (window.start, window.end)]
-            summands.append(count_any(between, -1))
+            summands = [count_any(first), count_any(last), count_any(between, -1)]
+            for block in group_by(first + last, lambda call: call.block_key).values():
+                if block[0].date != block[-1].date:
+                    summands.append(Summand(tuple(block), -1, min_count=2))
             weight = calls.rules.min_days_between_calls - free_day_count
             yield TermSpec(Rule.DAYS_BETWEEN_CALLS, summands, upper=1, weight=weight)
 
