@@ -90,6 +90,12 @@ def test_day_numbers_take_month_from_column(text):
     }
 
 
+def test_year_of_training_is_not_read_as_month():
+    rows = parse_rows(b"November 2026\nDay,Name,Year\n1,Lee,2\n2,Chen,3\n3,Diaz,2")
+
+    assert {day[:7] for day, _, _ in rows} == {"2026-11"}
+
+
 def test_rows_under_mistyped_month_are_listed():
     schedule = read_schedule(b"2026\nMonth,Day,Name\nNovember,1,Lee\nDcember,2,Chen\n,3,Diaz")
 

@@ -6,6 +6,7 @@ from itertools import groupby
 
 from evencall.features.imports.date_reader import DAY_NUMBER_PATTERN
 from evencall.features.imports.dates import (
+    find_year,
     has_date_form,
     is_weekday_prefix,
     is_written_date,
@@ -23,7 +24,6 @@ IGNORED_HEADING_PATTERN = re.compile(
     r"|(cell |mobile |office |home |work )?phone( number)?|pager( number)?"
     r"|holidays?( name)?|month|year|total|status"
 )
-MONTH_HEADINGS = ("month", "year")
 END_HEADING_PATTERN = re.compile(r"((\w+ )?(end|stop|last day)|to|through|thru|until)( .*)?")
 START_HEADING_PATTERN = re.compile(r"(\w+ )?(start|begin|from)( .*)?")
 WEEKDAY_HEADING_PATTERN = re.compile(r"|day|week ?day|dow|day of (the )?week")
@@ -55,7 +55,9 @@ def detect_roles(
         )
         roles[index] = _detect_role(label, values, known_names, is_date_column=bool(is_date_column))
     if has_day_numbers(rows, date_index):
-        month_indexes = (key for key in labels if normalize_heading(labels[key]) in MONTH_HEADINGS)
+        month_indexes = (
+            key for key in labels if _is_month_column(labels[key], values_by_index[key])
+        )
         roles |= dict.fromkeys(month_indexes, ColumnRole.MONTH)
     _resolve_adjacent_dates(roles, date_index, has_header=bool(header))
     _resolve_name_columns(roles, labels, values_by_index)
@@ -102,6 +104,12 @@ def _detect_date_role(heading: str) -> ColumnRole:
         return ColumnRole.WEEKEND_START
     is_week = re.fullmatch(r"week( of| start(ing)?| beginning| commencing)?", heading)
     return ColumnRole.WEEK_START if is_week else ColumnRole.DATE
+
+
+def _is_month_column(label: str, values: set[str]) -> bool:
+    """A resident's year of training is not a date."""
+    heading = normalize_heading(label)
+    return heading == "month" or (heading == "year" and _is_majority(values, find_year))
 
 
 def _is_weekday_column(heading: str, values: set[str]) -> bool:
