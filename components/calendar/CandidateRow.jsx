@@ -5,7 +5,8 @@ import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatConflict } from '@/lib/conflicts';
 import { formatDate } from '@/lib/dates';
-import { formatCount, joinParts } from '@/lib/text';
+import { formatAmount } from '@/lib/tallies';
+import { joinParts } from '@/lib/text';
 
 const formatHolidayHistory = ({ label, lastYear }) =>
 	lastYear ? `Last had ${label} in ${lastYear}` : `Never had ${label}`;
@@ -27,8 +28,8 @@ export default function CandidateRow({
 		<ChoiceRow
 			title={member.displayName}
 			subtitle={joinParts(
-				formatCount(callCount, 'call'),
-				formatCount(weekendCount, 'weekend day'),
+				formatAmount(callCount, 'call'),
+				formatAmount(weekendCount, 'weekend day'),
 				`${monthCallCount}\u00A0in\u00A0${formatDate(date, 'MMM')}`,
 			)}
 			leading={<MemberAvatar member={member} />}

@@ -29,9 +29,9 @@ function selectNextAction(schedule, now) {
 /** A scheduler's actions on a draft month. The next step is the button, and the other a link. */
 export default function MonthActions({ schedule }) {
 	const { activeMembers, hasPermission } = useCurrentGroup();
-	const now = useCurrentMinute();
-	// In a group of one, the next step is NextStepCard's.
-	const nextActionName = activeMembers.length > 1 && selectNextAction(schedule, now);
+	const nextActionName = selectNextAction(schedule, useCurrentMinute());
+	// In a group of one, NextStepCard has the primary button.
+	const nextActionVariant = activeMembers.length > 1 ? 'primary' : 'secondary';
 	const [openActionName, setOpenActionName] = useState(null);
 	const [completion, setCompletion] = useState(null);
 	const closeAction = () => setOpenActionName(null);
@@ -39,7 +39,7 @@ export default function MonthActions({ schedule }) {
 	function renderAction({ name, label, icon }) {
 		const styleProps =
 			name === nextActionName
-				? { icon, className: 'min-h-11 flex-1 px-2' }
+				? { icon, variant: nextActionVariant, className: 'min-h-11 flex-1 px-2' }
 				: { variant: 'link', className: 'max-w-[45%] px-2' };
 		return (
 			<Button
@@ -55,7 +55,7 @@ export default function MonthActions({ schedule }) {
 	return (
 		<>
 			{schedule.status === 'draft' && hasPermission('edit_schedule') && (
-				<View className="flex-row justify-around gap-2 px-4">{ACTIONS.map(renderAction)}</View>
+				<View className="flex-row gap-2 px-4">{ACTIONS.map(renderAction)}</View>
 			)}
 			{openActionName === 'autofill' && (
 				<AutofillSheet month={schedule.month} onClose={closeAction} />

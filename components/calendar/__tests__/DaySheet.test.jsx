@@ -1,7 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-import { GROUP_PATH, buildGroup, buildMember, buildPosition } from '@/dev/testing/groups';
+import {
+	GROUP_PATH,
+	buildGroup,
+	buildLimit,
+	buildMember,
+	buildPosition,
+} from '@/dev/testing/groups';
 import { renderScreen } from '@/dev/testing/rendering';
 import {
 	ASSIGNMENTS_PATH,
@@ -24,6 +30,7 @@ async function renderDaySheet({
 	candidate,
 	days,
 	commitments = [],
+	limits = [],
 	now,
 } = {}) {
 	const tallies = { callCount: 55, weekendCount: 16, monthCallCount: 4 };
@@ -38,7 +45,11 @@ async function renderDaySheet({
 		.setResponse('GET', `${GROUP_PATH}/candidates`, { blockDates, latestChange: null, candidates })
 		.setResponse('GET', `${GROUP_PATH}/commitments`, commitments)
 		.setResponse('PATCH', ASSIGNMENTS_PATH, null);
-	const group = buildGroup({ members: [buildMember('Amara Okafor'), ...members], positions });
+	const group = buildGroup({
+		members: [buildMember('Amara Okafor'), ...members],
+		positions,
+		limits,
+	});
 	const onClose = jest.fn();
 	await renderScreen(<DaySheet date={DATE} onClose={onClose} />, { api, group, now });
 	return { api, onClose };
@@ -59,6 +70,22 @@ it('shows a candidate’s tallies and holiday history', async () => {
 
 	expect(await screen.findByText('55 calls · 16 weekend days · 4 in Nov')).toBeOnTheScreen();
 	expect(screen.getByText('Never had Thanksgiving')).toBeOnTheScreen();
+});
+
+it('rounds the tally of a candidate who has covered part of a call', async () => {
+	await renderDaySheet({ candidate: { callCount: 16 / 3 } });
+
+	expect(await screen.findByText(/^5\.33 calls/)).toBeOnTheScreen();
+});
+
+it('spells out the limit that a candidate would exceed', async () => {
+	const limit = buildLimit({ maxCount: 3, unit: 'calls', period: 'month' });
+	const conflicts = [buildConflict('limit_exceeded', { limitId: limit.id, amount: 4 })];
+
+	await renderDaySheet({ candidate: { conflicts }, limits: [limit] });
+
+	const expected = 'Would go over a limit: at most 3 calls a month';
+	expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('saves a candidate who has a conflict', async () => {
