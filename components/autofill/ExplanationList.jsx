@@ -41,15 +41,43 @@ function ExplanationText({ text, details = [] }) {
 	);
 }
 
+function ReasonsText({ text, reasons }) {
+	const [isExpanded, setIsExpanded] = useState(false);
+	return (
+		<Pressable
+			role="button"
+			aria-expanded={isExpanded}
+			hitSlop={12}
+			className="flex-1 gap-1 active:opacity-60"
+			onPress={() => setIsExpanded(!isExpanded)}
+		>
+			<Text className="text-sm">
+				{text} ·{' '}
+				<Text className="font-semibold text-sm text-tint">{isExpanded ? 'Hide' : 'See why'}</Text>
+			</Text>
+			{isExpanded &&
+				reasons.map((reason, index) => (
+					<Text key={index} variant="caption">
+						{reason}
+					</Text>
+				))}
+		</Pressable>
+	);
+}
+
 export default function ExplanationList({ explanations }) {
 	return (
 		<Card className="gap-1 py-2.5">
-			{explanations.map(({ tone, text, details }, index) => (
+			{explanations.map(({ tone, text, details, reasons }, index) => (
 				<View key={`${index} ${text}`} className="flex-row gap-2">
 					<View className="pt-px">
 						<Icon {...ICON_PROPS_BY_TONE[tone]} size={16} strokeWidth={2.2} />
 					</View>
-					<ExplanationText text={text} details={details} />
+					{reasons?.length > 0 ? (
+						<ReasonsText text={text} reasons={reasons} />
+					) : (
+						<ExplanationText text={text} details={details} />
+					)}
 				</View>
 			))}
 		</Card>

@@ -3,17 +3,18 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { RowGroup } from '@/components/ui/card';
 import { ChipPicker } from '@/components/ui/chip-picker';
 import { IconButton } from '@/components/ui/icon-button';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { listExplanations } from '@/lib/autofillExplanations';
+import { listExplanations } from '@/lib/autofill/explanations';
+import { buildTallyTable } from '@/lib/autofill/tallies';
 import { formatMonth } from '@/lib/dates';
-import { formatCount } from '@/lib/text';
 
+import BlockingRequests from './BlockingRequests';
 import ExplanationList from './ExplanationList';
+import PastDaysSwitch from './PastDaysSwitch';
+import ProposalDaySheet from './ProposalDaySheet';
 import ProposalGrid from './ProposalGrid';
 import { ProposalTallyHeader, ProposalTallyRow } from './ProposalTallies';
 
@@ -40,43 +41,28 @@ function MonthStepper({ months, index, onChange }) {
 	);
 }
 
-function PastDaysSwitch({ months, ...switchProps }) {
-	const pastMonths = months.filter((month) => month.pastOpenDates.length > 0);
-	const filledMonths = pastMonths.filter((month) => month.fillsPastDays);
-	const isOn = filledMonths.length > 0;
-	const dayCount = (isOn ? filledMonths : pastMonths).flatMap(
-		(month) => month.pastOpenDates,
-	).length;
-	const outcome = isOn ? 'will count as worked' : 'will stay open';
-	return (
-		dayCount > 0 && (
-			<RowGroup>
-				<SwitchRow
-					title="Fill past days"
-					subtitle={`${formatCount(dayCount, 'past day')} ${outcome}`}
-					value={isOn}
-					{...switchProps}
-				/>
-			</RowGroup>
-		)
-	);
-}
+const renderTally = ({ item }) => <ProposalTallyRow row={item} />;
 
-const renderTally = ({ item }) => <ProposalTallyRow tally={item} />;
-
-/** Shows one month and one position of the proposal of `run` at a time. */
-export default function ProposalView({ run, areOptionsDisabled, onOptionsChange }) {
+/**
+ * Shows the month and position of `selection` in the proposal of `run`, or else the first.
+ * `onSelectionChange` and `onOptionsChange` receive the changed fields.
+ */
+export default function ProposalView({
+	run,
+	pins,
+	selection,
+	areOptionsDisabled,
+	onSelectionChange,
+	onOptionsChange,
+}) {
 	const currentGroup = useCurrentGroup();
-	const [monthIndex, setMonthIndex] = useState(0);
-	const [selectedPositionId, setSelectedPositionId] = useState(null);
-	const { months } = run.proposal;
-	const month = months[monthIndex];
+	const [openDate, setOpenDate] = useState(null);
+	const { months, blockingRequests } = run.proposal;
+	const month = months.find((item) => item.month === selection.month) ?? months[0];
 	const position =
-		month.positions.find(({ positionId }) => positionId === selectedPositionId) ??
+		month.positions.find(({ positionId }) => positionId === selection.positionId) ??
 		month.positions[0];
-	const tallies = run.proposal.tallies.filter(
-		({ year, positionId }) => year === month.tallyYear && positionId === position?.tallyId,
-	);
+	const { heading, rows } = buildTallyTable(run.proposal, month, position, currentGroup);
 
 	const header = (
 		<View className="gap-1.5">
@@ -88,19 +74,25 @@ export default function ProposalView({ run, areOptionsDisabled, onOptionsChange 
 						label: currentGroup.positionsById[positionId]?.name,
 					}))}
 					value={position.positionId}
-					onChange={setSelectedPositionId}
+					onChange={(positionId) => onSelectionChange({ positionId })}
 				/>
 			)}
 			<ExplanationList explanations={listExplanations(run, month, position, currentGroup)} />
+			<BlockingRequests
+				blockingRequests={blockingRequests}
+				month={month}
+				onDecided={() => onOptionsChange({})}
+			/>
 			<PastDaysSwitch
 				months={months}
 				disabled={areOptionsDisabled}
 				onChange={(fillsPastDays) => onOptionsChange({ fillsPastDays })}
 			/>
-			<ProposalGrid month={month} position={position} />
-			{tallies.length > 0 && (
+			<ProposalGrid month={month} position={position} onDateSelect={setOpenDate} />
+			{rows.length > 0 && (
 				<ProposalTallyHeader
-					title={months.length > 1 ? `${tallies[0].year} so far + all new` : 'Year so far + new'}
+					heading={heading}
+					title={months.length > 1 ? 'So far + all new' : 'Year so far + new'}
 				/>
 			)}
 		</View>
@@ -109,16 +101,32 @@ export default function ProposalView({ run, areOptionsDisabled, onOptionsChange 
 	return (
 		<>
 			{months.length > 1 && (
-				<MonthStepper months={months} index={monthIndex} onChange={setMonthIndex} />
+				<MonthStepper
+					months={months}
+					index={months.indexOf(month)}
+					onChange={(index) => onSelectionChange({ month: months[index].month })}
+				/>
 			)}
 			<FlatList
 				tabIndex={0}
-				data={tallies}
-				keyExtractor={(tally) => tally.memberId}
+				data={rows}
+				keyExtractor={(row) => row.memberId}
 				renderItem={renderTally}
 				ListHeaderComponent={header}
 				contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
 			/>
+			{openDate && (
+				<ProposalDaySheet
+					months={months}
+					month={month}
+					date={openDate}
+					initialPositionId={position?.positionId}
+					pins={pins}
+					disabled={areOptionsDisabled}
+					onPinsChange={(newPins) => onOptionsChange({ pins: newPins })}
+					onClose={() => setOpenDate(null)}
+				/>
+			)}
 		</>
 	);
 }

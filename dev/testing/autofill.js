@@ -39,6 +39,46 @@ export const buildMonthProposal = (fields) => ({
 	...fields,
 });
 
+export const buildOverwritten = (fields) => ({
+	autofillCount: 0,
+	manualCount: 0,
+	swapCount: 0,
+	importCount: 0,
+	coverCount: 0,
+	...fields,
+});
+
+/** Returns a PendingTimeOff: Ben's vacation of November 24 to 26. */
+export const buildPendingTimeOff = (fields) => ({
+	id: 'vacation',
+	memberId: 'ben',
+	type: 'vacation',
+	startDate: '2027-11-24',
+	endDate: '2027-11-26',
+	days: [],
+	weeksOfMonth: [],
+	...fields,
+});
+
+const buildCounts = (callCount, points = callCount) => ({
+	callCount,
+	weekendCount: 0,
+	holidayCount: 0,
+	points,
+});
+
+/** Returns Ben's ProposalTotal. `keptCounts` and `proposedCounts` are `[callCount, points]`. */
+export const buildTotal = (keptCounts, proposedCounts, fields) => ({
+	year: 2027,
+	memberId: 'ben',
+	kept: buildCounts(...keptCounts),
+	proposed: buildCounts(...proposedCounts),
+	...fields,
+});
+
+export const buildTally = (keptCounts, proposedCounts, fields) =>
+	buildTotal(keptCounts, proposedCounts, { positionId: 'primary', fairShare: 56, ...fields });
+
 export const buildPendingRun = (fields) => ({
 	id: 'run-1',
 	status: 'pending',
@@ -50,11 +90,8 @@ export const buildPendingRun = (fields) => ({
 	...fields,
 });
 
-export const buildProposedRun = ({
-	months = [buildMonthProposal()],
-	tallies = [],
-	...fields
-} = {}) =>
+/** `proposal` has fields of the AutofillProposal. */
+export const buildProposedRun = ({ months = [buildMonthProposal()], proposal, ...fields } = {}) =>
 	buildPendingRun({
 		status: 'proposed',
 		monthCount: months.length,
@@ -65,18 +102,13 @@ export const buildProposedRun = ({
 			filledCount: 30,
 			openCount: 0,
 			changedCount: 30,
-			overwritten: {
-				autofillCount: 0,
-				manualCount: 0,
-				swapCount: 0,
-				importCount: 0,
-				coverCount: 0,
-			},
+			overwritten: buildOverwritten(),
 			isCutShort: false,
-			tallies,
+			tallies: [],
 			totals: [],
 			wishes: [],
 			blockingRequests: [],
+			...proposal,
 		},
 		...fields,
 	});

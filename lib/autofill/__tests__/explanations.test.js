@@ -1,14 +1,16 @@
 import {
 	buildMonthProposal,
+	buildPendingTimeOff,
 	buildPositionProposal,
 	buildProposalDays,
 	buildProposedRun,
 } from '@/dev/testing/autofill';
-import { buildGroup } from '@/dev/testing/groups';
+import { buildGroup, buildLimit } from '@/dev/testing/groups';
 
-import { listExplanations } from '../autofillExplanations';
+import { listExplanations } from '../explanations';
 
 const CURRENT_GROUP = {
+	group: buildGroup({ limits: [buildLimit()] }),
 	getMember: (id) => buildGroup().members.find((member) => member.id === id),
 	positionsById: { primary: { name: 'Primary' }, backup: { name: 'Backup' } },
 };
@@ -30,7 +32,7 @@ const listPositionSentences = (fields) =>
 it.each([
 	['even', 10, 10, '10 calls each'],
 	['even', 0, 1, '0 or 1 call each'],
-	['by_share', 6, 12, '6 to 12 calls each by call share'],
+	['by_share', 6, 12, '6 to 12 calls each, by fair share'],
 ])('words a spread of kind %s from %i to %i', (kind, minCallCount, maxCallCount, expected) => {
 	expect(listPositionSentences({ spread: { kind, minCallCount, maxCallCount } })).toEqual([
 		`All 30 days covered, ${expected}`,
@@ -38,10 +40,11 @@ it.each([
 });
 
 it.each([
-	['oldest', null, 'who has never had it'],
+	['oldest', null, 'who has not had it before'],
 	['oldest', 2023, 'who last had it in 2023, the longest ago'],
 	['others_unavailable', 2026, 'who last had it in 2026; those due before are unavailable'],
 	['kept', 2026, 'already assigned'],
+	['pinned', 2026, 'pinned'],
 ])('words a holiday with reason %s and lastYear %s', (reason, lastYear, expected) => {
 	const holiday = { label: 'Thanksgiving', date: '2027-11-25', memberId: 'ben', reason, lastYear };
 
@@ -54,7 +57,7 @@ it('says why a day is open', () => {
 	const days = buildDaysWithOpenDay(['time_off', 'consecutive_limit']);
 
 	expect(listPositionSentences({ days })[0]).toBe(
-		'1 open day, because everyone has time out or would have too many days in a row: Nov 3',
+		'1 open day, because everyone who takes this call has time out or would have too many days in a row: Nov 3',
 	);
 });
 
@@ -62,7 +65,7 @@ it('lists the open days of a position that is not selected', () => {
 	const backup = buildPositionProposal({ positionId: 'backup', days: buildDaysWithOpenDay([]) });
 
 	expect(listSentences({ positions: [buildPositionProposal(), backup] })).toContain(
-		'1 open day in Backup, because nobody takes this call: Nov 3',
+		'1 open day in Backup, because nobody takes this call then: Nov 3',
 	);
 });
 
@@ -70,7 +73,7 @@ it('names another month that has an open day', () => {
 	const positions = [buildPositionProposal({ days: buildDaysWithOpenDay([]) })];
 
 	expect(listSentences({ month: '2027-10' }, buildMonthProposal({ positions }))).toContain(
-		'Other months with open days or relaxed rules: November',
+		'Other months with open days or warnings: November',
 	);
 });
 
@@ -83,6 +86,53 @@ it.each([
 	const relaxations = [{ kind, memberId: 'ben', dates: ['2027-11-06'] }];
 
 	expect(listPositionSentences({ relaxations })).toContain(`${expected}: Ben Lindqvist (Nov 6)`);
+});
+
+it('says that a member takes two weeks in a row', () => {
+	const dates = buildProposalDays()
+		.slice(0, 14)
+		.map(({ date }) => date);
+
+	expect(
+		listPositionSentences({ relaxations: [{ kind: 'adjoining_blocks', memberId: 'ben', dates }] }),
+	).toContain('Two blocks in a row, to avoid an open day: Ben Lindqvist (Nov 1 – 14)');
+});
+
+it('spells out an exceeded limit', () => {
+	const dates = ['2027-11-06', '2027-11-07', '2027-11-20'];
+	const relaxations = [{ kind: 'limit_exceeded', limitId: 'limit', memberId: 'ben', dates }];
+
+	expect(listPositionSentences({ relaxations })).toContain(
+		'Over the limit “Everyone takes at most 1 weekend a month”: Ben Lindqvist (Nov 6 – 7, Nov 20)',
+	);
+});
+
+it('does not mention later months in the last month of the tally year', () => {
+	const spread = { kind: 'uneven', minCallCount: 6, maxCallCount: 12, hasLaterMonth: false };
+
+	expect(listPositionSentences({ spread })[1]).toMatch(/; the year’s count restarts next month$/);
+});
+
+it('says that the counts of a shared tally are of its positions together', () => {
+	const positions = [buildPositionProposal(), buildPositionProposal({ positionId: 'backup' })];
+
+	expect(listSentences({ positions })).toEqual([
+		'All 30 days covered, 10 calls each in Primary and Backup together',
+	]);
+});
+
+it('counts the days blocked by call at another site', () => {
+	expect(listSentences({ externalCalls: [{ memberId: 'ben', dayCount: 4 }] })).toContain(
+		'Blocked by call at another site: Ben Lindqvist (4 days)',
+	);
+});
+
+it('warns of the conflicts of a pinned day', () => {
+	const days = buildProposalDays({ 2: { origin: 'pinned', conflictKinds: ['time_off'] } });
+
+	expect(listPositionSentences({ days })).toContain(
+		'Pinned, but has time out: Ben Lindqvist (Nov 2)',
+	);
 });
 
 it('counts the preferences that are met', () => {
@@ -102,13 +152,13 @@ it('warns of a kept day whose member is unavailable', () => {
 it('lists pending requests', () => {
 	const sentences = listSentences({
 		pendingTimeOff: [
-			{ memberId: 'ben', startDate: '2027-11-10', endDate: '2027-11-14', days: [] },
-			{ memberId: 'carmen', startDate: '2027-11-01', endDate: null, days: ['wed'] },
+			buildPendingTimeOff(),
+			buildPendingTimeOff({ memberId: 'carmen', endDate: null, days: ['wed'] }),
 		],
 	});
 
 	expect(sentences).toContain(
-		'Requests respected, though not yet approved: Ben Lindqvist (Nov 10 – 14); Carmen Ruiz (Wed, from Nov 1)',
+		'Counted as time out, though not yet approved: Ben Lindqvist (Nov 24 – 26); Carmen Ruiz (Every Wed)',
 	);
 });
 
