@@ -4,6 +4,7 @@ import { generateEmail } from '../support/accounts';
 import { test } from '../support/apiProcess';
 import {
 	NEXT_NOVEMBER,
+	applyPreview,
 	selectMonthCount,
 	startAutofill,
 	waitForPreview,
@@ -25,11 +26,6 @@ async function readAssigneeNames(scope, monthName = 'November') {
 	await expect(cells.and(scope.getByLabel(/, Open/))).toHaveCount(0);
 	const labels = await cells.evaluateAll((elements) => elements.map((cell) => cell.ariaLabel));
 	return labels.map((label) => MEMBER_NAMES.find((name) => label.includes(name)));
-}
-
-async function applyPreview(page) {
-	await tapButton(page, 'Apply');
-	await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 /** Types without a tap, so the field must already have the focus. */

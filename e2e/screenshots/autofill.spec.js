@@ -3,10 +3,14 @@ import { expect } from '@playwright/test';
 import { test } from '../support/apiProcess';
 import {
 	NEXT_NOVEMBER,
+	createAlternatingGroup,
+	createContestedHolidayGroup,
+	openPreviewDay,
 	selectMonthCount,
 	startAutofill,
 	waitForPreview,
 } from '../support/autofill';
+import { tapButton } from '../support/controls';
 import { CURRENT_YEAR, NEXT_YEAR } from '../support/dates';
 import { createOwnedGroup } from '../support/groups';
 import { DEPARTMENT_NAMES, POSITION_NAMES, PRACTICE_NAMES } from '../support/names';
@@ -71,8 +75,60 @@ test('Auto-fill Preview of several months for a department', async ({ page }) =>
 	await page.getByRole('radio', { name: 'Backup' }).tap({ timeout: 120_000 });
 	await captureScreen(page, 'autofill-department');
 
+	const daySheet = await openPreviewDay(page, 10);
+	await expect(daySheet.getByText('Change to')).toBeVisible();
+	await captureScreen(page, 'autofill-department-day');
+	await tapButton(daySheet, 'Close');
+
 	await page.getByLabel('Ben Lindqvist, Total').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'autofill-department-counts');
+});
+
+test('Auto-fill Preview of weeks, with a pin', async ({ page }) => {
+	await startAutofill(page, await createAlternatingGroup());
+	await waitForPreview(page);
+	const daySheet = await openPreviewDay(page, 10);
+	await expect(daySheet.getByText('Change to')).toBeVisible();
+	await captureScreen(page, 'autofill-day');
+
+	await tapButton(daySheet, /Ben Lindqvist/);
+	await expect(page.getByText('Pinned, but has time out')).toBeVisible();
+	await captureScreen(page, 'autofill-pinned');
+});
+
+test('Auto-fill Preview with requests that leave a holiday open', async ({ page }) => {
+	await startAutofill(page, await createContestedHolidayGroup());
+	await waitForPreview(page);
+
+	await captureScreen(page, 'autofill-requests');
+});
+
+test('Auto-fill Preview with points, wishes, a limit and Replace all', async ({ page }) => {
+	const group = await createPractice();
+	const date = `${NEXT_NOVEMBER}-10`;
+	await group.addPositions(['Weeknights'], {
+		shifts: [{ days: ['mon', 'tue', 'wed', 'thu', 'fri'], startTime: '17:00', endTime: '07:00' }],
+		points: { fri: 1.5 },
+	});
+	await group.sendRequest('POST', '/limits', { maxCount: 8, unit: 'calls', period: 'month' });
+	for (const memberId of group.colleagueIds.slice(0, 3)) {
+		const wish = { memberId, type: 'prefer_on', startDate: date, endDate: date };
+		await group.sendRequest('POST', '/time-off', wish);
+	}
+	for (const dayNumber of [15, 16, 17, 18]) {
+		await group.assignDay(`${NEXT_NOVEMBER}-${dayNumber}`, group.memberId);
+	}
+	await startAutofill(page, group);
+	await page.getByRole('checkbox', { name: 'Replace all' }).tap();
+	await page.getByRole('radio', { name: 'Weeknights' }).tap();
+	await tapButton(page, /See why/);
+	await captureScreen(page, 'autofill-wishes');
+
+	await page.getByLabel('Felix Tran, Total').scrollIntoViewIfNeeded();
+	await captureScreen(page, 'autofill-points');
+
+	await tapButton(page, 'Apply');
+	await captureScreen(page, 'autofill-overwrite');
 });
 
 test('Auto-fill month picker and progress', async ({ page }) => {

@@ -18,7 +18,7 @@ function explainMonth(proposal, month, position, currentGroup) {
 	}
 	if (!listMonthDays(month).some(isWritten)) {
 		return [
-			buildInfo('No upcoming day is open. Replace all reassigns the shifts that have not begun.'),
+			buildInfo('No upcoming day to fill. Replace all reassigns the shifts that have not begun.'),
 			...explainWarnings(month, currentGroup),
 		];
 	}

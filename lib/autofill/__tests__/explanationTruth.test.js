@@ -216,7 +216,7 @@ const CLAIMS = [
 	[/^This month is final/, ({ month }) => expect(month.isComplete).toBe(true)],
 	[/has no call in this month$/, ({ month }) => expect(month.positions).toEqual([])],
 	[
-		/^No upcoming day is open/,
+		/^No upcoming day to fill/,
 		({ month }) =>
 			expect(listDays(month).filter(({ origin }) => !['kept', 'skipped'].includes(origin))).toEqual(
 				[],
