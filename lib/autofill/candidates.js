@@ -1,6 +1,5 @@
 import { formatConflict } from '../conflicts';
 import { sortMembersByName } from '../memberOrder';
-
 import { listMonthDays } from './days';
 
 // The candidates' other conflicts depend on saved calls, which the proposal may replace. The run

@@ -4,7 +4,6 @@ import { formatLimit } from '../limits';
 import { formatCount } from '../text';
 import { formatPeriod } from '../timeOff';
 import { formatWishReason, isWishGranted } from '../wishes';
-
 import { formatDateRuns, listMonthDays } from './days';
 
 const RELAXATION_TITLES = {

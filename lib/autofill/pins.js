@@ -1,6 +1,5 @@
 // A pin is `{ positionId, date, memberId }`, as in AutofillOptions. A null memberId keeps it open.
 import { addMonthsToMonth, getMonthOfDate } from '../dates';
-
 import { listMonthDays } from './days';
 
 const isSameSlot = (first, second) =>

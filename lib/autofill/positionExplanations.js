@@ -1,6 +1,5 @@
 // Words the facts of one PositionProposal. See explanations.js for the shape of an explanation.
 import { formatCount, formatList } from '../text';
-
 import { formatDateRuns, isCovered, isUnfilled } from './days';
 
 // Each continues "everyone …".

@@ -2,7 +2,6 @@ import { addMonthsToMonth } from '../dates';
 import { sortMembersByName } from '../memberOrder';
 import { formatAmount, formatTallyYear, selectUnit } from '../tallies';
 import { joinParts } from '../text';
-
 import { listTallyPositionNames } from './positionExplanations';
 
 // Without points, a call is worth 1 point.
