@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import MemberAvatar from '@/components/members/MemberAvatar';
 import DecisionButtons from '@/components/time-off/DecisionButtons';
 import ShortageAlert from '@/components/time-off/ShortageAlert';
@@ -29,12 +31,8 @@ function RequestRow({ item, month, onDecided }) {
 				leading={<MemberAvatar member={member} />}
 				className="items-start py-3"
 			>
-				<Text className="pt-0.5 text-sm">
-					{joinParts(
-						`Could take ${formatList(formatDateRuns(openDates))}`,
-						holidayLabel && formatHolidayHistory(item),
-					)}
-				</Text>
+				<Text className="pt-0.5 text-sm">Could take {formatList(formatDateRuns(openDates))}</Text>
+				{Boolean(holidayLabel) && <Text className="text-sm">{formatHolidayHistory(item)}</Text>}
 			</ListRow>
 			<DecisionButtons
 				decision={decision}
@@ -57,16 +55,18 @@ export default function BlockingRequests({ blockingRequests, month, onDecided })
 	}
 	const hasRotation = items.filter(({ holidayLabel }) => holidayLabel).length > 1;
 	return (
-		<Section title="Requests that leave a day open">
-			<Text variant="caption">
-				{hasRotation && 'For each holiday, whoever is next in turn to work it comes first. '}A
-				decision is saved at once, and the preview is filled again.
-			</Text>
-			<RowGroup>
-				{items.map((item) => (
-					<RequestRow key={item.request.id} item={item} month={month} onDecided={onDecided} />
-				))}
-			</RowGroup>
-		</Section>
+		<View className="py-1.5">
+			<Section title="Requests that leave a day open">
+				<Text variant="caption">
+					{hasRotation && 'Whoever is next in turn for a holiday comes first. '}Your decision is
+					saved at once.
+				</Text>
+				<RowGroup>
+					{items.map((item) => (
+						<RequestRow key={item.request.id} item={item} month={month} onDecided={onDecided} />
+					))}
+				</RowGroup>
+			</Section>
+		</View>
 	);
 }

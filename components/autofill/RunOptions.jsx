@@ -37,7 +37,7 @@ export default function RunOptions({ options, disabled, onChange }) {
 				<View className="flex-1">
 					<Text className="font-medium text-md">Replace all</Text>
 					<Text variant="caption">
-						{replacesAll ? 'On: overwrites manual days and swaps' : 'Off: keeps assigned days'}
+						{replacesAll ? 'On: overwrites edits and swaps' : 'Off: keeps assigned days'}
 					</Text>
 				</View>
 			</Pressable>

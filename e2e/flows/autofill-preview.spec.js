@@ -20,7 +20,7 @@ test('the preview says that one of two doctors takes two weeks in a row', async 
 	await startAutofill(page, await createAlternatingGroup());
 
 	await expect(
-		page.getByText('Two blocks in a row, to avoid an open day: Amara Okafor'),
+		page.getByText('Blocks back to back, to avoid an open day: Amara Okafor'),
 	).toBeVisible();
 });
 

@@ -6,9 +6,11 @@ import { formatPeriod } from '../timeOff';
 import { formatWishReason, isWishGranted } from '../wishes';
 import { formatDateRuns, listMonthDays } from './days';
 
+const MAX_LISTED_RUN_COUNT = 3;
+
 const RELAXATION_TITLES = {
 	split_block: 'Block split',
-	adjoining_blocks: 'Two blocks in a row, to avoid an open day',
+	adjoining_blocks: 'Blocks back to back, to avoid an open day',
 	limit_exceeded: 'Over a limit',
 	short_rest: 'Fewer days between calls than the minimum',
 	holiday_above_cap: 'More holidays than the yearly limit',
@@ -56,6 +58,13 @@ function formatRelaxation({ kind, limitId }, currentGroup) {
 		: (RELAXATION_TITLES[kind] ?? 'A group rule is relaxed');
 }
 
+function formatWarningDates(dates) {
+	const runs = formatDateRuns(dates);
+	return runs.length > MAX_LISTED_RUN_COUNT
+		? formatCount(new Set(dates).size, 'day')
+		: runs.join(', ');
+}
+
 const listDistinct = (items, field) => [...new Set(items.map((item) => item[field]))];
 
 /** Returns one warning for each rule that is not kept, with each member's dates. */
@@ -72,7 +81,7 @@ export function explainWarnings(month, currentGroup) {
 		const ruleWarnings = warnings.filter((warning) => warning.text === text);
 		const details = listDistinct(ruleWarnings, 'memberId').map((memberId) => {
 			const dates = ruleWarnings.flatMap((item) => (item.memberId === memberId ? item.dates : []));
-			return formatDetail(memberId, formatDateRuns(dates).join(', '), currentGroup);
+			return formatDetail(memberId, formatWarningDates(dates), currentGroup);
 		});
 		return { tone: 'warning', text, details };
 	});

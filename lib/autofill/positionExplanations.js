@@ -60,9 +60,9 @@ function explainHoliday({ label, memberId, reason, lastYear }, { getMember }) {
 		return { tone: 'info', text: `${prefix}, ${HOLIDAY_ORIGINS[reason]}` };
 	}
 	const history = lastYear
-		? `last had it in ${lastYear}${HOLIDAY_SUFFIXES[reason] ?? ''}`
-		: 'has not had it before';
-	return { tone: reason === 'oldest' ? 'success' : 'info', text: `${prefix}, who ${history}` };
+		? `who last had it in ${lastYear}${HOLIDAY_SUFFIXES[reason] ?? ''}`
+		: 'for the first time';
+	return { tone: reason === 'oldest' ? 'success' : 'info', text: `${prefix}, ${history}` };
 }
 
 function explainPreferences({ preferredDayCount, rankedDayCount }) {

@@ -130,9 +130,9 @@ it('lists the requests that leave a day open in the order of the server', async 
 
 	await renderPreview({ proposal: { blockingRequests } });
 
-	expect(screen.getAllByText(/^Could take/).map(({ props }) => props.children)).toEqual([
-		'Could take Nov 25 · Has not had Thanksgiving before',
-		'Could take Nov 25 · Last had Thanksgiving in 2025',
+	expect(screen.getAllByText(/had Thanksgiving/).map(({ props }) => props.children)).toEqual([
+		'Has not had Thanksgiving before',
+		'Last had Thanksgiving in 2025',
 	]);
 });
 

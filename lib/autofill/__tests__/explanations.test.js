@@ -40,7 +40,7 @@ it.each([
 });
 
 it.each([
-	['oldest', null, 'who has not had it before'],
+	['oldest', null, 'for the first time'],
 	['oldest', 2023, 'who last had it in 2023, the longest ago'],
 	['others_unavailable', 2026, 'who last had it in 2026; those due before are unavailable'],
 	['kept', 2026, 'already assigned'],
@@ -95,7 +95,7 @@ it('says that a member takes two weeks in a row', () => {
 
 	expect(
 		listPositionSentences({ relaxations: [{ kind: 'adjoining_blocks', memberId: 'ben', dates }] }),
-	).toContain('Two blocks in a row, to avoid an open day: Ben Lindqvist (Nov 1 – 14)');
+	).toContain('Blocks back to back, to avoid an open day: Ben Lindqvist (Nov 1 – 14)');
 });
 
 it('spells out an exceeded limit', () => {
