@@ -13,6 +13,21 @@ export const getSiteLabel = (call) => call.site || call.groupName;
 
 const groupCalls = (calls, getKey) => groupIntoSections(calls, getKey).map(({ data }) => data);
 
+/**
+ * Returns `{ index, label }` by group id. A lone group has no label, and groups at one site also have
+ * their names.
+ */
+export function describeSites(calls) {
+	const groups = groupCalls(calls, (call) => call.groupId).map(([call]) => call);
+	groups.sort((first, second) => first.groupId.localeCompare(second.groupId));
+	const entries = groups.map((group, index) => {
+		const isSiteShared = groups.some((other) => other !== group && other.site === group.site);
+		const label = isSiteShared ? joinParts(group.site, group.groupName) : getSiteLabel(group);
+		return [group.groupId, { index, label: groups.length > 1 ? label : null }];
+	});
+	return Object.fromEntries(entries);
+}
+
 /** Counts calendar days in the device time zone. */
 export function formatTimeUntilCall(call, now) {
 	const dayCount = differenceInCalendarDays(Date.parse(call.shift.startsAt), now);

@@ -1,6 +1,7 @@
 import OpenSwapCard from '@/components/swaps/OpenSwapCard';
 import { Callout } from '@/components/ui/callout';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { Text } from '@/components/ui/text';
 import { useSwaps } from '@/hooks/swaps';
 
 import CoverForm from './CoverForm';
@@ -25,6 +26,7 @@ export default function CoverContent({ slot, options, onSent, children }) {
 			{children}
 			<SegmentList date={slot.date} options={options} />
 			{ownRequest && <OpenSwapCard swap={ownRequest} />}
+			{ownRequest && options.assignment && <Text variant="section">Or assign directly</Text>}
 		</>
 	);
 	if (methods.length > 0) {

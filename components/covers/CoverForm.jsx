@@ -36,7 +36,7 @@ function OfferRow({ recipientCount, ...props }) {
 		<RowGroup>
 			<ChoiceRow
 				title="Ask everyone"
-				subtitle={`The first of ${formatCount(recipientCount, 'colleague')} to accept covers`}
+				subtitle={`${formatCount(recipientCount, 'colleague')} can take it`}
 				leading={<IconCircle icon={Megaphone} />}
 				{...props}
 			/>

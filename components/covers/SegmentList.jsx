@@ -20,7 +20,7 @@ const ACTIONS = {
 	},
 	remove: {
 		label: 'Remove cover',
-		formatMessage: (name) => `${name} is credited with none of these hours. All of it`,
+		formatMessage: (name) => `${name} gets no credit for these hours. The whole cover`,
 		result: 'Cover removed',
 	},
 };

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import DateColumn from '@/components/calendar/DateColumn';
 import HolidayLabel from '@/components/calendar/HolidayLabel';
-import { Badge } from '@/components/ui/badge';
 import { InlineWarning } from '@/components/ui/callout';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -41,46 +40,52 @@ function RowNotes({ row: { calls, holidayLabels } }) {
 	);
 }
 
-/** `groupIndex` is null if all rows are of one group, whose site the row then leaves out. */
-export default function CallRow({ row, groupIndex, now, hasDraftLabel, isLost, onPress }) {
-	const hasSite = groupIndex !== null;
+/** The row's marks, in color, and then `details`. */
+function StatusLine({ isInProgress, change, details }) {
+	const marks = joinParts(isInProgress && 'Now', CHANGE_LABELS[change]);
+	if (!marks && !details) {
+		return null;
+	}
+	return (
+		<Text variant="caption">
+			{Boolean(marks) && (
+				<Text className={['font-semibold text-sm', isInProgress ? 'text-success' : 'text-tint']}>
+					{marks}
+				</Text>
+			)}
+			{Boolean(marks && details) && ' · '}
+			{details}
+		</Text>
+	);
+}
+
+/** `site` is the row's entry of `describeSites`. */
+export default function CallRow({ row, site, now, hasDraftLabel, isLost, onPress }) {
 	const lines = [
 		...(row.dates.length > 1 ? listBlockHours(row.calls) : []),
-		joinParts(
-			hasSite && row.site,
-			hasSite && row.groupName,
-			row.positionName,
-			hasSite && row.isCovering && !row.isCover && 'Covering',
-			hasDraftLabel && 'Draft',
-		),
 		row.isCover && `Covering for ${row.coveringForName ?? 'an open call'}`,
 		...row.coveredCalls.map((call) => `${call.coveredByName} covers ${formatStretch(call)}`),
 	];
-	const isInProgress = !isLost && row.calls.some((call) => isShiftInProgress(call.shift, now));
-	const badges = (
-		<View className="items-end gap-1">
-			{isInProgress && <Badge label="Now" color="success" className="bg-background" />}
-			{row.change && (
-				<Badge label={CHANGE_LABELS[row.change]} color="tint" className="bg-background" />
-			)}
-		</View>
+	const details = joinParts(
+		site.label,
+		row.positionName,
+		site.label && row.isCovering && !row.isCover && 'Covering',
+		hasDraftLabel && !isLost && 'Draft',
 	);
+	const isInProgress = !isLost && row.calls.some((call) => isShiftInProgress(call.shift, now));
 	return (
 		<ListRow
-			title={isLost ? formatCallDates(row) : formatTitle(row)}
+			title={formatTitle(row)}
 			titleClassName={isLost && 'text-muted line-through'}
 			leading={
 				<>
 					<DateColumn date={row.date} />
 					<View
 						className="my-1 w-[3px] self-stretch rounded-full bg-outline"
-						style={
-							!isLost && { backgroundColor: GROUP_COLORS[(groupIndex ?? 0) % GROUP_COLORS.length] }
-						}
+						style={!isLost && { backgroundColor: GROUP_COLORS[site.index % GROUP_COLORS.length] }}
 					/>
 				</>
 			}
-			trailing={(isInProgress || row.change) && badges}
 			hasChevron={!isLost}
 			onPress={isLost ? undefined : onPress}
 		>
@@ -89,6 +94,7 @@ export default function CallRow({ row, groupIndex, now, hasDraftLabel, isLost, o
 					{line}
 				</Text>
 			))}
+			<StatusLine isInProgress={isInProgress} change={row.change} details={details} />
 			<RowNotes row={row} />
 		</ListRow>
 	);

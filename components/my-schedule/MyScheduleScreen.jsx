@@ -10,7 +10,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentMinute } from '@/hooks/clock';
 import { useMarkChangesSeen, useMySchedule } from '@/hooks/mySchedule';
-import { buildRows, groupRowsByMonth } from '@/lib/mySchedule';
+import { buildRows, describeSites, groupRowsByMonth } from '@/lib/mySchedule';
 
 import CallRow from './CallRow';
 import NextCallCard from './NextCallCard';
@@ -23,7 +23,7 @@ function CallList({ schedule, onRefresh, onRowPress }) {
 	const rows = buildRows([...schedule.calls, ...schedule.coveredCalls], now);
 	const lostRows = buildRows(schedule.lostCalls, now);
 	const [nextRow] = buildRows(schedule.calls, now);
-	const groupIds = [...new Set([...rows, ...lostRows].map((row) => row.groupId))].sort();
+	const sitesByGroup = describeSites([...rows, ...lostRows]);
 	const lostSection = { key: 'lost', title: 'No longer yours', data: lostRows, isLost: true };
 	useMarkChangesSeen(schedule.lastChangeId);
 	return (
@@ -33,7 +33,7 @@ function CallList({ schedule, onRefresh, onRowPress }) {
 			renderRow={(row, section) => (
 				<CallRow
 					row={row}
-					groupIndex={groupIds.length > 1 ? groupIds.indexOf(row.groupId) : null}
+					site={sitesByGroup[row.groupId]}
 					now={now}
 					hasDraftLabel={row.isDraft && !section.isDraft}
 					isLost={section.isLost}

@@ -59,11 +59,13 @@ export default function SwapComposer({ query, date, dates, coverRow, onDateChang
 		);
 	}
 	if (choices.length === 0) {
+		const requestedDates = openSwaps.flatMap((swap) => swap.call.dates);
+		const isEveryDayRequested = dates.every((day) => requestedDates.includes(day));
 		return (
 			<ScrollContent>
 				{swapCards}
 				{hasStarted && coverRow}
-				{dayPicker}
+				{!isEveryDayRequested && dayPicker}
 				{openSwaps.length === 0 && (
 					<EmptyState icon={CalendarClock} {...(hasStarted ? STARTED_TEXT : REASSIGNED_TEXT)} />
 				)}

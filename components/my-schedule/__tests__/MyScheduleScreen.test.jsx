@@ -43,7 +43,8 @@ it('shows the end of the block for a call in progress', async () => {
 it.each([
 	[{ shift: buildHours('2027-11-19', '09:00', '19:00') }, '9:00 AM – 7:00 PM'],
 	[{ ...OTHER_GROUP, site: '' }, 'Heart Center'],
-	[{ ...OTHER_GROUP, site: 'Lakeview', isCovering: true }, 'Lakeview · Heart Center · Covering'],
+	[{ ...OTHER_GROUP, site: 'Lakeview', isCovering: true }, 'Lakeview · Covering'],
+	[OTHER_GROUP, 'Riverside Medical Center · Heart Center'],
 	[{ positionName: 'Backup' }, 'Backup'],
 	[{ isDraft: true }, 'Draft'],
 	[{ hasSwapRequest: true }, 'Swap requested'],
@@ -103,7 +104,7 @@ it('lists a lost call', async () => {
 	await renderMySchedule([], { lostCalls: [buildMyCall('2027-11-13')], lastChangeId: 7 });
 
 	expect(await screen.findByText('No longer yours')).toBeOnTheScreen();
-	expect(screen.getByText('Sat, Nov 13')).toBeOnTheScreen();
+	expect(screen.getByLabelText('Saturday, November 13')).toBeOnTheScreen();
 });
 
 it('reports the changes as seen only when the user leaves', async () => {
