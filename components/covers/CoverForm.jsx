@@ -1,12 +1,10 @@
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 
 import ColleagueRow from '@/components/swaps/ColleagueRow';
+import OfferRow from '@/components/swaps/OfferRow';
 import { Callout } from '@/components/ui/callout';
-import { RowGroup } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
 import { ChoiceRow } from '@/components/ui/choice-row';
-import { IconCircle } from '@/components/ui/icon-circle';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
@@ -15,7 +13,6 @@ import { useCoverOptionsForHours } from '@/hooks/covers';
 import { buildDefaultPeriod, buildHoursInput } from '@/lib/covers';
 import { isShiftInProgress } from '@/lib/shifts';
 import { buildColleagueSections } from '@/lib/swaps';
-import { formatCount } from '@/lib/text';
 
 import CoverFooter from './CoverFooter';
 import PeriodFields from './PeriodFields';
@@ -30,19 +27,6 @@ const NO_COLLEAGUE_MESSAGES = {
 	assignment: 'Nobody else takes this call.',
 };
 const NO_HOURS_MESSAGE = 'There is nothing left to cover between these times.';
-
-function OfferRow({ recipientCount, ...props }) {
-	return (
-		<RowGroup>
-			<ChoiceRow
-				title="Ask everyone"
-				subtitle={`${formatCount(recipientCount, 'colleague')} can take it`}
-				leading={<IconCircle icon={Megaphone} />}
-				{...props}
-			/>
-		</RowGroup>
-	);
-}
 
 /** Picks the hours and a colleague. `methods` has `request`, `assignment` or both. */
 export default function CoverForm({ slot, options, methods, header, onSent }) {
@@ -84,13 +68,13 @@ export default function CoverForm({ slot, options, methods, header, onSent }) {
 				value={period}
 				onChange={setPeriod}
 			/>
-			{offerCount > 0 && (
-				<OfferRow
-					recipientCount={offerCount}
-					isSelected={recipientId === null}
-					onPress={() => setRecipientId(null)}
-				/>
-			)}
+			<OfferRow
+				as={ChoiceRow}
+				title="Ask everyone"
+				recipientCount={offerCount}
+				isSelected={recipientId === null}
+				onPress={() => setRecipientId(null)}
+			/>
 		</>
 	);
 

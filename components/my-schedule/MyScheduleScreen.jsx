@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import CoverSheet from '@/components/covers/CoverSheet';
 import CalendarSubscriptionButton from '@/components/exports/CalendarSubscriptionButton';
+import RequestRoundCards from '@/components/request-rounds/RequestRoundCards';
 import CallActionsSheet from '@/components/swaps/CallActionsSheet';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -29,7 +30,12 @@ function CallList({ schedule, onRefresh, onRowPress }) {
 	return (
 		<CardList
 			sections={[lostSection, ...groupRowsByMonth(rows)]}
-			header={nextRow && <NextCallCard calls={nextRow.calls} now={now} />}
+			header={
+				<>
+					<RequestRoundCards />
+					{nextRow && <NextCallCard calls={nextRow.calls} now={now} />}
+				</>
+			}
 			renderRow={(row, section) => (
 				<CallRow
 					row={row}

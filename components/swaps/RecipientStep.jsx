@@ -1,17 +1,13 @@
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import Users from 'lucide-react-native/icons/users';
 
-import { RowGroup } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconCircle } from '@/components/ui/icon-circle';
-import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { buildColleagueSections, formatCallDates } from '@/lib/swaps';
-import { formatCount } from '@/lib/text';
 
 import ColleagueRow from './ColleagueRow';
+import OfferRow from './OfferRow';
 
 const ELIGIBILITY_NOTE = 'Only colleagues who have signed in and take this call can be asked.';
 
@@ -27,17 +23,12 @@ export default function RecipientStep({ choice: { call, colleagues }, onSelect, 
 			{hasColleagues && (
 				<Text variant="description">Ask a colleague to take or trade {formatCallDates(call)}.</Text>
 			)}
-			{offerRecipientCount > 0 && (
-				<RowGroup>
-					<ListRow
-						title="Offer to everyone"
-						subtitle={`${formatCount(offerRecipientCount, 'colleague')} can take it`}
-						leading={<IconCircle icon={Megaphone} />}
-						hasChevron
-						onPress={() => onSelect(null)}
-					/>
-				</RowGroup>
-			)}
+			<OfferRow
+				title="Offer to everyone"
+				recipientCount={offerRecipientCount}
+				hasChevron
+				onPress={() => onSelect(null)}
+			/>
 		</>
 	);
 	return (
