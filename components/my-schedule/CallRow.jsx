@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { formatStretch, listBlockHours } from '@/lib/mySchedule';
 import { formatShiftInterval, isShiftInProgress } from '@/lib/shifts';
 import { formatCallDates } from '@/lib/swaps';
-import { formatList, joinParts } from '@/lib/text';
+import { joinParts } from '@/lib/text';
 
 // Bright enough for a thin bar on both the light and the dark card.
 const GROUP_COLORS = ['#3B82F6', '#14B8A6', '#F97316', '#A855F7', '#EC4899', '#84CC16'];
@@ -20,7 +20,7 @@ function formatTitle(row) {
 		return formatCallDates(row);
 	}
 	const hours = row.calls.map((call) => formatShiftInterval(call, call.timeZone));
-	return formatList(hours) || 'Covered for you';
+	return hours.join('\n') || 'Covered for you';
 }
 
 function RowNotes({ row: { calls, holidayLabels } }) {
@@ -75,7 +75,7 @@ export default function CallRow({ row, site, now, hasDraftLabel, isLost, onPress
 	const isInProgress = !isLost && row.calls.some((call) => isShiftInProgress(call.shift, now));
 	return (
 		<ListRow
-			title={formatTitle(row)}
+			title={isLost ? formatCallDates(row) : formatTitle(row)}
 			titleClassName={isLost && 'text-muted line-through'}
 			leading={
 				<>

@@ -104,7 +104,7 @@ it('lists a lost call', async () => {
 	await renderMySchedule([], { lostCalls: [buildMyCall('2027-11-13')], lastChangeId: 7 });
 
 	expect(await screen.findByText('No longer yours')).toBeOnTheScreen();
-	expect(screen.getByLabelText('Saturday, November 13')).toBeOnTheScreen();
+	expect(screen.getByText('Sat, Nov 13')).toBeOnTheScreen();
 });
 
 it('reports the changes as seen only when the user leaves', async () => {

@@ -35,10 +35,11 @@ def close_swap(
     publish_swap_change(context, swap, NoticeKind.SWAP_CLOSED, member_ids)
 
 
-def release_recipient(context: GroupContext, swap: SwapRequest, status: SwapStatus) -> None:
+def release_recipient(
+    context: GroupContext, policy: SwapPolicy, swap: SwapRequest, status: SwapStatus
+) -> None:
     """Reopen an accepted offer that another colleague can take; else close it with `status`."""
     assert swap.recipient_member_id is not None
-    policy = load_swap_policy(context, swap.calls)
     can_reopen = swap.kind is SwapKind.OFFER and policy.is_open(swap)
     if can_reopen and (recipient_ids := policy.list_offer_recipient_ids(swap)):
         swap.declined_member_ids = [*swap.declined_member_ids, swap.recipient_member_id]
@@ -52,11 +53,15 @@ def release_recipient(context: GroupContext, swap: SwapRequest, status: SwapStat
 
 def close_swaps_for_member(context: GroupContext, member_id: str) -> None:
     """End the departing member's part in every unresolved request."""
-    for swap in list_unresolved_swaps(context):
+    swaps = [swap for swap in list_unresolved_swaps(context) if member_id in swap.party_ids]
+    if not swaps:
+        return
+    policy = load_swap_policy(context, [call for swap in swaps for call in swap.calls])
+    for swap in swaps:
         if member_id == swap.requester_member_id:
             close_swap(context, swap, SwapStatus.MEMBER_REMOVED)
-        elif member_id == swap.recipient_member_id:
-            release_recipient(context, swap, SwapStatus.MEMBER_REMOVED)
+        else:
+            release_recipient(context, policy, swap, SwapStatus.MEMBER_REMOVED)
 
 
 def close_overdue_swaps(context: GroupContext) -> None:
@@ -80,7 +85,7 @@ def close_impossible_swaps(context: GroupContext) -> None:
             is_receiver_eligible(policy.snapshot, transfer)
             for transfer in policy.list_transfers(swap, swap.recipient_member_id)
         ):
-            release_recipient(context, swap, SwapStatus.SETTINGS_CHANGED)
+            release_recipient(context, policy, swap, SwapStatus.SETTINGS_CHANGED)
 
 
 def _has_movable_calls(policy: SwapPolicy, swap: SwapRequest) -> bool:

@@ -86,7 +86,7 @@ def _apply_swap(context: MemberContext, policy: SwapPolicy, swap: SwapRequest) -
 def _decline_swap(context: MemberContext, policy: SwapPolicy, swap: SwapRequest) -> None:
     """An offer stays open until the last of its recipients declines."""
     if swap.recipient_member_id:
-        release_recipient(context, swap, SwapStatus.DECLINED)
+        release_recipient(context, policy, swap, SwapStatus.DECLINED)
     elif policy.list_recipient_ids(swap) == {context.actor.id}:
         close_swap(context, swap, SwapStatus.DECLINED)
     else:
