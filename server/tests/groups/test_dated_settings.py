@@ -132,6 +132,15 @@ def test_only_members_whose_hours_move_are_notified(group, update_details):
     assert group.list_notified_member_ids("settings_changed") == {upcoming.id}
 
 
+def test_member_who_loses_one_call_and_has_another_moved_gets_one_notice(group, update_position):
+    member = group.add_signed_in_member()
+    group.assign_days(dict.fromkeys(["2027-01-22", "2027-01-23"], member.id))
+
+    update_position(shifts=[WORKDAY_SHIFTS[0] | {"startTime": "17:00"}])
+
+    assert group.list_notified_member_ids("settings_changed") == set()
+
+
 def test_group_lists_change_that_starts_later(update_details):
     response = update_details(shiftStart="08:00", effectiveDate="2027-03-01")
 
