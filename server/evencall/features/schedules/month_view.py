@@ -1,7 +1,9 @@
 """Builds the month that the calendar shows."""
 
 from collections import defaultdict
-from datetime import date
+from dataclasses import dataclass, field
+from datetime import date, datetime
+from functools import lru_cache
 
 from evencall.core.contexts import GroupContext
 from evencall.core.schedule.conflict_schema import AssignedConflictResponse, build_call_conflicts
@@ -19,13 +21,39 @@ from evencall.domain.snapshot import ScheduleSnapshot
 from evencall.features.schedules.schemas import DayAssignmentResponse, DayResponse, MonthResponse
 from evencall.models.schedule import MonthStatus
 
+CACHED_MONTH_COUNT = 128
 
-def build_month_response(context: GroupContext, month: str) -> MonthResponse:
-    calendar, dates = context.group.calendar, get_month_range(month)
-    snapshot = load_snapshot(context, dates, includes_limits=False)
+
+@dataclass(frozen=True)
+class MonthInputs:
+    """Everything that the month's response depends on."""
+
+    month: str
+    status: MonthStatus
+    # In display order, which a comparison of two snapshots ignores.
+    position_ids: tuple[str, ...]
+    # The current time without its seconds. It decides only which conflicts are of past hours.
+    minute: datetime
+    snapshot: ScheduleSnapshot = field(hash=False)
+
+
+def render_month_json(context: GroupContext, month: str) -> str:
+    """Return a serialized MonthResponse. Its rows are read from the database on every call."""
+    snapshot = load_snapshot(context, get_month_range(month), includes_limits=False)
+    status = MonthStatus.COMPLETE if find_complete_months(context, [month]) else MonthStatus.DRAFT
+    position_ids = tuple(snapshot.schedule.calendar.positions)
+    minute = context.now.replace(second=0, microsecond=0)
+    return _serialize_month(MonthInputs(month, status, position_ids, minute, snapshot))
+
+
+@lru_cache(CACHED_MONTH_COUNT)
+def _serialize_month(inputs: MonthInputs) -> str:
+    """After a change, every open app requests the same month; equal rows are then checked once."""
+    snapshot, dates = inputs.snapshot, get_month_range(inputs.month)
+    calendar = snapshot.schedule.calendar.group
     assignments = defaultdict(list)
     for call in snapshot.schedule.list_calls(dates):
-        conflicts = build_call_conflicts(snapshot, call, context.now)
+        conflicts = build_call_conflicts(snapshot, call, inputs.minute)
         assignments[call.slot.date].append(build_assignment_response(calendar, call, conflicts))
     holiday_labels = calendar.group_holiday_labels(dates)
     out_member_ids = _group_out_member_ids(snapshot, dates)
@@ -41,8 +69,7 @@ def build_month_response(context: GroupContext, month: str) -> MonthResponse:
         )
         for day in dates
     ]
-    status = MonthStatus.COMPLETE if find_complete_months(context, [month]) else MonthStatus.DRAFT
-    return MonthResponse(month=month, status=status, days=days)
+    return MonthResponse(month=inputs.month, status=inputs.status, days=days).model_dump_json()
 
 
 def _group_out_member_ids(

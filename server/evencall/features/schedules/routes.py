@@ -7,7 +7,7 @@ from evencall.core.access import (
 )
 from evencall.domain.schemas import CalendarDate, Month
 from evencall.features.schedules import commitments, editing, locking
-from evencall.features.schedules.month_view import build_month_response
+from evencall.features.schedules.month_view import render_month_json
 from evencall.features.schedules.open_days import build_open_days_response
 from evencall.features.schedules.schemas import (
     AssignmentInput,
@@ -25,9 +25,8 @@ router = APIRouter(tags=["schedules"])
 @router.get("/groups/{group_id}/assignments", response_model=MonthResponse)
 def get_month(access: ParticipateAccess, month: Month) -> Response:
     with access.open_context() as context:
-        body = build_month_response(context, month)
-    # FastAPI would wait for a second thread to validate a returned model.
-    return Response(body.model_dump_json(), media_type="application/json")
+        body = render_month_json(context, month)
+    return Response(body, media_type="application/json")
 
 
 @router.put("/groups/{group_id}/assignments", status_code=204)
