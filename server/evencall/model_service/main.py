@@ -1,7 +1,6 @@
 """The model service: a stateless HTTP wrapper around the search."""
 
-from collections.abc import AsyncIterator, Iterable
-from contextlib import asynccontextmanager
+from collections.abc import Iterable
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -22,15 +21,10 @@ WARM_UP_PROBLEM = Problem(
     terms=[Term(rule=Rule.YEAR_BALANCE, indicator_indexes=[0], coefficients=[1], lower=2)],
 )
 
+# Numba compiles at the first call, which would otherwise use up the first request's time limit.
+list(solve_problem(WARM_UP_PROBLEM))
 
-@asynccontextmanager
-async def compile_search(app: FastAPI) -> AsyncIterator[None]:
-    """Numba compiles at the first call, which would otherwise delay the first request."""
-    list(solve_problem(WARM_UP_PROBLEM))
-    yield
-
-
-app = FastAPI(title="Evencall model service", lifespan=compile_search)
+app = FastAPI(title="Evencall model service")
 app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
 
 

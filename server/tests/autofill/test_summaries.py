@@ -88,6 +88,17 @@ def test_requests_that_leave_a_holiday_open_are_listed_in_rotation_order(group):
     assert (requests[0]["openDates"], requests[0]["holidayLabel"]) == (["2027-12-25"], "Christmas")
 
 
+def test_request_is_listed_although_its_member_is_proposed_for_the_day_before(group):
+    owner_id, colleague_id = add_colleagues(group, 1)
+    group.set_columns(max_consecutive=1)
+    group.add_time_off(owner_id, "2027-12-24", "2027-12-25")
+    group.add_time_off(colleague_id, "2027-12-25", "2027-12-25", status="pending")
+
+    requests = preview_autofill(group, "2027-12")["proposal"]["blockingRequests"]
+
+    assert [item["request"]["memberId"] for item in requests] == [colleague_id]
+
+
 def test_totals_add_up_a_members_positions(group):
     add_colleagues(group, 4)
     group.add_position("Backup")

@@ -35,9 +35,9 @@ class TallyShares:
         # A candidate accrues in the month being filled, as they will once they hold a call in it.
         slots_by_member = defaultdict(list)
         for month_calls in group_by(self.calls, lambda call: format_month(call.date)).values():
-            member_ids = {call.member_id for call in month_calls}
+            member_ids = {call.member_id for call in month_calls if call.member_id}
             for member_id in member_ids.union(*(call.candidate_ids for call in month_calls)):
-                slots_by_member[member_id or ""].append(month_calls[0].definition.slot)
+                slots_by_member[member_id].append(month_calls[0].definition.slot)
         tally_inputs = calls.inputs.tally_inputs
         self._participations = build_participations(tally_inputs, position_ids, slots_by_member)
         self._change_dates = sorted(
@@ -90,11 +90,10 @@ class TallyShares:
         The value is negative for those who will take these slots in their place.
         """
         inputs, shortfalls = self._calls.inputs, np.zeros(len(self._calls.member_ids))
+        later_dates = DateRange(inputs.dates.end + ONE_DAY, self.year.end)
         later_slots = [
             item
-            for item in inputs.calendar.list_slots(
-                DateRange(inputs.dates.end + ONE_DAY, self.year.end)
-            )
+            for item in inputs.calendar.list_slots(later_dates)
             if item.slot.position_id in self.position_ids
             and item.slot not in inputs.snapshot.assignments
             and get_amount(item)
