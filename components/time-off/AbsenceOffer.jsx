@@ -75,8 +75,8 @@ function AbsenceOfferSheet() {
 			<CardList
 				header={
 					<Text variant="description">
-						You are away on these days in your other groups. This group’s schedulers will see the
-						dates, type and note, and nothing of your other groups.
+						You are away on these days in your other groups. This group will see the dates and type,
+						and its schedulers the note. It sees nothing of your other groups.
 					</Text>
 				}
 				sections={[{ data: absences }]}
