@@ -30,6 +30,8 @@ def declare_api() -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(wrap_write_routes(router))
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware, headers=PRIVACY_HEADERS)
     return app
 
 
@@ -37,6 +39,4 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     preload_module(__name__)
     app = declare_api()
     app.state.runtime = Runtime(settings, adapters)
-    app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(DefaultHeadersMiddleware, headers=PRIVACY_HEADERS)
     return app
