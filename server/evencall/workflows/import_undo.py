@@ -7,6 +7,7 @@ from sqlalchemy import ARRAY, ColumnElement, any_, delete, exists, literal, sele
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from evencall.core.contexts import GroupContext
+from evencall.core.roster.time_off_changes import announce_time_off_changes
 from evencall.domain.slots import Slot
 from evencall.infrastructure.events import EventType
 from evencall.models.base import ID_TYPE, Base
@@ -64,7 +65,12 @@ def find_removable_additions(
 
 def remove_additions(context: GroupContext, additions: ImportAdditions) -> None:
     """Call after the slots are restored."""
-    context.session.execute(delete(TimeOff).where(_is_among(TimeOff.id, additions.time_off_ids)))
+    entries = context.session.execute(
+        delete(TimeOff)
+        .where(_is_among(TimeOff.id, additions.time_off_ids))
+        .returning(TimeOff.member_id, TimeOff.end_date)
+    )
+    announce_time_off_changes(context, entries.tuples())
     if additions.member_ids:
         context.session.execute(delete(Member).where(Member.id.in_(additions.member_ids)))
         context.publish_change(EventType.GROUP_CHANGED)

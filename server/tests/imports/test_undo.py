@@ -1,9 +1,11 @@
 from datetime import date
 
+import pytest
 from sqlalchemy import select, update
 
 from evencall.models.time_off import TimeOff
 from tests.support.imports import apply_import, undo_import, upload_rows
+from tests.support.notices import list_email_recipients
 
 HEADER = ("Date", "Name", "Task")
 CALL_ROW = ("2027-02-01", "Jane Doe", "Call")
@@ -73,3 +75,15 @@ def test_edited_time_off_stays_with_its_member(group):
     undo_import(group, result)
 
     assert (count_time_off(group), "Jane Doe" in get_member_ids(group)) == (1, True)
+
+
+@pytest.mark.parametrize(("day", "expected_count"), [("2027-02-08", 2), ("2027-01-08", 0)])
+def test_member_is_notified_of_upcoming_time_off_and_of_its_undo(
+    group, mailer, day, expected_count
+):
+    user = group.add_signed_in_member().user
+    path = upload_rows(group, [(day, user.display_name, "Vacation")], HEADER)
+
+    undo_import(group, apply_import(group, path))
+
+    assert list_email_recipients(mailer) == [user.email] * expected_count

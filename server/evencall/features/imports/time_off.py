@@ -8,6 +8,7 @@ from typing import NamedTuple
 from sqlalchemy import select
 
 from evencall.core.contexts import GroupContext
+from evencall.core.roster.time_off_changes import announce_time_off_changes
 from evencall.core.roster.time_off_limit import enforce_time_off_limit
 from evencall.domain.availability import ABSENCE_TYPES, TimeOffType
 from evencall.domain.dates import ONE_DAY, DateRange
@@ -73,6 +74,7 @@ def create_time_off(
         )
         for row in rows
     )
+    announce_time_off_changes(context, ((entry.member_id, entry.end_date) for entry in entries))
 
 
 def _load_stored_days(context: GroupContext, dates: DateRange) -> set[TimeOffDay]:
