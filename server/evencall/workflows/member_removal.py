@@ -34,6 +34,8 @@ from evencall.models.time_off import TimeOff
 class RemovalImpact:
     # The slots that the member holds and that have not begun.
     opened_slots: list[Slot]
+    # The slots that have not begun and in which nobody else works, whoever holds them.
+    emptied_slots: list[Slot]
     # The dates on which hours of the member become open, as holder or as cover.
     opened_dates: list[date]
     is_on_call_now: bool
@@ -46,12 +48,10 @@ def compute_removal_impact(context: GroupContext, member_id: str) -> RemovalImpa
     schedule = load_schedule(context, compute_unfinished_dates(now), [member_id])
     segments = [item for item in schedule.list_member_segments(member_id) if item[1].ends_at > now]
     dates = sorted({call.slot.date for call, _ in segments})
+    calls = [call for call in schedule.staffed_calls.values() if call.definition.starts_at >= now]
     return RemovalImpact(
-        opened_slots=[
-            slot
-            for slot, call in schedule.staffed_calls.items()
-            if call.member_id == member_id and call.definition.starts_at >= now
-        ],
+        opened_slots=[call.slot for call in calls if call.member_id == member_id],
+        emptied_slots=[call.slot for call in calls if set(call.compute_fractions()) == {member_id}],
         opened_dates=dates,
         is_on_call_now=any(segment.starts_at <= now for _, segment in segments),
         has_call_in_complete_month=bool(find_complete_months(context, map(format_month, dates))),
@@ -89,7 +89,8 @@ def end_membership(context: GroupContext, member: Member) -> None:
     end_member_eligibility(context, member.id)
     _end_time_off(context, member.id)
     close_swaps_for_member(context, member.id)
-    write_assignments(context, dict.fromkeys(impact.opened_slots), ChangeKind.REMOVAL)
+    updates = dict.fromkeys(impact.opened_slots + impact.emptied_slots)
+    write_assignments(context, updates, ChangeKind.REMOVAL, dict.fromkeys(impact.emptied_slots, ()))
     publish_to_other_groups(context, [member.id])
     _revoke_access(context, member)
     if months := set(map(format_month, impact.opened_dates)):
