@@ -8,7 +8,7 @@ from typing import NamedTuple
 from evencall.domain.dates import ONE_DAY
 from evencall.domain.group_calendar import GroupCalendar
 from evencall.domain.schedule import ResolvedCall
-from evencall.domain.segments import CoverPeriod, build_cover, compute_segments
+from evencall.domain.segments import CoverPeriod, Segment, build_cover, compute_segments
 from evencall.domain.slot_calendar import SlotDefinition
 
 # Cover of a shift that is running, or starts within this period, waits for no approval or unlock.
@@ -86,8 +86,16 @@ def remove_holder_covers(
     """Return covers that put the same members on call, without any by the holder."""
     if all(cover.member_id != holder_id for cover in covers):
         return covers
+    segments = compute_segments(definition, holder_id, covers, {})
+    return convert_to_covers(definition, (item for item in segments if item.member_id != holder_id))
+
+
+def convert_to_covers(
+    definition: SlotDefinition, segments: Iterable[Segment]
+) -> tuple[CoverPeriod, ...]:
+    """Return a new cover for each of `segments` that is not open."""
     return tuple(
         build_cover(definition, member_id, starts_at, ends_at)
-        for member_id, starts_at, ends_at, _ in compute_segments(definition, holder_id, covers, {})
-        if member_id and member_id != holder_id
+        for member_id, starts_at, ends_at, _ in segments
+        if member_id
     )

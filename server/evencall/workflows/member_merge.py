@@ -12,18 +12,20 @@ from evencall.core.roster.call_shares import store_call_shares
 from evencall.core.roster.invite_revocation import revoke_invites_for_member
 from evencall.core.roster.members import load_call_shares
 from evencall.core.roster.references import move_references
+from evencall.core.schedule.call_changes import record_unseen_changes
 from evencall.core.schedule.change_sets import publish_to_other_groups
-from evencall.core.schedule.reader import load_schedule
+from evencall.core.schedule.reader import compute_unfinished_dates, load_schedule
 from evencall.core.schedule.writer import write_assignments
 from evencall.core.swaps.closing import close_swaps_for_member
-from evencall.domain.call_shares import DatedShare, get_share_percent
+from evencall.domain.call_shares import DatedShare, apply_leaves, get_share_percent, split_leaves
+from evencall.domain.covers import convert_to_covers
 from evencall.domain.notices import NoticeKind
-from evencall.domain.segments import build_cover
 from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind
 from evencall.models.invite import IS_UNANSWERED, Invite
 from evencall.models.member import CallShare, Member
 from evencall.models.prior_holiday import PriorHoliday
+from evencall.models.schedule_import import ImportedMember
 from evencall.workflows.account_erasure import erase_personal_data
 from evencall.workflows.merge_plans import ALL_DATES, MergePlan
 
@@ -41,8 +43,13 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
     _merge_call_shares(context, kept, merged)
     _merge_eligibilities(context, kept, merged)
     _merge_prior_holidays(context, kept, merged)
+    _delete_import_marks(context, kept, merged)
+    dates = compute_unfinished_dates(context.now)
+    before = load_schedule(context, dates, [merged.id])
     move_references(context, merged.id, kept.id)
     context.session.delete(merged)
+    record_unseen_changes(context, before, load_schedule(context, dates, [kept.id]))
+    _remove_own_covers(context, kept)
     queue_notice(context, NoticeKind.MEMBER_MERGED, {kept.id} - {context.actor.id})
     context.publish_change(EventType.GROUP_CHANGED)
     publish_to_other_groups(context, [kept.id])
@@ -56,16 +63,29 @@ def _store_open_hours(context: GroupContext, merged: Member) -> None:
         removal_times={key: at for key, at in schedule.removal_times.items() if key != merged.id},
     )
     covers = {
-        slot: tuple(
-            build_cover(call.definition, segment.member_id, segment.starts_at, segment.ends_at)
-            for segment in call.segments
-            if segment.member_id
-        )
+        slot: convert_to_covers(call.definition, call.segments)
         for slot, merged_call in merged_schedule.staffed_calls.items()
         if (call := schedule.find_call(slot)) and call.segments != merged_call.segments
     }
     if covers:
         write_assignments(context, dict.fromkeys(covers), ChangeKind.REMOVAL, covers)
+
+
+def _remove_own_covers(context: GroupContext, kept: Member) -> None:
+    """One entry may have covered the other's call. The writer makes those hours the holder's."""
+    covers = {
+        slot: call.covers
+        for slot, call in load_schedule(context, ALL_DATES, [kept.id]).staffed_calls.items()
+        if any(cover.member_id == call.member_id for cover in call.covers)
+    }
+    if covers:
+        write_assignments(context, {}, ChangeKind.COVER, covers)
+
+
+def _delete_import_marks(context: GroupContext, kept: Member, merged: Member) -> None:
+    """Undoing an import that added one of the entries must not delete the combined member."""
+    is_marked = ImportedMember.member_id.in_([kept.id, merged.id])
+    context.session.execute(delete(ImportedMember).where(is_marked))
 
 
 def _merge_invites(context: GroupContext, kept: Member, merged: Member) -> None:
@@ -76,16 +96,18 @@ def _merge_invites(context: GroupContext, kept: Member, merged: Member) -> None:
 
 
 def _merge_call_shares(context: GroupContext, kept: Member, merged: Member) -> None:
-    """The kept entry's shares apply. For a returner, the earlier ones apply until the return."""
+    """An older merged entry's shares apply until the kept one joined. The leaves of both stay."""
     shares = load_call_shares(context)
-    if merged.removed_at and merged.removed_at <= kept.joined_at:
-        return_date = context.group.calendar.compute_shift_date(kept.joined_at)
+    combined = list(shares[kept.id])
+    if merged.joined_at < kept.joined_at:
+        join_date = context.group.calendar.compute_shift_date(kept.joined_at)
         combined = [
-            *(share for share in shares[merged.id] if share.start_date < return_date),
-            DatedShare(return_date, get_share_percent(shares[kept.id], return_date)),
-            *(share for share in shares[kept.id] if share.start_date > return_date),
+            *(share for share in shares[merged.id] if share.start_date < join_date),
+            DatedShare(join_date, get_share_percent(combined, join_date)),
+            *(share for share in combined if share.start_date > join_date),
         ]
-        store_call_shares(context, kept.id, combined)
+    _, leaves = split_leaves(shares[merged.id])
+    store_call_shares(context, kept.id, apply_leaves(combined, leaves))
     context.session.execute(delete(CallShare).where(CallShare.member_id == merged.id))
 
 

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from evencall.core.contexts import GroupContext
 from evencall.core.outbox import queue_notice
 from evencall.core.roster.members import list_active_members
+from evencall.core.schedule.call_changes import record_unseen_changes
 from evencall.core.schedule.change_sets import publish_to_other_groups, record_change_set
 from evencall.core.schedule.writer import write_assignments
 from evencall.core.swaps.closing import close_impossible_swaps
@@ -50,6 +51,7 @@ def apply_settings_change(
         context.group.calendar_settings = plan.after.calendar.group.settings
     context.group.revision += 1
     _notify_moved_members(context, plan)
+    record_unseen_changes(context, plan.before, plan.after)
     close_impossible_swaps(context)
     context.publish_change(EventType.GROUP_CHANGED)
     publish_to_other_groups(context, [member.id for member in list_active_members(context)])

@@ -8,6 +8,7 @@ from evencall.models.metadata import load_metadata
 from evencall.models.prior_holiday import PriorHoliday
 from tests.support.database import read_all_rows
 from tests.support.factories import GroupFixture
+from tests.support.imports import apply_import, undo_import, upload_rows
 from tests.support.members import fetch_members, remove_member
 from tests.support.populated_group import create_populated_group
 
@@ -170,3 +171,38 @@ def test_private_note_passes_only_to_same_account(runtime, group, is_same_user, 
 
     [row] = read_all_rows(runtime.engine)["time_off"]
     assert (row.member_id, row.note) == (kept.id, expected_note)
+
+
+def test_undo_of_import_keeps_member_who_received_imported_duplicate(group, ben_id):
+    path = upload_rows(group, [("2027-02-01", "Jane Doe")])
+    result = apply_import(group, path, names=[{"nameIndex": 0, "action": "add_member"}])
+    send_merge(group, ben_id, group.get_assignees("2027-02")["2027-02-01"])
+
+    undo_import(group, result)
+
+    assert ben_id in fetch_members(group)
+
+
+def test_older_duplicate_keeps_its_past_shares_and_its_leave(group, clock):
+    duplicate_id = group.add_member("Dr. Omar Dup", call_share_percent=50)
+    leave = {"startDate": "2027-08-01", "endDate": "2027-08-31"}
+    body = {"callShares": [{"startDate": None, "percent": 50}], "leaves": [leave]}
+    group.owner.fetch_json("PUT", f"{group.path}/members/{duplicate_id}/call-shares", body)
+    clock.set_time("2027-06-01T12:00-05:00")
+    kept_id = group.add_member("Omar Dup")
+
+    send_merge(group, kept_id, duplicate_id)
+
+    shares = fetch_members(group)[kept_id]["callShares"]
+    expected = [(None, 50), ("2027-06-01", 100), ("2027-08-01", 0), ("2027-09-01", 100)]
+    assert [tuple(share.values()) for share in shares] == expected
+
+
+def test_member_does_not_cover_own_call_after_merge(group, ben_id):
+    group.assign_days({"2027-02-01": ben_id})
+    group.add_cover("2027-02-01", group.owner_member_id, "2027-02-01T13:00-06:00")
+
+    send_merge(group, group.owner_member_id, ben_id)
+
+    schedule = group.owner.fetch_json("GET", "/me/schedule")
+    assert (len(schedule["calls"]), schedule["coveredCalls"]) == (1, [])

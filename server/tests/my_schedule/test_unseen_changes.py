@@ -1,3 +1,5 @@
+from datetime import time
+
 import pytest
 
 from tests.support.covers import send_cover
@@ -92,3 +94,20 @@ def test_call_whose_slot_was_removed_is_lost(group, member):
     group.set_pattern(shifts=[{"days": ["mon"], "startTime": "09:00", "endTime": "19:00"}])
 
     assert list_lost_dates(member) == [NEAR_DATE]
+
+
+def test_call_whose_hours_move_is_changed(group, member):
+    group.assign_days({DRAFT_DATE: member.id})
+    mark_seen(member)
+
+    group.set_calendar(shift_start=time(17, 30))
+
+    assert list_marks(member) == ["changed"]
+
+
+def test_call_from_merged_entry_is_new(group, member, ben_id):
+    group.assign_days({DRAFT_DATE: ben_id})
+
+    group.owner.fetch_json("POST", f"{group.path}/members/{member.id}/merges/{ben_id}", {})
+
+    assert list_marks(member) == ["new"]

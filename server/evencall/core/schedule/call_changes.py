@@ -72,6 +72,13 @@ def announce_call_changes(
     return {change.member_id for change in announced}
 
 
+def record_unseen_changes(context: GroupContext, before: Schedule, after: Schedule) -> None:
+    """Mark in My schedule the calls that changed without a write: by a setting or a merge."""
+    member_ids = list_member_ids_with_permission(context, Permission.PARTICIPATE)
+    changes = _find_changes(before, after, before.staffed_calls)
+    _insert_unseen_changes(context, [item for item in changes if item.member_id in member_ids], ())
+
+
 def _find_changes(
     before: Schedule, after: Schedule, slots: Collection[Slot]
 ) -> Iterator[_CallChange]:
