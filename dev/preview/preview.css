@@ -5,12 +5,6 @@ textarea {
 	outline: none;
 }
 
-/* Overrides Tailwind's base styles, which a phone does not load. */
-input::placeholder,
-textarea::placeholder {
-	color: var(--muted) !important;
-}
-
 /* A multiline TextInput grows with its text. */
 textarea[aria-label='Message'] {
 	field-sizing: content;
