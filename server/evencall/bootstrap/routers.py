@@ -19,6 +19,7 @@ from evencall.features.my_schedule.routes import router as my_schedule_router
 from evencall.features.notifications.routes import router as notifications_router
 from evencall.features.positions.routes import router as positions_router
 from evencall.features.preferences.routes import router as preferences_router
+from evencall.features.public.board_routes import router as boards_router
 from evencall.features.public.routes import router as public_router
 from evencall.features.request_rounds.routes import router as request_rounds_router
 from evencall.features.schedules.routes import router as schedules_router
@@ -33,6 +34,7 @@ ROUTERS = [
     public_router,
     auth_router,
     autofill_router,
+    boards_router,
     deleted_groups_router,
     covers_router,
     events_router,

@@ -9,3 +9,8 @@ def format_time(local_time: datetime | time) -> str:
 
 def format_full_date(day: date) -> str:
     return f"{day:%b} {day.day}, {day.year}"
+
+
+def format_short_time(local_time: datetime | time) -> str:
+    """Return `7 AM` or `7:30 AM`."""
+    return format_time(local_time).replace(":00", "")

@@ -16,3 +16,6 @@ class Feed(Entity):
     group_id: Mapped[str | None] = define_reference("groups")
     token: Mapped[str] = mapped_column(EncryptedText)
     token_hash: Mapped[str] = mapped_column(unique=True)
+    is_all_day: Mapped[bool] = mapped_column(server_default="false")
+    # Increases by 1 with each change of is_all_day. Part of each event's SEQUENCE.
+    revision: Mapped[int] = mapped_column(server_default="0")

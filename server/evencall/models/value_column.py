@@ -22,4 +22,5 @@ class JsonValueColumn(TypeDecorator[Any]):
         return self._adapter.dump_python(value, mode="json")
 
     def process_result_value(self, value: object, dialect: Dialect) -> object:
-        return self._adapter.validate_python(value)
+        # An outer join without a match yields None.
+        return None if value is None else self._adapter.validate_python(value)

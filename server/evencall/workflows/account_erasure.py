@@ -73,6 +73,7 @@ def erase_personal_data(context: GroupContext, member: Member) -> None:
 
 def _erase_member_data(context: GroupContext, member: Member) -> None:
     member.display_name = ERASED_DISPLAY_NAME
+    context.group.revision += 1
     erase_personal_data(context, member)
     is_party = (Invite.member_id == member.id) | (Invite.inviter_member_id == member.id)
     context.session.execute(delete(Invite).where(Invite.group_id == context.group.id, is_party))

@@ -35,6 +35,7 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
     if plan.erases_personal_data:
         erase_personal_data(context, merged)
     kept.display_name = plan.display_name
+    context.group.revision += 1
     kept.phone_number = kept.phone_number or merged.phone_number
     kept.weekday_rank = kept.weekday_rank or merged.weekday_rank
     close_swaps_for_member(context, merged.id)

@@ -107,6 +107,7 @@ def _revoke_access(context: GroupContext, member: Member) -> None:
     member.former_user_id, member.user_id = member.user_id, None
     member.role = Role.VIEW_ONLY
     member.removed_at = context.now
+    context.group.revision += 1
 
 
 def _end_call_share(context: GroupContext, member_id: str) -> None:

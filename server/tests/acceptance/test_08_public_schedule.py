@@ -13,7 +13,9 @@ def page(group):
 
 
 def test_page_shows_current_assignee_without_login(page):
-    assert page.on_call_now == "On call now Carmen Ruiz Until tomorrow at 7:00 AM"
+    assert (
+        page.on_call_now == "On call now Carmen Ruiz Until tomorrow at 7:00 AM Next: Ben Lindqvist"
+    )
 
 
 def test_page_lists_today_and_next_14_days(page):

@@ -7,13 +7,18 @@ from pypdf import PdfReader
 from evencall.domain.dates import get_month_range
 from tests.support.exports import fetch_export, send_export
 from tests.support.members import remove_member
+from tests.support.shift_inputs import WORKDAYS, build_shift
 
 SIX_WEEK_MONTH = "2027-05"
 LONG_NAME = "María de los Ángeles {:03} Fernández-Villalobos y Castellanos"
 
 
-def fetch_page(group, file_name="schedule.pdf", month=SIX_WEEK_MONTH):
-    (page,) = PdfReader(BytesIO(fetch_export(group, file_name, month=month))).pages
+def fetch_pages(group, file_name="schedule.pdf", month=SIX_WEEK_MONTH):
+    return PdfReader(BytesIO(fetch_export(group, file_name, month=month))).pages
+
+
+def fetch_page(group, **options):
+    (page,) = fetch_pages(group, **options)
     return page
 
 
@@ -21,10 +26,10 @@ def fetch_text(group, **options):
     return " ".join(fetch_page(group, **options).extract_text().split())
 
 
-def fill_six_positions(group, names):
+def fill_positions(group, names, position_count=6):
     member_ids = cycle([group.add_member(name) for name in names])
-    position_ids = [group.position_id, *(group.add_position(f"Site {index}") for index in range(5))]
-    for position_id in position_ids:
+    added_ids = [group.add_position(f"Site {index}") for index in range(1, position_count)]
+    for position_id in (group.position_id, *added_ids):
         dates = map(str, get_month_range(SIX_WEEK_MONTH))
         group.assign_days(dict(zip(dates, member_ids, strict=False)), position_id)
 
@@ -55,15 +60,38 @@ def test_month_numbers_and_explains_names_with_missing_glyphs(group):
 
 def test_month_with_six_positions_has_all_40_long_names_on_one_page(group):
     names = [LONG_NAME.format(index) for index in range(40)]
-    fill_six_positions(group, names)
+    fill_positions(group, names)
 
     text = fetch_text(group)
 
     assert [name for name in names if name not in text] == []
 
 
-def test_month_returns_422_when_names_would_be_illegible(group):
-    fill_six_positions(group, [LONG_NAME.format(index) for index in range(90)])
+def test_month_continues_on_second_page_when_footnotes_do_not_fit(group):
+    fill_positions(group, [LONG_NAME.format(index) for index in range(90)])
+
+    assert len(fetch_pages(group)) > 1
+
+
+def test_month_with_12_positions_has_two_pages_with_names_of_at_least_8_points(group):
+    fill_positions(group, ["Ben Lindqvist"], position_count=12)
+    name_sizes = []
+
+    def record_size(text, _transform, _text_matrix, _font, size):
+        name_sizes.extend([size] * text.count("Ben Lindqvist"))
+
+    texts = [page.extract_text(visitor_text=record_size) for page in fetch_pages(group)]
+
+    assert "Page 2 of 2" in texts[-1]
+    assert len(name_sizes) == 31 * 12
+    assert min(name_sizes) >= 8
+
+
+def test_month_returns_422_when_one_week_exceeds_page(group):
+    member_id = group.add_member("Ben Lindqvist")
+    for hour in range(8, 24):
+        start = f"2027-05-03T{hour:02}"
+        group.add_cover("2027-05-03", member_id, f"{start}:00-05:00", f"{start}:30-05:00")
 
     response = send_export(group, "schedule.pdf", month=SIX_WEEK_MONTH)
 
@@ -108,10 +136,47 @@ def test_month_omits_uncovered_call_of_removed_member(group):
     assert fetch_text(group).count("Not assigned") == 31
 
 
+def test_month_leaves_day_without_slot_blank(group):
+    group.set_pattern(shifts=[build_shift("09:00", "19:00", WORKDAYS)])
+
+    assert fetch_text(group).count("Not assigned") == 21
+
+
+def test_month_prints_each_segment_of_covered_call(group, ben_id):
+    group.assign_days({"2027-05-03": group.owner_member_id})
+
+    group.add_cover("2027-05-03", ben_id, "2027-05-03T13:00-05:00")
+
+    assert "3 Amara Okafor 7 AM–1 PM Ben Lindqvist 1 PM–7 AM for Okafor 4" in fetch_text(group)
+
+
+def test_month_states_hours_of_each_position(group):
+    shifts = [
+        build_shift("17:00", "07:00", WORKDAYS),
+        build_shift("07:00", "19:00", ["sat", "sun", "holiday"]),
+    ]
+
+    group.set_pattern(group.add_position("Backup"), shifts=shifts)
+
+    assert (
+        "Primary: every day from 7:00 AM to 7:00 AM the next day. "
+        "Backup: Mon–Fri from 5:00 PM to 7:00 AM the next day; "
+        "Sat, Sun, holidays from 7:00 AM to 7:00 PM."
+    ) in fetch_text(group)
+
+
+def test_month_dates_change_of_hours(group):
+    body = {"name": "Cardiology", "timeZone": "America/Chicago", "shiftStart": "08:00"}
+
+    group.owner.fetch_json("PUT", group.path, body | {"effectiveDate": "2027-05-10"})
+
+    assert "the next day. From May 10, 2027, every day from 8:00 AM" in fetch_text(group)
+
+
 def test_month_footer_uses_group_time_zone(group):
     text = fetch_text(group)
 
-    assert "from 7:00 AM to 7:00 AM the next day, Central Time" in text
+    assert "from 7:00 AM to 7:00 AM the next day. Times are in Central Time." in text
     assert "As of Jan 15, 2027 at 12:00 PM" in text
 
 

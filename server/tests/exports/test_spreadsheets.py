@@ -9,6 +9,7 @@ from evencall.models.position import Position
 from tests.support.exports import fetch_export, send_export
 from tests.support.members import remove_member
 from tests.support.schedules import update_row
+from tests.support.shift_inputs import WORKDAYS, build_shift
 
 DATES = {"startDate": "2027-05-31", "endDate": "2027-06-01"}
 
@@ -53,7 +54,7 @@ def test_csv_keeps_only_worked_hours_of_removed_member(group, clock):
 
     assert [row[-1] for row in fetch_csv_rows(group)[1:]] == [
         "Ben Lindqvist",
-        "Ben Lindqvist\nOpen (from 12:00)",
+        "Ben Lindqvist (from 07:00 until 12:00)\nOpen (from 12:00)",
     ]
 
 
@@ -115,6 +116,28 @@ def test_workbook_tallies_have_position_column_with_two_positions(group):
     _title, *rows = fetch_workbook(group)["Tallies"].values
 
     assert [row[2] for row in rows] == ["Position", "Primary", "Backup"]
+
+
+def test_workbook_tallies_have_points_column_when_points_differ_from_calls(group):
+    group.set_pattern(points={"tue": 1.5})
+    group.assign_days({"2027-06-01": group.owner_member_id})
+
+    _title, *rows = fetch_workbook(group)["Tallies"].values
+
+    assert [row[2:5] for row in rows] == [("Calls", "Points", "Fair share"), (1, 1.5, 1.5)]
+
+
+def test_workbook_states_hours_of_each_position(group):
+    group.set_pattern(
+        group.add_position("Clinic"), shifts=[build_shift("09:00", "19:00", WORKDAYS)]
+    )
+
+    _title, _header, *rows = fetch_workbook(group)["Hours"].values
+
+    assert rows == [
+        ("Primary", "every day from 7:00 AM to 7:00 AM the next day"),
+        ("Clinic", "Mon–Fri from 9:00 AM to 7:00 PM"),
+    ]
 
 
 @pytest.mark.parametrize("end_date", ["2026-12-31", "2037-01-08"])

@@ -49,10 +49,10 @@ def assert_public_page_names_current_assignees(group):
     with group.open_context() as context:
         shift_date = str(context.current_shift_date)
     assignee_ids = {item["memberId"] for item in fetch_day(group, shift_date)["assignments"]}
-    text = PublicPage(group).on_call_now
+    current_names = PublicPage(group).current_names
     for member_id, member in fetch_members(group).items():
         is_on_call = member_id in assignee_ids and not member["isRemoved"]
-        assert (f"{member['displayName']} " in text) == is_on_call
+        assert (member["displayName"] in current_names) == is_on_call
 
 
 def assert_listed_fair_shares_sum_to_calls(group):

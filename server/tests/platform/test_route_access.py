@@ -13,6 +13,7 @@ ROUTES = GROUP_ROUTES + DEPARTURE_ROUTES
 ROUTES_WITHOUT_TOKEN = {
     "POST /auth/microsoft",
     "POST /auth/session",
+    "GET /boards/{token}",
     "GET /feeds/{token}.ics",
     "GET /health",
     "GET /health/ready",

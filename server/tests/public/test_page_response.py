@@ -4,7 +4,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from evencall.bootstrap.application import create_app
-from evencall.features.positions.schemas import MAX_POSITION_NAME_LENGTH
+from evencall.core.group.settings_inputs import MAX_POSITION_NAME_LENGTH
 from tests.support.factories import GroupFixture
 from tests.support.public_page import PublicPage, get_public_url
 

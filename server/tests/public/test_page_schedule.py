@@ -6,10 +6,10 @@ from tests.support.public_page import PublicPage
 @pytest.mark.parametrize(
     ("local_time", "expected_text"),
     [
-        ("00:00:00", "On call now Amara Okafor Until today at 7:00 AM"),
-        ("06:59:59", "On call now Amara Okafor Until today at 7:00 AM"),
-        ("07:00:00", "On call now Ben Lindqvist Until tomorrow at 7:00 AM"),
-        ("23:59:59", "On call now Ben Lindqvist Until tomorrow at 7:00 AM"),
+        ("00:00:00", "On call now Amara Okafor Until today at 7:00 AM Next: Ben Lindqvist"),
+        ("06:59:59", "On call now Amara Okafor Until today at 7:00 AM Next: Ben Lindqvist"),
+        ("07:00:00", "On call now Ben Lindqvist Until tomorrow at 7:00 AM Next: Not assigned"),
+        ("23:59:59", "On call now Ben Lindqvist Until tomorrow at 7:00 AM Next: Not assigned"),
     ],
 )
 def test_current_assignee_changes_at_hand_off(group, ben_id, clock, local_time, expected_text):
@@ -48,6 +48,15 @@ def test_page_states_date_and_render_time_in_group_zone(group, clock):
 
     assert page.list_texts("header") == ["Cardiology Friday, January 15 · Central Time"]
     assert page.list_texts("footer")[0].startswith("Updated at 9:05 PM.")
+
+
+def test_page_names_site(group):
+    group.set_columns(site="Riverside Hospital")
+
+    page = PublicPage(group)
+
+    assert page.list_texts("header")[0].startswith("Cardiology Riverside Hospital ")
+    assert page.list_texts("title") == ["Cardiology · Riverside Hospital · Who is on call"]
 
 
 def test_open_days_read_not_assigned(group):

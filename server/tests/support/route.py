@@ -29,8 +29,6 @@ class Overwrite(Enum):
     CHECKS_PREVIEW = auto()
     # Sets one value, which the sender chose explicitly: a day's assignee or a switch.
     LATER_WINS = auto()
-    # Must become CHECKS_SEEN.
-    UNGUARDED = auto()
 
 
 def insert_ids(value, ids):

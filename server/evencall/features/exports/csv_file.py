@@ -2,16 +2,15 @@ import csv
 import re
 from io import StringIO
 
-from evencall.features.exports.rows import CellValue, build_schedule_rows
-from evencall.features.exports.schedule_table import ScheduleTable
+from evencall.features.exports.rows import CellValue, Rows
 
 # Also matches text that already has the apostrophe, so that an import can always remove one.
 FORMULA_PATTERN = re.compile(r"'*[=+\-@]")
 
 
-def render_csv(table: ScheduleTable) -> bytes:
+def render_csv(rows: Rows) -> bytes:
     output = StringIO()
-    csv.writer(output).writerows(map(_escape_formula, row) for row in build_schedule_rows(table))
+    csv.writer(output).writerows(map(_escape_formula, row) for row in rows)
     # Excel reads a file as UTF-8 only if it has a byte order mark.
     return output.getvalue().encode("utf-8-sig")
 

@@ -1,4 +1,4 @@
-"""File downloads. Each is rendered after its transaction, so that it holds no connection."""
+"""Downloads and the call report, rendered after the transaction so as to hold no connection."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -11,12 +11,19 @@ from evencall.core.contexts import MemberContext
 from evencall.core.group.public_link import get_public_link
 from evencall.core.tallies.table import build_tallies_tables
 from evencall.domain.dates import DateRange, compute_tally_year, get_month_range
-from evencall.domain.schemas import CalendarDate, Month
+from evencall.domain.schemas import CalendarDate, Id, Month
 from evencall.features.exports.csv_file import render_csv
 from evencall.features.exports.pdf.month_page import render_month_pdf
 from evencall.features.exports.pdf.poster import render_poster_pdf
+from evencall.features.exports.report import (
+    ReportResponse,
+    build_report_response,
+    list_report_entries,
+)
+from evencall.features.exports.report_rows import build_entry_rows
+from evencall.features.exports.rows import build_schedule_rows
 from evencall.features.exports.schedule_table import load_schedule_table
-from evencall.features.exports.workbook import render_workbook
+from evencall.features.exports.workbook import render_report_workbook, render_schedule_workbook
 from evencall.infrastructure.errors import InvalidInputError
 from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
 
@@ -63,7 +70,8 @@ def export_poster_pdf(access: ParticipateAccess) -> Response:
 def export_csv(access: ParticipateAccess, dates: ExportDates) -> Response:
     with _open_export_context(access) as context:
         table = load_schedule_table(context, dates)
-    return _build_download(render_csv(table), _format_file_stem(dates), "csv")
+    content = render_csv(build_schedule_rows(table))
+    return _build_download(content, _format_file_stem("schedule", dates), "csv")
 
 
 @router.get("/groups/{group_id}/exports/schedule.xlsx", response_class=Response)
@@ -76,7 +84,35 @@ def export_workbook(access: ParticipateAccess, dates: ExportDates) -> Response:
             compute_tally_year(dates.end, start_month) + 1,
         )
         yearly_tallies = build_tallies_tables(context, years)
-    return _build_download(render_workbook(table, yearly_tallies), _format_file_stem(dates), "xlsx")
+    content = render_schedule_workbook(table, yearly_tallies)
+    return _build_download(content, _format_file_stem("schedule", dates), "xlsx")
+
+
+@router.get("/groups/{group_id}/report")
+def get_report(
+    access: ParticipateAccess,
+    dates: ExportDates,
+    member_id: Annotated[Id | None, Query(alias="memberId")] = None,
+) -> ReportResponse:
+    with access.open_context() as context:
+        table = load_schedule_table(context, dates, member_id)
+    return build_report_response(table, member_id)
+
+
+@router.get("/groups/{group_id}/exports/report.csv", response_class=Response)
+def export_report_csv(access: ParticipateAccess, dates: ExportDates) -> Response:
+    with _open_export_context(access) as context:
+        table = load_schedule_table(context, dates)
+    content = render_csv(build_entry_rows(table, list_report_entries(table)))
+    return _build_download(content, _format_file_stem("report", dates), "csv")
+
+
+@router.get("/groups/{group_id}/exports/report.xlsx", response_class=Response)
+def export_report_workbook(access: ParticipateAccess, dates: ExportDates) -> Response:
+    with _open_export_context(access) as context:
+        table = load_schedule_table(context, dates)
+    content = render_report_workbook(table)
+    return _build_download(content, _format_file_stem("report", dates), "xlsx")
 
 
 @contextmanager
@@ -87,8 +123,8 @@ def _open_export_context(access: GroupCaller) -> Iterator[MemberContext]:
         yield context
 
 
-def _format_file_stem(dates: DateRange) -> str:
-    return f"call-schedule-{dates.start}-to-{dates.end}"
+def _format_file_stem(kind: str, dates: DateRange) -> str:
+    return f"call-{kind}-{dates.start}-to-{dates.end}"
 
 
 def _build_download(content: bytes, file_stem: str, extension: str) -> Response:

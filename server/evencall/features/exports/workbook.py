@@ -1,4 +1,4 @@
-"""Renders the XLSX workbook: a Schedule sheet and a Tallies sheet."""
+"""Renders the XLSX workbooks of the schedule and of the call report."""
 
 import re
 from collections.abc import Sequence
@@ -13,7 +13,17 @@ from openpyxl.worksheet.properties import PageSetupProperties
 from openpyxl.worksheet.worksheet import Worksheet
 
 from evencall.core.tallies.schemas import TalliesResponse
-from evencall.features.exports.rows import CellValue, Rows, build_schedule_rows, build_tally_rows
+from evencall.domain.formatting import format_full_date
+from evencall.features.exports.position_hours import describe_time_zones
+from evencall.features.exports.report import list_report_entries
+from evencall.features.exports.report_rows import build_entry_rows, build_member_rows
+from evencall.features.exports.rows import (
+    CellValue,
+    Rows,
+    build_hours_rows,
+    build_schedule_rows,
+    build_tally_rows,
+)
 from evencall.features.exports.schedule_table import ScheduleTable
 
 HEADER_ROW_NUMBER = 2
@@ -27,16 +37,49 @@ HEADER_FILL = PatternFill("solid", fgColor="E5E5EA")
 NONCHARACTER_PATTERN = re.compile("[\ufffe\uffff]")
 
 
-def render_workbook(table: ScheduleTable, yearly_tallies: Sequence[TalliesResponse]) -> bytes:
+def render_schedule_workbook(
+    table: ScheduleTable, yearly_tallies: Sequence[TalliesResponse]
+) -> bytes:
+    workbook = _create_workbook()
+    _add_schedule_sheet(workbook, table)
+    period = _format_period(yearly_tallies[0].start_date, yearly_tallies[-1].end_date)
+    title = f"Tallies for whole years, {period}: {table.group.name}"
+    _add_sheet(workbook, "Tallies", title, build_tally_rows(table, yearly_tallies))
+    title = describe_time_zones(table.calendar, table.dates)
+    _add_sheet(workbook, "Hours", title, build_hours_rows(table))
+    return _save_workbook(workbook)
+
+
+def render_report_workbook(table: ScheduleTable) -> bytes:
+    workbook, entries = _create_workbook(), list_report_entries(table)
+    period = _format_period(table.dates.start, table.dates.end)
+    title = f"Call report, {period}: {table.group.name}"
+    if any(entry.month not in table.complete_months for entry in entries):
+        title += " (includes draft months)"
+    sheet = _add_sheet(workbook, "By member", title, build_member_rows(table, entries))
+    for cell in sheet[sheet.max_row]:
+        cell.font = HEADER_FONT
+    # Sorting would move the total among the members.
+    sheet.auto_filter.ref = None
+    _add_sheet(workbook, "By month and position", title, build_entry_rows(table, entries))
+    return _save_workbook(workbook)
+
+
+def _create_workbook() -> Workbook:
     workbook = Workbook()
     workbook.remove(workbook.worksheets[0])
     workbook.properties.creator = "Evencall"
-    _add_schedule_sheet(workbook, table)
-    title = f"Tallies for whole calendar years: {table.group.name}"
-    _add_sheet(workbook, "Tallies", title, build_tally_rows(table, yearly_tallies))
+    return workbook
+
+
+def _save_workbook(workbook: Workbook) -> bytes:
     output = BytesIO()
     workbook.save(output)
     return output.getvalue()
+
+
+def _format_period(start_date: date, end_date: date) -> str:
+    return f"{format_full_date(start_date)} to {format_full_date(end_date)}"
 
 
 def _add_schedule_sheet(workbook: Workbook, table: ScheduleTable) -> None:

@@ -1,12 +1,17 @@
 """Loads the calendar that a subscription link serves."""
 
+from collections import defaultdict
+from collections.abc import Mapping
 from datetime import timedelta
 
 from sqlalchemy import bindparam, func, select
 
+from evencall.core.roster.display_names import load_display_names
 from evencall.core.schedule.months import find_complete_months_by_group
 from evencall.core.schedule.reader import HORIZON, load_schedules
 from evencall.domain.dates import DateRange, format_month
+from evencall.domain.segment_labels import list_named_member_ids
+from evencall.features.feeds.events import EventSource
 from evencall.features.feeds.serialization import Calendar, CalendarEvent
 from evencall.infrastructure.encryption import hash_token
 from evencall.infrastructure.errors import NotFoundError
@@ -17,16 +22,14 @@ from evencall.models.history import ChangeSet
 from evencall.models.member import Member
 
 HISTORY_WINDOW = timedelta(days=90)
-DRAFT_NOTE = "Draft: this month is not final yet."
-DELAY_NOTE = "Calendars can take a day to update. Evencall has the current schedule."
 
-FEED_QUERY = select(Feed.user_id, Feed.group_id).where(Feed.token_hash == bindparam("token_hash"))
+FEED_QUERY = select(Feed).where(Feed.token_hash == bindparam("token_hash"))
 MEMBERSHIPS_QUERY = (
-    select(Member.id, Group)
-    .join(Group, Group.id == Member.group_id)
+    select(Group, Member.id)
+    .join(Member, Member.group_id == Group.id)
     .where(Member.user_id == bindparam("user_id"))
+    .order_by(Group.created_at, Group.id)
 )
-NAMES_QUERY = select(Member.id, Member.display_name).where(Member.group_id == bindparam("group_id"))
 # Only the change sets that lock or unlock a month have one.
 STATUS_CHANGE_COUNTS_QUERY = (
     select(ChangeSet.group_id, ChangeSet.month, func.count())
@@ -37,64 +40,48 @@ STATUS_CHANGE_COUNTS_QUERY = (
 
 def load_calendar(transaction: Transaction, token: str) -> Calendar:
     session = transaction.session
-    feed = session.execute(FEED_QUERY, {"token_hash": hash_token(token)}).one_or_none()
+    feed = session.scalar(FEED_QUERY, {"token_hash": hash_token(token)})
     if feed is None:
         raise NotFoundError("feed_not_found", "no feed has this token")
-    memberships = session.execute(MEMBERSHIPS_QUERY, {"user_id": feed.user_id}).all()
-    group_by_id = {group.id: group for _, group in memberships}
+    memberships = dict(session.execute(MEMBERSHIPS_QUERY, {"user_id": feed.user_id}).all())
 
     if feed.group_id is None:
-        titles = {member_id: f"On call: {group.name}" for member_id, group in memberships}
-        return Calendar("My call", transaction.now, _load_events(transaction, group_by_id, titles))
-    if group := group_by_id.get(feed.group_id):
-        names = session.execute(NAMES_QUERY, {"group_id": group.id})
-        titles = {member_id: f"{display_name} on call" for member_id, display_name in names}
-        events = _load_events(transaction, {group.id: group}, titles)
+        return Calendar("My call", transaction.now, _load_events(transaction, feed, memberships))
+    if group := next((item for item in memberships if item.id == feed.group_id), None):
+        events = _load_events(transaction, feed, {group: None})
         return Calendar(f"{group.name} call", transaction.now, events)
     # The user left the group. An empty calendar clears their copy, which a 404 would preserve.
     return Calendar("Evencall", transaction.now, [])
 
 
 def _load_events(
-    transaction: Transaction, group_by_id: dict[str, Group], title_by_member: dict[str, str]
+    transaction: Transaction, feed: Feed, member_id_by_group: Mapping[Group, str | None]
 ) -> list[CalendarEvent]:
-    """Return an event for each call of the members in `title_by_member` that they still hold."""
-    session, today, groups = transaction.session, transaction.now.date(), list(group_by_id.values())
+    """A member id of None selects every member of the group."""
+    session, today, groups = transaction.session, transaction.now.date(), list(member_id_by_group)
     dates = DateRange(today - HISTORY_WINDOW, today + HORIZON)
-    schedules = load_schedules(session, groups, dates, title_by_member)
-    complete_months = find_complete_months_by_group(
-        session, list(group_by_id), map(format_month, dates)
+    group_ids = [group.id for group in groups]
+    own_ids = None if feed.group_id else list(filter(None, member_id_by_group.values()))
+    schedules = load_schedules(session, groups, dates, own_ids)
+    calls = [call for item in schedules.values() for call in item.staffed_calls.values()]
+    names = load_display_names(session, list_named_member_ids(calls))
+    complete_months = find_complete_months_by_group(session, group_ids, map(format_month, dates))
+    status_change_counts: defaultdict[str, dict[str | None, int]] = defaultdict(dict)
+    parameters = {"group_ids": group_ids, "month": format_month(dates.start)}
+    for group_id, month, count in session.execute(STATUS_CHANGE_COUNTS_QUERY, parameters):
+        status_change_counts[group_id][month] = count
+    sources = (
+        EventSource(
+            feed=feed,
+            group=group,
+            schedule=schedules[group.id],
+            member_id=member_id,
+            name_by_member=names,
+            holiday_labels=group.calendar.group_holiday_labels(dates),
+            complete_months=complete_months[group.id],
+            status_change_counts=status_change_counts[group.id],
+        )
+        for group, member_id in member_id_by_group.items()
     )
-    count_rows = session.execute(
-        STATUS_CHANGE_COUNTS_QUERY,
-        {"group_ids": list(group_by_id), "month": format_month(dates.start)},
-    )
-    status_change_counts = {(group_id, month): count for group_id, month, count in count_rows}
-    events = []
-    for group in groups:
-        schedule, holiday_labels = schedules[group.id], group.calendar.group_holiday_labels(dates)
-        for call in schedule.list_staffed_calls():
-            position_id, day = call.slot
-            is_draft = format_month(day) not in complete_months[group.id]
-            notes = [DRAFT_NOTE, DELAY_NOTE] if is_draft else [DELAY_NOTE]
-            status_change_count = status_change_counts.get((group.id, format_month(day)), 0)
-            position_label = schedule.calendar.find_position_label(call.slot)
-            for index, segment in enumerate(call.segments):
-                if segment.member_id not in title_by_member:
-                    continue
-                summary = " · ".join(
-                    filter(None, (title_by_member[segment.member_id], position_label))
-                )
-                event = CalendarEvent(
-                    uid=f"{position_id}-{day}{f'-{index}' if index else ''}@evencall",
-                    sequence=call.revision + status_change_count + group.revision,
-                    starts_at=segment.starts_at,
-                    ends_at=segment.ends_at,
-                    # Not every calendar shows STATUS:TENTATIVE.
-                    summary=f"{summary} (draft)" if is_draft else summary,
-                    location=group.site or group.name,
-                    description="\n".join(holiday_labels[day] + notes),
-                    is_tentative=is_draft,
-                )
-                events.append(event)
-    return sorted(events, key=lambda event: event.starts_at)
+    events = (event for source in sources for event in source.generate_events())
+    return sorted(events, key=lambda event: event.start)

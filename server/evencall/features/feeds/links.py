@@ -5,8 +5,9 @@ from typing import NamedTuple
 from sqlalchemy import delete, select
 
 from evencall.core.contexts import MemberContext, UserContext
-from evencall.features.feeds.schemas import FeedLinkResponse, FeedResponse
+from evencall.features.feeds.schemas import FeedInput, FeedLinkResponse, FeedResponse
 from evencall.infrastructure.encryption import generate_token, hash_token
+from evencall.infrastructure.errors import NotFoundError
 from evencall.infrastructure.events import Event, EventType
 from evencall.models.feed import Feed
 
@@ -20,19 +21,33 @@ class FeedScope(NamedTuple):
 
 
 def get_feed(context: FeedContext) -> FeedResponse:
-    token = context.session.scalar(select(Feed.token).filter_by(**_get_scope(context)._asdict()))
-    if token is None:
+    feed = _find_feed(context)
+    if feed is None:
         return FeedResponse(link=None)
-    https_url = f"{context.transaction.settings.public_url}/feeds/{token}.ics"
+    https_url = f"{context.transaction.settings.public_url}/feeds/{feed.token}.ics"
     webcal_url = "webcal:" + https_url.partition(":")[2]
-    return FeedResponse(link=FeedLinkResponse(https_url=https_url, webcal_url=webcal_url))
+    return FeedResponse(
+        link=FeedLinkResponse(
+            https_url=https_url, webcal_url=webcal_url, is_all_day=feed.is_all_day
+        )
+    )
 
 
 def create_feed(context: FeedContext) -> FeedResponse:
     """Keep an existing link. The caller holds the row lock of the user or of the group."""
-    if get_feed(context).link is None:
+    if _find_feed(context) is None:
         scope, token = _get_scope(context), generate_token()
         context.session.add(Feed(**scope._asdict(), token=token, token_hash=hash_token(token)))
+        _publish_change(context)
+    return get_feed(context)
+
+
+def update_feed(context: FeedContext, body: FeedInput) -> FeedResponse:
+    feed = _find_feed(context)
+    if feed is None:
+        raise NotFoundError("feed_not_found", "user has no link for this scope")
+    if feed.is_all_day != body.is_all_day:
+        feed.is_all_day, feed.revision = body.is_all_day, feed.revision + 1
         _publish_change(context)
     return get_feed(context)
 
@@ -40,6 +55,10 @@ def create_feed(context: FeedContext) -> FeedResponse:
 def revoke_feed(context: FeedContext) -> None:
     context.session.execute(delete(Feed).filter_by(**_get_scope(context)._asdict()))
     _publish_change(context)
+
+
+def _find_feed(context: FeedContext) -> Feed | None:
+    return context.session.scalar(select(Feed).filter_by(**_get_scope(context)._asdict()))
 
 
 def _get_scope(context: FeedContext) -> FeedScope:

@@ -4,7 +4,7 @@ from evencall.core.access import ParticipateAccess, RuntimeDependency, UserAcces
 from evencall.core.accounts.locking import lock_signed_in_user
 from evencall.features.feeds import links
 from evencall.features.feeds.calendars import load_calendar
-from evencall.features.feeds.schemas import FeedResponse
+from evencall.features.feeds.schemas import FeedInput, FeedResponse
 from evencall.features.feeds.serialization import serialize_calendar
 
 router = APIRouter(tags=["exports"])
@@ -32,6 +32,13 @@ def create_own_feed(access: UserAccess) -> FeedResponse:
         return links.create_feed(context)
 
 
+@router.patch("/me/feed")
+def update_own_feed(access: UserAccess, body: FeedInput) -> FeedResponse:
+    with access.open_context() as context:
+        lock_signed_in_user(context)
+        return links.update_feed(context, body)
+
+
 @router.delete("/me/feed", status_code=204)
 def revoke_own_feed(access: UserAccess) -> None:
     with access.open_context() as context:
@@ -48,6 +55,12 @@ def get_group_feed(access: ParticipateAccess) -> FeedResponse:
 def create_group_feed(access: ParticipateAccess) -> FeedResponse:
     with access.open_context() as context:
         return links.create_feed(context)
+
+
+@router.patch("/groups/{group_id}/feed")
+def update_group_feed(access: ParticipateAccess, body: FeedInput) -> FeedResponse:
+    with access.open_context() as context:
+        return links.update_feed(context, body)
 
 
 @router.delete("/groups/{group_id}/feed", status_code=204)

@@ -61,6 +61,7 @@ def update_profile(context: MemberContext, member_id: str, body: MemberProfileIn
         member.phone_number = body.phone_number or None
     member.color = body.color
     member.is_covering = body.is_covering
+    context.group.revision += 1
     context.publish_change(EventType.GROUP_CHANGED)
 
 

@@ -3,8 +3,11 @@ from fastapi.responses import HTMLResponse
 
 from evencall.core.access import ManageGroupAccess, ParticipateAccess, RuntimeDependency
 from evencall.core.group import public_link
+from evencall.core.group.positions import get_position
 from evencall.core.group.public_link import PublicLinkResponse
+from evencall.domain.schemas import Id
 from evencall.features.public import service
+from evencall.features.public.live_pages import serve_live_page
 from evencall.features.public.page import render_public_page
 from evencall.features.public.schemas import CallInLineInput
 
@@ -13,7 +16,7 @@ router = APIRouter(tags=["public"])
 
 @router.get("/public/{token}", response_class=HTMLResponse)
 def get_public_page(runtime: RuntimeDependency, token: str) -> HTMLResponse:
-    return render_public_page(runtime, token)
+    return serve_live_page(runtime, token, render_public_page)
 
 
 @router.get("/groups/{group_id}/public-link")
@@ -32,4 +35,12 @@ def regenerate_public_link(access: ManageGroupAccess) -> PublicLinkResponse:
 @router.put("/groups/{group_id}/call-in-line", status_code=204)
 def update_call_in_line(access: ManageGroupAccess, body: CallInLineInput) -> None:
     with access.open_context() as context:
-        service.update_call_in_line(context, body.call_in_line)
+        service.update_call_in_line(context, context.group, body)
+
+
+@router.put("/groups/{group_id}/positions/{position_id}/call-in-line", status_code=204)
+def update_position_call_in_line(
+    access: ManageGroupAccess, position_id: Id, body: CallInLineInput
+) -> None:
+    with access.open_context() as context:
+        service.update_call_in_line(context, get_position(context, position_id), body)

@@ -1,86 +1,88 @@
-"""Loads what the public page may show."""
+"""Loads what a public page or a board may show: the calls of public positions, and their names."""
 
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 from datetime import date, datetime
-from typing import NamedTuple
 
-from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
 
-from evencall.core.contexts import GroupContext
-from evencall.core.schedule.reader import load_schedule
+from evencall.core.schedule.reader import load_calls, load_slot_calendars
 from evencall.domain.dates import ONE_DAY, DateRange
-from evencall.domain.schedule import ResolvedCall, Schedule
-from evencall.domain.slot_calendar import PositionDefinition
-from evencall.infrastructure.encryption import hash_token
+from evencall.domain.schedule import ResolvedCall
+from evencall.domain.slot_calendar import SlotCalendar
+from evencall.features.public.turns import OnCall, resolve_on_call
 from evencall.infrastructure.transaction import Transaction
 from evencall.models.group import Group
-from evencall.models.member import Member
 
 UPCOMING_DAY_COUNT = 14
 
-GROUP_QUERY = select(Group).where(Group.public_token_hash == bindparam("token_hash"))
-NAMES_QUERY = select(Member.id, Member.display_name).where(Member.group_id == bindparam("group_id"))
 
+@dataclass(frozen=True)
+class PublicCalendar:
+    group: Group
+    now: datetime
+    # The group's calendar date.
+    today: date
+    # Has every position.
+    slots: SlotCalendar
+    # Those that are public, and active on a date that the page reads. In display order.
+    position_ids: list[str]
 
-class PublicCall(NamedTuple):
-    position_name: str
-    # None while nobody is on call.
-    display_name: str | None
+    @property
+    def last_date(self) -> date:
+        return self.today + UPCOMING_DAY_COUNT * ONE_DAY
+
+    def compute_dates(self, upcoming_day_count: int) -> DateRange:
+        """Start at yesterday, whose shifts can still be running."""
+        return DateRange(self.today - ONE_DAY, self.today + upcoming_day_count * ONE_DAY)
 
 
 @dataclass(frozen=True)
 class PublicSchedule:
-    group: Group
-    now: datetime
-    # The group's current day, which is yesterday before the hand-off.
-    shift_date: date
-    # The group's calendar date and the UPCOMING_DAY_COUNT days after it.
-    listed_dates: DateRange
-    # The public positions that are active on shift_date or on a listed date.
-    positions: dict[str, PositionDefinition]
-    schedule: Schedule
-    name_by_member: dict[str, str]
+    calendar: PublicCalendar
+    # By date and position.
+    calls: list[ResolvedCall]
+    on_call: OnCall
 
-    def list_current_calls(self) -> list[PublicCall]:
-        calls = self._list_public_calls(DateRange(self.shift_date, self.shift_date).add_margin(1))
-        segments = ((call, call.find_segment(self.now)) for call in calls)
-        return [self._build_call(call, item.member_id) for call, item in segments if item]
-
-    def list_calls(self, day: date) -> list[PublicCall]:
-        calls = self._list_public_calls(DateRange(day, day))
-        return [self._build_call(call, call.segments[-1].member_id) for call in calls]
-
-    def _list_public_calls(self, dates: DateRange) -> list[ResolvedCall]:
-        return [
-            call
-            for call in self.schedule.list_calls(dates)
-            if call.slot.position_id in self.positions
-        ]
-
-    def _build_call(self, call: ResolvedCall, member_id: str | None) -> PublicCall:
-        display_name = self.name_by_member[member_id] if member_id else None
-        return PublicCall(self.positions[call.slot.position_id].name, display_name)
+    def list_hand_offs(self) -> list[datetime]:
+        """Return the later instants at which a segment begins or ends."""
+        segments = (segment for call in self.calls for segment in call.segments)
+        instants = (instant for item in segments for instant in (item.starts_at, item.ends_at))
+        return [instant for instant in instants if instant > self.calendar.now]
 
 
-def load_public_schedule(transaction: Transaction, token: str) -> PublicSchedule | None:
-    """Return None if no group has `token`."""
-    session, now = transaction.session, transaction.now
-    group = session.scalar(GROUP_QUERY, {"token_hash": hash_token(token)})
-    if group is None:
-        return None
-    today, shift_date = (
-        group.calendar.compute_local_time(now).date(),
-        group.calendar.compute_shift_date(now),
-    )
-    listed_dates = DateRange(today, today + UPCOMING_DAY_COUNT * ONE_DAY)
-    shown_dates = DateRange(min(today, shift_date), listed_dates.end)
-    schedule = load_schedule(GroupContext(transaction, group), shown_dates.add_margin(1))
-    positions = {
-        position.id: position
-        for position in schedule.calendar.positions.values()
-        if position.is_public and position.active_dates.compute_overlap(shown_dates)
-    }
-    names = {
-        row.id: row.display_name for row in session.execute(NAMES_QUERY, {"group_id": group.id})
-    }
-    return PublicSchedule(group, now, shift_date, listed_dates, positions, schedule, names)
+def load_public_calendars(
+    transaction: Transaction, groups: Sequence[Group]
+) -> list[PublicCalendar]:
+    slot_calendars = load_slot_calendars(transaction.session, groups)
+    return [_build_calendar(group, slot_calendars[group.id], transaction.now) for group in groups]
+
+
+def load_public_schedules(
+    session: Session, calendars: Sequence[PublicCalendar], upcoming_day_count: int
+) -> list[PublicSchedule]:
+    """Use one SQL statement, or none if `calendars` is empty."""
+    if not calendars:
+        return []
+    ranges = [calendar.compute_dates(upcoming_day_count) for calendar in calendars]
+    all_dates = DateRange(min(item.start for item in ranges), max(item.end for item in ranges))
+    schedules = load_calls(session, {item.group.id: item.slots for item in calendars}, all_dates)
+    results = []
+    for calendar, dates in zip(calendars, ranges, strict=True):
+        position_ids = calendar.position_ids
+        all_calls = schedules[calendar.group.id].list_calls(dates)
+        calls = [call for call in all_calls if call.slot.position_id in position_ids]
+        on_call = resolve_on_call(calls, position_ids, calendar.now)
+        results.append(PublicSchedule(calendar, calls, on_call))
+    return results
+
+
+def _build_calendar(group: Group, slots: SlotCalendar, now: datetime) -> PublicCalendar:
+    calendar = PublicCalendar(group, now, slots.group.compute_local_time(now).date(), slots, [])
+    dates = calendar.compute_dates(UPCOMING_DAY_COUNT)
+    position_ids = [
+        position.id
+        for position in slots.positions.values()
+        if position.is_public and position.active_dates.compute_overlap(dates)
+    ]
+    return replace(calendar, position_ids=position_ids)

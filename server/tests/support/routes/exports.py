@@ -7,4 +7,7 @@ ROUTES = [
     GroupRoute(ALL_ROLES, "GET", "/exports/poster.pdf"),
     GroupRoute(ALL_ROLES, "GET", "/exports/schedule.csv", query=DATES),
     GroupRoute(ALL_ROLES, "GET", "/exports/schedule.xlsx", query=DATES),
+    GroupRoute(ALL_ROLES, "GET", "/report", query=DATES),
+    GroupRoute(ALL_ROLES, "GET", "/exports/report.csv", query=DATES),
+    GroupRoute(ALL_ROLES, "GET", "/exports/report.xlsx", query=DATES),
 ]

@@ -5,8 +5,10 @@ ORDER = 1000
 ROUTES = [
     GroupRoute(ALL_ROLES, "PUT", "/feed", overwrite=Overwrite.NOTHING),
     GroupRoute(ALL_ROLES, "GET", "/feed"),
+    GroupRoute(ALL_ROLES, "PATCH", "/feed", {"isAllDay": True}, overwrite=Overwrite.LATER_WINS),
     GroupRoute(ALL_ROLES, "DELETE", "/feed", overwrite=Overwrite.NOTHING),
     UserRoute("PUT", "/me/feed", overwrite=Overwrite.NOTHING),
+    UserRoute("PATCH", "/me/feed", {"isAllDay": True}, overwrite=Overwrite.LATER_WINS),
     UserRoute("DELETE", "/me/feed", overwrite=Overwrite.NOTHING),
 ]
 

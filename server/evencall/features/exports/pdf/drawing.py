@@ -1,6 +1,6 @@
 """Drawing operations. Lengths are in points, from the bottom left corner of the page."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from io import BytesIO
 from threading import Lock
 from typing import Literal, NamedTuple
@@ -33,14 +33,16 @@ class Box(NamedTuple):
 
 
 def render_pdf(
-    title: str, page_size: tuple[float, float], draw_page: Callable[[Canvas], None]
+    title: str, page_size: tuple[float, float], page_drawers: Iterable[Callable[[Canvas], None]]
 ) -> bytes:
     output = BytesIO()
     with _font_lock:
         canvas = Canvas(output, page_size, initialFontName=REGULAR_FONT, lang="en-US")
         canvas.setTitle(title)
         canvas.setAuthor("Evencall")
-        draw_page(canvas)
+        for draw_page in page_drawers:
+            draw_page(canvas)
+            canvas.showPage()
         canvas.save()
     return output.getvalue()
 

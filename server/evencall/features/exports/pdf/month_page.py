@@ -1,21 +1,22 @@
-"""Renders a month's schedule as a one-page PDF."""
+"""Renders a month's schedule as a PDF, on one page where that is legible."""
 
 from functools import partial
 
 from reportlab.pdfgen.canvas import Canvas
 
 from evencall.domain.formatting import format_full_date, format_time
-from evencall.domain.time_zones import format_time_zone
+from evencall.domain.phone_numbers import format_phone_number
 from evencall.features.exports.pdf.drawing import draw_lines, fill_box, render_pdf
 from evencall.features.exports.pdf.month_grid import draw_grid
 from evencall.features.exports.pdf.month_layout import (
     FOOTER_BOX,
     FOOTNOTE_STYLE,
+    HOURS_STYLE,
     PAGE_SIZE,
     SUBTITLE_BOX,
     TITLE_BOX,
-    MonthLayout,
-    compute_month_layout,
+    PageLayout,
+    compute_page_layouts,
 )
 from evencall.features.exports.pdf.text import (
     BOLD_FONT,
@@ -25,6 +26,7 @@ from evencall.features.exports.pdf.text import (
     REGULAR_FONT,
     TextStyle,
 )
+from evencall.features.exports.position_hours import describe_time_zones
 from evencall.features.exports.schedule_table import ScheduleTable
 
 DRAFT_BADGE_WIDTH = 170
@@ -37,16 +39,28 @@ FOOTER_STYLE = TextStyle(REGULAR_FONT, 8, MUTED_COLOR)
 def render_month_pdf(table: ScheduleTable) -> bytes:
     """`table.dates` is one whole month."""
     title = f"{table.group.name} call schedule, {table.dates.start:%B %Y}"
-    return render_pdf(title, PAGE_SIZE, partial(_draw_page, table, compute_month_layout(table)))
+    layouts = compute_page_layouts(table)
+    page_drawers = [
+        partial(
+            _draw_page, table, layout, f"Page {number} of {len(layouts)}" if layouts[1:] else ""
+        )
+        for number, layout in enumerate(layouts, start=1)
+    ]
+    return render_pdf(title, PAGE_SIZE, page_drawers)
 
 
-def _draw_page(table: ScheduleTable, layout: MonthLayout, canvas: Canvas) -> None:
+def _draw_page(table: ScheduleTable, layout: PageLayout, page_label: str, canvas: Canvas) -> None:
     _draw_header(canvas, table)
     draw_grid(canvas, table, layout)
-    footnote_height = len(layout.footnote_lines) * FOOTNOTE_STYLE.line_height + 6
-    footnote_box = FOOTER_BOX._replace(top=FOOTER_BOX.top + footnote_height, height=footnote_height)
-    draw_lines(canvas, layout.footnote_lines, FOOTNOTE_STYLE, footnote_box)
-    _draw_footer(canvas, table)
+    bottom = FOOTER_BOX.top + 1
+    for lines, style in (
+        (layout.hours_lines, HOURS_STYLE),
+        (layout.footnote_lines, FOOTNOTE_STYLE),
+    ):
+        height = len(lines) * style.line_height
+        draw_lines(canvas, lines, style, FOOTER_BOX._replace(top=bottom + height, height=height))
+        bottom += height + 1
+    _draw_footer(canvas, table, page_label)
 
 
 def _draw_header(canvas: Canvas, table: ScheduleTable) -> None:
@@ -58,7 +72,7 @@ def _draw_header(canvas: Canvas, table: ScheduleTable) -> None:
         call_in_box = TITLE_BOX._replace(
             left=TITLE_BOX.left + TITLE_BOX.width * 2 / 3, width=TITLE_BOX.width / 3
         )
-        text = f"Call-in line: {group.call_in_line}"
+        text = f"Call-in line: {format_phone_number(group.call_in_line)}"
         draw_lines(canvas, [text], SUBTITLE_STYLE, call_in_box, "right")
     if table.is_draft(table.dates.start):
         badge = TITLE_BOX.apply_inset((TITLE_BOX.width - DRAFT_BADGE_WIDTH) / 2, 2)
@@ -66,13 +80,10 @@ def _draw_header(canvas: Canvas, table: ScheduleTable) -> None:
         draw_lines(canvas, ["DRAFT · may still change"], DRAFT_STYLE, badge, "center")
 
 
-def _draw_footer(canvas: Canvas, table: ScheduleTable) -> None:
+def _draw_footer(canvas: Canvas, table: ScheduleTable, page_label: str) -> None:
     group = table.group
-    settings = group.calendar_settings.get_value(table.dates.end)
-    hand_off_time = format_time(settings.shift_start)
-    zone_label = format_time_zone(settings.time_zone, table.dates.start.year)
-    hours = f"Call runs from {hand_off_time} to {hand_off_time} the next day, {zone_label}."
-    draw_lines(canvas, [hours], FOOTER_STYLE, FOOTER_BOX)
+    draw_lines(canvas, [describe_time_zones(table.calendar, table.dates)], FOOTER_STYLE, FOOTER_BOX)
+    draw_lines(canvas, [page_label], FOOTER_STYLE, FOOTER_BOX, "center")
     local_time = group.calendar.compute_local_time(table.loaded_at)
     timestamp = f"{format_full_date(local_time)} at {format_time(local_time)}"
     notice = f"As of {timestamp}. Check Evencall for later changes."

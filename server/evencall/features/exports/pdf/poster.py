@@ -8,6 +8,7 @@ from reportlab.graphics.shapes import Drawing
 from reportlab.lib.pagesizes import LETTER
 from reportlab.pdfgen.canvas import Canvas
 
+from evencall.domain.phone_numbers import format_phone_number
 from evencall.features.exports.pdf.drawing import Box, draw_lines, fill_box, render_pdf
 from evencall.features.exports.pdf.text import (
     BOLD_FONT,
@@ -30,7 +31,7 @@ QR_CODE_BOTTOM = 180
 
 def render_poster_pdf(group: Group, public_url: str) -> bytes:
     title = f"Who is on call? {group.name}"
-    return render_pdf(title, LETTER, partial(_draw_page, group, public_url))
+    return render_pdf(title, LETTER, [partial(_draw_page, group, public_url)])
 
 
 def _draw_page(group: Group, public_url: str, canvas: Canvas) -> None:
@@ -45,7 +46,11 @@ def _draw_page(group: Group, public_url: str, canvas: Canvas) -> None:
     _draw_qr_code(canvas, public_url)
     draw_text("Scan with a phone camera. No app needed.", TextStyle(MEDIUM_FONT, 20), 160)
     if group.call_in_line:
-        draw_text(f"Call-in line: {group.call_in_line}", TextStyle(BOLD_FONT, 24), 114)
+        draw_text(
+            f"Call-in line: {format_phone_number(group.call_in_line)}",
+            TextStyle(BOLD_FONT, 24),
+            114,
+        )
     url_box = Box(MARGIN, 76, CONTENT_WIDTH, 20)
     draw_lines(canvas, [public_url], TextStyle(REGULAR_FONT, 11, MUTED_COLOR), url_box, "center")
     fill_box(canvas, Box(MARGIN, 48, CONTENT_WIDTH, 6), ACCENT_COLOR)

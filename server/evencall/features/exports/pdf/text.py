@@ -74,3 +74,11 @@ def truncate_middle(text: str, style: TextStyle, width: float) -> str:
         end_length -= 1
         truncated = f"{text[:end_length].rstrip()}…{text[-end_length:].lstrip()}"
     return truncated
+
+
+def truncate_end(text: str, style: TextStyle, width: float) -> str:
+    truncated, length = text, len(text)
+    while style.measure_width(truncated) > width and length > 1:
+        length -= 1
+        truncated = f"{text[:length].rstrip()}…"
+    return truncated
