@@ -1,7 +1,7 @@
 // Without `groupId`, each hook addresses the feed of the user's own calls.
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { createFeed, fetchFeed, revokeFeed } from '@/api/resources/feeds';
+import { createFeed, fetchFeed, revokeFeed, updateFeed } from '@/api/resources/feeds';
 import { playSuccessHaptic } from '@/lib/haptics';
 
 import { buildGroupKey, buildUserKey } from './queryKeys';
@@ -24,6 +24,9 @@ function useFeedMutation(groupId, sendWrite) {
 }
 
 export const useCreateFeed = (groupId) => useFeedMutation(groupId, () => createFeed(groupId));
+
+export const useUpdateFeed = (groupId) =>
+	useFeedMutation(groupId, (data) => updateFeed(groupId, data));
 
 export const useRevokeFeed = (groupId) =>
 	useFeedMutation(groupId, () => revokeFeed(groupId).then(() => ({ link: null })));

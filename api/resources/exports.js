@@ -3,7 +3,7 @@ import { sendRequest } from '../client';
 const EXPORT_TIMEOUT_MS = 60_000;
 
 /**
- * @param {'schedule.pdf' | 'schedule.xlsx' | 'schedule.csv' | 'poster.pdf'} exportName
+ * @param {`${'schedule' | 'report'}.${'xlsx' | 'csv'}` | `${'schedule' | 'poster'}.pdf`} exportName
  * @returns {Promise<ArrayBuffer>}
  */
 export const fetchExport = (groupId, exportName, params) =>

@@ -11,4 +11,7 @@ export const fetchFeed = (groupId) => sendRequest('GET', getFeedPath(groupId));
 /** @returns {Promise<Schemas['FeedResponse']>} */
 export const createFeed = (groupId) => sendRequest('PUT', getFeedPath(groupId));
 
+/** @param {Schemas['FeedInput']} data */
+export const updateFeed = (groupId, data) => sendRequest('PATCH', getFeedPath(groupId), { data });
+
 export const revokeFeed = (groupId) => sendRequest('DELETE', getFeedPath(groupId));

@@ -9,6 +9,8 @@ export const fetchPublicLink = (groupId) => sendRequest('GET', `/groups/${groupI
 export const regeneratePublicLink = (groupId) =>
 	sendRequest('POST', `/groups/${groupId}/public-link/regenerate`);
 
-/** @param {Schemas['CallInLineInput']} data */
-export const updateCallInLine = (groupId, data) =>
-	sendRequest('PUT', `/groups/${groupId}/call-in-line`, { data });
+/** @param {{ positionId?: string } & Schemas['CallInLineInput']} variables */
+export function updateCallInLine(groupId, { positionId, ...data }) {
+	const path = positionId ? `/groups/${groupId}/positions/${positionId}` : `/groups/${groupId}`;
+	return sendRequest('PUT', `${path}/call-in-line`, { data });
+}

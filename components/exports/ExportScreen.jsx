@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
@@ -72,6 +74,13 @@ export default function ExportScreen() {
 							title="Spreadsheet"
 							subtitle="Excel with tallies, or CSV"
 							renderSheet={(closeSheet) => <SpreadsheetSheet onClose={closeSheet} />}
+						/>
+						<ListRow
+							title="Call report"
+							subtitle="Calls and hours, for stipends"
+							leading={<IconCircle icon={ClipboardList} />}
+							hasChevron
+							onPress={() => router.push('/more/report')}
 						/>
 					</RowGroup>
 				</Section>

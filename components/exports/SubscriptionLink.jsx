@@ -5,11 +5,14 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
+import { RowGroup } from '@/components/ui/card';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { POLLING_DELAY_MESSAGE } from '@/constants/feeds';
-import { useRevokeFeed } from '@/hooks/feeds';
-import { showToast } from '@/lib/toasts';
+import { useIsOnline } from '@/hooks/connectivity';
+import { useRevokeFeed, useUpdateFeed } from '@/hooks/feeds';
+import { showErrorToast, showToast } from '@/lib/toasts';
 import { copyLink } from '@/services/clipboard';
 
 // Most Android phones have no handler for webcal: URLs.
@@ -17,6 +20,22 @@ const openCalendarApp = (webcalUrl) =>
 	openURL(webcalUrl).catch(() =>
 		showToast('No app on this phone opens calendar links. Use Copy link instead.', 'info'),
 	);
+
+function AllDaySwitch({ groupId, link }) {
+	const isOnline = useIsOnline();
+	const update = useUpdateFeed(groupId);
+	return (
+		<RowGroup>
+			<SwitchRow
+				title="All-day events"
+				subtitle="Each call shows on the day it starts"
+				value={update.isPending ? update.variables.isAllDay : link.isAllDay}
+				disabled={!isOnline || update.isPending}
+				onChange={(isAllDay) => update.mutate({ isAllDay }, { onError: showErrorToast })}
+			/>
+		</RowGroup>
+	);
+}
 
 export default function SubscriptionLink({ groupId, link }) {
 	const revocation = useRevokeFeed(groupId);
@@ -50,6 +69,7 @@ export default function SubscriptionLink({ groupId, link }) {
 					onPress={() => copyLink(link.httpsUrl)}
 				/>
 			</Section>
+			<AllDaySwitch groupId={groupId} link={link} />
 			<Callout variant="warning" message={POLLING_DELAY_MESSAGE} />
 			<Button
 				label="Turn off this link"

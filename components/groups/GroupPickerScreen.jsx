@@ -54,7 +54,13 @@ export default function GroupPickerScreen() {
 								icon={Users}
 								title="Create or join a group"
 								message="Create a group to start its call schedule. To join a colleague’s group, open the link in their invite e-mail."
-							/>
+							>
+								<Button
+									label="Hospital boards"
+									variant="link"
+									onPress={() => router.push('/groups/boards')}
+								/>
+							</EmptyState>
 						}
 						footer={<DeletedGroupList />}
 						onRefresh={groupsQuery.refetch}

@@ -2,32 +2,44 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
-import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { PickerRow } from '@/components/ui/picker-row';
+import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useRegeneratePublicLink } from '@/hooks/publicLink';
-import { showToast } from '@/lib/toasts';
 
 import CallInLineSheet from './CallInLineSheet';
+import RegenerateCodeAlert from './RegenerateCodeAlert';
+
+/** The line of `position`, or without one that of the group. */
+function CallInLineRow({ position, callInLine }) {
+	const title = position ? `${position.name} line` : 'Call-in line';
+	return (
+		<PickerRow
+			title={title}
+			valueLabel={callInLine || 'Add a number'}
+			renderSheet={(closeSheet) => (
+				<CallInLineSheet
+					title={title}
+					position={position}
+					callInLine={callInLine}
+					onClose={closeSheet}
+				/>
+			)}
+		/>
+	);
+}
 
 export default function OwnerControls({ callInLine }) {
+	const { activePositions } = useCurrentGroup();
 	const regeneration = useRegeneratePublicLink();
 	const [isConfirming, setIsConfirming] = useState(false);
-
-	async function regenerateLink() {
-		await regeneration.mutateAsync();
-		showToast('New code ready. The old one no longer works.');
-	}
-
+	const positions = activePositions.filter((item) => activePositions.length > 1 || item.callInLine);
 	return (
 		<>
 			<RowGroup>
-				<PickerRow
-					title="Call-in line"
-					valueLabel={callInLine || 'Add a number'}
-					renderSheet={(closeSheet) => (
-						<CallInLineSheet callInLine={callInLine} onClose={closeSheet} />
-					)}
-				/>
+				<CallInLineRow callInLine={callInLine} />
+				{positions.map((position) => (
+					<CallInLineRow key={position.id} position={position} callInLine={position.callInLine} />
+				))}
 			</RowGroup>
 			<Button
 				label="Regenerate"
@@ -36,12 +48,9 @@ export default function OwnerControls({ callInLine }) {
 				onPress={() => setIsConfirming(true)}
 			/>
 			{isConfirming && (
-				<ConfirmationAlert
-					title="Regenerate the code?"
-					message="The current link and every printed or shared copy of this QR code stop working at once and show “Schedule not found”. You will need to replace them."
-					confirmLabel="Regenerate"
-					isDestructive
-					onConfirm={regenerateLink}
+				<RegenerateCodeAlert
+					note="A hospital board shows this group as unavailable until it is added again."
+					onRegenerate={() => regeneration.mutateAsync()}
 					onClose={() => setIsConfirming(false)}
 				/>
 			)}

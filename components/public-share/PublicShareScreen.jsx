@@ -1,21 +1,24 @@
-import { useRef } from 'react';
+import { router } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 
 import { Callout } from '@/components/ui/callout';
+import { RowGroup } from '@/components/ui/card';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { usePublicLink } from '@/hooks/publicLink';
+import { joinParts } from '@/lib/text';
 
-import ImageButtons from './ImageButtons';
+import LinkSharing from './LinkSharing';
 import OwnerControls from './OwnerControls';
-import PublicLinkRow from './PublicLinkRow';
-import QrCodeCard, { QrCodeSkeleton } from './QrCodeCard';
+import { QrCodeSkeleton } from './QrCodeCard';
 
 export default function PublicShareScreen() {
-	const { activePositions, hasPermission } = useCurrentGroup();
+	const { group, activePositions, hasPermission } = useCurrentGroup();
 	const linkQuery = usePublicLink();
-	const cardRef = useRef(null);
 	return (
 		<Screen title="Public schedule" backHref="/more" query={linkQuery}>
 			<QueryView query={linkQuery} skeleton={<QrCodeSkeleton />}>
@@ -27,9 +30,16 @@ export default function PublicShareScreen() {
 								message="No position is public, so the page shows no names. The Owner can change this in Group settings."
 							/>
 						)}
-						<QrCodeCard ref={cardRef} url={url} />
-						<PublicLinkRow url={url} />
-						<ImageButtons viewRef={cardRef} />
+						<LinkSharing url={url} caption={joinParts(group.name, group.site)} />
+						<RowGroup>
+							<ListRow
+								title="Hospital boards"
+								subtitle="Several groups on one page"
+								leading={<IconCircle icon={LayoutGrid} />}
+								hasChevron
+								onPress={() => router.push('/more/boards')}
+							/>
+						</RowGroup>
 						{hasPermission('manage_group') && <OwnerControls callInLine={callInLine} />}
 					</ScrollContent>
 				)}

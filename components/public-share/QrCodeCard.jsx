@@ -3,14 +3,11 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { joinParts } from '@/lib/text';
 
 const QR_CODE_SIZE = 196;
 
 /** `ref` receives the view to capture, which is opaque and has square corners. */
-export default function QrCodeCard({ url, ref }) {
-	const { group } = useCurrentGroup();
+export default function QrCodeCard({ url, caption, ref }) {
 	return (
 		<View className="overflow-hidden rounded-xl">
 			<View ref={ref} collapsable={false} className="items-center bg-card px-4 pb-6 pt-5">
@@ -18,7 +15,7 @@ export default function QrCodeCard({ url, ref }) {
 					Who is on call?
 				</Text>
 				<Text variant="description" className="mt-0.5 text-center">
-					{joinParts(group.name, group.site)}
+					{caption}
 				</Text>
 				<View
 					accessible

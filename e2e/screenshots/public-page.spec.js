@@ -1,25 +1,18 @@
 import { expect } from '@playwright/test';
 
+import { WEEKDAYS } from '../../lib/dayTypes';
 import { signInToSeededGroup } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { openApp, test } from '../support/app';
 import { LONG_NAME, POSITION_NAMES, PRACTICE_NAMES } from '../support/names';
-import { createScheduledGroup } from '../support/publicPage';
-import { captureLoadStates, captureScreen, listSeriousViolations } from '../support/screenshots';
-
-const WALL_DISPLAY = { width: 1920, height: 1080 };
+import { captureWallDisplays, createScheduledGroup } from '../support/publicPage';
+import { captureLoadStates, captureScreen } from '../support/screenshots';
 
 async function capturePublicPage(page, name, { sendRequest, publicUrl }) {
 	await sendRequest('PUT', '/call-in-line', { callInLine: '(555) 010-0142' });
 	await page.goto(publicUrl);
 	await captureScreen(page, name);
-
-	await page.setViewportSize(WALL_DISPLAY);
-	await page.reload();
-	await page.screenshot({ path: `screenshots/${name}.light.${WALL_DISPLAY.width}.png` });
-	expect.soft(await listSeriousViolations(page)).toEqual([]);
-	await expect(page.getByText('Updated at')).toBeInViewport();
-	await expect(page.getByRole('listitem').last()).toBeInViewport({ ratio: 1 });
+	await captureWallDisplays(page, name);
 }
 
 test('Public Share', async ({ page }) => {
@@ -50,6 +43,33 @@ for (const positionCount of [1, 2, 3, 6]) {
 		await capturePublicPage(page, `public-page-long-name-${positionCount}`, group);
 	});
 }
+
+test('public page with a day position, a night position and a cover', async ({ page }) => {
+	const group = await createScheduledGroup(PRACTICE_NAMES, ['Night']);
+	const { positions } = await group.sendRequest('GET', '');
+	const hours = [
+		['Day', '07:00', '19:00'],
+		['Night', '19:00', '07:00'],
+	];
+	for (const [index, [name, startTime, endTime]] of hours.entries()) {
+		const shifts = [{ days: WEEKDAYS, startTime, endTime }];
+		await group.sendRequest('PUT', `/positions/${positions[index].id}`, {
+			name,
+			shifts,
+			effectiveDate: group.today,
+		});
+	}
+	await group.sendRequest('POST', '/covers', {
+		positionId: group.positionId,
+		date: group.today,
+		memberId: group.memberId,
+		startTime: '10:00',
+	});
+	await group.sendRequest('PUT', `/positions/${group.positionId}/call-in-line`, {
+		callInLine: '555-0177 x204',
+	});
+	await capturePublicPage(page, 'public-page-cover', group);
+});
 
 test('public page with nobody on call', async ({ page }) => {
 	const group = await createScheduledGroup(PRACTICE_NAMES);

@@ -1,8 +1,15 @@
+import { expect } from '@playwright/test';
+
 import { createOwnedGroup } from './groups';
+import { listSeriousViolations } from './screenshots';
 import { addDaysToDate } from '../../lib/dates';
 
 const HOUR_MS = 60 * 60 * 1000;
 const LISTED_DAY_COUNT = 15;
+const WALL_DISPLAYS = [
+	{ width: 1920, height: 1080 },
+	{ width: 1080, height: 1920 },
+];
 
 /** Returns a zone in which it is about noon, so that no test runs across midnight or hand-off. */
 function findMiddayZone() {
@@ -27,5 +34,18 @@ export async function createScheduledGroup(names, extraPositionNames = []) {
 		}
 	}
 	const { url } = await group.sendRequest('GET', '/public-link');
-	return { ...group, today, publicUrl: url };
+	return { ...group, today, timeZone, publicUrl: url };
+}
+
+/** Saves the page on a landscape and a portrait display, neither of which can be scrolled. */
+export async function captureWallDisplays(page, name) {
+	for (const viewport of WALL_DISPLAYS) {
+		await page.setViewportSize(viewport);
+		await page.screenshot({ path: `screenshots/${name}.light.${viewport.width}.png` });
+		expect.soft(await listSeriousViolations(page)).toEqual([]);
+		const pageHeight = await page.evaluate(() => document.documentElement.scrollHeight);
+		expect
+			.soft(pageHeight, `${name}, width=${viewport.width}`)
+			.toBeLessThanOrEqual(viewport.height);
+	}
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
@@ -8,6 +8,7 @@ import CalendarSubscriptionButton from '../CalendarSubscriptionButton';
 const LINK = {
 	httpsUrl: 'https://evencall.test/feeds/token.ics',
 	webcalUrl: 'webcal://evencall.test/feeds/token.ics',
+	isAllDay: false,
 };
 
 const findButton = (name) => screen.findByRole('button', { name });
@@ -60,4 +61,15 @@ it('disables revocation offline', async () => {
 	setIsOnline(false);
 
 	expect(await findButton('Turn off this link')).toBeDisabled();
+});
+
+it('saves the all-day option', async () => {
+	const api = await openSubscription(LINK);
+	api.setResponse('PATCH', '/me/feed', { link: { ...LINK, isAllDay: true } });
+
+	fireEvent(screen.getByLabelText('All-day events'), 'valueChange', true);
+
+	await waitFor(() =>
+		expect(api.listRequests('PATCH', '/me/feed')).toMatchObject([{ body: { isAllDay: true } }]),
+	);
 });
