@@ -8,9 +8,6 @@ export const MIN_REST_HOURS_LIMIT = 24;
 export const MAX_ACTIVE_POSITION_COUNT = 12;
 const MAX_HOLIDAY_COUNT = 40;
 
-// Empty, or 3 to 15 digits with punctuation and an optional extension.
-const CALL_IN_LINE_PATTERN = /^(\+?([ ().-]*\d){3,15}[ ().-]*((,|,? ?(x|ext\.?)) ?\d{1,8})?)?$/i;
-
 const buildTextSchema = (maxLength) =>
 	z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 
@@ -51,11 +48,4 @@ export const rulesSchema = z.object({
 	usesObservedHolidays: z.boolean(),
 	hasHolidayCap: z.boolean(),
 	swapApproval: z.string(),
-});
-
-export const callInLineSchema = z.object({
-	callInLine: buildTextSchema(40).regex(
-		CALL_IN_LINE_PATTERN,
-		'Enter a phone number, such as (555) 010-0142.',
-	),
 });

@@ -3,8 +3,8 @@
 {% macro render_next(turn) %}
 <p class="muted">Next: {{ turn.name or open_label }}{% if turn.position_name %} ({{ turn.position_name }}){% endif %}{% if turn.start_label %}, from {{ turn.start_label }}{% endif %}</p>
 {%- endmacro %}
-{% macro render_phone_link(link) %}
-<a class="button" href="{{ link.uri }}">Call {{ link.label }}</a>
+{% macro render_phone_link(link, position_name=None) %}
+<a class="button" href="{{ link.uri }}">Call {% if position_name %}{{ position_name }}: {% endif %}{{ link.label }}</a>
 {%- endmacro %}
 {% macro render_card(card) %}
 <div class="turns">
@@ -24,7 +24,7 @@
 {{ render_next(turn.successor) }}
 {% endif %}
 {% if turn.phone_link %}
-{{ render_phone_link(turn.phone_link) }}
+{{ render_phone_link(turn.phone_link, turn.position_name) }}
 {% endif %}
 </div>
 {% else %}

@@ -21,8 +21,12 @@
 <h2 class="caption">Today and the next {{ days | length - 1 }} days</h2>
 <ol class="card">
 {% for day_label, lines in days %}
-{# The optional end tags of dt and dd are omitted, which keeps the page small. #}
+{# The optional end tags of dt, dd and p are omitted, which keeps the page small. #}
+{% if position_count > 1 %}
 <li><h3>{{ day_label }}</h3><dl>{% for position_name, name, note in lines %}{% if position_name %}<dt>{{ position_name }}{% endif %}<dd>{{ name or open_label }}{% if note %}<small>{{ note }}</small>{% endif %}{% endfor %}</dl></li>
+{% else %}
+<li><h3>{{ day_label }}</h3><div>{% for _, name, note in lines %}<p>{{ name or open_label }}{% if note %}<small>{{ note }}</small>{% endif %}{% endfor %}</div></li>
+{% endif %}
 {% endfor %}
 </ol>
 </section>

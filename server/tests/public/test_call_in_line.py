@@ -42,7 +42,7 @@ def test_page_has_line_of_running_position_before_that_of_group(group):
 
     send_call_in_line(group, "\u202a555\u20110142 x204", group.add_position("Backup"))
 
-    assert PublicPage(group).list_texts("a") == ["Call 555-0142 ext. 204", "Call 555-0100"]
+    assert PublicPage(group).list_texts("a") == ["Call Backup: 555-0142 ext. 204", "Call 555-0100"]
 
 
 def test_page_omits_line_of_position_that_is_not_running(group):
