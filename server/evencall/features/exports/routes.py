@@ -1,7 +1,8 @@
-"""Downloads and the call report, rendered after the transaction so as to hold no connection."""
+"""Downloads and the call report."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Response
@@ -9,21 +10,14 @@ from fastapi import APIRouter, Depends, Query, Response
 from evencall.core.access import GroupCaller, ParticipateAccess
 from evencall.core.contexts import MemberContext
 from evencall.core.group.public_link import get_public_link
-from evencall.core.tallies.table import build_tallies_tables
-from evencall.domain.dates import DateRange, compute_tally_year, get_month_range
+from evencall.core.large_operations import estimate_slot_count, run_operation
+from evencall.domain.dates import DateRange, get_month_range
 from evencall.domain.schemas import CalendarDate, Id, Month
-from evencall.features.exports.csv_file import render_csv
+from evencall.features.exports import operations
 from evencall.features.exports.pdf.month_page import render_month_pdf
 from evencall.features.exports.pdf.poster import render_poster_pdf
-from evencall.features.exports.report import (
-    ReportResponse,
-    build_report_response,
-    list_report_entries,
-)
-from evencall.features.exports.report_rows import build_entry_rows
-from evencall.features.exports.rows import build_schedule_rows
+from evencall.features.exports.report import ReportResponse
 from evencall.features.exports.schedule_table import load_schedule_table
-from evencall.features.exports.workbook import render_report_workbook, render_schedule_workbook
 from evencall.infrastructure.errors import InvalidInputError
 from evencall.infrastructure.rate_limits import RateLimit, enforce_rate_limit
 
@@ -68,23 +62,13 @@ def export_poster_pdf(access: ParticipateAccess) -> Response:
 
 @router.get("/groups/{group_id}/exports/schedule.csv", response_class=Response)
 def export_csv(access: ParticipateAccess, dates: ExportDates) -> Response:
-    with _open_export_context(access) as context:
-        table = load_schedule_table(context, dates)
-    content = render_csv(build_schedule_rows(table))
+    content = _run_export(access, operations.build_schedule_csv, dates)
     return _build_download(content, _format_file_stem("schedule", dates), "csv")
 
 
 @router.get("/groups/{group_id}/exports/schedule.xlsx", response_class=Response)
 def export_workbook(access: ParticipateAccess, dates: ExportDates) -> Response:
-    with _open_export_context(access) as context:
-        table = load_schedule_table(context, dates)
-        start_month = context.group.tally_start_month
-        years = range(
-            compute_tally_year(dates.start, start_month),
-            compute_tally_year(dates.end, start_month) + 1,
-        )
-        yearly_tallies = build_tallies_tables(context, years)
-    content = render_schedule_workbook(table, yearly_tallies)
+    content = _run_export(access, operations.build_schedule_workbook, dates)
     return _build_download(content, _format_file_stem("schedule", dates), "xlsx")
 
 
@@ -94,33 +78,42 @@ def get_report(
     dates: ExportDates,
     member_id: Annotated[Id | None, Query(alias="memberId")] = None,
 ) -> ReportResponse:
-    with access.open_context() as context:
-        table = load_schedule_table(context, dates, member_id)
-    return build_report_response(table, member_id)
+    build = partial(operations.build_report, dates=dates, member_id=member_id)
+    return run_operation(access, build, partial(estimate_slot_count, day_count=len(dates)))
 
 
 @router.get("/groups/{group_id}/exports/report.csv", response_class=Response)
 def export_report_csv(access: ParticipateAccess, dates: ExportDates) -> Response:
-    with _open_export_context(access) as context:
-        table = load_schedule_table(context, dates)
-    content = render_csv(build_entry_rows(table, list_report_entries(table)))
+    content = _run_export(access, operations.build_report_csv, dates)
     return _build_download(content, _format_file_stem("report", dates), "csv")
 
 
 @router.get("/groups/{group_id}/exports/report.xlsx", response_class=Response)
 def export_report_workbook(access: ParticipateAccess, dates: ExportDates) -> Response:
-    with _open_export_context(access) as context:
-        table = load_schedule_table(context, dates)
-    content = render_report_workbook(table)
+    content = _run_export(access, operations.build_report_workbook, dates)
     return _build_download(content, _format_file_stem("report", dates), "xlsx")
 
 
 @contextmanager
 def _open_export_context(access: GroupCaller) -> Iterator[MemberContext]:
     with access.open_context() as context:
-        user_id = str(context.actor.user_id)
-        enforce_rate_limit(access.caller.runtime, RateLimit.EXPORTS_PER_USER, user_id)
+        _enforce_export_limit(access, context)
         yield context
+
+
+def _run_export(access: GroupCaller, build: Callable[..., bytes], dates: DateRange) -> bytes:
+    """`build` takes a context and `dates`."""
+
+    def count_slots(context: MemberContext) -> int:
+        _enforce_export_limit(access, context)
+        return estimate_slot_count(context, len(dates))
+
+    return run_operation(access, partial(build, dates=dates), count_slots)
+
+
+def _enforce_export_limit(access: GroupCaller, context: MemberContext) -> None:
+    user_id = str(context.actor.user_id)
+    enforce_rate_limit(access.caller.runtime, RateLimit.EXPORTS_PER_USER, user_id)
 
 
 def _format_file_stem(kind: str, dates: DateRange) -> str:
