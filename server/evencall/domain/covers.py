@@ -90,6 +90,16 @@ def remove_holder_covers(
     return convert_to_covers(definition, (item for item in segments if item.member_id != holder_id))
 
 
+def remove_open_covers(call: ResolvedCall) -> tuple[CoverPeriod, ...]:
+    """Return the covers of `call` without the hours that a cover's removed member leaves open."""
+    open_segments = (item for item in call.segments if item.member_id is None)
+    if not any(
+        cover.contains_instant(item.starts_at) for item in open_segments for cover in call.covers
+    ):
+        return call.covers
+    return convert_to_covers(call.definition, (item for item in call.segments if item.cover_id))
+
+
 def convert_to_covers(
     definition: SlotDefinition, segments: Iterable[Segment]
 ) -> tuple[CoverPeriod, ...]:
