@@ -15,8 +15,10 @@ from dev_server.identity_routes import create_identity_app
 from dev_server.model_switch import SwitchableModelTransport
 from dev_server.push_service import FakePushService
 from dev_server.settings import IDENTITY_PATH, build_dev_settings
-from evencall.bootstrap.application import create_app
+from evencall.bootstrap.application import declare_api
 from evencall.infrastructure.adapters.interfaces import Adapters
+from evencall.infrastructure.child_processes import preload_module
+from evencall.infrastructure.runtime import Runtime
 from evencall.model_service.main import app as model_app
 from evencall.models.metadata import load_metadata
 from tests.support import fakes
@@ -102,11 +104,17 @@ def adapters(
     )
 
 
+@pytest.fixture(scope="session")
+def app():
+    """Shared by all tests, since FastAPI takes longer to prepare the routes than most tests run."""
+    preload_module(declare_api.__module__)
+    return declare_api()
+
+
 @pytest.fixture
-def client(settings, adapters, job_queue):
+def client(app, settings, adapters, job_queue):
     """A client that sends no bearer token."""
-    app = create_app(settings, adapters)
-    job_queue.runtime = app.state.runtime
+    job_queue.runtime = app.state.runtime = Runtime(settings, adapters)
     with TestClient(app, PUBLIC_URL, follow_redirects=False) as test_client:
         yield test_client
     engine = app.state.runtime.engine
