@@ -66,6 +66,18 @@ def test_child_process_applies_autofill(group, owner, upload_path):
     assert group.get_assignees("2027-06")["2027-06-12"]
 
 
+@pytest.mark.parametrize("path", ["exports/schedule.csv", "report"])
+def test_child_process_returns_same_export(group, owner, upload_path, monkeypatch, path):
+    apply_import(group, upload_path)
+    url = f"{group.path}/{path}?startDate=2027-06-01&endDate=2027-06-30"
+
+    response = owner.send("GET", url)
+    monkeypatch.undo()
+
+    assert response.is_success
+    assert response.content == owner.send("GET", url).content
+
+
 def test_runner_recovers_after_child_crashes():
     runner = ChildProcessRunner()
 
