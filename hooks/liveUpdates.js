@@ -14,7 +14,7 @@ export const DISCONNECTED_POLL_INTERVAL_MS = 15_000;
 export const CONNECTED_POLL_INTERVAL_MS = 120_000;
 
 /** Invalidation does not restart a query's first load, whose response may predate the change. */
-function repeatFirstLoads(queryClient) {
+function refetchInitialQueries(queryClient) {
 	const loadingQueries = queryClient
 		.getQueryCache()
 		.findAll({ fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
@@ -32,10 +32,10 @@ function handleEvent(queryClient, pushService, { type, groupId, data }) {
 	} else if (type === 'messages_read') {
 		queryClient.invalidateQueries({ queryKey: buildUnreadCountKey(groupId) });
 	} else if (type === 'message_created') {
-		repeatFirstLoads(queryClient);
+		refetchInitialQueries(queryClient);
 		queryClient.invalidateQueries({ queryKey: buildMessagesKey(groupId) });
 	} else {
-		repeatFirstLoads(queryClient);
+		refetchInitialQueries(queryClient);
 		invalidateGroupData(queryClient, groupId);
 	}
 	if (type === 'assignment_overwritten') {
@@ -57,7 +57,7 @@ function startLiveUpdates(queryClient, { apiUrl, createWebSocket, pushService })
 		apiUrl,
 		createWebSocket,
 		onConnect: () => {
-			repeatFirstLoads(queryClient);
+			refetchInitialQueries(queryClient);
 			refetchAllData();
 		},
 		onEvent: (event) => handleEvent(queryClient, pushService, event),

@@ -22,7 +22,7 @@ export function useMySchedule() {
 export function useMarkChangesSeen(lastChangeId) {
 	const queryClient = useQueryClient();
 	const lastChangeIdRef = useRef(null);
-	// After a failure the marks stay until the next look.
+	// After a failure the marks stay until the next visit.
 	const { mutate } = useMutation({
 		mutationFn: markChangesSeen,
 		onSuccess: () => queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY }),

@@ -71,7 +71,7 @@ export function useCandidates(selection) {
 	return useQuery({
 		queryKey: buildGroupKey(groupId, 'candidates', selection),
 		queryFn: () => fetchDaySheet(groupId, selection),
-		// A cached list would show old conflicts, then reorder under the editor's finger.
+		// A cached list would show old conflicts, then reorder during a tap.
 		gcTime: 0,
 		// Keeps the block switch on screen while the list for its new value loads.
 		placeholderData: (previousData, previousQuery) =>

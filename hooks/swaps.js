@@ -37,7 +37,7 @@ export function useSwapOptions(groupId, slot) {
 	return useQuery({
 		queryKey: buildGroupKey(groupId, 'swapOptions', slot),
 		queryFn: () => fetchSwapOptions(groupId, slot),
-		// Cached rows could change order under the user's finger when the refetch arrives.
+		// Cached rows could change order during a tap when the refetch arrives.
 		gcTime: 0,
 		// Keeps the day picker on screen while another day of the block loads.
 		placeholderData: keepPreviousData,

@@ -37,7 +37,7 @@ const FORMATTERS = {
 
 /**
  * Returns the user's wording of a ConflictResponse. `isAssigned`: the member already has the call.
- * With `currentGroup`, an exceeded limit is spelled out.
+ * With `currentGroup`, an exceeded limit is described.
  * An installed app can be older than the server, so `kind` can be unknown.
  */
 export const formatConflict = (

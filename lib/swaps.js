@@ -27,7 +27,7 @@ export function formatCallDates({ dates }) {
 	return `${days}, ${formatDateRange(startDate, endDate)}`;
 }
 
-/** Returns one sentence for each cover that stays when `call` changes hands. */
+/** Returns one sentence for each cover that stays when `call` is reassigned. */
 export const listCoverNotes = (call, currentGroup) =>
 	call.covers.map((segment) => {
 		const name = formatPartyName(segment.memberId, currentGroup, 'You');

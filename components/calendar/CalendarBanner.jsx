@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { mergeClassNames } from '@/lib/classNames';
 
-/** One line above the calendar that leads to something a scheduler should do. */
+/** A one-line link above the calendar to a scheduler's pending task. */
 export default function CalendarBanner({ icon, label, isUrgent = false, onPress }) {
 	const color = isUrgent ? 'destructive' : 'tint';
 	return (

@@ -74,7 +74,7 @@ export default function Pager({ index, maxIndex, onIndexChange, renderPage }) {
 						{renderPage(pageIndex, pageIndex === index)}
 					</Page>
 				))}
-				{/* A day moves with the pointer, so without a cover the release would press it. */}
+				{/* A day moves with the pointer, so without an overlay the release would press it. */}
 				{isDragging && <View className="absolute inset-0" />}
 			</View>
 		</GestureDetector>

@@ -30,7 +30,7 @@ const STEPS = [
 	{ name: 'qrCode', title: 'Post the QR code', subtitle: 'Nurses scan it to see who is on call' },
 ];
 
-/** Leads a new group's Owner through its first steps. `progress` is from useSetupProgress. */
+/** Lists the setup steps for a new group's Owner. `progress` is from useSetupProgress. */
 export default function SetupChecklist({ progress }) {
 	const { groupId } = useCurrentGroup();
 	const month = getMonthOfDate(useCalendarPeriod().focusedDate);

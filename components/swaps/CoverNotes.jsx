@@ -2,7 +2,7 @@ import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { listCoverNotes } from '@/lib/swaps';
 
-/** Says which covers stay in place when `calls` change hands. Null entries are left out. */
+/** Says which covers remain when `calls` are reassigned. Null entries are left out. */
 export default function CoverNotes({ calls }) {
 	const currentGroup = useCurrentGroup();
 	const notes = calls.filter(Boolean).flatMap((call) => listCoverNotes(call, currentGroup));

@@ -32,7 +32,7 @@ async function restartOfflineBeforeHandOff(page) {
 	return { reconnectApi };
 }
 
-test('a second editor sees a save live, and overwriting it tells the first', async ({
+test('a second editor sees a save live, and overwriting it notifies the first', async ({
 	page,
 	browser,
 }) => {

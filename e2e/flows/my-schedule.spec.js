@@ -24,7 +24,7 @@ test('acceptance 12: My schedule lists the calls of both groups by site', async 
 	}
 });
 
-test('a lost call is listed until the member has looked', async ({ page }) => {
+test('a lost call is listed until the member has seen it', async ({ page }) => {
 	const { ben, carmen, assignDay } = await createSwapGroup();
 	await assignDay(getDateFromToday(3), ben.memberId);
 	await assignDay(getDateFromToday(3), carmen.memberId);

@@ -6,7 +6,7 @@ import { E2E_PORT_OFFSET, PORTS } from './addresses';
 import { test as appTest } from './app';
 import { PYTHON_PATH, ROOT_DIRECTORY, buildEnvironment, getPorts } from '../../dev/environment';
 
-// The first offset at which neither the API port nor the SMTP port is taken by the shared servers.
+// The first offset at which neither the API port nor the SMTP port is used by the shared servers.
 const FIRST_SPARE_PORT_OFFSET = E2E_PORT_OFFSET + 2;
 const STARTUP_TIMEOUT_MS = 90_000;
 

@@ -63,7 +63,7 @@ it('refetches the group of an event', async () => {
 	expect(screen.getByText('Renamed')).toBeOnTheScreen();
 });
 
-it('repeats a first load that was in progress when an event arrived', async () => {
+it('refetches a query whose initial load was in progress when an event arrived', async () => {
 	let resolveFirstLoad;
 	await renderGroupName(() => new Promise((resolve) => (resolveFirstLoad = resolve)));
 	renameGroup();

@@ -25,7 +25,7 @@ it.each([
 	expect(orderBlockDays(days, 'wed')).toEqual(expected);
 });
 
-it('takes the days of a new shift from the other shifts', () => {
+it('removes the days of a new shift from the other shifts', () => {
 	const weekendShift = buildShift(['sat', 'sun'], '08:00');
 
 	expect(storeRule([buildShift(WEEKDAYS)], 1, weekendShift)).toEqual([

@@ -78,7 +78,7 @@ it('rounds the tally of a candidate who has covered part of a call', async () =>
 	expect(await screen.findByText(/^5\.33 calls/)).toBeOnTheScreen();
 });
 
-it('spells out the limit that a candidate would exceed', async () => {
+it('describes the limit that a candidate would exceed', async () => {
 	const limit = buildLimit({ maxCount: 3, unit: 'calls', period: 'month' });
 	const conflicts = [buildConflict('limit_exceeded', { limitId: limit.id, amount: 4 })];
 
@@ -151,7 +151,7 @@ it('keeps the choice and shows the error when the save fails', async () => {
 	expect(screen.getByRole('radio', { name: /Ben Lindqvist/ })).toBeChecked();
 });
 
-it('closes with the overwrite toast when a later save won', async () => {
+it('closes with the overwrite toast when a later save replaced the day', async () => {
 	const sheet = await renderDaySheet();
 	const laterChange = { date: DATE, positionId: PRIMARY.id };
 	sheet.api.setError('PATCH', ASSIGNMENTS_PATH, 409, 'later_save_won', laterChange);

@@ -1,4 +1,4 @@
-"""What keeps one member from call, apart from the group's own schedule, and what they wish for."""
+"""One member's call shares, eligibility, time off, wishes and duties in other groups."""
 
 from collections.abc import Collection
 from dataclasses import dataclass, field
@@ -23,7 +23,7 @@ class TimeOffType(StrEnum):
 
 
 ABSENCE_TYPES = (TimeOffType.VACATION, TimeOffType.OUT, TimeOffType.CME)
-# These need no approval and bind nobody.
+# These need no approval and are not constraints.
 WISH_TYPES = (TimeOffType.PREFER_ON, TimeOffType.PREFER_OFF)
 
 
@@ -88,16 +88,12 @@ class Availability:
     call_shares: list[DatedShare] = field(default_factory=list)
     # The positions that the member is eligible for.
     position_ids: set[str] = field(default_factory=set)
-    # The pending and approved entries that bind.
+    # The pending and approved entries other than wishes.
     time_off: list[TimeOffPeriod] = field(default_factory=list)
     wishes: list[TimeOffPeriod] = field(default_factory=list)
     # The same user's hours in other groups.
     external_duties: list[Duty] = field(default_factory=list)
     removed_at: datetime | None = None
-
-    @property
-    def is_removed(self) -> bool:
-        return self.removed_at is not None
 
     def is_removed_at(self, instant: datetime) -> bool:
         return self.removed_at is not None and self.removed_at <= instant

@@ -31,13 +31,13 @@ def _generate_options(display_name: str) -> Iterator[str]:
 
 
 def assign_initials(display_names: Sequence[str], reserved: Sequence[str] = ()) -> list[str]:
-    """Return unique initials, none in `reserved`. Every name in a clash gets longer initials."""
+    """Return unique initials, none in `reserved`. Names that collide all get longer ones."""
     shortest_counts = Counter(next(_generate_options(name)) for name in display_names)
-    taken = {initials for initials, name_count in shortest_counts.items() if name_count > 1}
-    taken.update(reserved)
-    assigned = []
+    used_initials = {initials for initials, name_count in shortest_counts.items() if name_count > 1}
+    used_initials.update(reserved)
+    assigned_initials = []
     for name in display_names:
-        initials = next(option for option in _generate_options(name) if option not in taken)
-        taken.add(initials)
-        assigned.append(initials)
-    return assigned
+        initials = next(option for option in _generate_options(name) if option not in used_initials)
+        used_initials.add(initials)
+        assigned_initials.append(initials)
+    return assigned_initials

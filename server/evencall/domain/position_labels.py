@@ -1,4 +1,4 @@
-"""Tells apart positions of one name in a spreadsheet's header."""
+"""Disambiguates positions of one name in a spreadsheet's header."""
 
 from collections import Counter
 from collections.abc import Iterable

@@ -7,7 +7,7 @@ from evencall.models.base import ID_TYPE, Base, define_serial_id, require_same_g
 
 
 class UnseenCallChange(Base):
-    """A member gained or lost hours of a slot, and has not looked at My schedule since."""
+    """A member gained or lost hours of a slot, and has not opened My schedule since."""
 
     __tablename__ = "unseen_call_changes"
     __table_args__ = (

@@ -7,7 +7,7 @@ from evencall.models.base import ID_TYPE, Base, define_serial_id, require_same_g
 
 
 class Cover(Base):
-    """Part of a slot that a member takes. A cover with a higher id lies over one with a lower."""
+    """Part of a slot that a member takes. A cover with a higher id overrides one with a lower."""
 
     __tablename__ = "covers"
     __table_args__ = (

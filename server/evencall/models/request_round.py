@@ -8,7 +8,7 @@ from evencall.models.base import ID_TYPE, Entity, define_reference
 
 
 class RequestRound(Entity):
-    """A scheduler's call for the members' requests for some whole months."""
+    """A period in which members submit time off for some whole months."""
 
     __tablename__ = "request_rounds"
 

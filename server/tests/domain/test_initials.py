@@ -22,7 +22,7 @@ def test_initials_come_from_first_and_last_name(display_name, expected):
     assert assign_initials([display_name]) == [expected]
 
 
-def test_clashing_initials_both_gain_a_letter():
+def test_colliding_initials_both_gain_a_letter():
     assert assign_initials(["Dev Mehta", "Dana Moore", "Al Ruiz"]) == ["DMe", "DMo", "AR"]
 
 

@@ -28,7 +28,7 @@ from evencall.domain.person_names import (
         ("Former member", "FM", "Former member", "former member"),
     ],
 )
-def test_name_forms(text, initials, short_name, sort_name):
+def test_parsed_name_has_expected_forms(text, initials, short_name, sort_name):
     forms = (*assign_initials([text]), build_short_name(text), build_sort_name(text))
 
     assert forms == (initials, short_name, sort_name)
@@ -59,7 +59,7 @@ def test_cleaning_keeps_joiner_inside_word():
         (" \n,\u200b", []),
     ],
 )
-def test_split_name_list(text, expected):
+def test_split_name_list_returns_each_name(text, expected):
     assert split_name_list(text) == expected
 
 

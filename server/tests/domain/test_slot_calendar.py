@@ -127,7 +127,7 @@ def test_segments_tile_shift_across_clock_change(clock_change, start_time, end_t
         assert all(first.ends_at == second.starts_at for first, second in pairwise(segments))
 
 
-def test_later_cover_lies_over_earlier_one():
+def test_later_cover_overrides_earlier_one():
     definition = build_slot_calendar().find_slot(build_slot(1))
     first, second, third = (definition.starts_at + timedelta(hours=hours) for hours in (2, 4, 6))
     covers = [CoverPeriod("B", first, None, 1), CoverPeriod("C", second, third, 2)]

@@ -55,7 +55,7 @@ def test_restored_group_returns_to_every_reader(group, read_everywhere):
     assert [name for name, is_visible in read_everywhere().items() if not is_visible] == []
 
 
-def test_restore_tells_members_and_readmits_no_removed_one(group, owner):
+def test_restore_notifies_members_and_excludes_removed_ones(group, owner):
     member, removed = group.add_signed_in_member(), group.add_signed_in_member()
     owner.fetch_json("DELETE", f"{group.path}/members/{removed.id}")
     delete_group(group)

@@ -50,7 +50,7 @@ def test_name_with_time_covers_holder(group, ben_id, cell):
     assert list_segment_member_ids(group) == [group.owner_member_id, ben_id]
 
 
-def test_cover_alone_leaves_earlier_hours_open_and_says_so(group, ben_id):
+def test_cover_alone_leaves_earlier_hours_open_and_lists_them(group, ben_id):
     path = upload_rows(group, [(DAY, "Lindqvist from 5:00pm")])
 
     open_slot_count = fetch_preview(group, path)["openSlotCount"]

@@ -56,7 +56,7 @@ def test_invalid_date_is_listed_with_row_and_value(group):
     assert [cell["text"] for cell in unused["cells"]] == ["11/31/2026", "José Núñez"]
 
 
-def test_missing_year_is_asked_for_and_answered(group):
+def test_missing_year_is_reported_and_can_be_set(group):
     path = upload_file(group, read_sample("error-no-year.csv"))
     question = group.owner.fetch_json("GET", path)
 

@@ -89,7 +89,7 @@ def test_new_member_has_no_unread_message(group, owner, invitee, token):
 @pytest.mark.parametrize(
     ("name", "expected"), [("Felix Tran", "Felix Tran (2)"), ("F" * 60, "F" * 56 + " (2)")]
 )
-def test_accept_numbers_a_display_name_that_is_taken(group, invitee, token, name, expected):
+def test_accept_numbers_a_display_name_that_is_in_use(group, invitee, token, name, expected):
     group.add_member(name, user_id=UserClient(invitee.client).user_id)
     set_user_columns(invitee, display_name=name)
 

@@ -35,7 +35,7 @@ def test_add_members_stores_dated_call_share(group):
 
 
 @pytest.mark.parametrize("duplicate_name", ["amara  OKAFOR", "Ben Lindqvist"])
-def test_add_members_writes_nothing_if_one_name_is_taken(group, duplicate_name):
+def test_add_members_writes_nothing_if_one_name_is_in_use(group, duplicate_name):
     response = post_members(group, "Ben Lindqvist", duplicate_name)
 
     assert response.json()["code"] == "member_name_taken"

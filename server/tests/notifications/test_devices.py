@@ -13,7 +13,7 @@ from tests.support.notices import list_pending_notices, notify_members, register
 from tests.support.sockets import open_event_socket
 
 
-def test_open_socket_is_told_of_notice(group, member):
+def test_open_socket_receives_notice_event(group, member):
     with open_event_socket(member.user) as socket:
         notify_members(group, member)
 

@@ -105,7 +105,9 @@ def test_delayed_save_does_not_fill_a_day_that_was_opened_later(group, editor, b
     assert send_delayed_save(group, clock, editor.id, editor.user).status_code == 409
 
 
-def test_delayed_save_loses_to_a_later_save_that_changed_nothing(group, editor, ben_id, clock):
+def test_delayed_save_is_refused_after_a_later_save_that_changed_nothing(
+    group, editor, ben_id, clock
+):
     group.assign_days({DATE: ben_id})
     clock.advance_time(minutes=1)
     send_assignment(group, DATE, ben_id)

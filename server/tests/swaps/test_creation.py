@@ -122,7 +122,7 @@ def test_return_call_without_a_recipient_returns_422(requester):
 
 
 @pytest.mark.parametrize("end_date", ["2027-06-11", "2027-06-13", "2099-12-31"])
-def test_date_range_other_than_a_weekend_block_returns_422(group, requester, end_date):
+def test_date_range_other_than_a_block_returns_422(group, requester, end_date):
     group.assign_days({"2027-06-13": requester.id})
 
     assert requester.send_swap(("2027-06-12", end_date)).status_code == 422

@@ -11,7 +11,7 @@ def swap_id(requester, recipient, colleague):
     return offer_id
 
 
-def test_offer_reopens_when_its_acceptor_backs_out(swap_id, requester, recipient, colleague):
+def test_offer_reopens_when_its_acceptor_declines(swap_id, requester, recipient, colleague):
     recipient.send_action(swap_id, "decline")
 
     assert (requester.list_statuses(), recipient.list_statuses()) == (["pending"], [])

@@ -25,29 +25,29 @@ def count_agreed_swaps(group):
 @pytest.mark.usefixtures("applied_trade")
 class TestAppliedTrade:
     @pytest.mark.parametrize("day", [DATE, "2027-06-20"])
-    def test_overwriting_either_half_supersedes_it(self, group, requester, ben_id, day):
+    def test_overwriting_either_half_supersedes_the_trade(self, group, requester, ben_id, day):
         group.assign_days({day: ben_id})
 
         assert requester.list_statuses() == ["superseded"]
 
-    def test_undoing_the_overwrite_restores_it(self, group, owner, requester):
+    def test_undoing_the_overwrite_restores_applied_status(self, group, owner, requester):
         path = write_change_set(group, ChangeKind.AUTOFILL, {DATE: requester.id})
 
         owner.fetch_json("POST", f"{path}/undo")
 
         assert requester.list_statuses() == ["applied"]
 
-    def test_later_swap_leaves_it_applied(self, requester, recipient, colleague):
+    def test_later_swap_keeps_applied_status(self, requester, recipient, colleague):
         colleague.send_action(recipient.create_swap(DATE, colleague.id), "accept")
 
         assert requester.list_statuses() == ["applied"]
 
-    def test_cover_leaves_it_applied(self, group, requester, ben_id):
+    def test_cover_keeps_applied_status(self, group, requester, ben_id):
         send_cover(group, ben_id, day=DATE)
 
         assert requester.list_statuses() == ["applied"]
 
-    def test_it_counts_as_agreed(self, group):
+    def test_applied_trade_is_a_commitment(self, group):
         assert count_agreed_swaps(group) == 1
 
 

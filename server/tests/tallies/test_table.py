@@ -51,7 +51,7 @@ def test_fair_share_follows_call_share(group, fetch_tables):
     assert fetch_tables()[group.position_id][half_time_id]["fairShare"] == 10
 
 
-def test_new_member_owes_nothing_for_days_assigned_before_joining(group, fetch_tables):
+def test_new_member_has_zero_fair_share_of_days_assigned_before_joining(group, fetch_tables):
     group.assign_days(dict.fromkeys(list_march_dates(1, 20), group.owner_member_id))
     new_member_id = group.add_member("Grace Whitfield")
     group.assign_days(dict.fromkeys(list_march_dates(21, 30), group.owner_member_id))

@@ -16,7 +16,7 @@ from evencall.models.position import Eligibility
 def grant_eligibility(
     context: GroupContext, position_ids: Collection[str], member_ids: Collection[str]
 ) -> None:
-    """Make each member eligible for each position, owing nothing for days already assigned."""
+    """Make each member eligible for each position, with no fair share of assigned days."""
     ranges = load_assigned_ranges(context)
     start_dates = {position_id: dates.end + ONE_DAY for position_id, dates in ranges.items()}
     context.session.add_all(

@@ -44,15 +44,6 @@ def list_member_contexts(context: UserContext) -> list[MemberContext]:
     return [MemberContext(context.transaction, group, member) for group, member in rows]
 
 
-def load_removal_dates(context: GroupContext) -> dict[str, date]:
-    """Return the group's day on which each member was removed; date.max for an active member."""
-    calendar = context.group.calendar
-    return {
-        member.id: calendar.compute_shift_date(member.removed_at) if member.removed_at else date.max
-        for member in list_members(context)
-    }
-
-
 def list_member_ids_with_permission(context: GroupContext, permission: Permission) -> set[str]:
     group_id = context.group.id
     return load_permitted_member_ids(context.session, [group_id])[group_id, permission]

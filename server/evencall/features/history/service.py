@@ -21,7 +21,7 @@ from evencall.models.position import Position
 
 HISTORY_PAGE_SIZE = 30
 CHANGE_PAGE_SIZE = 200
-# A trade of two three-day weekend blocks.
+# The app shows a change set of up to this many changes without a second request.
 FIRST_CHANGE_COUNT = 6
 UNDOABLE_KINDS = {ChangeKind.AUTOFILL, ChangeKind.IMPORT}
 

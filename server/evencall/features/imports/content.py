@@ -56,7 +56,7 @@ def build_upload_content(entries: Sequence[Entry]) -> UploadContent:
         names=names,
         rows=sorted(rows),
         hand_off_rows=sorted(hand_off_rows),
-        # The sort is stable, because a later cover lies over an earlier one.
+        # The sort is stable, because a later cover overrides an earlier one.
         cover_rows=sorted(dict.fromkeys(cover_rows), key=lambda item: item[0][0]),
         hours={index: _find_usual_hours(items) for index, items in dated_hours.items()},
     )

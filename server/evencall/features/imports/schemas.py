@@ -92,7 +92,7 @@ class ImportNameResponse(ApiModel):
     candidate_member_ids: list[str]
     # True if the name resembles no member and abbreviates no other name in the file.
     is_unknown: bool
-    # The name of the member that it would become; null if that name is taken or too long.
+    # The name of the member that it would become; null if that name is in use or too long.
     new_display_name: str | None
 
 

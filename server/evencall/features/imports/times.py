@@ -23,7 +23,7 @@ TIMED_NAME_PATTERNS = [
         rf"{UNTIL}(?P<end>{TIME})",
     )
 ]
-# `5:00` can mean 17:00. Call seldom changes hands before 7 in the morning.
+# `5:00` can mean 17:00. A hand-off is rarely before 07:00.
 AMBIGUOUS_TIME_PATTERN = re.compile(r"[1-6]:\d\d")
 
 

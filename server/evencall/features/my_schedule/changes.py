@@ -1,4 +1,4 @@
-"""The changes to a user's calls since they last looked at My schedule."""
+"""The changes to a user's calls since they last opened My schedule."""
 
 from collections.abc import Collection
 from dataclasses import dataclass, field
@@ -17,7 +17,7 @@ from evencall.models.member import Member
 class UnseenChanges:
     # How each changed slot is marked if the user has it now.
     marks: dict[Slot, CallChange] = field(default_factory=dict)
-    # The changed slots that the user knew as theirs: from their last look, or from a notice.
+    # The changed slots that the user knew as theirs: from My schedule, or from a notice.
     known_slots: set[Slot] = field(default_factory=set)
     last_id: int | None = None
 

@@ -41,7 +41,7 @@ class MyCallResponse(ApiModel):
     has_cover_request: bool = False
     # The user's absence on the date, in any of their groups.
     absence_type: TimeOffType | None = None
-    # What happened to the slot since the user last looked.
+    # What happened to the slot since the user last opened My schedule.
     change: CallChange | None = None
 
 
@@ -50,7 +50,7 @@ class MyScheduleResponse(ApiModel):
     calls: list[MyCallResponse]
     # The hours of the user's own calls that a colleague covers.
     covered_calls: list[MyCallResponse]
-    # The calls that the user has lost since they last looked.
+    # The calls that the user has lost since they last opened My schedule.
     lost_calls: list[MyCallResponse]
     # The latest change that this response reflects. Null if the user has seen them all.
     last_change_id: int | None

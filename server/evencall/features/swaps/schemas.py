@@ -83,7 +83,7 @@ class SwapCallResponse(ApiModel):
     end_date: date
     dates: list[date]
     holiday_labels: list[str]
-    # The covered hours, which stay with their members if the call changes hands.
+    # The covered hours, which stay with their members if the call is reassigned.
     covers: list[SegmentResponse]
 
 

@@ -1,4 +1,4 @@
-"""Approves and declines requests, and finds the dates that an approval would leave short."""
+"""Approves and declines requests, and finds the dates that an approval would understaff."""
 
 from collections.abc import Collection, Mapping
 from dataclasses import replace

@@ -55,7 +55,7 @@ def _is_open_day_marker(text: str) -> bool:
 
 
 def is_placeholder(text: str) -> bool:
-    """Return whether `text` stands where a name would, without being one."""
+    """Return whether `text` is a placeholder for a name."""
     return _is_open_day_marker(text) or is_ditto(text) or bool(ERROR_VALUE_PATTERN.fullmatch(text))
 
 

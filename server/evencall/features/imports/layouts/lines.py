@@ -1,4 +1,4 @@
-"""Tells apart the names of one day that the file lists one below another, without labels."""
+"""Distinguishes the names of one day that the file lists one below another, without labels."""
 
 from bisect import bisect_right
 from collections import defaultdict
