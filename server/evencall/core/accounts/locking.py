@@ -10,11 +10,14 @@ from evencall.models.user import User
 
 
 def lock_user(transaction: Transaction, user_id: str) -> User | None:
-    """Lock the user row. Take every group lock first, or two transactions can deadlock."""
+    """Lock the user row. Take every group lock first, or two transactions can deadlock.
+
+    The lock does not block the foreign key checks of a transaction that holds a group lock.
+    """
     return transaction.session.scalar(
         select(User)
         .where(User.id == user_id)
-        .with_for_update()
+        .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
 
