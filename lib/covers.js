@@ -34,10 +34,12 @@ export function buildDefaultPeriod({ shift, segments }, now) {
 
 /** Returns the CoverHoursInput of a period. */
 export function buildHoursInput({ mode, start, end }) {
+	const [startDate, startTime] = start.split('T');
+	const [endDate, endTime] = end.split('T');
 	const inputs = {
 		now: { startsNow: true },
 		whole: {},
-		times: { startTime: start.slice(-5), endTime: end.slice(-5) },
+		times: { startDate, startTime, endDate, endTime },
 	};
 	return inputs[mode];
 }

@@ -64,7 +64,10 @@ async function pressWhenEnabled(name) {
 it.each([
 	[[], { startsNow: true }],
 	[['Whole call'], {}],
-	[['Set times', 'From', 'Tue 9:30 AM'], { startTime: '09:30', endTime: '07:00' }],
+	[
+		['Set times', 'From', 'Tue 9:30 AM'],
+		{ startDate: DATE, startTime: '09:30', endDate: '2027-11-10', endTime: '07:00' },
+	],
 ])('assigns cover after pressing %j', async (texts, expected) => {
 	const { api, onClose } = await renderSheet({ assignment: CHOICE });
 

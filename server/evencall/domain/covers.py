@@ -2,13 +2,14 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
 
 from evencall.domain.dates import ONE_DAY
 from evencall.domain.group_calendar import GroupCalendar
 from evencall.domain.schedule import ResolvedCall
 from evencall.domain.segments import CoverPeriod, Segment, build_cover, compute_segments
+from evencall.domain.shifts import compute_instant
 from evencall.domain.slot_calendar import SlotDefinition
 
 # Cover of a shift that is running, or starts within this period, waits for no approval or unlock.
@@ -45,11 +46,15 @@ def is_shift_urgent(definition: SlotDefinition, now: datetime) -> bool:
 
 
 def list_occurrences(
-    calendar: GroupCalendar, definition: SlotDefinition, local_time: time
+    calendar: GroupCalendar, definition: SlotDefinition, local_time: time, local_date: date | None
 ) -> list[datetime]:
-    """Return the instants of `local_time` within the shift, both of its ends included."""
-    days = (definition.slot.date, definition.slot.date + ONE_DAY)
-    instants = (calendar.compute_instant(day, local_time) for day in days)
+    """Return the instants of `local_time` within the shift, both of its ends included.
+
+    The whole shift is in the time zone of its slot's date, as responses show it.
+    """
+    slot_date = definition.slot.date
+    days = [local_date] if local_date else [slot_date, slot_date + ONE_DAY]
+    instants = (compute_instant(day, local_time, calendar.get_zone(slot_date)) for day in days)
     return [item for item in instants if definition.starts_at <= item <= definition.ends_at]
 
 

@@ -8,7 +8,7 @@ from evencall.core.schedule.shift_schema import ShiftResponse, build_shift_respo
 from evencall.domain.covers import Interval, list_occurrences, truncate_to_minute
 from evencall.domain.pattern_schemas import LocalTime
 from evencall.domain.schedule import ResolvedCall, Schedule
-from evencall.domain.schemas import ApiModel
+from evencall.domain.schemas import ApiModel, CalendarDate
 from evencall.domain.slot_calendar import SlotDefinition
 from evencall.domain.slots import Slot
 from evencall.infrastructure.errors import ConflictError, InvalidInputError
@@ -18,6 +18,9 @@ class CoverHoursInput(ApiModel):
     # Both default to the shift's. A time before the shift's start is on the next day.
     start_time: LocalTime | None = None
     end_time: LocalTime | None = None
+    # The dates of those times. A time can occur twice in the last shift before a later hand-off.
+    start_date: CalendarDate | None = None
+    end_date: CalendarDate | None = None
     # Leaves out the hours that have passed.
     starts_now: bool = False
 
@@ -47,9 +50,11 @@ def resolve_cover_hours(
     """The result is empty only if `starts_now` is set and the hours are over."""
     calendar, starts, ends = context.group.calendar, [definition.starts_at], [definition.ends_at]
     if hours.start_time:
-        starts = list_occurrences(calendar, definition, time.fromisoformat(hours.start_time))
+        start_time = time.fromisoformat(hours.start_time)
+        starts = list_occurrences(calendar, definition, start_time, hours.start_date)
     if hours.end_time:
-        ends = list_occurrences(calendar, definition, time.fromisoformat(hours.end_time))
+        end_time = time.fromisoformat(hours.end_time)
+        ends = list_occurrences(calendar, definition, end_time, hours.end_date)
     if not (starts and ends and starts[0] < ends[-1]):
         detail = (
             f"startTime={hours.start_time} and endTime={hours.end_time}; expected both in order "
