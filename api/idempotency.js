@@ -4,11 +4,13 @@ import { randomUUID } from 'expo-crypto';
 const keysByRequest = new Map();
 
 /**
- * A PUT sets a value, so sending it again is safe, unless its own first save would make its `seen`
+ * A PUT or PATCH sets a value, so it is applied again: a stored reply would report it as saved after
+ * someone else has replaced it. It needs a key only if its own first save would make its `seen`
  * stale. An upload cannot be serialized, and stores only a temporary copy.
  */
 function needsKey({ method, data }) {
-	return method === 'PUT' ? Boolean(data?.seen) : method !== 'GET' && !(data instanceof FormData);
+	const setsValue = ['PUT', 'PATCH'].includes(method);
+	return setsValue ? Boolean(data?.seen) : method !== 'GET' && !(data instanceof FormData);
 }
 
 // A 429 refuses a retry before the server looks up its key.

@@ -55,7 +55,7 @@ it('uses a new key after another mutation has succeeded', async () => {
 	expect(await sendWrite()).not.toBe(key);
 });
 
-it('sends a PUT with a key only if its body has seen', async () => {
-	expect(await sendWrite({ name: 'Renal' }, 'PUT')).toBeUndefined();
-	expect(await sendWrite({ name: 'Renal', seen: {} }, 'PUT')).toEqual(expect.any(String));
+it.each(['PUT', 'PATCH'])('sends a %s with a key only if its body has seen', async (method) => {
+	expect(await sendWrite({ name: 'Renal' }, method)).toBeUndefined();
+	expect(await sendWrite({ name: 'Renal', seen: {} }, method)).toEqual(expect.any(String));
 });
