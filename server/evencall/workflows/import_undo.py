@@ -13,6 +13,7 @@ from evencall.infrastructure.events import EventType
 from evencall.models.base import ID_TYPE, Base
 from evencall.models.cover import Cover
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
+from evencall.models.limit import CallLimit
 from evencall.models.member import CallShare, Member
 from evencall.models.position import Eligibility
 from evencall.models.schedule import Assignment
@@ -51,6 +52,9 @@ def find_removable_additions(
                 Member.user_id.is_(None),
                 Member.former_user_id.is_(None),
                 ~exists().where(
+                    CallLimit.group_id == context.group.id, Member.id == any_(CallLimit.member_ids)
+                ),
+                ~exists().where(
                     TimeOff.member_id == Member.id, ~_is_among(TimeOff.id, time_off_ids)
                 ),
                 *(~condition for condition in _list_reference_conditions()),
@@ -70,7 +74,7 @@ def remove_additions(context: GroupContext, additions: ImportAdditions) -> None:
         .where(_is_among(TimeOff.id, additions.time_off_ids))
         .returning(TimeOff.member_id, TimeOff.end_date)
     )
-    announce_time_off_changes(context, entries.tuples())
+    announce_time_off_changes(context, entries)
     if additions.member_ids:
         context.session.execute(delete(Member).where(Member.id.in_(additions.member_ids)))
         context.publish_change(EventType.GROUP_CHANGED)

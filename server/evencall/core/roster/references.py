@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from sqlalchemy import (
+    ARRAY,
     Column,
     ColumnElement,
     PrimaryKeyConstraint,
@@ -44,6 +45,10 @@ def move_references(context: GroupContext, source_id: str, target_id: str) -> No
         )
         for is_duplicate in _list_duplicate_filters(column, target_id):
             session.execute(delete(column.table).where(is_reference, is_duplicate))
+        if isinstance(column.type, ARRAY):
+            other_ids = func.array_remove(column, literal(source_id, ID_TYPE))
+            has_both = is_reference & text.contains(target_id)
+            session.execute(update(column.table).where(has_both).values({column: other_ids}))
         # One expression serves an id, an array of ids and a JSON document.
         new_value = cast(func.replace(text, source_id, target_id), column.type)
         session.execute(update(column.table).where(is_reference).values({column: new_value}))
