@@ -7,10 +7,11 @@ from typing import NamedTuple
 
 from evencall.domain.dates import ONE_DAY
 from evencall.domain.group_calendar import GroupCalendar
-from evencall.domain.schedule import ResolvedCall
+from evencall.domain.schedule import CoverUpdates, ResolvedCall, Schedule
 from evencall.domain.segments import CoverPeriod, Segment, build_cover, compute_segments
 from evencall.domain.shifts import compute_instant
 from evencall.domain.slot_calendar import SlotDefinition
+from evencall.domain.slots import AssignmentUpdates
 
 # Cover of a shift that is running, or starts within this period, waits for no approval or unlock.
 URGENT_PERIOD = timedelta(hours=24)
@@ -95,7 +96,19 @@ def remove_holder_covers(
     return convert_to_covers(definition, (item for item in segments if item.member_id != holder_id))
 
 
-def remove_open_covers(call: ResolvedCall) -> tuple[CoverPeriod, ...]:
+def release_open_hours(
+    schedule: Schedule, updates: AssignmentUpdates, now: datetime
+) -> CoverUpdates:
+    """The new holder of an unfinished shift also takes the hours of a cover who was removed."""
+    calls = (schedule.staffed_calls.get(slot) for slot, member_id in updates.items() if member_id)
+    return {
+        call.slot: _remove_open_covers(call)
+        for call in calls
+        if call and call.member_id != updates[call.slot] and call.is_open_after(now)
+    }
+
+
+def _remove_open_covers(call: ResolvedCall) -> tuple[CoverPeriod, ...]:
     """Return the covers of `call` without the hours that a cover's removed member leaves open."""
     open_segments = (item for item in call.segments if item.member_id is None)
     if not any(

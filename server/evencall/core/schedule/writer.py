@@ -14,7 +14,7 @@ from evencall.core.schedule.call_changes import announce_call_changes
 from evencall.core.schedule.change_sets import publish_to_other_groups, record_change_set
 from evencall.core.schedule.reader import load_schedule
 from evencall.core.swaps.reassignment import list_swapped_slots, update_swap_statuses
-from evencall.domain.covers import remove_holder_covers, remove_open_covers
+from evencall.domain.covers import release_open_hours, remove_holder_covers
 from evencall.domain.schedule import CoverUpdates, Schedule, StoredCall
 from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.infrastructure.bulk_insert import build_bulk_insert
@@ -36,7 +36,7 @@ def write_assignments(
     """
     slots = list({**updates, **(covers or {})})
     before = load_schedule(context, {slot.date for slot in slots})
-    covers = {**_release_open_hours(context, before, updates), **(covers or {})}
+    covers = {**release_open_hours(before, updates, context.now), **(covers or {})}
     after = _merge_holder_covers(before.apply_updates(updates, covers), slots)
     previous = {slot: before.stored_calls.get(slot, StoredCall()) for slot in slots}
     changes = {
@@ -69,18 +69,6 @@ def write_assignments(
         context, member_ids | {cover.member_id for call in calls for cover in call.covers}
     )
     return change_set
-
-
-def _release_open_hours(
-    context: GroupContext, schedule: Schedule, updates: AssignmentUpdates
-) -> CoverUpdates:
-    """The new holder of an unfinished shift also takes the hours of a cover who was removed."""
-    calls = (schedule.staffed_calls.get(slot) for slot, member_id in updates.items() if member_id)
-    return {
-        call.slot: remove_open_covers(call)
-        for call in calls
-        if call and call.member_id != updates[call.slot] and call.is_open_after(context.now)
-    }
 
 
 def _merge_holder_covers(schedule: Schedule, slots: Sequence[Slot]) -> Schedule:
