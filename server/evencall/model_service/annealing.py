@@ -28,8 +28,8 @@ RELATED_BLOCK_COUNT = 4
 # One for each round, in cost units. The first rounds are cold, which is enough for most rules.
 TEMPERATURES = (*[0.1] * 15, *np.geomspace(0.5, 0.1, 85))
 # The weight of an earlier rule rises after a round that ends in violating it, and otherwise falls.
-START_WEIGHT, MIN_WEIGHT, MAX_WEIGHT = 2.0, 0.2, 10_000.0
-WEIGHT_INCREASE, WEIGHT_DECREASE = 1.4, 0.8
+START_WEIGHT, MIN_WEIGHT, MAX_WEIGHT = 1.0, 0.2, 10_000.0
+WEIGHT_INCREASE, WEIGHT_DECREASE = 1.6, 0.95
 # After so many such rounds in a row, the search goes back to the best schedule.
 MAX_VIOLATED_ROUND_COUNT = 6
 # A pass that still improves in its second half is repeated, except for the lesser preferences.

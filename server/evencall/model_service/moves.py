@@ -17,10 +17,8 @@ COST_TOLERANCE = 1e-6
 FOCUS_PROBABILITY = 0.5
 RANGE_EXCHANGE_PROBABILITY = 0.12
 SINGLE_TRANSFER_PROBABILITY = 0.17
-CYCLE_CLOSING_PROBABILITY = 0.75
-SAME_KIND_PROBABILITY = 0.6
 MAX_DRAW_COUNT = 60
-MAX_CHAIN_LENGTH = 6
+MIN_RADIUS = 8
 NOT_FOUND = -1
 # The columns of a move, which has one row for each slot that it changes.
 SLOT, NEW_MEMBER, OLD_MEMBER = range(3)
@@ -118,21 +116,19 @@ def _draw_range_exchange(
 
 
 @njit()
-def _draw_held_slot(slots: SlotTables, members: IntArray, near_slot: int, member: int) -> int:
-    """Return a slot of `member`, most often a near one of the same kind."""
-    radius = 8 + int(len(members) * random() ** 3)
-    needs_same_kind = random() < SAME_KIND_PROBABILITY
+def _draw_held_slot(members: IntArray, near_slot: int, member: int) -> int:
+    """Return a slot of `member`, most often a near one."""
+    radius = MIN_RADIUS + int(len(members) * random() ** 3)
     start, end = max(near_slot - radius, 0), min(near_slot + radius + 1, len(members))
     for _ in range(MAX_DRAW_COUNT):
         slot = start + _draw_index(end - start)
-        is_kind_allowed = slots.kinds[slot] == slots.kinds[near_slot] or not needs_same_kind
-        if members[slot] == member and is_kind_allowed:
+        if members[slot] == member:
             return slot
     return NOT_FOUND
 
 
 @njit()
-def _draw_chain(
+def _draw_exchange(
     slots: SlotTables,
     members: IntArray,
     move: IntArray,
@@ -140,21 +136,15 @@ def _draw_chain(
     receiver: int,
     split_probability: float,
 ) -> int:
-    """`receiver` takes `slot` and passes on another, until a slot goes to the first giver."""
-    giver, next_slot, size = members[slot], slot, 0
-    for _ in range(1 if random() < SINGLE_TRANSFER_PROBABILITY else MAX_CHAIN_LENGTH):
-        old_size, is_split = size, random() < split_probability
-        size = _append_block(slots, members, move, size, next_slot, receiver, is_split)
-        if size == old_size:
-            return 0
-        if receiver == giver:
-            break
-        next_slot = _draw_held_slot(slots, members, slot, receiver)
-        if next_slot == NOT_FOUND:
-            break
-        is_closing = random() < CYCLE_CLOSING_PROBABILITY
-        receiver = giver if is_closing else _draw_item(slots.candidates, next_slot)
-    return size
+    """`receiver` takes the block of `slot`, and most often gives one of their own in return."""
+    size = _append_block(slots, members, move, 0, slot, receiver, random() < split_probability)
+    if size == 0 or random() < SINGLE_TRANSFER_PROBABILITY:
+        return size
+    other = _draw_held_slot(members, slot, receiver)
+    if other == NOT_FOUND:
+        return size
+    is_split = random() < split_probability
+    return _append_block(slots, members, move, size, other, members[slot], is_split)
 
 
 @njit()
@@ -173,6 +163,18 @@ def _draw_transfer(slots: SlotTables, state: State, options: Round) -> tuple[int
         if not is_above and slots.is_candidate[slot, member]:
             return slot, member
     return slot, _draw_item(slots.candidates, slot)
+
+
+@njit()
+def _compute_penalty(
+    penalties: FloatArray, old_costs: FloatArray, costs: FloatArray, best_costs: FloatArray
+) -> float:
+    """An earlier rule counts only above its best cost, so that none is traded for another."""
+    penalty = penalties[-1] * (costs[-1] - old_costs[-1])
+    for rule in range(len(costs) - 1):
+        bound = best_costs[rule]
+        penalty += penalties[rule] * (max(costs[rule], bound) - max(old_costs[rule], bound))
+    return float(penalty)
 
 
 @njit()
@@ -196,7 +198,7 @@ def run_round(
     seed(options.seed)
     is_improved = False
     members, costs, old_costs = state.member_indexes, state.costs, state.costs.copy()
-    move = np.empty((len(members) * MAX_CHAIN_LENGTH, 3), np.int64)
+    move = np.empty((2 * len(members), 3), np.int64)
     for _ in range(options.move_count):
         slot, receiver = _draw_transfer(slots, state, options)
         if receiver == members[slot]:
@@ -204,15 +206,13 @@ def run_round(
         if random() < RANGE_EXCHANGE_PROBABILITY:
             size = _draw_range_exchange(slots, members, move, slot, receiver)
         else:
-            size = _draw_chain(slots, members, move, slot, receiver, options.split_probability)
+            size = _draw_exchange(slots, members, move, slot, receiver, options.split_probability)
         for rule in range(len(costs)):
             old_costs[rule] = costs[rule]
         for index in range(size):
             move[index, OLD_MEMBER] = members[move[index, SLOT]]
             _assign_slot(terms, state, move[index, SLOT], move[index, NEW_MEMBER])
-        penalty = 0.0
-        for rule in range(len(costs)):
-            penalty += options.penalties[rule] * (costs[rule] - old_costs[rule])
+        penalty = _compute_penalty(options.penalties, old_costs, costs, best_costs)
         if penalty > 0 and random() >= exp(-penalty):
             for index in range(size - 1, -1, -1):
                 _assign_slot(terms, state, move[index, SLOT], move[index, OLD_MEMBER])

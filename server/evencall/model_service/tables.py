@@ -22,7 +22,6 @@ class SlotTables(NamedTuple):
     is_candidate: BoolArray
     candidates: Lists
     blocks: Lists
-    kinds: IntArray
 
 
 class TermTables(NamedTuple):
@@ -61,7 +60,6 @@ def build_slot_tables(evaluation: Evaluation) -> SlotTables:
         is_candidate,
         candidates=build_lists([slot.candidate_indexes for slot in problem.open_slots]),
         blocks=build_lists([block for _, block in sorted(block_by_slot.items())]),
-        kinds=np.array([slot.kind for slot in problem.open_slots], np.int64),
     )
 
 

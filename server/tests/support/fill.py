@@ -92,7 +92,7 @@ class MemoryGroup:
         instants = (self.group_calendar.compute_instant(d, time(7)) for d in (day, day + ONE_DAY))
         self.members[member_id].external_duties.append(Duty(day, *instants, is_full_day=True))
 
-    def assign(self, member_id, start, end=None, position_id="primary", covers=()):
+    def assign_days(self, member_id, start, end=None, position_id="primary", covers=()):
         for day in parse_dates(start, end):
             self.stored_calls[Slot(position_id, day)] = StoredCall(member_id, covers)
 
@@ -126,7 +126,7 @@ class MemoryGroup:
             calls.inputs.snapshot.schedule.apply_updates(assignments).stored_calls
         )
 
-    def fill(self, start, end=None, solve=solve_with_model):
+    def fill_dates(self, start, end=None, solve=solve_with_model):
         calls = self.build_calls(start, end)
         self.store_solution(calls, solve(build_problem(calls)))
 

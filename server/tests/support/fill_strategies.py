@@ -58,7 +58,7 @@ def generate_groups(draw, day_count, position_count, member_ids="abc"):
         group.add_request(draw(members), *dates, draw(request_types))
     for day in draw(st.lists(days, max_size=3)):
         position_id = draw(st.sampled_from(list(group.positions)))
-        group.assign(draw(members), format_day(day), position_id=position_id)
+        group.assign_days(draw(members), format_day(day), position_id=position_id)
     for day in draw(st.lists(days, max_size=1)):
         group.add_external_call(draw(members), format_day(day))
     return group

@@ -19,8 +19,6 @@ Indexes = Annotated[list[NonNegativeInt], Field(min_length=1)]
 
 class OpenSlot(ApiModel):
     candidate_indexes: Indexes
-    # Slots of one kind count toward the same totals, so they are the likeliest to be exchanged.
-    kind: int = Field(default=0, ge=0, le=1000)
 
 
 class Indicator(ApiModel):

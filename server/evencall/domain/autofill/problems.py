@@ -18,7 +18,7 @@ def build_problem(calls: CallSet) -> Problem:
     builder = _ProblemBuilder(calls)
     for spec in _generate_terms(calls):
         builder.add_term(spec)
-    return builder.build()
+    return builder.create_problem()
 
 
 def decode_assignments(calls: CallSet, member_indexes: Sequence[int]) -> Assignments:
@@ -84,21 +84,17 @@ class _ProblemBuilder:
             indicator_indexes=list(coefficients),
             coefficients=list(coefficients.values()),
             member_indexes=None if spec.member_index is None else [spec.member_index],
-            lower=None if spec.lower is None else _compress(spec.lower - offsets),
-            upper=None if upper is None else _compress(upper),
-            weight=_compress(spec.weight),
+            lower=None if spec.lower is None else _compress_values(spec.lower - offsets),
+            upper=None if upper is None else _compress_values(upper),
+            weight=_compress_values(spec.weight),
             is_squared=spec.is_squared,
         )
         self._terms.append(term)
 
-    def build(self) -> Problem:
+    def create_problem(self) -> Problem:
         calls, member_indexes = self._calls, self._calls.member_indexes
-        kinds = {key: index for index, key in enumerate(group_by(calls.open_calls, _get_kind))}
         open_slots = [
-            OpenSlot(
-                candidate_indexes=[member_indexes[key] for key in call.candidate_ids],
-                kind=kinds[_get_kind(call)],
-            )
+            OpenSlot(candidate_indexes=[member_indexes[key] for key in call.candidate_ids])
             for call in calls.open_calls
         ]
         open_blocks = group_by(calls.open_calls, lambda call: call.block_key).values()
@@ -130,14 +126,10 @@ class _ProblemBuilder:
         return self._indicator_indexes.setdefault(key, len(self._indicator_indexes))
 
 
-def _compress(values: float | FloatArray) -> float | list[float]:
+def _compress_values(values: float | FloatArray) -> float | list[float]:
     """Return one number if every member has the same."""
     numbers: list[float] = np.round(np.atleast_1d(values), COST_DECIMAL_COUNT).tolist()
     return numbers[0] if len(set(numbers)) == 1 else numbers
-
-
-def _get_kind(call: GroupCall) -> tuple[str, bool]:
-    return call.position_id, call.definition.is_weekend
 
 
 def _get_fill_priority(block: list[GroupCall]) -> tuple[bool, bool, bool]:

@@ -14,7 +14,7 @@ def test_member_limit_comes_before_even_totals(solve):
     group = MemoryGroup("abc")
     group.add_limit(7, "calls", "month", member_ids=["a"])
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     assert group.count_calls("2027-03") == {"a": 7, "b": 12, "c": 12}
 
@@ -24,7 +24,7 @@ def test_lowest_of_a_members_limits_applies(solve):
     group.add_limit(13, "calls", "month")
     group.add_limit(5, "calls", "month", member_ids=["b"])
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     assert group.count_calls("2027-03") == {"a": 13, "b": 5, "c": 13}
 
@@ -33,7 +33,7 @@ def test_limit_is_exceeded_only_to_avoid_an_open_day(solve):
     group = MemoryGroup("ab")
     group.add_limit(0, "calls", "month", member_ids=["a"])
 
-    group.fill("2027-03-01", "2027-03-05", solve)
+    group.fill_dates("2027-03-01", "2027-03-05", solve)
 
     assert group.list_members("2027-03-01", "2027-03-05") == "bbabb"
 
@@ -42,9 +42,9 @@ def test_rolling_limit_counts_the_calls_of_the_month_before(solve):
     group = MemoryGroup("abcdef")
     group.add_limit(3, "calls", "days", 14)
     for day in ("2027-02-24", "2027-02-26", "2027-02-28"):
-        group.assign("a", day)
+        group.assign_days("a", day)
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     assert "a" not in group.list_members("2027-03-01", "2027-03-09")
 
@@ -53,7 +53,7 @@ def test_weekend_limit_counts_saturday_and_sunday_once(solve):
     group = MemoryGroup("abcd")
     group.add_limit(1, "weekends", "month")
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     calls = group.stored_calls.items()
     weekends = {
@@ -66,9 +66,9 @@ def test_yearly_points_limit_counts_calls_outside_the_range(solve):
     group = MemoryGroup("abc")
     group.set_position("primary", points={"sat": 3})
     group.add_limit(3, "points", "year", member_ids=["a"])
-    group.assign("a", "2027-10-02")
+    group.assign_days("a", "2027-10-02")
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     assert "a" not in group.list_members("2027-03")
 
@@ -76,7 +76,7 @@ def test_yearly_points_limit_counts_calls_outside_the_range(solve):
 def test_days_between_calls_are_kept(solve):
     group = MemoryGroup("abcde", min_days_between_calls=3)
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     assert re.findall(r"(.)(?:(?!\1).){1,2}\1", group.list_members("2027-03")) == []
 
@@ -85,7 +85,7 @@ def test_eve_of_time_off_is_avoided(solve):
     group = MemoryGroup("ab", avoids_time_off_eve=True)
     group.add_request("a", "2027-03-11")
 
-    group.fill("2027-03-10", solve=solve)
+    group.fill_dates("2027-03-10", solve=solve)
 
     assert group.list_members("2027-03-10") == "b"
 
@@ -96,7 +96,7 @@ def test_wishes_are_granted_before_weekday_rank(solve):
     group.add_request("a", "2027-03-09", request_type="prefer_on")
     group.add_request("a", "2027-03", request_type="prefer_off", days=["mon"], weeks_of_month=[3])
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     assert (group.list_members("2027-03-09"), group.list_members("2027-03-15") == "a") == (
         "a",
@@ -108,11 +108,11 @@ def test_wishes_are_granted_before_weekday_rank(solve):
 def test_contested_day_goes_to_whoever_has_had_fewest_wishes(solve, granted_id, expected_id):
     group = MemoryGroup("abcd")
     group.add_request(granted_id, "2027-01-12", request_type="prefer_on")
-    group.assign(granted_id, "2027-01-12")
+    group.assign_days(granted_id, "2027-01-12")
     for member_id in "ab":
         group.add_request(member_id, "2027-03-10", request_type="prefer_on")
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     assert group.list_members("2027-03-10") == expected_id
 
@@ -121,7 +121,7 @@ def test_wish_that_cannot_be_granted_whole_gets_as_many_days_as_possible(solve):
     group = MemoryGroup("abcd")
     group.add_request("a", "2027-03-01", "2027-03-05", "prefer_on")
 
-    group.fill("2027-03", solve=solve)
+    group.fill_dates("2027-03", solve=solve)
 
     assert group.list_members("2027-03-01", "2027-03-05").count("a") == 4
 
@@ -130,6 +130,6 @@ def test_wish_does_not_make_totals_uneven(solve):
     group = MemoryGroup("abcd")
     group.add_request("a", "2027-02", request_type="prefer_off")
 
-    group.fill("2027-02", solve=solve)
+    group.fill_dates("2027-02", solve=solve)
 
     assert group.count_calls("2027-02")["a"] == 7
