@@ -1,6 +1,7 @@
 from datetime import date
+from typing import Any
 
-from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy import Index, Row, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evencall.domain.dates import DateRange
@@ -36,18 +37,23 @@ class Position(Entity):
 
     @property
     def definition(self) -> PositionDefinition:
-        return PositionDefinition(
-            id=self.id,
-            name=self.name,
-            is_public=self.is_public,
-            call_in_line=self.call_in_line,
-            tally_id=self.tally_position_id or self.id,
-            active_dates=DateRange(self.start_date or date.min, self.end_date or date.max),
-            patterns=self.patterns,
-        )
+        return build_position_definition(self)
 
     def is_active_on(self, day: date) -> bool:
         return (self.start_date or date.min) <= day <= (self.end_date or date.max)
+
+
+def build_position_definition(position: Position | Row[*tuple[Any, ...]]) -> PositionDefinition:
+    """Also accepts a row of the table, which loads faster than an ORM object."""
+    return PositionDefinition(
+        id=position.id,
+        name=position.name,
+        is_public=position.is_public,
+        call_in_line=position.call_in_line,
+        tally_id=position.tally_position_id or position.id,
+        active_dates=DateRange(position.start_date or date.min, position.end_date or date.max),
+        patterns=position.patterns,
+    )
 
 
 class Eligibility(Entity):

@@ -1,7 +1,8 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Any
 
-from sqlalchemy import ARRAY, CheckConstraint, Index, SmallInteger, Text, text
+from sqlalchemy import ARRAY, CheckConstraint, Index, Row, SmallInteger, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evencall.domain.availability import TimeOffPeriod, TimeOffType
@@ -50,12 +51,17 @@ class TimeOff(Entity):
 
     @property
     def period(self) -> TimeOffPeriod:
-        return TimeOffPeriod(
-            dates=DateRange(self.start_date, self.end_date or date.max),
-            type=self.type,
-            is_pending=self.status is ApprovalStatus.PENDING,
-            id=self.id,
-            position_ids=tuple(self.position_ids),
-            days=tuple(map(DayType, self.days)),
-            weeks_of_month=tuple(self.weeks_of_month),
-        )
+        return build_time_off_period(self)
+
+
+def build_time_off_period(entry: TimeOff | Row[*tuple[Any, ...]]) -> TimeOffPeriod:
+    """Also accepts a row of the table, which loads faster than an ORM object."""
+    return TimeOffPeriod(
+        dates=DateRange(entry.start_date, entry.end_date or date.max),
+        type=entry.type,
+        is_pending=entry.status is ApprovalStatus.PENDING,
+        id=entry.id,
+        position_ids=tuple(entry.position_ids),
+        days=tuple(map(DayType, entry.days)),
+        weeks_of_month=tuple(entry.weeks_of_month),
+    )

@@ -59,17 +59,14 @@ def load_availabilities(
     availabilities: dict[str, Availability] = {}
     calendar_by_shared_member = {}
     session.flush()
-    for row in session.connection().execute(MEMBERS_QUERY, parameters):
-        if row.id not in availabilities:
-            availability = Availability(
-                position_ids=set(row.position_ids or ()), removed_at=row.removed_at
-            )
-            availabilities[row.id] = availabilities_by_group[row.group_id][row.id] = availability
-        availabilities[row.id].call_shares.append(
-            DatedShare(row.start_date or date.min, row.percent)
-        )
-        if row.has_other_group:
-            calendar_by_shared_member[row.id] = calendars[row.group_id]
+    for row in session.connection().execute(MEMBERS_QUERY, parameters).all():
+        member_id, group_id, removed_at, position_ids, has_other_group, start_date, percent = row
+        if member_id not in availabilities:
+            availability = Availability(position_ids=set(position_ids or ()), removed_at=removed_at)
+            availabilities[member_id] = availabilities_by_group[group_id][member_id] = availability
+        availabilities[member_id].call_shares.append(DatedShare(start_date or date.min, percent))
+        if has_other_group:
+            calendar_by_shared_member[member_id] = calendars[group_id]
     for member_id, periods in load_time_off_periods(session, calendars, dates).items():
         availabilities[member_id].time_off = [item for item in periods if not item.is_wish]
         availabilities[member_id].wishes = [item for item in periods if item.is_wish]

@@ -5,11 +5,11 @@ from collections.abc import Collection
 from datetime import date
 
 from sqlalchemy import ColumnElement, bindparam, select
-from sqlalchemy.orm import Session, defer
+from sqlalchemy.orm import Session
 
 from evencall.domain.availability import TimeOffPeriod
 from evencall.domain.dates import DateRange
-from evencall.models.time_off import ApprovalStatus, TimeOff
+from evencall.models.time_off import ApprovalStatus, TimeOff, build_time_off_period
 
 DateValue = date | ColumnElement[date]
 
@@ -22,8 +22,17 @@ def build_overlap_filter(start: DateValue, end: DateValue) -> ColumnElement[bool
 
 
 PERIODS_QUERY = (
-    select(TimeOff)
-    .options(defer(TimeOff.note))
+    select(
+        TimeOff.id,
+        TimeOff.member_id,
+        TimeOff.start_date,
+        TimeOff.end_date,
+        TimeOff.type,
+        TimeOff.status,
+        TimeOff.position_ids,
+        TimeOff.days,
+        TimeOff.weeks_of_month,
+    )
     .where(
         TimeOff.group_id.in_(bindparam("group_ids")),
         build_overlap_filter(bindparam("start"), bindparam("end")),
@@ -39,6 +48,7 @@ def load_time_off_periods(
     """Return, by member id, the entries that overlap `dates` and are not declined."""
     parameters = {"group_ids": list(group_ids), "start": dates.start, "end": dates.end}
     periods_by_member = defaultdict(list)
-    for entry in session.scalars(PERIODS_QUERY, parameters):
-        periods_by_member[entry.member_id].append(entry.period)
+    session.flush()
+    for row in session.connection().execute(PERIODS_QUERY, parameters).all():
+        periods_by_member[row.member_id].append(build_time_off_period(row))
     return periods_by_member

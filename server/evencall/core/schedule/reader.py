@@ -16,7 +16,7 @@ from evencall.domain.slots import Slot
 from evencall.models.cover import Cover
 from evencall.models.group import Group
 from evencall.models.member import Member
-from evencall.models.position import Position
+from evencall.models.position import Position, build_position_definition
 from evencall.models.schedule import Assignment
 
 # How far ahead My schedule and the feeds read.
@@ -26,7 +26,7 @@ Holder, CoveringMember, MemberCover = aliased(Member), aliased(Member), aliased(
 
 # Built once: constructing a statement costs more CPU time than executing it.
 POSITIONS_QUERY = (
-    select(Position)
+    select(Position.__table__)
     .where(Position.group_id.in_(bindparam("group_ids")))
     .order_by(Position.sort_order, Position.id)
 )
@@ -92,8 +92,10 @@ def load_slot_calendar(context: GroupContext) -> SlotCalendar:
 
 def load_slot_calendars(session: Session, groups: Sequence[Group]) -> dict[str, SlotCalendar]:
     positions_by_group: dict[str, dict[str, PositionDefinition]] = defaultdict(dict)
-    for position in session.scalars(POSITIONS_QUERY, {"group_ids": [item.id for item in groups]}):
-        positions_by_group[position.group_id][position.id] = position.definition
+    session.flush()
+    parameters = {"group_ids": [group.id for group in groups]}
+    for row in session.connection().execute(POSITIONS_QUERY, parameters).all():
+        positions_by_group[row.group_id][row.id] = build_position_definition(row)
     return {
         group.id: SlotCalendar(group.calendar, positions_by_group[group.id]) for group in groups
     }
