@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
 import MemberChecklistRow from '@/components/groups/MemberChecklistRow';
+import PositionChecklistRow from '@/components/groups/PositionChecklistRow';
 import DaysSection from '@/components/positions/DaysSection';
 import { RowGroup } from '@/components/ui/card';
-import { ChecklistRow } from '@/components/ui/checklist-row';
 import { FormField } from '@/components/ui/form-field';
 import { OptionPickerRow } from '@/components/ui/option-picker';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
@@ -42,7 +42,7 @@ const buildNumberOptions = (numbers) =>
 
 /** The fields of `limitSchema`. */
 export default function LimitFields({ form }) {
-	const { group, activePositions } = useCurrentGroup();
+	const { group } = useCurrentGroup();
 	const { maxCount, unit, period } = useWatch({ control: form.control });
 	const setValue = (name, value) => form.setValue(name, value, { shouldDirty: true });
 	const fractions = unit === 'points' ? listNumbers(0, MAX_FRACTIONAL_AMOUNT, POINT_STEP) : [];
@@ -97,14 +97,7 @@ export default function LimitFields({ form }) {
 						listNumbers(1, MAX_LENGTH_BY_PERIOD[period]),
 					)}
 				{group.positions.length > 1 && (
-					<FormField
-						as={ChecklistRow}
-						form={form}
-						name="positionIds"
-						title="Positions"
-						itemNoun="position"
-						options={activePositions.map(({ id, name }) => ({ value: id, label: name }))}
-					/>
+					<FormField as={PositionChecklistRow} form={form} name="positionIds" />
 				)}
 			</RowGroup>
 			<FormField

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import PositionChecklistRow from '@/components/groups/PositionChecklistRow';
 import { RowGroup } from '@/components/ui/card';
 import { ChecklistRow } from '@/components/ui/checklist-row';
 import { DatePickerRow } from '@/components/ui/date-picker';
@@ -59,14 +60,7 @@ export default function PeriodFields({ form }) {
 			{!isAbsenceType(values.type) && (
 				<RowGroup>
 					{activePositions.length > 1 && (
-						<FormField
-							as={ChecklistRow}
-							form={form}
-							name="positionIds"
-							title="Positions"
-							itemNoun="position"
-							options={activePositions.map(({ id, name }) => ({ value: id, label: name }))}
-						/>
+						<FormField as={PositionChecklistRow} form={form} name="positionIds" />
 					)}
 					<FormField as={SwitchRow} form={form} name="repeats" title="Repeats" />
 				</RowGroup>

@@ -36,11 +36,19 @@ test('acceptance 6: View Only has no auto-fill, edit or complete control', async
 	await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('the Owner completes a month and unlocks it', async ({ page }) => {
+test('the Owner completes a month', async ({ page }) => {
 	await openApp(page, await createOwnedGroup());
+
 	await page.getByRole('button', { name: 'Mark complete' }).tap();
 	await page.getByRole('button', { name: 'Complete anyway' }).tap();
+
 	await expect(page.getByText('Final', { exact: true })).toBeVisible();
+});
+
+test('the Owner unlocks a month', async ({ page }) => {
+	const group = await createOwnedGroup();
+	await group.completeMonth('2027-03');
+	await openApp(page, group, '/?month=2027-03');
 
 	await page.getByRole('button', { name: 'Unlock' }).tap();
 	await page.getByRole('alertdialog').getByRole('button', { name: 'Unlock' }).tap();

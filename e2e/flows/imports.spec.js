@@ -10,9 +10,7 @@ async function listAssigneeIds(group, month) {
 	return days.flatMap((day) => day.assignments).flatMap(({ memberId }) => memberId ?? []);
 }
 
-test('a QGenda export is imported with a new position and new members, then undone', async ({
-	page,
-}) => {
+test('a QGenda export is imported with a new position and new members', async ({ page }) => {
 	const group = await createOwnedGroup();
 	await openApp(page, group, '/more/import');
 
@@ -25,18 +23,22 @@ test('a QGenda export is imported with a new position and new members, then undo
 	await tapButton(page, 'Import 122 calls');
 	await expect(page.getByText('122 calls imported')).toBeVisible();
 	expect(await listAssigneeIds(group, '2026-11')).toHaveLength(60);
+});
+
+test('an import is undone from its result screen', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe'] });
+	await openApp(page, group, '/more/import');
+	await chooseFile(page, buildTabSeparatedFile([['2025-04-03', 'Jane Doe']]));
+	await tapButton(page, 'Import 1 day');
 
 	await tapButton(page, 'Undo import');
 	await tapButton(page, /^Undo$/);
 	await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
-	expect(await listAssigneeIds(group, '2026-11')).toEqual([]);
+	expect(await listAssigneeIds(group, '2025-04')).toEqual([]);
 });
 
-test('the editor decides an ambiguous name and date order, and overwrites a day', async ({
-	page,
-}) => {
+test('the editor decides an ambiguous name and date order', async ({ page }) => {
 	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe', 'John Doe'] });
-	await group.assignDay('2025-04-03', group.memberId);
 	await openApp(page, group, '/more/import');
 
 	await chooseFile(page, buildTabSeparatedFile([['3/4/2025', 'Dr. Doe']]));
@@ -44,11 +46,23 @@ test('the editor decides an ambiguous name and date order, and overwrites a day'
 	await expect(page.getByText('Apr 3, 2025')).toBeVisible();
 	await tapButton(page, /^Dr. Doe/);
 	await page.getByRole('radio', { name: /^John Doe/ }).tap();
-	await page.getByRole('switch', { name: /^Overwrite/ }).tap();
 	await tapButton(page, 'Import 1 day');
 
 	await expect(page.getByText('1 day imported')).toBeVisible();
 	expect(await listAssigneeIds(group, '2025-04')).toEqual([group.colleagueIds[1]]);
+});
+
+test('the editor overwrites an assigned day', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe'] });
+	await group.assignDay('2025-04-03', group.memberId);
+	await openApp(page, group, '/more/import');
+
+	await chooseFile(page, buildTabSeparatedFile([['2025-04-03', 'Jane Doe']]));
+	await page.getByRole('switch', { name: /^Overwrite/ }).tap();
+	await tapButton(page, 'Import 1 day');
+
+	await expect(page.getByText('1 day imported')).toBeVisible();
+	expect(await listAssigneeIds(group, '2025-04')).toEqual(group.colleagueIds);
 });
 
 test('the editor supplies the year and corrects a column', async ({ page }) => {
