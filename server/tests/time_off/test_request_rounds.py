@@ -101,6 +101,22 @@ def test_reminder_is_sent_two_days_before_deadline(
     assert notified_ids == ({requester.id} if is_reminded else set())
 
 
+@pytest.mark.usefixtures("round_path")
+@pytest.mark.parametrize(("complete_month_count", "is_asked"), [(2, True), (3, False)])
+def test_member_is_asked_until_every_month_is_complete(
+    group, requester, runtime, clock, complete_month_count, is_asked
+):
+    for month in ["2027-03", "2027-04", "2027-05"][:complete_month_count]:
+        group.mark_complete(month)
+    clock.set_time("2027-01-30T12:00-06:00")
+
+    remind_unanswered_members(runtime)
+
+    notified_ids = group.list_notified_member_ids(NoticeKind.REQUESTS_REMINDER)
+    assert (requester.id in notified_ids) == is_asked
+    assert bool(requester.user.fetch_json("GET", "/me/request-rounds")) == is_asked
+
+
 def test_reminder_is_sent_once(owner, requester, round_path, runtime, clock, mailer):
     owner.fetch_json("POST", f"{round_path}/answer")
     clock.set_time("2027-01-30T12:00-06:00")

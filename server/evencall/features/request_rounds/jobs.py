@@ -4,7 +4,7 @@ from evencall.core.contexts import GroupContext, lock_group
 from evencall.core.roster.request_rounds import list_rounds
 from evencall.domain.dates import ONE_DAY
 from evencall.domain.notices import NoticeKind
-from evencall.features.request_rounds.service import notify_unanswered_members
+from evencall.features.request_rounds.service import notify_unanswered_members, select_draft_rounds
 from evencall.infrastructure.runtime import Runtime
 from evencall.models.group import Group
 from evencall.models.request_round import RequestRound
@@ -35,5 +35,6 @@ def _send_due_reminders(context: GroupContext) -> None:
     for request_round in list_rounds(context):
         if request_round.reminder_date and request_round.reminder_date <= today:
             request_round.reminder_date = None
-            if today <= request_round.deadline:
+            is_open = today <= request_round.deadline
+            if is_open and select_draft_rounds(context.session, [request_round]):
                 notify_unanswered_members(context, request_round, NoticeKind.REQUESTS_REMINDER)

@@ -17,7 +17,7 @@ from evencall.features.request_rounds.schemas import (
     RequestRoundResponse,
     RoundDayResponse,
 )
-from evencall.features.request_rounds.service import is_round_current
+from evencall.features.request_rounds.service import is_round_current, select_draft_rounds
 from evencall.models.request_round import RequestRound
 
 
@@ -64,7 +64,8 @@ def list_unanswered_rounds(context: UserContext) -> list[RequestRoundResponse]:
         .order_by(RequestRound.deadline, RequestRound.id)
     )
     current_rounds = [item for item in rounds if is_round_current(contexts[item.group_id], item)]
-    responses = build_round_responses(list(contexts.values()), current_rounds)
+    draft_rounds = select_draft_rounds(context.session, current_rounds)
+    responses = build_round_responses(list(contexts.values()), draft_rounds)
     return [item for item in responses if item.viewer_status is AnswerStatus.WAITING]
 
 

@@ -1,12 +1,15 @@
 """Opens, changes and answers request rounds."""
 
+from collections.abc import Sequence
 from datetime import date, timedelta
 
 from dateutil.relativedelta import relativedelta
+from sqlalchemy.orm import Session
 
 from evencall.core.contexts import GroupContext, MemberContext
 from evencall.core.outbox import queue_notice
 from evencall.core.roster.request_rounds import list_rounds
+from evencall.core.schedule.months import find_complete_months_by_group
 from evencall.domain.dates import ONE_DAY, format_month, get_month_range
 from evencall.domain.notices import NoticeKind
 from evencall.features.request_rounds.answers import load_answers
@@ -22,6 +25,15 @@ def is_round_current(context: GroupContext, request_round: RequestRound) -> bool
     """A round is shown until its deadline has passed and its first month has begun."""
     today = context.current_shift_date
     return today <= request_round.deadline or today < request_round.start_date
+
+
+def select_draft_rounds(session: Session, rounds: Sequence[RequestRound]) -> list[RequestRound]:
+    """Return those of `rounds` that have a draft month. The others need no more answers."""
+    months = {item.id: set(map(format_month, item.dates)) for item in rounds}
+    complete_months = find_complete_months_by_group(
+        session, [item.group_id for item in rounds], set().union(*months.values())
+    )
+    return [item for item in rounds if months[item.id] - complete_months[item.group_id]]
 
 
 def create_round(context: MemberContext, body: RequestRoundInput) -> RequestRound:
