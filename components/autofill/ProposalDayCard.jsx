@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { isCovered, isOverwritten, isUnfilled } from '@/lib/autofill/days';
 import { listDayWarnings } from '@/lib/autofill/memberExplanations';
-import { formatOpenDayCause } from '@/lib/autofill/positionExplanations';
+import { PARTLY_OPEN_TEXT, formatOpenDayCause } from '@/lib/autofill/positionExplanations';
 import { joinParts } from '@/lib/text';
 
 const ORIGIN_LABELS = {
@@ -31,7 +31,7 @@ export default function ProposalDayCard({ day, disabled, onPin, onUnpin }) {
 		<RowGroup>
 			<ListRow
 				title={member?.displayName ?? (isCovered(day) ? 'Covered by a colleague' : 'Open')}
-				titleClassName={!isCovered(day) && 'text-destructive'}
+				titleClassName={!member && !isCovered(day) && 'text-destructive'}
 				subtitle={joinParts(
 					isUnfilled(day) ? `Because ${formatOpenDayCause([day])}` : ORIGIN_LABELS[day.origin],
 					isOverwritten(day) && `Replaces ${getMember(day.previousMemberId).displayName}`,
@@ -41,6 +41,7 @@ export default function ProposalDayCard({ day, disabled, onPin, onUnpin }) {
 					buttonProps?.onPress && <Button variant="link" disabled={disabled} {...buttonProps} />
 				}
 			>
+				{day.isPartlyOpen && <InlineWarning message={PARTLY_OPEN_TEXT} />}
 				{listDayWarnings(day).map((message) => (
 					<InlineWarning key={message} message={message} />
 				))}

@@ -10,6 +10,7 @@ export const buildProposalDays = (fieldsByDay = {}, month = '2027-11') =>
 		previousMemberId: null,
 		blockStartDate: null,
 		isPinnable: true,
+		isPartlyOpen: false,
 		...fieldsByDay[index + 1],
 	}));
 

@@ -50,7 +50,8 @@ function generateDays(month, origins, { pickItem, pickSubset }) {
 				origin === 'skipped' ? null : pickItem(origin === 'kept' ? MEMBER_IDS : memberIds);
 			const hasConflicts = origin === 'proposed' ? !memberId : Boolean(memberId);
 			const conflictKinds = hasConflicts ? pickSubset(CONFLICT_KINDS) : [];
-			return { ...day, origin, memberId, conflictKinds, blockStartDate };
+			const isPartlyOpen = origin === 'kept' && pickItem([false, false, true]);
+			return { ...day, origin, memberId, conflictKinds, blockStartDate, isPartlyOpen };
 		});
 }
 

@@ -11,8 +11,9 @@ export const isWritten = (day) => day.origin === 'proposed' || day.origin === 'p
 /** Returns whether auto-fill found no member for the day. */
 export const isUnfilled = (day) => day.origin === 'proposed' && !day.memberId;
 
-/** A kept day without a `memberId` has a cover instead of a holder. */
-export const isCovered = (day) => Boolean(day.memberId) || day.origin === 'kept';
+/** Returns whether every hour has a member. A kept day can have a cover instead of a holder. */
+export const isCovered = (day) =>
+	(Boolean(day.memberId) || day.origin === 'kept') && !day.isPartlyOpen;
 
 export const isOverwritten = (day) =>
 	isWritten(day) && Boolean(day.previousMemberId) && day.previousMemberId !== day.memberId;

@@ -4,7 +4,7 @@ import { formatDate } from '../dates';
 import { isUnfilled, isWritten, listMonthDays } from './days';
 import { explainAvailability, explainWarnings, explainWishes } from './memberExplanations';
 import { formatOverwritten } from './outcome';
-import { explainOpenDays, explainPosition } from './positionExplanations';
+import { explainOpenDays, explainPartlyOpenDays, explainPosition } from './positionExplanations';
 
 const buildInfo = (text) => ({ tone: 'info', text });
 
@@ -18,11 +18,13 @@ function explainMonth(proposal, month, position, currentGroup) {
 	if (!listMonthDays(month).some(isWritten)) {
 		return [
 			buildInfo('No upcoming day to fill. Replace all reassigns the shifts that have not begun.'),
+			explainPartlyOpenDays(month),
 			...explainWarnings(month, currentGroup),
 		];
 	}
 	return [
 		...explainOpenDays(month, currentGroup),
+		explainPartlyOpenDays(month),
 		...explainPosition(month, position, currentGroup),
 		explainWishes(proposal, month, currentGroup),
 		...explainWarnings(month, currentGroup),
@@ -32,7 +34,8 @@ function explainMonth(proposal, month, position, currentGroup) {
 
 function explainOtherMonths({ months }, month, currentGroup) {
 	const hasProblem = (other) =>
-		listMonthDays(other).some(isUnfilled) || explainWarnings(other, currentGroup).length > 0;
+		listMonthDays(other).some((day) => isUnfilled(day) || day.isPartlyOpen) ||
+		explainWarnings(other, currentGroup).length > 0;
 	return {
 		tone: 'warning',
 		text: 'Other months with open days or warnings',

@@ -1,6 +1,8 @@
 // Words the facts of one PositionProposal. See explanations.js for the shape of an explanation.
 import { formatCount, formatList } from '../text';
-import { formatDateRuns, isCovered, isUnfilled } from './days';
+import { formatDateRuns, isCovered, isUnfilled, listMonthDays } from './days';
+
+export const PARTLY_OPEN_TEXT = 'Nobody is on call for some hours';
 
 // Each continues "everyone …".
 const OPEN_DAY_CAUSES = {
@@ -50,7 +52,7 @@ function explainUnevenSpread({ days, spread }) {
 	const causes = `${hasBlocks ? 'Whole blocks, time' : 'Time'} out, assigned days or group rules`;
 	const outlook = spread.hasLaterMonth
 		? 'later months take it into account'
-		: 'the year’s count restarts next month';
+		: 'no later month of the year is left to even it out';
 	return { tone: 'info', text: `${causes} can make a month uneven; ${outlook}` };
 }
 
@@ -100,3 +102,13 @@ export function explainOpenDays(month, { positionsById }) {
 		};
 	});
 }
+
+export const explainPartlyOpenDays = (month) => ({
+	tone: 'error',
+	text: PARTLY_OPEN_TEXT,
+	details: formatDateRuns(
+		listMonthDays(month)
+			.filter((day) => day.isPartlyOpen)
+			.map((day) => day.date),
+	),
+});

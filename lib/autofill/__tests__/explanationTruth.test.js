@@ -88,7 +88,9 @@ function checkCoverage(
 	[, coveredCount, dayCount],
 ) {
 	expect(Number(dayCount)).toBe(days.length);
-	expect(Number(coveredCount ?? dayCount)).toBe(days.filter((day) => day.memberId).length);
+	expect(Number(coveredCount ?? dayCount)).toBe(
+		days.filter((day) => day.memberId && !day.isPartlyOpen).length,
+	);
 	const [spreadText, min, conjunction, max] =
 		text.match(/(?:(\d+) (or|to) )?(\d+) calls? each/) ?? [];
 	if (spreadText) {
@@ -142,7 +144,9 @@ function checkWishes({ run, month, reasons }, [, grantedCount, wishCount]) {
 
 function checkOtherMonths({ run, month, details }) {
 	const other = run.proposal.months.find((item) => item !== month);
-	const hasProblem = listDays(other).some((day) => isUnfilled(day) || day.conflictKinds.length > 0);
+	const hasProblem = listDays(other).some(
+		(day) => isUnfilled(day) || day.isPartlyOpen || day.conflictKinds.length > 0,
+	);
 	expect(details).toEqual([other.month === '2027-11' ? 'November' : 'December']);
 	expect(hasProblem || other.positions.some(({ relaxations }) => relaxations.length > 0)).toBe(
 		true,
@@ -153,11 +157,19 @@ function checkOtherMonths({ run, month, details }) {
 const CLAIMS = [
 	[/^(?:All|(\d+) of) (\d+) days? covered/, checkCoverage],
 	[/^(\d+) open days?(?: in (\w+))?, because/, checkOpenDays],
+	[
+		/^Nobody is on call for some hours$/,
+		({ month, details }) => {
+			const days = listDays(month).filter((day) => day.isPartlyOpen);
+			const dayNumbers = days.map(({ date }) => Number(date.slice(-2)));
+			expect(new Set(parseDayNumbers(details.join()))).toEqual(new Set(dayNumbers));
+		},
+	],
 	[/^Founders Day: ([^,]+),/, checkHoliday],
 	[/^(\d+) of (\d+) wish(?:es)? granted$/, checkWishes],
 	[/^Other months with open days or warnings$/, checkOtherMonths],
 	[
-		/can make a month uneven; (later months|the year’s count restarts)/,
+		/can make a month uneven; (later months|no later month)/,
 		({ position: { spread, days }, text }, [, outlook]) => {
 			expect(spread).toMatchObject({ kind: 'uneven', hasLaterMonth: outlook === 'later months' });
 			expect(text.includes('blocks')).toBe(days.some((day) => day.blockStartDate));

@@ -110,7 +110,9 @@ it('spells out an exceeded limit', () => {
 it('does not mention later months in the last month of the tally year', () => {
 	const spread = { kind: 'uneven', minCallCount: 6, maxCallCount: 12, hasLaterMonth: false };
 
-	expect(listPositionSentences({ spread })[1]).toMatch(/; the year’s count restarts next month$/);
+	expect(listPositionSentences({ spread })[1]).toMatch(
+		/; no later month of the year is left to even it out$/,
+	);
 });
 
 it('says that the counts of a shared tally are of its positions together', () => {

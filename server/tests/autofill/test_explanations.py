@@ -184,6 +184,12 @@ def test_last_month_of_the_tally_year_has_no_later_month(group, member_ids):
     assert not preview_position(group, "2027-12")["spread"]["hasLaterMonth"]
 
 
+def test_month_has_no_later_month_if_the_rest_of_the_year_is_assigned(group, member_ids):
+    group.assign_days({f"2027-12-{day:02}": member_ids[day % 4] for day in range(1, 32)})
+
+    assert not preview_position(group, "2027-11")["spread"]["hasLaterMonth"]
+
+
 def test_last_year_of_a_holiday_is_never_a_later_year(group):
     group.assign_days({"2025-11-27": group.owner_member_id, "2028-11-23": group.owner_member_id})
     group.set_columns(max_consecutive=7)

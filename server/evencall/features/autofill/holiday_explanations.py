@@ -17,8 +17,10 @@ def explain_holidays(
 ) -> Iterator[HolidayExplanation]:
     for holiday in result.list_holidays(month):
         slot = Slot(position_id, holiday.date)
-        if member_id := result.snapshot.assignments.get(slot):
-            reason = REASON_BY_ORIGIN.get(result.get_origin(slot))
+        call = result.snapshot.schedule.staffed_calls.get(slot)
+        if call and (member_id := call.find_main_member_id()):
+            origin = result.get_origin(slot) if member_id == call.member_id else DayOrigin.KEPT
+            reason = REASON_BY_ORIGIN.get(origin)
             yield HolidayExplanation(
                 label=holiday.label,
                 date=holiday.date,

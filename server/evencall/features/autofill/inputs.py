@@ -15,6 +15,7 @@ from evencall.core.tallies.inputs import load_tally_inputs
 from evencall.domain.autofill.calls import CallSet
 from evencall.domain.autofill.contract import Problem
 from evencall.domain.autofill.inputs import FillInputs, list_tally_years
+from evencall.domain.covers import release_open_hours
 from evencall.domain.dates import DateRange, format_month
 from evencall.domain.schedule import ResolvedCall
 from evencall.domain.slots import AssignmentUpdates, Slot
@@ -73,9 +74,8 @@ def load_run_inputs(context: GroupContext, options: AutofillOptions) -> RunInput
         and call.definition.starts_at > now
         and (call.member_id or call.covers)
     }
-    fill = fill.apply_updates(
-        dict.fromkeys(replaced_slots) | pins, dict.fromkeys(replaced_slots, ())
-    )
+    fill = fill.apply_updates(dict.fromkeys(replaced_slots), dict.fromkeys(replaced_slots, ()))
+    fill = fill.apply_updates(pins, release_open_hours(fill.snapshot.schedule, pins, now))
     open_slots = [
         call.definition
         for call in fill.snapshot.schedule.list_calls(options.dates)

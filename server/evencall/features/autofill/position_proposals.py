@@ -1,6 +1,6 @@
 """One position's days in one month, and the facts that explain them."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date
 from math import ceil, floor
@@ -9,7 +9,8 @@ from evencall.domain.autofill.candidates import list_hard_conflicts
 from evencall.domain.autofill.shares import TallyShares
 from evencall.domain.autofill.terms.preferences import MAX_PREFERRED_RANK
 from evencall.domain.conflicts import Conflict, ConflictKind
-from evencall.domain.dates import DateRange, format_month
+from evencall.domain.dates import ONE_DAY, DateRange, format_month
+from evencall.domain.schedule import ResolvedCall
 from evencall.domain.slot_calendar import SlotDefinition
 from evencall.domain.slots import Slot
 from evencall.domain.tallies import count_calls
@@ -65,6 +66,7 @@ def _build_day(result: RunResult, definition: SlotDefinition) -> ProposalDay:
     kinds = {conflict.kind for conflict in _find_conflicts(result, definition)}
     is_draft = format_month(slot.date) not in inputs.complete_months
     block_slots = result.final.calendar.list_block_slots(slot) if definition.block_period else None
+    call = result.snapshot.schedule.staffed_calls.get(slot)
     return ProposalDay(
         date=slot.date,
         member_id=result.snapshot.assignments.get(slot),
@@ -73,6 +75,7 @@ def _build_day(result: RunResult, definition: SlotDefinition) -> ProposalDay:
         previous_member_id=inputs.stored_calls[slot].member_id,
         block_start_date=block_slots[0].date if block_slots else None,
         is_pinnable=is_draft and is_pinnable(inputs.stored_calls[slot], inputs.now),
+        is_partly_open=call is not None and call.is_open_after(definition.starts_at),
     )
 
 
@@ -117,11 +120,12 @@ def _compute_spread(result: RunResult, position_id: str, month: DateRange) -> Ca
     member_ids = result.collect_available_ids(slots)
     if not member_ids:
         return None
-    counts = Counter(map(result.snapshot.assignments.get, slots))
-    call_counts = [counts[member_id] for member_id in member_ids]
+    calls = list(filter(None, map(result.snapshot.schedule.staffed_calls.get, slots)))
+    counts = count_calls(calls)
+    call_counts = [round(counts[member_id].call_count) for member_id in member_ids]
     if max(call_counts) - min(call_counts) <= 1:
         kind = SpreadKind.EVEN
-    elif _has_fair_points(result, tally, slots, member_ids):
+    elif _has_fair_points(result, tally, calls, member_ids):
         kind = SpreadKind.BY_SHARE
     else:
         kind = SpreadKind.UNEVEN
@@ -129,14 +133,22 @@ def _compute_spread(result: RunResult, position_id: str, month: DateRange) -> Ca
         kind=kind,
         min_call_count=min(call_counts),
         max_call_count=max(call_counts),
-        has_later_month=month.end < tally.year.end,
+        has_later_month=_has_later_open_slot(result, tally, month),
+    )
+
+
+def _has_later_open_slot(result: RunResult, tally: TallyShares, month: DateRange) -> bool:
+    schedule = result.inputs.fill.snapshot.schedule
+    later_dates = DateRange(month.end + ONE_DAY, tally.year.end)
+    slots = (Slot(position_id, day) for day in later_dates for position_id in tally.position_ids)
+    return any(
+        slot not in schedule.staffed_calls and schedule.calendar.find_slot(slot) for slot in slots
     )
 
 
 def _has_fair_points(
-    result: RunResult, tally: TallyShares, slots: list[Slot], member_ids: set[str]
+    result: RunResult, tally: TallyShares, calls: list[ResolvedCall], member_ids: set[str]
 ) -> bool:
-    calls = list(filter(None, map(result.snapshot.schedule.staffed_calls.get, slots)))
     points = {c.slot: c.definition.points * sum(c.compute_fractions().values()) for c in calls}
     shares, counts = tally.compute_shares(points), count_calls(calls)
     return all(

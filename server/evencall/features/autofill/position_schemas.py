@@ -35,6 +35,8 @@ class ProposalDay(ApiModel):
     # Equal for the days of one block. Null outside a block.
     block_start_date: dt.date | None
     is_pinnable: bool
+    # After Apply, the slot has a holder or a cover, and also hours in which nobody is on call.
+    is_partly_open: bool
 
 
 class SpreadKind(StrEnum):
@@ -51,7 +53,7 @@ class CallSpread(ApiModel):
     kind: SpreadKind
     min_call_count: int
     max_call_count: int
-    # Whether the tally year has a later month, in which auto-fill can make up for a difference.
+    # Whether the tally year has a later slot to fill, with which auto-fill can even out the counts.
     has_later_month: bool
 
 

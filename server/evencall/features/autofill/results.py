@@ -7,9 +7,10 @@ from evencall.domain.autofill.evaluation import Evaluation
 from evencall.domain.autofill.holiday_history import HolidayHistory, compute_holiday_caps
 from evencall.domain.autofill.problems import decode_assignments
 from evencall.domain.autofill.shares import TallyShares, list_tally_shares
+from evencall.domain.covers import release_open_hours
 from evencall.domain.dates import DateRange
 from evencall.domain.holidays import HolidayOccurrence
-from evencall.domain.slots import Slot
+from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.domain.tallies import count_calls
 from evencall.features.autofill.inputs import RunInputs
 from evencall.features.autofill.position_schemas import DayOrigin
@@ -23,8 +24,10 @@ class RunResult:
         # What the solver chose, without the pins.
         self.assignments = decode_assignments(calls, evaluation.member_indexes)
         self.proposed_slots = {definition.slot for definition in inputs.fill.open_slots}
+        updates: AssignmentUpdates = {**self.assignments}
+        covers = release_open_hours(inputs.fill.snapshot.schedule, updates, inputs.now)
         # The group as it will be after Apply.
-        self.final = inputs.fill.apply_updates(dict(self.assignments))
+        self.final = inputs.fill.apply_updates(updates, covers)
         self.snapshot = self.final.snapshot
 
     def get_origin(self, slot: Slot) -> DayOrigin:
