@@ -48,7 +48,7 @@ export function listRoleOptions(layout) {
 	return layout.endsWith('calendar') ? [TASK_OPTION, IGNORE_OPTION] : TABLE_ROLE_OPTIONS;
 }
 
-/** `mayHoldCall` marks the reasons that deserve a warning. */
+/** `mayHoldCall` marks the reasons that produce a warning. */
 export const UNUSED_REASONS = {
 	date_unreadable: { label: 'No date could be read', mayHoldCall: true },
 	time_unclear: { label: 'A time that is unclear', mayHoldCall: true },

@@ -2,7 +2,7 @@ import { formatDate, formatDateRange, formatMonth } from './dates';
 import { formatAmount } from './tallies';
 import { joinParts } from './text';
 
-/** Returns whether points say anything that the number of calls does not. */
+/** Returns whether the points differ from the call count. */
 export const hasWeightedCalls = ({ members, positions }) =>
 	[...members, ...positions].some((row) => row.points !== row.callCount);
 

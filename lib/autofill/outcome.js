@@ -1,4 +1,4 @@
-// Words a run as a whole: how it was computed, and what its Apply does.
+// Formats a run as a whole: how it was computed, and what its Apply does.
 import { addMonthsToMonth, formatDate, formatMonth } from '../dates';
 import { formatCount, formatList } from '../text';
 

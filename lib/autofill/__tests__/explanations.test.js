@@ -33,7 +33,7 @@ it.each([
 	['even', 10, 10, '10 calls each'],
 	['even', 0, 1, '0 or 1 call each'],
 	['by_share', 6, 12, '6 to 12 calls each, by fair share'],
-])('words a spread of kind %s from %i to %i', (kind, minCallCount, maxCallCount, expected) => {
+])('formats a spread of kind %s from %i to %i', (kind, minCallCount, maxCallCount, expected) => {
 	expect(listPositionSentences({ spread: { kind, minCallCount, maxCallCount } })).toEqual([
 		`All 30 days covered, ${expected}`,
 	]);
@@ -45,7 +45,7 @@ it.each([
 	['others_unavailable', 2026, 'who last had it in 2026; those due before are unavailable'],
 	['kept', 2026, 'already assigned'],
 	['pinned', 2026, 'pinned'],
-])('words a holiday with reason %s and lastYear %s', (reason, lastYear, expected) => {
+])('formats a holiday with reason %s and lastYear %s', (reason, lastYear, expected) => {
 	const holiday = { label: 'Thanksgiving', date: '2027-11-25', memberId: 'ben', reason, lastYear };
 
 	expect(listPositionSentences({ holidays: [holiday] })).toContain(
@@ -98,7 +98,7 @@ it('says that a member takes two weeks in a row', () => {
 	).toContain('Blocks back to back, to avoid an open day: Ben Lindqvist (Nov 1 – 14)');
 });
 
-it('spells out an exceeded limit', () => {
+it('describes an exceeded limit', () => {
 	const dates = ['2027-11-06', '2027-11-07', '2027-11-20'];
 	const relaxations = [{ kind: 'limit_exceeded', limitId: 'limit', memberId: 'ben', dates }];
 

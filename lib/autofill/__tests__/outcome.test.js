@@ -34,7 +34,7 @@ it.each([
 		'Apply overwrites 1 day set by hand and 2 swapped days, and removes 1 cover',
 		true,
 	],
-])('words the overwritten counts %j', (counts, expectedText, expectedIsDestructive) => {
+])('formats the overwritten counts %j', (counts, expectedText, expectedIsDestructive) => {
 	const proposal = buildProposal({ overwritten: buildOverwritten(counts) });
 
 	expect(formatOverwritten(proposal)).toBe(expectedText);

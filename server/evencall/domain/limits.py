@@ -1,4 +1,4 @@
-"""A limit: these members take at most so many calls, points or weekends in a period."""
+"""A limit: the maximum calls, points or weekends of selected members in a period."""
 
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass

@@ -31,7 +31,7 @@ class RefusalReason(StrEnum):
     HOLIDAYS = "holidays"
     WEEKENDS = "weekends"
     OTHER_WISHES = "other_wishes"
-    # No earlier rule stands against it, but the search did not find a schedule that grants it.
+    # No earlier rule prevents it, but the search did not find a schedule that grants it.
     NOT_FOUND = "not_found"
 
 

@@ -25,14 +25,14 @@ MOVES_PER_BLOCK = 600
 MIN_STAGE_MOVE_COUNT, MAX_STAGE_MOVE_COUNT = 10_000, 400_000
 # A move also changes blocks that the rule ignores, so each of its own counts this many times.
 RELATED_BLOCK_COUNT = 4
-# One for each round, in cost units. The first rounds are cold, which is enough for most rules.
+# One for each round, in cost units. The initial low temperatures suffice for most rules.
 TEMPERATURES = (*[0.1] * 15, *np.geomspace(0.5, 0.1, 85))
 # The weight of an earlier rule rises after a round that ends in violating it, and otherwise falls.
 START_WEIGHT, MIN_WEIGHT, MAX_WEIGHT = 1.0, 0.2, 10_000.0
 WEIGHT_INCREASE, WEIGHT_DECREASE = 1.6, 0.95
-# After so many such rounds in a row, the search goes back to the best schedule.
+# After this many consecutive such rounds, the search restores the best schedule.
 MAX_VIOLATED_ROUND_COUNT = 6
-# A pass that still improves in its second half is repeated, except for the lesser preferences.
+# A pass that still improves in its second half is repeated, except for low-priority rules.
 MAX_PASS_COUNT, LAST_REPEATED_RULE = 3, Rule.WISHES
 SPLIT_PROBABILITY = 0.3
 SAMPLE_BLOCK_COUNT = 20
@@ -72,7 +72,7 @@ class _Search:
         self._cost_units = np.ones(len(RULES))
 
     def run_stage(self, rule_index: int) -> None:
-        """Lower the cost of one rule. The cost of an earlier one can rise only on the way."""
+        """Lower the cost of one rule. The cost of an earlier one can rise only temporarily."""
         blocks = self._list_blocks(rule_index)
         if not blocks:
             return

@@ -11,7 +11,7 @@ import numpy as np
 from numba import njit
 
 from evencall.domain.autofill.evaluation import FloatArray, IntArray
-from evencall.model_service.tables import Lists, SlotTables, State, TermTables
+from evencall.model_service.tables import RaggedArray, SlotTables, State, TermTables
 
 COST_TOLERANCE = 1e-6
 FOCUS_PROBABILITY = 0.5
@@ -32,7 +32,7 @@ class Round(NamedTuple):
     split_probability: float
     # The pairs of a member and a term that have a cost to remove.
     focus_rows: IntArray
-    slots_by_term: Lists
+    slots_by_term: RaggedArray
 
 
 @njit()
@@ -41,7 +41,7 @@ def _draw_index(count: int) -> int:
 
 
 @njit()
-def _draw_item(lists: Lists, index: int) -> int:
+def _draw_item(lists: RaggedArray, index: int) -> int:
     start = lists.starts[index]
     return int(lists.values[start + _draw_index(lists.starts[index + 1] - start)])
 
@@ -194,7 +194,7 @@ def run_round(
     best_member_indexes: IntArray,
     best_costs: FloatArray,
 ) -> bool:
-    """Try moves on `state`. Return whether one beat the schedule in the two `best_` arrays."""
+    """Try moves on `state`. Return whether one improved on the two `best_` arrays."""
     seed(options.seed)
     is_improved = False
     members, costs, old_costs = state.member_indexes, state.costs, state.costs.copy()

@@ -10,7 +10,7 @@ from numpy.typing import NDArray
 from evencall.domain.autofill.evaluation import BoolArray, Evaluation, FloatArray, IntArray
 
 
-class Lists(NamedTuple):
+class RaggedArray(NamedTuple):
     """List i is values[starts[i] : starts[i + 1]]."""
 
     starts: IntArray
@@ -20,15 +20,15 @@ class Lists(NamedTuple):
 class SlotTables(NamedTuple):
     # By slot and member. The last member is the unassigned index.
     is_candidate: BoolArray
-    candidates: Lists
-    blocks: Lists
+    candidates: RaggedArray
+    blocks: RaggedArray
 
 
 class TermTables(NamedTuple):
-    indicators_by_slot: Lists
+    indicators_by_slot: RaggedArray
     min_counts: IntArray
     # Each list is in term order.
-    terms_by_indicator: Lists
+    terms_by_indicator: RaggedArray
     # One for each of terms_by_indicator.values.
     coefficients: FloatArray
     rule_indexes: IntArray
@@ -45,9 +45,9 @@ class State(NamedTuple):
     costs: FloatArray
 
 
-def build_lists(lists: Sequence[Collection[int]]) -> Lists:
+def build_lists(lists: Sequence[Collection[int]]) -> RaggedArray:
     starts = np.fromiter(accumulate(map(len, lists), initial=0), np.int64)
-    return Lists(starts, np.fromiter(chain.from_iterable(lists), np.int64))
+    return RaggedArray(starts, np.fromiter(chain.from_iterable(lists), np.int64))
 
 
 def build_slot_tables(evaluation: Evaluation) -> SlotTables:

@@ -39,7 +39,7 @@ class Group(Entity):
     call_in_line: Mapped[str] = mapped_column(default="")
     public_token: Mapped[str] = mapped_column(EncryptedText, deferred=True)
     public_token_hash: Mapped[str] = mapped_column(unique=True)
-    # Increases by 1 with each update of the group's details. Part of a feed event's SEQUENCE.
+    # Increases with each change to the details or to a member. Part of a feed event's SEQUENCE.
     revision: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[datetime]
 

@@ -136,7 +136,7 @@ def check_blocking_requests(proposal, days):
 
 
 @pytest.mark.parametrize("seed", range(12))
-def test_every_fact_of_the_preview_is_true(group, seed):
+def test_preview_fields_match_the_applied_schedule(group, seed):
     member_ids, last_years = create_random_group(group, Random(seed))
 
     run = apply_autofill(group, MONTH)

@@ -40,7 +40,7 @@ def test_gained_call_is_new_until_seen(group, member):
     assert list_marks(member) == [None]
 
 
-def test_change_after_the_look_stays_marked(group, member):
+def test_change_after_last_seen_id_stays_marked(group, member):
     group.assign_days({NEAR_DATE: member.id})
     schedule = fetch_schedule(member)
     group.assign_days({DRAFT_DATE: member.id})
@@ -50,7 +50,7 @@ def test_change_after_the_look_stays_marked(group, member):
     assert list_marks(member) == [None, "new"]
 
 
-def test_look_of_one_user_leaves_the_marks_of_another(group, member):
+def test_seen_marker_of_one_user_keeps_the_marks_of_another(group, member):
     colleague = group.add_signed_in_member()
     group.assign_days({NEAR_DATE: colleague.id, DRAFT_DATE: member.id})
 

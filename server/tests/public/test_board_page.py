@@ -99,7 +99,7 @@ def test_page_refreshes_at_hand_off(client, clock, board):
     assert client.get(board["url"]).headers["Refresh"] == "20"
 
 
-def test_board_without_groups_says_so(client, operator):
+def test_board_without_groups_shows_empty_state(client, operator):
     texts = list_card_texts(client, create_board(operator))
 
     assert texts == ["No group has been added to this board yet."]

@@ -1,4 +1,4 @@
-"""Tells members that a write gave them a call or took one away."""
+"""Notifies the members who gain or lose a call in a write."""
 
 from collections import defaultdict
 from collections.abc import Collection, Iterator, Sequence
@@ -53,7 +53,7 @@ def announce_call_changes(
         return set()
     member_ids = list_member_ids_with_permission(context, Permission.PARTICIPATE)
     if kind is ChangeKind.MANUAL:
-        # The editor chose that day and that name.
+        # An editor is not notified of their own manual save.
         member_ids = member_ids - {context.actor_member_id}
     changes = [item for item in _find_changes(before, after, slots) if item.member_id in member_ids]
     published_months = _find_published_months(context, slots)

@@ -41,7 +41,7 @@ class GreedySolver:
         evaluation.assign_all(min(results)[1])
 
     def improve_schedule(self) -> Iterator[int]:
-        """Keep each trial that lowers the score. Yield the progress in percent now and then."""
+        """Keep each trial that lowers the score. Periodically yield the progress in percent."""
         trial_count, is_improved = 0, True
         while is_improved and trial_count < MAX_TRIAL_COUNT:
             is_improved = False
@@ -61,7 +61,7 @@ class GreedySolver:
     def _fill_slots(self, slots: Slots) -> None:
         """A block that nobody can take whole is filled slot by slot."""
         self._evaluation.remove_slots(slots)
-        self._add_cheapest(slots, self._list_candidates(slots))
+        self._assign_lowest_cost(slots, self._list_candidates(slots))
         if self._get_member(slots) == self._unassigned_index and len(slots) > 1:
             for slot_index in slots:
                 self._fill_slots((slot_index,))
@@ -85,7 +85,7 @@ class GreedySolver:
                     yield [first, second]
 
     def _try_reassignment(self, parts: list[Slots]) -> bool:
-        """Give the last part to the cheapest member, and a part before it to the last's member."""
+        """Give the last part to the lowest-cost member, and earlier parts to its old member."""
         evaluation, old_members = self._evaluation, list(map(self._get_member, parts))
         all_slots = [index for part in parts for index in part]
         evaluation.remove_slots(all_slots)
@@ -93,8 +93,8 @@ class GreedySolver:
             evaluation.compute_added_costs(part, [member_index])[0]
             for part, member_index in zip(parts, old_members, strict=True)
         ]
-        new_costs = [self._add_cheapest(part, old_members[-1:]) for part in parts[:-1]]
-        new_costs.append(self._add_cheapest(parts[-1], self._list_candidates(parts[-1])))
+        new_costs = [self._assign_lowest_cost(part, old_members[-1:]) for part in parts[:-1]]
+        new_costs.append(self._assign_lowest_cost(parts[-1], self._list_candidates(parts[-1])))
         change = round_costs(np.sum(new_costs, axis=0) - np.sum(old_costs, axis=0))
         if change.tolist() < [0] * len(change):
             return True
@@ -103,7 +103,7 @@ class GreedySolver:
             evaluation.add_slots(part, member_index)
         return False
 
-    def _add_cheapest(self, slots: Slots, member_indexes: list[int]) -> FloatArray:
+    def _assign_lowest_cost(self, slots: Slots, member_indexes: list[int]) -> FloatArray:
         """Add `slots` to the first of the members with the lowest costs, and return those costs."""
         costs = self._evaluation.compute_added_costs(slots, member_indexes)
         index = np.lexsort(costs.T[::-1])[0]

@@ -52,7 +52,7 @@ def run_autofill(runtime: Runtime, run_id: str) -> None:
 def process_stale_runs(runtime: Runtime) -> None:
     """Enqueue again each run without recent progress, or fail it. Delete the expired runs.
 
-    Waiting for a worker is no stall: only a job that started and then went silent counts.
+    A run is stalled only if its job started and then stopped reporting progress.
     """
     with runtime.begin_transaction() as transaction:
         session, now = transaction.session, transaction.now

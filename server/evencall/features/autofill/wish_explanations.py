@@ -1,4 +1,4 @@
-"""Says which wishes a proposal grants, and why it goes against the others."""
+"""Computes which wishes a proposal grants, and the refusal reason of the others."""
 
 from datetime import date
 

@@ -1,4 +1,4 @@
-"""Words the hours of each position, for the PDF and the workbook."""
+"""Formats the hours of each position, for the PDF and the workbook."""
 
 from collections.abc import Callable
 from datetime import date

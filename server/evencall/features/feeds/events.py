@@ -1,4 +1,4 @@
-"""Words one group's calls as calendar events: one event for each segment."""
+"""Formats one group's calls as calendar events: one event for each segment."""
 
 from collections.abc import Collection, Iterator, Mapping
 from dataclasses import dataclass

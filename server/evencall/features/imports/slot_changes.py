@@ -90,7 +90,7 @@ class SlotComparer:
         slot = definition.slot
         stored = self._schedule.staffed_calls.get(slot)
         segments = compute_segments(definition, call.member_id, call.covers, self._removal_times)
-        # A file that names only the holder says nothing against that holder's covers.
+        # A file that names only the holder leaves that holder's covers unchanged.
         has_same_holder = stored and not call.covers and stored.member_id == call.member_id
         if has_same_holder or (
             stored and list_hand_offs(stored.segments) == list_hand_offs(segments)

@@ -1,4 +1,4 @@
-"""Words the public page's list of today and the days after it."""
+"""Formats the public page's list of today and the days after it."""
 
 from collections.abc import Mapping
 from datetime import date

@@ -1,4 +1,4 @@
-"""Words who is on call now in one group, for its public page and for a board."""
+"""Formats who is on call now in one group, for its public page and for a board."""
 
 from collections.abc import Mapping
 from datetime import datetime

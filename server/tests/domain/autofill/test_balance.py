@@ -28,7 +28,7 @@ def create_ranking_group(member_ids):
 
 
 @pytest.mark.parametrize("member_ids", ["abcde", "abcdefg", "abcdefgh"])
-def test_nobody_works_two_weekends_in_a_row(member_ids):
+def test_no_member_has_consecutive_weekends(member_ids):
     group = create_ranking_group(member_ids)
 
     group.fill_dates("2028-01", "2028-12")
@@ -47,7 +47,7 @@ def test_year_is_even_in_each_month_in_total_and_in_weekend_days():
 
 
 @parametrize_solver
-def test_member_back_from_three_weeks_away_gets_4_of_the_last_10_nights(solve):
+def test_member_after_three_week_absence_gets_4_of_the_last_10_nights(solve):
     group = MemoryGroup("abcd")
     group.add_request("a", "2027-03-01", "2027-03-21")
 
@@ -127,7 +127,7 @@ def test_slots_without_points_are_evened_out_by_count():
 
 
 @pytest.mark.parametrize(("period", "expected_count"), [("month", 7), ("year", 4)])
-def test_only_year_balance_makes_up_for_an_earlier_month_at_once(period, expected_count):
+def test_only_year_balance_offsets_an_earlier_month_at_once(period, expected_count):
     group = MemoryGroup("abcd", balance_period=BalancePeriod(period))
     group.assign_days("a", "2027-01-04", "2027-01-07")
 

@@ -34,7 +34,7 @@ def generate_balance_terms(calls: CallSet, tally: TallyShares) -> Iterator[TermS
 
 
 def _build_band_term(rule: Rule, summands: list[Summand], targets: FloatArray) -> TermSpec:
-    """A total that is its target, rounded up or down, is even enough."""
+    """A total that equals its target, rounded up or down, has no cost."""
     targets = round_shares(targets)
     return TermSpec(rule, summands, np.floor(targets), np.ceil(targets), is_squared=True)
 
@@ -55,7 +55,7 @@ def _generate_month_terms(
     targets = tally.compute_shares(tally.sum_amounts(month_calls, get_points))
     summands = count_points(month_calls)
     block_size = _compute_block_size(calls, month_calls)
-    # Where one member cannot reach their share, the others' totals give way to the year's balance.
+    # Where one member cannot reach their share, YEAR_BALANCE decides the others' totals.
     if is_share_reachable:
         lower, upper = np.floor(targets) - (block_size - 1), np.ceil(targets) + (block_size - 1)
         yield TermSpec(Rule.MONTH_BALANCE, summands, lower, upper, is_squared=True)
@@ -86,7 +86,7 @@ def _generate_year_terms(tally: TallyShares) -> Iterator[TermSpec]:
 
 
 def _generate_mix_terms(tally: TallyShares) -> Iterator[TermSpec]:
-    """Even out the calls of each position, where even points leave them open."""
+    """Balance each position's call counts among schedules whose points are equally even."""
     amounts = tally.sum_amounts(tally.calls, get_points)
     if not amounts or (len(tally.position_ids) == 1 and all(amounts.values())):
         return

@@ -41,7 +41,7 @@ def generate_holiday_terms(calls: CallSet, tallies: Sequence[TallyShares]) -> It
 
 
 def _generate_pair_terms(calls: CallSet, holidays: list[HolidayOccurrence]) -> Iterator[TermSpec]:
-    """Nobody gets Christmas and the next New Year's Day, or a holiday that the range has twice."""
+    """Penalize holding both Christmas and the next New Year's Day, or one holiday twice."""
     for first, second in combinations(holidays, 2):
         is_year_end = (first.key, first.year + 1, second.key) == (
             CHRISTMAS_KEY,

@@ -1,4 +1,4 @@
-"""The rules on how close together a member's calls lie."""
+"""The rules on the minimum spacing of a member's calls."""
 
 from collections.abc import Iterator
 
@@ -14,7 +14,7 @@ SPACING_DAY_COUNT = 3
 
 
 def generate_overlap_terms(calls: CallSet) -> Iterator[TermSpec]:
-    """A clash with a fixed call needs no term, since its member is no candidate."""
+    """A conflict with a fixed call needs no term, since its member is no candidate."""
     earlier_calls: set[GroupCall] = set()
     for call in calls.open_calls:
         candidate_ids = set(call.candidate_ids)
