@@ -16,7 +16,7 @@ import { selectGroup } from '@/state/choices';
 import { groupDestination$ } from '@/state/navigation';
 import { offerAbsenceCopies } from '@/state/timeOff';
 
-import { useGroupMutation } from './groupMutation';
+import { useGroupMutation, useUncachedGroupRead } from './groupMutation';
 import { buildGroupKey, buildUserKey } from './queryKeys';
 
 const GROUP_OPTIONS_KEY = ['groupOptions'];
@@ -64,6 +64,8 @@ export function useSettingsPreview(change) {
 		gcTime: 0,
 	});
 }
+
+export const useSettingsPreviewRead = () => useUncachedGroupRead(previewSettings);
 
 export const useUpdateGroup = () => useGroupMutation(updateGroup);
 

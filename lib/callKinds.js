@@ -90,6 +90,34 @@ export function detectCallKind(patterns) {
 	return blockDays === 'fri,sat,sun' ? 'long_weekends' : CUSTOM_KIND;
 }
 
+const areComplementary = ([first, second]) =>
+	first.shifts.length === 1 &&
+	second.shifts.length === 1 &&
+	first.shifts[0].startTime === second.shifts[0].endTime &&
+	first.shifts[0].endTime === second.shifts[0].startTime;
+
+/** Stores `pattern` at `index`. If that is the day of a pair that covers 24 hours, the night follows. */
+export function storePattern(patterns, index, pattern) {
+	if (patterns.length === 1) {
+		return [pattern];
+	}
+	const [day, night] = patterns;
+	if (index === 1) {
+		return [day, pattern];
+	}
+	const [shift] = pattern.shifts;
+	const leavesNight = pattern.shifts.length === 1 && shift.startTime !== shift.endTime;
+	if (!leavesNight || !areComplementary(patterns)) {
+		return [pattern, night];
+	}
+	const nightShift = {
+		days: night.shifts[0].days,
+		startTime: shift.endTime,
+		endTime: shift.startTime,
+	};
+	return [pattern, { ...night, shifts: [nightShift] }];
+}
+
 /** Returns one name for each of `patterns`: `name`, or "ICU day" and "ICU night" for a pair. */
 export function listPositionNames(patterns, name = '') {
 	if (patterns.length === 1) {

@@ -16,11 +16,13 @@ const CELL_SIZES = [
 		{ rowHeight: 78, chipHeights: [26, 18], hasFooter: true, isCompact: false },
 		{ rowHeight: 58, chipHeights: [18, 18], hasFooter: false, isCompact: true },
 		{ rowHeight: 48, chipHeights: [14, 14], hasFooter: false, isCompact: true },
+		{ rowHeight: 45, chipHeights: [13, 13], hasFooter: false, isCompact: true },
 	],
 	[
 		{ rowHeight: 87, chipHeights: [26, 18], hasFooter: true, isCompact: false },
 		{ rowHeight: 67, chipHeights: [17, 17], hasFooter: true, isCompact: true },
 		{ rowHeight: 48, chipHeights: [16], hasFooter: true, isCompact: true },
+		{ rowHeight: 45, chipHeights: [14], hasFooter: true, isCompact: true },
 	],
 ];
 

@@ -25,7 +25,8 @@ const isContinuation = (turn, next) =>
 
 /**
  * Returns the unfinished turns of `days` in date order. A turn is one member's
- * uninterrupted time in one position, from `segment` (of `assignment` on `date`) to `lastSegment`.
+ * uninterrupted time in one position, from `segment` (of `assignment` on `date`) to `lastSegment`
+ * (on `lastDate`).
  */
 function listTurns(days, now) {
 	const turns = [];
@@ -34,10 +35,17 @@ function listTurns(days, now) {
 		for (const assignment of assignments) {
 			for (const segment of assignment.segments.filter((item) => !hasShiftEnded(item, now))) {
 				const coveredMemberId = findCoveredMemberId(assignment, segment);
-				const turn = { date, assignment, segment, lastSegment: segment, coveredMemberId };
+				const turn = {
+					date,
+					assignment,
+					segment,
+					lastSegment: segment,
+					lastDate: date,
+					coveredMemberId,
+				};
 				const latest = latestByPosition[assignment.positionId];
 				if (latest && isContinuation(latest, turn)) {
-					latest.lastSegment = segment;
+					Object.assign(latest, { lastSegment: segment, lastDate: date });
 				} else {
 					latestByPosition[assignment.positionId] = turn;
 					turns.push(turn);
@@ -53,7 +61,8 @@ const hasSamePosition = (first, second) =>
 
 /**
  * Returns the `running` turns in the order of `positions`, each with the `next` turn of its position
- * if one is known, and the first `upcoming` turn of each position that is not running.
+ * if one is known, and the first `upcoming` turn of each position that is not running. A running
+ * turn that `reachesLastDay` of `days` can continue after it.
  */
 export function resolveOnCall(days, positions, now) {
 	const turns = listTurns(days, now);
@@ -62,7 +71,11 @@ export function resolveOnCall(days, positions, now) {
 		.filter((positionTurns) => positionTurns.length > 0);
 	const running = turnsByPosition
 		.filter(([turn]) => isShiftInProgress(turn.segment, now))
-		.map(([turn, next]) => ({ ...turn, next }));
+		.map(([turn, next]) => ({
+			...turn,
+			next,
+			reachesLastDay: !next && turn.lastDate === days.at(-1).date,
+		}));
 	const upcoming = turnsByPosition
 		.map(([turn]) => turn)
 		.filter((turn) => !running.some((item) => hasSamePosition(item, turn)))

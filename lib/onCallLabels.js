@@ -1,3 +1,4 @@
+import { formatDate } from './dates';
 import { formatCoverLabel } from './days';
 import { formatSegmentEnd, formatSegmentStart } from './shifts';
 
@@ -12,11 +13,13 @@ function selectPhone(member, position) {
 }
 
 /** Returns the user's wording of a turn from resolveOnCall. `member` is null if it is open. */
-export function describeTurn({ assignment, segment, lastSegment }, currentGroup, now) {
+export function describeTurn(turn, currentGroup, now) {
+	const { assignment, segment, lastSegment, lastDate, reachesLastDay } = turn;
 	const { group, getMember, positionsById, activePositions } = currentGroup;
 	const member = segment.memberId ? getMember(segment.memberId) : null;
 	const position = positionsById[assignment.positionId];
 	const hasOtherPosition = activePositions.some(({ id }) => id !== assignment.positionId);
+	const endLabel = formatSegmentEnd(lastSegment, group.timeZone, now);
 	return {
 		member,
 		name: member?.displayName ?? 'Not assigned',
@@ -24,6 +27,10 @@ export function describeTurn({ assignment, segment, lastSegment }, currentGroup,
 		phone: selectPhone(member, position),
 		coverLabel: formatCoverLabel(assignment, segment, currentGroup),
 		startLabel: formatSegmentStart(segment, group.timeZone, now),
-		endLabel: formatSegmentEnd(lastSegment, group.timeZone, now),
+		endLabel,
+		periodLabel:
+			!member && reachesLastDay
+				? `Nobody scheduled through ${formatDate(lastDate, 'MMMM')}`
+				: `Until ${endLabel}`,
 	};
 }

@@ -34,7 +34,7 @@ function OtherCallsText({ otherCalls, successor }) {
 }
 
 function RunningSummary({ call, otherCalls, successor }) {
-	const { member, name, positionName, coverLabel, endLabel } = call;
+	const { member, name, positionName, coverLabel, endLabel, periodLabel } = call;
 	return (
 		<>
 			<AssigneeAvatar member={member} size={44} />
@@ -52,7 +52,7 @@ function RunningSummary({ call, otherCalls, successor }) {
 					{name}
 				</Text>
 				<Text variant="caption" numberOfLines={3}>
-					{coverLabel ? `${coverLabel} until ${endLabel}` : `Until ${endLabel}`}
+					{coverLabel ? `${coverLabel} until ${endLabel}` : periodLabel}
 					{(otherCalls.length > 0 || successor) && (
 						<>
 							{' · '}

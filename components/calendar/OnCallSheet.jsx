@@ -31,9 +31,7 @@ function TurnRow({ turn, now, isRunning = false }) {
 			className="py-2.5"
 		>
 			{call.positionName && <Text className="text-sm">{call.positionName}</Text>}
-			<Text variant="caption">
-				{isRunning ? `Until ${call.endLabel}` : `From ${call.startLabel}`}
-			</Text>
+			<Text variant="caption">{isRunning ? call.periodLabel : `From ${call.startLabel}`}</Text>
 			{call.coverLabel && <Text variant="caption">{call.coverLabel}</Text>}
 			{nextCall && (
 				<Text variant="caption">{`Next: ${nextCall.name}, from ${nextCall.startLabel}`}</Text>

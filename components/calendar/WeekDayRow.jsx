@@ -15,12 +15,13 @@ import SegmentRow from './SegmentRow';
 const IMMINENT_CALL_MS = 24 * 60 * 60 * 1000;
 
 /** Other calls get cover through Swap or the Day Sheet, so that a week is not a column of buttons. */
-function hasCoverShortcut(assignment, monthStatus, now) {
+function hasCoverShortcut(assignment, monthStatus, viewerId, now) {
 	const { shift, segments } = assignment;
+	const isSwappable = assignment.memberId === viewerId && now < Date.parse(shift.startsAt);
 	const isImminent = Date.parse(shift.startsAt) - now <= IMMINENT_CALL_MS;
 	const isLockedOpen = monthStatus === 'complete' && isOpen(assignment);
 	const hasCover = segments.some((segment) => segment.coverId);
-	return !hasShiftEnded(shift, now) && (isImminent || isLockedOpen || hasCover);
+	return !isSwappable && !hasShiftEnded(shift, now) && (isImminent || isLockedOpen || hasCover);
 }
 
 function DayDetails({ day }) {
@@ -35,12 +36,16 @@ function DayDetails({ day }) {
 }
 
 function WeekCall({ date, assignment, monthStatus, now, hasPositionName, onPress, children }) {
+	const { viewer } = useCurrentGroup();
 	const Container = onPress ? Pressable : View;
 	const pressProps = { role: 'button', accessibilityHint: `Edits ${formatDate(date)}`, onPress };
 	return (
-		<View>
+		<View className="flex-row items-center">
 			<Container
-				className={mergeClassNames('min-h-11 justify-center gap-2', onPress && 'active:opacity-60')}
+				className={mergeClassNames(
+					'min-h-11 flex-1 justify-center gap-2',
+					onPress && 'active:opacity-60',
+				)}
 				{...(onPress && pressProps)}
 			>
 				{assignment.segments.map((segment, index) => (
@@ -56,8 +61,8 @@ function WeekCall({ date, assignment, monthStatus, now, hasPositionName, onPress
 					</SegmentRow>
 				))}
 			</Container>
-			{hasCoverShortcut(assignment, monthStatus, now) && (
-				<CoverButton date={date} assignment={assignment} className="-mb-2 ml-12 self-start px-0" />
+			{hasCoverShortcut(assignment, monthStatus, viewer.id, now) && (
+				<CoverButton date={date} assignment={assignment} className="-mr-1 max-w-[72px] px-1" />
 			)}
 		</View>
 	);

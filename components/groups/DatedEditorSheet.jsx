@@ -1,13 +1,18 @@
 import { useState } from 'react';
 
 import { EditorSheet, SAVE_CANCELLED } from '@/components/ui/editor-sheet';
+import { useSettingsPreviewRead } from '@/hooks/groups';
 
 import SettingsReviewSheet from './SettingsReviewSheet';
+
+const isTrivialChange = (preview) =>
+	preview?.effectiveDate === null && preview.effects.length === 0;
 
 /**
  * An EditorSheet for a `useRecordForm` form whose fields `datedNames` apply from a date. If one of
  * them has changed, Save first shows that date and the effects of `buildChange(values)`, which
  * returns a SettingsPreviewInput. `onSave` then also receives `effectiveDate` and `previewHash`.
+ * The review is skipped if the change applies to every date and has no effects, as in a new group.
  */
 export default function DatedEditorSheet({
 	form,
@@ -19,6 +24,18 @@ export default function DatedEditorSheet({
 }) {
 	// `{ change, resolve }` while the review is open.
 	const [review, setReview] = useState(null);
+	const previewRead = useSettingsPreviewRead();
+
+	/** Resolves to `{ effectiveDate, previewHash }`, or to null if the user cancels. */
+	async function requestTiming(change) {
+		const { preview, previewHash } = await previewRead.mutateAsync(change);
+		if (isTrivialChange(preview)) {
+			return { effectiveDate: null, previewHash };
+		}
+		const timing = await new Promise((resolve) => setReview({ change, resolve }));
+		setReview(null);
+		return timing;
+	}
 
 	async function submitValues(values) {
 		const { defaultValues } = form.formState;
@@ -28,10 +45,7 @@ export default function DatedEditorSheet({
 		if (!hasDatedChange) {
 			return form.guardSave(onSave)(values);
 		}
-		const timing = await new Promise((resolve) =>
-			setReview({ change: buildChange(values), resolve }),
-		);
-		setReview(null);
+		const timing = await requestTiming(buildChange(values));
 		return timing ? form.guardSave(onSave)({ ...values, ...timing }) : SAVE_CANCELLED;
 	}
 

@@ -2,7 +2,13 @@ import { useState } from 'react';
 
 import { RowGroup } from '@/components/ui/card';
 import { OptionPickerRow } from '@/components/ui/option-picker';
-import { CALL_KINDS, CUSTOM_KIND, detectCallKind, listPositionNames } from '@/lib/callKinds';
+import {
+	CALL_KINDS,
+	CUSTOM_KIND,
+	detectCallKind,
+	listPositionNames,
+	storePattern,
+} from '@/lib/callKinds';
 
 import PatternEditor from './PatternEditor';
 import WeekPicture from './WeekPicture';
@@ -37,7 +43,7 @@ export default function CallKindFields({
 			title={isPair && names[index]}
 			shiftStart={shiftStart}
 			value={pattern}
-			onChange={(newPattern) => onChange(value.map((item, i) => (i === index ? newPattern : item)))}
+			onChange={(newPattern) => onChange(storePattern(value, index, newPattern))}
 		/>
 	);
 

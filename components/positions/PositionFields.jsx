@@ -16,6 +16,9 @@ import CallKindFields from './CallKindFields';
 import PointsRow from './PointsRow';
 import TallyChoice from './TallyChoice';
 
+const ELIGIBILITY_NOTE =
+	'Someone you add owes nothing for days already scheduled. Someone you take off keeps their assigned days until you reassign them.';
+
 /** Shows the server's default start date until the user picks another. */
 function NewStartDateRow({ value, placeholder, ...props }) {
 	const defaults = usePositionDefaults().data;
@@ -68,7 +71,7 @@ export default function PositionFields({ form, position }) {
 						form={form}
 						name="eligibleMemberIds"
 						title="Who takes it"
-						note="Someone you add owes nothing for days already scheduled. Someone you take off keeps their assigned days until you reassign them."
+						note={position && ELIGIBILITY_NOTE}
 					/>
 					<FormField as={PointsRow} form={form} name="points" />
 					<FormField as={SwitchRow} form={form} name="isPublic" title="Show on the public page" />

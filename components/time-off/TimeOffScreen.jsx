@@ -10,7 +10,6 @@ import AskForRequestsSheet from '@/components/request-rounds/AskForRequestsSheet
 import RequestRoundRow from '@/components/request-rounds/RequestRoundRow';
 import { OverflowMenu } from '@/components/ui/action-menu';
 import { AddButton } from '@/components/ui/add-button';
-import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
@@ -49,7 +48,7 @@ export default function TimeOffScreen() {
 		memberId: showsMember ? undefined : viewer.id,
 	});
 	const rounds = useRequestRounds().data ?? [];
-	const canDecideSeveral = usePendingTimeOffCount() > 1 && showsMember;
+	const canDecideSeveral = usePendingTimeOffCount() > 1;
 	const closeSheet = () => setSheetName(null);
 
 	function includeEntryInScope(entry) {
@@ -62,6 +61,12 @@ export default function TimeOffScreen() {
 		<OverflowMenu
 			title="Time Out"
 			actions={[
+				canDecideSeveral && {
+					label: 'Decide several at once',
+					description: 'Approve or decline waiting requests',
+					icon: ListChecks,
+					onPress: () => setSheetName('decisions'),
+				},
 				{
 					label: 'Ask for requests',
 					description: 'Collect everyone’s dates by a deadline',
@@ -71,29 +76,16 @@ export default function TimeOffScreen() {
 			]}
 		/>
 	);
-	const header = (rounds.length > 0 || canDecideSeveral) && (
-		<>
-			{rounds.length > 0 && (
-				<RowGroup>
-					{rounds.map((round) => (
-						<RequestRoundRow
-							key={round.id}
-							round={round}
-							onPress={() => router.push(buildRoundHref(round))}
-						/>
-					))}
-				</RowGroup>
-			)}
-			{canDecideSeveral && (
-				<Button
-					label="Decide several at once"
-					icon={ListChecks}
-					variant="secondary"
-					requiresNetwork
-					onPress={() => setSheetName('decisions')}
+	const header = rounds.length > 0 && (
+		<RowGroup>
+			{rounds.map((round) => (
+				<RequestRoundRow
+					key={round.id}
+					round={round}
+					onPress={() => router.push(buildRoundHref(round))}
 				/>
-			)}
-		</>
+			))}
+		</RowGroup>
 	);
 
 	return (

@@ -5,6 +5,7 @@ import { openApp, test } from '../support/app';
 import { waitForPreview } from '../support/autofill';
 import { selectCallKind, setShiftHours, toggleDays } from '../support/callKinds';
 import { tapButton } from '../support/controls';
+import { getDateFromToday } from '../support/dates';
 import { createOwnedGroup } from '../support/groups';
 
 const COLLEAGUE_NAMES = ['Ben Lindqvist', 'Carmen Ruiz', 'Dev Mehta'];
@@ -52,11 +53,6 @@ async function openGroupSettings(page) {
 	};
 }
 
-async function saveDatedChange(page) {
-	await tapButton(page, 'Save');
-	await tapButton(page, 'Confirm change');
-}
-
 test('a daily group fills its first month in 9 taps and sees no position', async ({ page }) => {
 	expect(await fillFirstMonth(page)).toBeLessThanOrEqual(9);
 	await expect(page.getByText(/position|Primary/i)).toHaveCount(0);
@@ -75,11 +71,25 @@ test('the Owner changes to weeks from Friday', async ({ page }) => {
 	await tapButton(page, 'The week starts on');
 	await page.getByRole('radio', { name: 'Friday' }).tap();
 	await tapButton(page, 'Done');
-	await saveDatedChange(page);
+	await tapButton(page, 'Save');
 
 	expect((await fetchGroup()).positions[0].blocks).toMatchObject([
 		{ days: ['fri', 'sat', 'sun', 'mon', 'tue', 'wed', 'thu'] },
 	]);
+});
+
+test('the Owner confirms the start of a change in a group with a past call', async ({ page }) => {
+	const group = await createOwnedGroup();
+	await group.assignDay(getDateFromToday(-7), group.memberId);
+	await openApp(page, group, '/more/group-settings');
+
+	await tapButton(page, /^Primary/);
+	await selectCallKind(page, 'By the week');
+	await tapButton(page, 'Save');
+	await tapButton(page, 'Confirm change');
+
+	await expect(page.getByRole('dialog')).toHaveCount(0);
+	expect((await group.sendRequest('GET', '')).positions[0].blocks).toHaveLength(1);
 });
 
 test('the Owner adds a position for Friday night with Sunday', async ({ page }) => {

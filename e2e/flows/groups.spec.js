@@ -68,7 +68,6 @@ test('the Owner saves a searched time zone and a custom holiday', async ({ page 
 	await expect(page.getByRole('checkbox', { name: '1 day after Easter Sunday' })).toBeChecked();
 	await tapButton(page, 'Done');
 	await tapButton(page, 'Save');
-	await tapButton(page, 'Confirm change');
 
 	await expect(getSwitcher(page, 'Cardiology')).toBeVisible();
 	const group = await account.sendRequest('GET', `/groups/${groupId}`);

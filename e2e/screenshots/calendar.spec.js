@@ -16,6 +16,9 @@ import { captureLoadStates, captureScreen } from '../support/screenshots';
 // Has six weeks and Memorial Day.
 const MONTH = '2027-05';
 
+// With POSITION_NAMES and Primary, the limit of 12.
+const MORE_POSITION_NAMES = ['STEMI', 'Structural', 'Imaging', 'Consults', 'CCU', 'Fellow'];
+
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri'];
 
 /**
@@ -77,6 +80,13 @@ test('Calendar of a practice', async ({ page }) => {
 	await captureScreen(page, 'open-days');
 });
 
+test('Calendar of a filled draft', async ({ page }) => {
+	const group = await openFilledMonth(page, { colleagueNames: PRACTICE_NAMES });
+	await group.assignDay(`${MONTH}-18`, group.memberId);
+	await expect(page.getByText('Open', { exact: true })).toHaveCount(0);
+	await captureScreen(page, 'calendar-filled');
+});
+
 test('Calendar of a weekly group with a cover', async ({ page }) => {
 	const group = await openFilledMonth(page, {
 		colleagueNames: PRACTICE_NAMES,
@@ -116,7 +126,7 @@ test('Calendar of a day and night group', async ({ page }) => {
 test('Calendar of a department', async ({ page }) => {
 	await openFilledMonth(page, {
 		colleagueNames: DEPARTMENT_NAMES,
-		positions: ['Primary', ...POSITION_NAMES].map((name) => ({
+		positions: ['Primary', ...POSITION_NAMES, ...MORE_POSITION_NAMES].map((name) => ({
 			name,
 			blocks: [{ days: ['sat', 'sun'] }],
 		})),

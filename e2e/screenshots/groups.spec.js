@@ -76,3 +76,15 @@ test('Group settings with six positions and 40 members', async ({ page }) => {
 	await tapButton(page, 'Actions for Backup');
 	await captureDialog(page, 'Retire', 'retire-position', 'Cancel');
 });
+
+test('a form that is refused as stale', async ({ page }) => {
+	const group = await createOwnedGroup();
+	await openApp(page, group, '/more/group-settings');
+	await tapButton(page, /^Primary/);
+	await page.getByLabel('Position name').fill('STEMI');
+	const changes = { name: 'General', points: { sat: 2 }, isPublic: false };
+	await group.sendRequest('PUT', `/positions/${group.positionId}`, changes);
+	await tapButton(page, 'Save');
+	await expect(page.getByText(/The name is now General/)).toBeVisible();
+	await captureScreen(page, 'form-stale');
+});

@@ -71,6 +71,9 @@ test('Members of a large department, and Invite', async ({ page }) => {
 	await page.getByRole('button', { name: 'Invite by e-mail' }).tap();
 	await page.getByLabel('E-mail addresses').fill('f.tran@example.org, office@example.org');
 	await captureScreen(page, 'invite-sheet');
+	await page.getByRole('button', { name: /^Send/ }).tap();
+	await expect(page.getByText(/^Answer “Takes call/)).toBeVisible();
+	await captureScreen(page, 'invite-sheet-invalid');
 });
 
 test('Member menu and sheets', async ({ page }) => {

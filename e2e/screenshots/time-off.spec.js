@@ -44,6 +44,7 @@ test('Time Out for an editor', async ({ page }) => {
 	await expect(page.getByText('Waiting for approval')).toBeVisible();
 	await captureScreen(page, 'time-off-editor');
 
+	await page.getByRole('button', { name: 'Actions for Time Out' }).tap();
 	await page.getByRole('button', { name: 'Decide several at once' }).tap();
 	await page.getByRole('checkbox', { name: /Vacation/ }).tap();
 	await captureScreen(page, 'time-off-decisions');

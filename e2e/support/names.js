@@ -22,7 +22,7 @@ export const DEPARTMENT_NAMES = [
 	...['Hugo Silva', 'Ines Castro', 'Jon Eriksen'],
 ];
 
-/** With a group's first position, the limit of six. */
+/** With a group's first position, six positions. */
 export const POSITION_NAMES = [
 	'Backup',
 	'Electrophysiology',

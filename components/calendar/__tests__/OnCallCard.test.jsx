@@ -53,6 +53,12 @@ it('names nobody once every saved shift has ended', async () => {
 	expect(await screen.findByText('Can’t tell who is on call')).toBeOnTheScreen();
 });
 
+it('gives no end time for open days that continue to the last loaded day', async () => {
+	await renderOfflineCard('2027-03-10T12:00:00-06:00');
+
+	expect(getCard()).toHaveTextContent(/Not assignedNobody scheduled through April$/);
+});
+
 it('hands off offline to a cover, and says for whom and until when', async () => {
 	const days = { '2027-03-01': { assignments: [buildCoveredAssignment('2027-03-01')] } };
 	await renderOfflineCard('2027-03-01T12:59:00-06:00', { days });

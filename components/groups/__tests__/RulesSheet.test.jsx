@@ -61,6 +61,25 @@ it('saves a dated rule from the default date once it is confirmed', async () => 
 	]);
 });
 
+it('saves a dated rule without a review if it applies to every date and has no effects', async () => {
+	const api = new InMemoryApi()
+		.setResponse('POST', PREVIEW_PATH, {
+			preview: { ...buildPreview({ body: {} }).preview, effectiveDate: null },
+			previewHash: 'trivial',
+		})
+		.setResponse('PUT', RULES_PATH, buildGroup());
+	await renderScreen(<RulesSheet onClose={jest.fn()} />, { api });
+	fireEvent(screen.getByLabelText('Use observed dates'), 'valueChange', true);
+
+	await pressButton('Save');
+
+	await waitFor(() =>
+		expect(api.listRequests('PUT', RULES_PATH)).toMatchObject([
+			{ body: { usesObservedHolidays: true, previewHash: 'trivial' } },
+		]),
+	);
+});
+
 it('warns that an earlier date rewrites worked calls', async () => {
 	await openReview();
 

@@ -89,6 +89,22 @@ it('sends the points that differ from 1', async () => {
 	expect((await submitForm(api, 'POST', `${GROUP_PATH}/positions`)).points).toEqual({ sat: 1.25 });
 });
 
+it.each([
+	[['Increase Weekdays'], { mon: 1.25, tue: 1.25, wed: 1.25, thu: 1.25, fri: 1.25 }],
+	[['Set each weekday', 'Increase Friday'], { fri: 1.25 }],
+])('after pressing %j sends points=%j', async (buttonNames, expectedPoints) => {
+	const api = new InMemoryApi().setResponse('POST', `${GROUP_PATH}/positions`, buildGroup());
+	await renderPositions(['Primary'], api);
+
+	await pressButton('Add position');
+	fireEvent.changeText(screen.getByLabelText('Position name'), 'Backup');
+	for (const name of [/^Points/, ...buttonNames, 'Done']) {
+		await pressButton(name);
+	}
+
+	expect((await submitForm(api, 'POST', `${GROUP_PATH}/positions`)).points).toEqual(expectedPoints);
+});
+
 it('creates a position for the checked members', async () => {
 	const api = new InMemoryApi().setResponse('POST', `${GROUP_PATH}/positions`, buildGroup());
 	const { members } = await renderPositions(['Primary'], api);

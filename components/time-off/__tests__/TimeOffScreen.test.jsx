@@ -87,6 +87,7 @@ it('decides the selected requests in one request', async () => {
 	const api = await renderTimeOff(
 		buildApi({}, { id: COURSE_ID }, { id: 'cme', memberId: 'carmen' }),
 	);
+	fireEvent.press(await screen.findByRole('button', { name: 'Actions for Time Out' }));
 	fireEvent.press(await screen.findByText('Decide several at once'));
 	fireEvent.press(await screen.findByRole('checkbox', { name: 'Select all' }));
 	fireEvent.press(screen.getByRole('checkbox', { name: /Carmen/ }));
