@@ -1,6 +1,6 @@
 // The answers to "How do you take call?". Each fills in the patterns of one or two positions.
 import { HOLIDAY, WEEKDAYS } from './dayTypes';
-import { isWholeWeek } from './patterns';
+import { formatPattern, isWholeWeek } from './patterns';
 
 export const CUSTOM_KIND = 'custom';
 
@@ -63,6 +63,26 @@ export const CALL_KINDS = [
 	},
 	{ value: CUSTOM_KIND, label: 'Custom', description: 'Your own days, hours and blocks' },
 ];
+
+/** Returns a kind that copies each distinct pattern of `positions` that no item of CALL_KINDS has. */
+export function listCopiedKinds(positions, shiftStart) {
+	const presetPatterns = CALL_KINDS.flatMap(({ patterns = [] }) =>
+		patterns.length === 1 ? patterns : [],
+	);
+	const usedDescriptions = presetPatterns.map((pattern) => formatPattern(pattern, shiftStart));
+	return positions
+		.map(({ id, name, shifts, skipsHolidays, blocks }) => ({
+			value: id,
+			label: `Same as ${name}`,
+			description: formatPattern({ shifts, blocks }, shiftStart),
+			patterns: [{ shifts, skipsHolidays, blocks }],
+		}))
+		.filter(
+			({ description }, index, kinds) =>
+				!usedDescriptions.includes(description) &&
+				kinds.findIndex((kind) => kind.description === description) === index,
+		);
+}
 
 /** Returns the kind that describes `patterns`, whatever their exact hours or first weekday. */
 export function detectCallKind(patterns) {

@@ -17,6 +17,16 @@ export function simplifyShifts(shifts, shiftStart) {
 	return isWholeWeek(shifts.flatMap(({ days }) => days)) && shifts.every(isDefault) ? [] : shifts;
 }
 
+/** Returns whether the group's shift start sets the hours of any of `patterns`. */
+export const usesShiftStart = (patterns) => patterns.some(({ shifts }) => shifts.length === 0);
+
+/** Returns the days of a new block: those with a shift and no block, unless that is the whole week. */
+export function listDefaultBlockDays({ shifts, blocks }) {
+	const hasDay = (rules, day) => rules.some(({ days }) => days.includes(day));
+	const shiftDays = WEEKDAYS.filter((day) => hasDay(shifts, day));
+	return isWholeWeek(shiftDays) ? [] : shiftDays.filter((day) => !hasDay(blocks, day));
+}
+
 /** Stores a shift or a block at `index`. It takes its days from the other `rules`. */
 export function storeRule(rules, index, newRule) {
 	const updatedRules = rules.map((rule) => ({

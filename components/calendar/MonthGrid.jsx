@@ -4,6 +4,7 @@ import { Calendar } from 'react-native-calendars';
 
 import { WeekdayHeader } from '@/components/ui/weekday-header';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { mergeClassNames } from '@/lib/classNames';
 import { buildMonthChips, listPositionIds, selectCellSize } from '@/lib/monthChips';
 import { countWeeksInMonth } from '@/lib/periods';
 
@@ -60,6 +61,8 @@ export default function MonthGrid({
 	const minHeight = weekCount * selectCellSize(positionIds.length, 0).rowHeight;
 	const rowHeight = isCompact ? 0 : (measuredHeight ?? Infinity) / weekCount;
 	const size = selectCellSize(positionIds.length, rowHeight);
+	// Until the height is measured, the largest cells would overlap.
+	const isAwaitingLayout = rowHeight === Infinity;
 	const options = {
 		size,
 		isUnscheduled,
@@ -87,7 +90,7 @@ export default function MonthGrid({
 			>
 				<GridBackground weekCount={weekCount} />
 				{/* Calendar's root view takes no style, so it is given the measured height. */}
-				<View className="absolute inset-0">
+				<View className={mergeClassNames('absolute inset-0', isAwaitingLayout && 'opacity-0')}>
 					<Calendar
 						key={month}
 						current={`${month}-01`}

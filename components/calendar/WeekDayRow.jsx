@@ -62,7 +62,7 @@ function WeekCall({ date, assignment, monthStatus, now, hasPositionName, onPress
 				))}
 			</Container>
 			{hasCoverShortcut(assignment, monthStatus, viewer.id, now) && (
-				<CoverButton date={date} assignment={assignment} className="-mr-1 max-w-[72px] px-1" />
+				<CoverButton date={date} assignment={assignment} className="-mr-2 max-w-[52px] px-0" />
 			)}
 		</View>
 	);
@@ -85,7 +85,7 @@ export default function WeekDayRow({
 				<View className="self-start pt-0.5">
 					<DateColumn date={date} isToday={isCurrent} />
 				</View>
-				<View className="flex-1 gap-1.5">
+				<View className="flex-1 gap-3">
 					{assignments.length === 0 && <Text variant="description">No call</Text>}
 					{assignments.map((assignment) => (
 						<WeekCall

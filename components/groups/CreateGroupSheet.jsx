@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { useCreateGroup } from '@/hooks/groups';
 import { useSchemaForm } from '@/hooks/schemaForm';
 import { DAILY_PATTERNS, buildPositionInputs } from '@/lib/callKinds';
+import { usesShiftStart } from '@/lib/patterns';
 import { FULL_SHARE_PERCENT } from '@/lib/callShares';
 import { newGroupSchema } from '@/schemas/group';
 
@@ -30,7 +31,7 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 		patterns: DAILY_PATTERNS,
 		callSharePercent: FULL_SHARE_PERCENT,
 	});
-	const shiftStart = useWatch({ control: form.control, name: 'shiftStart' });
+	const draft = useWatch({ control: form.control });
 
 	// A phone can report a zone that is no IANA name, such as GMT+05:30.
 	function markRejectedTimeZone(error) {
@@ -56,12 +57,12 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 			onSubmit={submitGroup}
 			onClose={onClose}
 		>
-			<GroupFields form={form} autoFocus>
+			<GroupFields form={form} hasShiftStart={usesShiftStart(draft.patterns)} autoFocus>
 				<FormField
 					as={CallKindFields}
 					form={form}
 					name="patterns"
-					shiftStart={shiftStart}
+					shiftStart={draft.shiftStart}
 					allowsPair
 				/>
 			</GroupFields>

@@ -10,7 +10,7 @@ import HolidayListRow from './HolidayListRow';
 import TimeZoneRow from './TimeZoneRow';
 
 /** The fields of `groupSchema`. `children` follow the name and the site. */
-export default function GroupFields({ form, autoFocus = false, children }) {
+export default function GroupFields({ form, autoFocus = false, hasShiftStart = true, children }) {
 	return (
 		<>
 			<FormField
@@ -34,7 +34,9 @@ export default function GroupFields({ form, autoFocus = false, children }) {
 			<Section title="Schedule">
 				<RowGroup>
 					<FormField as={TimeZoneRow} form={form} name="timeZone" />
-					<FormField as={TimePickerRow} form={form} name="shiftStart" title="Shift start" />
+					{hasShiftStart && (
+						<FormField as={TimePickerRow} form={form} name="shiftStart" title="Shift start" />
+					)}
 					<FormField
 						as={StepperRow}
 						form={form}

@@ -17,6 +17,7 @@ import { Section } from '@/components/ui/section';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useGroup } from '@/hooks/groups';
 import { formatTimeOfDay } from '@/lib/dates';
+import { usesShiftStart } from '@/lib/patterns';
 import { formatCount, joinParts } from '@/lib/text';
 
 import DeleteGroupAlert from './DeleteGroupAlert';
@@ -25,7 +26,7 @@ import RulesSheet from './RulesSheet';
 import UpcomingChanges from './UpcomingChanges';
 
 function OwnerSettings({ onRefresh }) {
-	const { group } = useCurrentGroup();
+	const { group, activePositions } = useCurrentGroup();
 	const [openDialog, setOpenDialog] = useState(null);
 	const closeDialog = () => setOpenDialog(null);
 	return (
@@ -37,7 +38,8 @@ function OwnerSettings({ onRefresh }) {
 						<ListRow
 							title="Details and holidays"
 							subtitle={joinParts(
-								`Hand-off at ${formatTimeOfDay(group.shiftStart)}`,
+								usesShiftStart(activePositions) &&
+									`Hand-off at ${formatTimeOfDay(group.shiftStart)}`,
 								`At most ${formatCount(group.maxConsecutive, 'day')} in a row`,
 								formatCount(group.holidays.length, 'holiday'),
 							)}

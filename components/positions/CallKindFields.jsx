@@ -6,6 +6,7 @@ import {
 	CALL_KINDS,
 	CUSTOM_KIND,
 	detectCallKind,
+	listCopiedKinds,
 	listPositionNames,
 	storePattern,
 } from '@/lib/callKinds';
@@ -19,7 +20,7 @@ import WeekPicture from './WeekPicture';
  */
 export default function CallKindFields({
 	shiftStart,
-	otherPatterns = [],
+	otherPositions = [],
 	allowsPair = false,
 	showsDailyEditor = false,
 	value,
@@ -29,11 +30,15 @@ export default function CallKindFields({
 	const kind = isCustom ? CUSTOM_KIND : detectCallKind(value);
 	const isPair = value.length > 1;
 	const names = isPair ? listPositionNames(value) : ['On call'];
+	const kinds = [
+		...listCopiedKinds(otherPositions, shiftStart),
+		...CALL_KINDS.filter(({ patterns = [] }) => allowsPair || patterns.length < 2),
+	];
 
 	function selectKind(newKind) {
 		setIsCustom(newKind === CUSTOM_KIND);
 		if (newKind !== kind) {
-			onChange(CALL_KINDS.find((item) => item.value === newKind).patterns ?? [value[0]]);
+			onChange(kinds.find((item) => item.value === newKind).patterns ?? [value[0]]);
 		}
 	}
 
@@ -52,7 +57,7 @@ export default function CallKindFields({
 			<RowGroup>
 				<OptionPickerRow
 					title="How do you take call?"
-					options={CALL_KINDS.filter(({ patterns = [] }) => allowsPair || patterns.length < 2)}
+					options={kinds}
 					value={kind}
 					onChange={selectKind}
 				/>
@@ -62,7 +67,7 @@ export default function CallKindFields({
 					<WeekPicture
 						patterns={value}
 						names={names}
-						otherPatterns={otherPatterns}
+						otherPatterns={otherPositions}
 						shiftStart={shiftStart}
 					/>
 					{value.map(renderEditor)}

@@ -15,6 +15,7 @@ import {
 	formatBlock,
 	formatShiftDays,
 	formatShiftHours,
+	listDefaultBlockDays,
 	resolveShifts,
 	simplifyShifts,
 	storeRule,
@@ -91,7 +92,7 @@ export default function PatternEditor({ title, shiftStart, value, onChange }) {
 			)}
 			{blockIndex !== null && (
 				<BlockSheet
-					block={blocks[blockIndex] ?? buildBlock([])}
+					block={blocks[blockIndex] ?? buildBlock(listDefaultBlockDays(value))}
 					onSave={(block) => setBlocks(storeRule(blocks, blockIndex, block))}
 					onRemove={blocks[blockIndex] && removeBlock}
 					onClose={() => setBlockIndex(null)}

@@ -56,7 +56,7 @@ export default function PositionFields({ form, position }) {
 				form={form}
 				name="patterns"
 				shiftStart={group.shiftStart}
-				otherPatterns={otherPositions}
+				otherPositions={otherPositions}
 				allowsPair={!position}
 				showsDailyEditor={Boolean(position)}
 			/>

@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { DiscardAlert } from '@/components/ui/discard-alert';
-import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { ListSkeleton } from '@/components/ui/skeleton';
@@ -86,14 +85,6 @@ export default function PreferencesScreen() {
 						/>
 					)}
 				</QueryView>
-				<RowGroup>
-					<ListRow
-						title="Days without call, and wishes"
-						subtitle="Add them in Time Out. They can repeat."
-						hasChevron
-						onPress={() => router.push('/more/time-off')}
-					/>
-				</RowGroup>
 			</ScrollContent>
 			{blockedStep && (
 				<DiscardAlert onConfirm={discardChanges} onClose={() => setBlockedStep(null)} />

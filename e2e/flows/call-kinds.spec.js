@@ -44,8 +44,8 @@ async function fillFirstMonth(page, kindLabel) {
 	return tapCount;
 }
 
-async function openGroupSettings(page) {
-	const group = await createOwnedGroup({ colleagueNames: COLLEAGUE_NAMES });
+async function openGroupSettings(page, groupFields) {
+	const group = await createOwnedGroup({ colleagueNames: COLLEAGUE_NAMES, ...groupFields });
 	await openApp(page, group, '/more/group-settings');
 	return async () => {
 		await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -106,7 +106,6 @@ test('the Owner adds a position for Friday night with Sunday', async ({ page }) 
 	await setShiftHours(page, 'From', '5 PM');
 	await tapButton(page, 'Done');
 	await tapButton(page, 'Add block');
-	await toggleDays(page, 'Sunday', 'Friday');
 	await tapButton(page, 'Done');
 	await tapButton(page, 'Save');
 
@@ -117,6 +116,24 @@ test('the Owner adds a position for Friday night with Sunday', async ({ page }) 
 		],
 		blocks: [{ days: ['fri', 'sun'] }],
 	});
+});
+
+test('the Owner adds a position with the hours and blocks of another', async ({ page }) => {
+	const days = ['mon', 'tue', 'wed', 'thu', 'fri'];
+	const pattern = {
+		shifts: [{ days, startTime: '08:00', endTime: '08:00' }],
+		blocks: [{ days, weekCount: 2, firstDate: '2028-01-03' }],
+	};
+	const fetchGroup = await openGroupSettings(page, {
+		positions: [{ name: 'General', ...pattern }],
+	});
+
+	await tapButton(page, 'Add position');
+	await page.getByLabel('Position name').fill('Specialty');
+	await selectCallKind(page, 'Same as General');
+	await tapButton(page, 'Save');
+
+	expect((await fetchGroup()).positions[1]).toMatchObject(pattern);
 });
 
 test('the Owner limits the calls of one member', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { CALL_KINDS, storePattern } from '../callKinds';
+import { CALL_KINDS, DAILY_PATTERNS, listCopiedKinds, storePattern } from '../callKinds';
 
 const [DAY, NIGHT] = CALL_KINDS.find(({ value }) => value === 'day_and_night').patterns;
 
@@ -24,4 +24,16 @@ it('keeps a night that has its own hours', () => {
 	const night = replaceHours(NIGHT, '18:00', '07:00');
 
 	expect(storePattern([DAY, night], 0, day)).toEqual([day, night]);
+});
+
+it('offers to copy each distinct pattern that is not a preset', () => {
+	const positions = [
+		{ id: 'primary', name: 'Primary', ...DAILY_PATTERNS[0] },
+		{ id: 'a', name: 'Team A', ...DAY },
+		{ id: 'b', name: 'Team B', ...DAY },
+	];
+
+	expect(listCopiedKinds(positions, '07:00')).toMatchObject([
+		{ label: 'Same as Team A', patterns: [DAY] },
+	]);
 });
