@@ -10,8 +10,8 @@ import { Section } from '@/components/ui/section';
 import { useCreateGroup } from '@/hooks/groups';
 import { useSchemaForm } from '@/hooks/schemaForm';
 import { DAILY_PATTERNS, buildPositionInputs } from '@/lib/callKinds';
-import { usesShiftStart } from '@/lib/patterns';
 import { FULL_SHARE_PERCENT } from '@/lib/callShares';
+import { usesShiftStart } from '@/lib/patterns';
 import { newGroupSchema } from '@/schemas/group';
 
 import GroupFields from './GroupFields';
