@@ -1,4 +1,4 @@
-// Words the facts of an AutofillProposal. An explanation is `{ tone, text, details?, reasons? }`:
+// Formats the facts of an AutofillProposal. An explanation is `{ tone, text, details?, reasons? }`:
 // `details` is a list that continues `text` after a colon, and `reasons` are sentences on demand.
 import { formatDate } from '../dates';
 import { isUnfilled, isWritten, listMonthDays } from './days';

@@ -1,4 +1,4 @@
-// Words the facts of a MonthProposal that concern single members, over all of its positions.
+// Formats the facts of a MonthProposal that concern single members, over all of its positions.
 import { getMonthOfDate } from '../dates';
 import { formatLimit } from '../limits';
 import { formatCount } from '../text';

@@ -1,4 +1,4 @@
-// Words the facts of one PositionProposal. See explanations.js for the shape of an explanation.
+// Formats the facts of one PositionProposal. See explanations.js for the shape of an explanation.
 import { formatCount, formatList } from '../text';
 import { formatDateRuns, isCovered, isUnfilled, listMonthDays } from './days';
 

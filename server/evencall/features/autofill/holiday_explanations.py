@@ -1,4 +1,4 @@
-"""Says why each holiday went to its member."""
+"""Computes the reason for each holiday's assignment."""
 
 from collections.abc import Iterator
 
