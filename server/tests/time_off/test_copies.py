@@ -1,5 +1,7 @@
 """One entry in several of its member's groups."""
 
+from contextlib import contextmanager
+
 import pytest
 
 from evencall.domain.notices import NoticeKind
@@ -158,3 +160,46 @@ def test_absence_of_colleague_is_not_copied(owner, other_group, requester, add_e
     response = requester.user.fetch_json("POST", f"{other_group.path}/time-off/copies", body)
 
     assert response == {"entryCount": 0}
+
+
+@pytest.fixture
+def delete_other_group(other_group):
+    """The block of the returned context manager runs between a deletion and a restore."""
+
+    @contextmanager
+    def delete_and_restore():
+        other_group.owner.fetch_json("DELETE", other_group.path)
+        yield
+        other_group.owner.fetch_json("POST", f"/deleted-groups/{other_group.id}/restore")
+
+    return delete_and_restore
+
+
+def test_restored_group_has_edit_made_while_deleted(
+    group, requester, shared_path, vacation_body, delete_other_group, list_other_entries
+):
+    body = {**vacation_body, "endDate": "2027-03-20", "groupIds": [group.id]}
+
+    with delete_other_group():
+        entry = requester.user.fetch_json("PUT", shared_path, body)
+
+    assert entry["groupIds"] == [group.id]
+    assert [item["endDate"] for item in list_other_entries()] == ["2027-03-20"]
+
+
+def test_restored_group_lacks_entry_deleted_meanwhile(
+    requester, shared_path, delete_other_group, list_other_entries
+):
+    with delete_other_group():
+        requester.user.fetch_json("DELETE", shared_path)
+
+    assert list_other_entries() == []
+
+
+def test_restored_group_has_absence_added_while_deleted(
+    group, requester, add_entry, delete_other_group, list_other_entries
+):
+    with delete_other_group():
+        add_entry(requester.user, groupIds=[group.id])
+
+    assert [item["status"] for item in list_other_entries()] == ["pending"]

@@ -18,13 +18,27 @@ from evencall.models.time_off import ApprovalStatus, TimeOff
 
 
 def load_actor_contexts(context: MemberContext) -> dict[str, MemberContext]:
-    """Return the actor's context in each of their groups, by group id."""
+    """Return the actor's context in each of their groups, deleted ones included, by group id."""
+    user_id = context.actor.user_id
     rows = context.session.execute(
         select(Group, Member)
         .join(Member, Member.group_id == Group.id)
-        .where(Member.user_id == context.actor.user_id)
+        .where(
+            (Member.user_id == user_id) | (Member.former_user_id == user_id),
+            Member.removed_at.is_(None),
+        )
     )
     return {group.id: MemberContext(context.transaction, group, member) for group, member in rows}
+
+
+def list_linked_entries(
+    context: MemberContext, entry: TimeOff, member_ids: Collection[str]
+) -> Sequence[TimeOff]:
+    """Return the copies of `entry` that belong to `member_ids`, which can include `entry`."""
+    query = select(TimeOff).where(
+        TimeOff.link_id == entry.link_id, TimeOff.member_id.in_(member_ids)
+    )
+    return context.session.scalars(query.order_by(TimeOff.group_id)).all()
 
 
 def load_copies(

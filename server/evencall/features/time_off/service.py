@@ -1,7 +1,8 @@
 """Creates, edits and deletes time off entries.
 
 A member's own action applies to the entry's copies in all of their groups. An editor's action on
-someone else's entry applies to the editor's group only.
+someone else's entry applies to the editor's group only. A deleted group's copies are written too,
+so that they are current if the group is restored.
 """
 
 from collections import Counter
@@ -34,6 +35,8 @@ def create_time_off(context: MemberContext, body: CreateTimeOffInput) -> TimeOff
     _validate_ids(context, contexts, body)
     default_ids = list(contexts) if body.type in ABSENCE_TYPES else []
     group_ids = {context.group.id, *(default_ids if body.group_ids is None else body.group_ids)}
+    if body.type in ABSENCE_TYPES and group_ids >= _collect_visible_ids(contexts):
+        group_ids = set(contexts)
     entry = editing.build_entry(context, member.id, body, str(uuid4()))
     new_copies = [editing.build_copy(contexts[key], entry) for key in group_ids - {entry.group_id}]
     _add_entries(context, [entry, *new_copies])
@@ -49,9 +52,11 @@ def update_time_off(context: MemberContext, time_off_id: str, body: TimeOffInput
     contexts = _load_writable_contexts(context, entry.member_id)
     require_unchanged(body, build_time_off_responses(context, [entry])[0])
     _validate_ids(context, contexts, body)
-    entries = _list_writable_copies(context, entry)
+    entries = _list_writable_copies(contexts, entry)
     previous_ids = {item.group_id for item in entries}
     group_ids = previous_ids if body.group_ids is None else {entry.group_id, *body.group_ids}
+    # The form lists no deleted group, so its absence from body.group_ids removes no copy.
+    group_ids = group_ids | (previous_ids - _collect_visible_ids(contexts))
 
     changes = editing.collect_changes(entry, body)
     if changes:
@@ -76,7 +81,7 @@ def update_time_off(context: MemberContext, time_off_id: str, body: TimeOffInput
 def delete_time_off(context: MemberContext, time_off_id: str) -> None:
     entry = get_editable_entry(context, time_off_id)
     contexts = _load_writable_contexts(context, entry.member_id)
-    entries = _list_writable_copies(context, entry)
+    entries = _list_writable_copies(contexts, entry)
     notify_members(context, NoticeKind.TIME_OFF_CHANGED, [entry])
     for item in entries:
         context.session.delete(item)
@@ -101,12 +106,20 @@ def _load_writable_contexts(context: MemberContext, member_id: str) -> Contexts:
     return copies.load_actor_contexts(context) if is_own else {context.group.id: context}
 
 
-def _list_writable_copies(context: MemberContext, entry: TimeOff) -> list[TimeOff]:
-    return copies.load_copies(context, [entry])[entry.link_id] or [entry]
+def _collect_visible_ids(contexts: Contexts) -> set[str]:
+    """Return the ids of the groups that are not deleted."""
+    return {group_id for group_id, item in contexts.items() if item.actor.user_id}
+
+
+def _list_writable_copies(contexts: Contexts, entry: TimeOff) -> Sequence[TimeOff]:
+    context = contexts[entry.group_id]
+    if entry.member_id != context.actor.id:
+        return [entry]
+    return copies.list_linked_entries(context, entry, [item.actor.id for item in contexts.values()])
 
 
 def _validate_ids(context: MemberContext, contexts: Contexts, body: TimeOffFields) -> None:
-    if unknown_ids := set(body.group_ids or ()) - set(contexts):
+    if unknown_ids := set(body.group_ids or ()) - _collect_visible_ids(contexts):
         detail = f"groupIds has group_id={min(unknown_ids)}, in which the caller cannot write it"
         raise NotFoundError("time_off_group_not_found", detail)
     if unknown_ids := set(body.position_ids) - {item.id for item in list_positions(context)}:
