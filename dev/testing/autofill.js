@@ -56,6 +56,7 @@ export const buildPendingTimeOff = (fields) => ({
 	type: 'vacation',
 	startDate: '2027-11-24',
 	endDate: '2027-11-26',
+	positionIds: [],
 	days: [],
 	weeksOfMonth: [],
 	...fields,

@@ -147,6 +147,6 @@ it('declines a request and starts a new run', async () => {
 	await getSecondRunOptions(api);
 	expect(api.listRequests('POST', path)[0].body).toMatchObject({
 		status: 'declined',
-		entries: [{ id: item.request.id }],
+		entries: [{ id: item.request.id, positionIds: [] }],
 	});
 });

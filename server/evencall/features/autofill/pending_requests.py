@@ -70,6 +70,7 @@ def _build_request(member_id: str, period: TimeOffPeriod) -> PendingTimeOff:
         type=period.type,
         start_date=period.dates.start,
         end_date=period.dates.end if period.dates.end < date.max else None,
+        position_ids=list(period.position_ids),
         days=list(period.days),
         weeks_of_month=list(period.weeks_of_month),
     )

@@ -37,6 +37,7 @@ class PendingTimeOff(ApiModel):
     start_date: dt.date
     # Null for an entry that repeats without an end.
     end_date: dt.date | None
+    position_ids: list[str]
     days: list[DayType]
     weeks_of_month: list[int]
 
