@@ -40,3 +40,10 @@ ACCESS_ENDED_KINDS = (
     NoticeKind.GROUP_DELETED,
     NoticeKind.DELETED_GROUP_RECEIVED,
 )
+
+# A member gets no notice of a key's kind from an action that has sent them one of its values.
+SUPERSEDING_KINDS = {
+    NoticeKind.SETTINGS_CHANGED: (NoticeKind.CALLS_CHANGED,),
+    NoticeKind.MEMBER_MERGED: (NoticeKind.CALLS_CHANGED,),
+    NoticeKind.SWAP_CLOSED: (NoticeKind.CALLS_CHANGED, NoticeKind.SETTINGS_CHANGED),
+}

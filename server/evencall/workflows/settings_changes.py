@@ -4,8 +4,6 @@ from collections import defaultdict
 from collections.abc import Collection
 from datetime import date
 
-from sqlalchemy import select
-
 from evencall.core.contexts import GroupContext
 from evencall.core.outbox import queue_notice
 from evencall.core.roster.members import list_active_members
@@ -20,7 +18,7 @@ from evencall.domain.slots import Slot
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind
-from evencall.models.notice import Notice
+from evencall.models.position import Position
 from evencall.workflows.settings_plans import SettingsChange, SettingsPlan, plan_settings_change
 from evencall.workflows.settings_previews import build_settings_preview
 
@@ -57,6 +55,18 @@ def apply_settings_change(
     publish_to_other_groups(context, [member.id for member in list_active_members(context)])
 
 
+def set_position_start_date(context: GroupContext, position: Position, start_date: date) -> None:
+    position.start_date = start_date
+    context.group.revision += 1
+    record_change_set(
+        context,
+        ChangeKind.SETTINGS,
+        setting_names=["start_date"],
+        effective_date=start_date,
+        position_id=position.id,
+    )
+
+
 def remove_calls(
     context: GroupContext, slots: Collection[Slot], kind: ChangeKind, **details: object
 ) -> None:
@@ -68,19 +78,9 @@ def remove_calls(
 
 def _notify_moved_members(context: GroupContext, plan: SettingsPlan) -> None:
     """Each member gets one notice, which names the first month in which their hours move."""
-    informed_ids = {context.actor_member_id, *_find_members_told_of_removal(context)}
     member_ids_by_month = defaultdict(list)
     for member_id, slot in find_moved_members(plan.before, plan.after).items():
-        if member_id not in informed_ids:
+        if member_id != context.actor_member_id:
             member_ids_by_month[format_month(slot.date)].append(member_id)
     for month, member_ids in member_ids_by_month.items():
         queue_notice(context, NoticeKind.SETTINGS_CHANGED, member_ids, month)
-
-
-def _find_members_told_of_removal(context: GroupContext) -> set[str]:
-    """Return the recipients of the calls_changed notices that this transaction has queued."""
-    query = select(Notice.recipient_member_ids).where(
-        Notice.id.in_([record_id for _, record_id in context.transaction.jobs]),
-        Notice.kind == NoticeKind.CALLS_CHANGED,
-    )
-    return {member_id for ids in context.session.scalars(query) for member_id in ids}

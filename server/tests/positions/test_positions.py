@@ -141,3 +141,14 @@ def test_outdated_form_does_not_drop_new_member(group):
     response = send_update(group, group.position_id, **seen, seen=seen)
 
     assert ben_id in response.json()["currentValues"]["eligibleMemberIds"]
+
+
+def test_history_records_earlier_start_date_once(group):
+    position_id = send_creation(group, startDate="2027-02-01").json()["positions"][-1]["id"]
+
+    for _ in range(2):
+        send_update(group, position_id, "Backup", startDate="2027-01-01")
+
+    [entry] = group.owner.fetch_json("GET", f"{group.path}/history")["changeSets"]
+    assert (entry["kind"], entry["settingNames"]) == ("settings", ["start_date"])
+    assert (entry["positionId"], entry["effectiveDate"]) == (position_id, "2027-01-01")

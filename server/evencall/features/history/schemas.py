@@ -38,14 +38,14 @@ class ChangeSetResponse(ApiModel):
     created_at: dt.datetime
     # Set for kind=lock and kind=unlock, which have no changes.
     month: str | None
-    # Set for kind=settings: fields of CalendarSettings or PositionPattern.
+    # Set for kind=settings: fields of CalendarSettings or PositionPattern, or start_date.
     setting_names: list[str] | None
     # The first date of kind=settings or kind=retirement. Null is every date.
     effective_date: dt.date | None
     # Set for kind=retirement, and for kind=settings if they are a position's.
     position_id: str | None
     change_count: int
-    # The earliest changes by date. A swap's are always all here.
+    # The earliest changes by date, at most FIRST_CHANGE_COUNT.
     first_changes: list[AssignmentChangeResponse]
     last_date: dt.date | None
     # Set for kind=undo.

@@ -25,6 +25,7 @@ from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind, ChangeSet
 from evencall.models.schedule_import import ImportedMember
+from evencall.workflows.settings_changes import set_position_start_date
 
 
 def preview_import(
@@ -47,7 +48,7 @@ def apply_import(
     # Members are added first, so that after an undo they accrue like any other new member.
     created_ids = _create_new_members(context, plan.new_members)
     for position_id, start_date in plan.earlier_start_dates.items():
-        get_position(context, position_id).start_date = start_date
+        set_position_start_date(context, get_position(context, position_id), start_date)
         context.publish_change(EventType.GROUP_CHANGED)
     change_set = _write_calls(context, plan.changes.writes, created_ids)
     time_off = [

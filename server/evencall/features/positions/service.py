@@ -20,7 +20,7 @@ from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.position import Position
 from evencall.workflows.position_creation import create_positions, require_unique_name
-from evencall.workflows.settings_changes import apply_settings_change
+from evencall.workflows.settings_changes import apply_settings_change, set_position_start_date
 from evencall.workflows.settings_plans import SettingsChange
 
 
@@ -66,7 +66,7 @@ def update_position(context: MemberContext, position_id: str, body: PositionInpu
         _require_no_call_before(context, position_id, body.start_date)
         dropped_dates = DateRange(position.start_date or date.min, body.start_date - ONE_DAY)
         _require_other_position(others, dropped_dates)
-        position.start_date = body.start_date
+        set_position_start_date(context, position, body.start_date)
     if "tally_position_id" in body.model_fields_set:
         _set_tally_position(context, position, body.tally_position_id)
     if body.eligible_member_ids:
