@@ -8,6 +8,7 @@ export const CHANGE_KIND_LABELS = {
 	swap: 'Swap',
 	import: 'Import',
 	removal: 'Removal',
+	merge: 'Calls given back in a merge',
 	retirement: 'Position retired',
 	settings: 'Settings changed',
 	cover: 'Cover',
@@ -56,6 +57,12 @@ export function formatChangeScope(
 		: 'for every date';
 	if (kind === 'retirement') {
 		return `No ${positionName} call ${dates}`;
+	}
+	if (settingNames?.includes('start_date')) {
+		return joinParts(
+			positionName,
+			`First day moved to ${formatDate(effectiveDate, 'MMM d, yyyy')}`,
+		);
 	}
 	if (kind === 'settings') {
 		const labels = settingNames.map((name) => SETTING_LABELS[name] ?? 'other settings');

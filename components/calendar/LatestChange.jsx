@@ -12,6 +12,7 @@ const VERBS = {
 	swap: 'Swap applied',
 	import: 'Imported',
 	removal: 'Opened after a removal',
+	merge: 'Given back in a merge',
 	retirement: 'Opened when the position was retired',
 	settings: 'Opened after a change of settings',
 	cover: 'Cover changed',

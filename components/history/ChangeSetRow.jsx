@@ -4,6 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -33,6 +34,7 @@ const ICONS_BY_KIND = {
 	swap: ArrowLeftRight,
 	import: FileUp,
 	removal: UserMinus,
+	merge: Merge,
 	retirement: Archive,
 	settings: Settings,
 	cover: LifeBuoy,

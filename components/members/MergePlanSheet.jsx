@@ -39,6 +39,21 @@ function ClashList({ clashes }) {
 	);
 }
 
+function RestoredCalls({ dates }) {
+	return (
+		<Section
+			title={`${formatCount(dates.length, 'day')} of call given back`}
+			hint="The removal opened these calls, and nobody has changed them since."
+		>
+			<RowGroup>
+				{dates.map((date) => (
+					<ListRow key={date} title={formatDate(date, 'EEE, MMM d, yyyy')} />
+				))}
+			</RowGroup>
+		</Section>
+	);
+}
+
 export default function MergePlanSheet({ kept, merged, onMerged, onClose }) {
 	const ids = { keptId: kept.id, mergedId: merged.id };
 	const planQuery = useMergePlan(ids);
@@ -82,7 +97,11 @@ export default function MergePlanSheet({ kept, merged, onMerged, onClose }) {
 					message="The removed entry had a different account, so its messages, notes and phone number are erased. To keep them, invite that account and merge after they have joined."
 				/>
 			)}
+			{merged.isRemoved && (
+				<Callout message="The removal deleted any upcoming Time Out. It has to be entered again." />
+			)}
 			<ClashList clashes={plan.clashes} />
+			{plan.restoredDates.length > 0 && <RestoredCalls dates={plan.restoredDates} />}
 		</ScrollContent>
 	);
 

@@ -161,6 +161,7 @@ it.each([
 		'New hand-off time and time zone from Dec 1, 2027',
 	],
 	[{ kind: 'retirement', positionId: 'backup' }, 'No Backup call from Dec 1, 2027'],
+	[{ kind: 'settings', settingNames: ['start_date'] }, 'First day moved to Dec 1, 2027'],
 	[{ kind: 'import' }, 'Time Out only'],
 ])('describes %j as "%s"', async (fields, expected) => {
 	const positions = [buildPosition('Primary'), buildPosition('Backup')];

@@ -39,11 +39,12 @@ it('keeps a leave that was added while the share form was open', async () => {
 	expect(api.listRequests('PUT', path)[1].body.leaves).toEqual(leaves);
 });
 
-it('shows the clashes before it merges, and keeps the entry that has an account', async () => {
+it('shows the clashes and restored calls before it merges, and keeps the entry that has an account', async () => {
 	const path = `${BEN_PATH}/merges/carmen`;
 	const plan = {
 		displayName: 'Ben Lindqvist',
 		movedCallCount: 3,
+		restoredDates: ['2028-02-03'],
 		clashes: [{ date: '2028-02-01', kind: 'overlap' }],
 		erasesPersonalData: false,
 	};
@@ -55,6 +56,7 @@ it('shows the clashes before it merges, and keeps the entry that has an account'
 	await renderScreen(<MergeMembersSheet member={carmen} onClose={jest.fn()} />, { api });
 	await pressButton('Ben Lindqvist');
 	await screen.findByText('Two calls at the same time');
+	expect(screen.getByText('Thu, Feb 3, 2028')).toBeOnTheScreen();
 
 	await pressButton('Merge');
 

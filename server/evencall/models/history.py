@@ -17,6 +17,7 @@ class ChangeKind(StrEnum):
     SWAP = "swap"
     IMPORT = "import"
     REMOVAL = "removal"
+    MERGE = "merge"
     RETIREMENT = "retirement"
     SETTINGS = "settings"
     COVER = "cover"

@@ -28,6 +28,7 @@ from evencall.models.prior_holiday import PriorHoliday
 from evencall.models.schedule_import import ImportedMember
 from evencall.workflows.account_erasure import erase_personal_data
 from evencall.workflows.merge_plans import ALL_DATES, MergePlan
+from evencall.workflows.merge_restoration import restore_calls
 
 
 def apply_merge(context: MemberContext, plan: MergePlan) -> None:
@@ -39,7 +40,7 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
     kept.phone_number = kept.phone_number or merged.phone_number
     kept.weekday_rank = kept.weekday_rank or merged.weekday_rank
     close_swaps_for_member(context, merged.id)
-    _store_open_hours(context, merged)
+    _store_open_hours(context, plan)
     _merge_invites(context, kept, merged)
     _merge_call_shares(context, kept, merged)
     _merge_eligibilities(context, kept, merged)
@@ -47,17 +48,20 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
     _delete_import_marks(context, kept, merged)
     dates = compute_unfinished_dates(context.now)
     before = load_schedule(context, dates, [merged.id])
-    move_references(context, merged.id, kept.id)
+    merged_id = merged.id
+    move_references(context, merged_id, kept.id)
     context.session.delete(merged)
     record_unseen_changes(context, before, load_schedule(context, dates, [kept.id]))
+    restore_calls(context, plan.restored, merged_id, kept.id)
     _remove_own_covers(context, kept)
     queue_notice(context, NoticeKind.MEMBER_MERGED, {kept.id} - {context.actor.id})
     context.publish_change(EventType.GROUP_CHANGED)
     publish_to_other_groups(context, [kept.id])
 
 
-def _store_open_hours(context: GroupContext, merged: Member) -> None:
+def _store_open_hours(context: GroupContext, plan: MergePlan) -> None:
     """Hours after a removal read as open only while the removed row exists, so write them out."""
+    merged = plan.merged
     schedule = load_schedule(context, ALL_DATES, [merged.id])
     merged_schedule = replace(
         schedule,
@@ -66,7 +70,9 @@ def _store_open_hours(context: GroupContext, merged: Member) -> None:
     covers = {
         slot: convert_to_covers(call.definition, call.segments)
         for slot, merged_call in merged_schedule.staffed_calls.items()
-        if (call := schedule.find_call(slot)) and call.segments != merged_call.segments
+        if slot not in plan.restored.stored_calls
+        and (call := schedule.find_call(slot))
+        and call.segments != merged_call.segments
     }
     if covers:
         write_assignments(context, dict.fromkeys(covers), ChangeKind.REMOVAL, covers)

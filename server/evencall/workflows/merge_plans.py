@@ -7,19 +7,21 @@ from enum import StrEnum
 
 from evencall.core.contexts import MemberContext
 from evencall.core.roster.actions import MemberAction, authorize_action
+from evencall.core.roster.availability import load_availabilities
 from evencall.core.roster.time_off import load_time_off_periods
 from evencall.core.schedule.reader import load_schedule
 from evencall.domain.dates import DateRange
-from evencall.domain.schedule import ResolvedCall
+from evencall.domain.schedule import ResolvedCall, Schedule
 from evencall.domain.segments import Segment
 from evencall.infrastructure.errors import ConflictError, NotFoundError
 from evencall.models.member import Member
+from evencall.workflows.merge_restoration import plan_restoration
 
 ALL_DATES = DateRange(date.min, date.max)
 
 
 class ClashKind(StrEnum):
-    # Both entries are on call at the same time.
+    # Both entries are on call at the same time, or a restored call overlaps one in another group.
     OVERLAP = "overlap"
     # One entry has a call during the other's time off.
     TIME_OFF = "time_off"
@@ -37,6 +39,12 @@ class MergePlan:
     merged: Member
     moved_call_count: int
     clashes: list[Clash]
+    # The calls that the removal of `merged` opened, and that return.
+    restored: Schedule
+
+    @property
+    def restored_dates(self) -> list[date]:
+        return sorted({slot.date for slot in self.restored.stored_calls})
 
     @property
     def display_name(self) -> str:
@@ -64,7 +72,12 @@ def plan_merge(context: MemberContext, kept_id: str, merged_id: str) -> MergePla
 
     schedule = load_schedule(context, ALL_DATES, [kept_id, merged_id])
     kept_segments, merged_segments = map(schedule.list_member_segments, (kept_id, merged_id))
+    moved_call_count = len({call.slot for call, _ in merged_segments})
+    restored = plan_restoration(context, merged_id)
+    restored_segments = restored.list_member_segments(merged_id)
+    merged_segments = merged_segments + restored_segments
     clashes = _find_overlaps(kept_segments + merged_segments)
+    clashes |= _find_external_overlaps(context, kept_id, restored_segments)
     time_off = load_time_off_periods(context.session, [context.group.id], ALL_DATES)
     for segments, other_id in ((kept_segments, merged_id), (merged_segments, kept_id)):
         clashes.update(
@@ -73,8 +86,23 @@ def plan_merge(context: MemberContext, kept_id: str, merged_id: str) -> MergePla
             for period in time_off[other_id]
             if not period.is_wish and period.includes_slot(call.slot)
         )
-    moved_call_count = len({call.slot for call, _ in merged_segments})
-    return MergePlan(kept, merged, moved_call_count, sorted(clashes))
+    return MergePlan(kept, merged, moved_call_count, sorted(clashes), restored)
+
+
+def _find_external_overlaps(
+    context: MemberContext, member_id: str, segments: list[tuple[ResolvedCall, Segment]]
+) -> set[Clash]:
+    days = [call.slot.date for call, _ in segments]
+    if not days:
+        return set()
+    dates = DateRange(min(days), max(days))
+    availabilities = load_availabilities(context.session, [context.group], dates)
+    return {
+        Clash(call.slot.date, ClashKind.OVERLAP)
+        for duty in availabilities[context.group.id][member_id].external_duties
+        for call, segment in segments
+        if duty.starts_at < segment.ends_at and segment.starts_at < duty.ends_at
+    }
 
 
 def _find_overlaps(segments: list[tuple[ResolvedCall, Segment]]) -> set[Clash]:

@@ -48,6 +48,7 @@ def downgrade() -> None:
     op.drop_table("group_deletions")
     _replace_owner_constraint("user_id")
     op.execute("UPDATE invites SET status = 'revoked' WHERE status = 'suspended'")
+    op.execute("UPDATE change_sets SET kind = 'manual' WHERE kind = 'merge'")
     op.execute("DELETE FROM disabled_notice_switches WHERE switch IN ('my_calls', 'membership')")
     op.execute("""
         DELETE FROM notices WHERE kind NOT IN (

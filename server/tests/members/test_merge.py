@@ -86,7 +86,7 @@ def test_numbered_name_loses_its_number(group, ben_id):
     assert fetch_members(group)[kept_id]["displayName"] == "Ben Lindqvist"
 
 
-def test_tallies_add_up(group, owner, ben_id, duplicate_id):
+def test_merge_sums_tallies(group, owner, ben_id, duplicate_id):
     group.assign_days(
         {"2027-01-01": duplicate_id, "2027-01-04": ben_id, "2027-01-06": duplicate_id}
     )
@@ -108,6 +108,7 @@ def test_preview_lists_clashes(group, ben_id, duplicate_id):
     assert send_merge(group, ben_id, duplicate_id, "GET").json() == {
         "displayName": "Ben Lindqvist",
         "movedCallCount": 3,
+        "restoredDates": [],
         "clashes": [
             {"date": "2027-02-01", "kind": "overlap"},
             {"date": "2027-02-09", "kind": "time_off"},
@@ -134,7 +135,7 @@ def test_merge_returns_404_for_itself_and_for_other_group(group, owner, ben_id):
         assert send_merge(group, ben_id, merged_id).status_code == 404
 
 
-def test_returner_owes_no_call_for_time_away(group, clock, ben_id):
+def test_returning_member_has_zero_fair_share_while_removed(group, clock, ben_id):
     clock.set_time("2027-02-10T12:00-06:00")
     remove_member(group, ben_id)
     clock.set_time("2027-06-01T12:00-05:00")

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import pytest
 from sqlalchemy import delete, select
 
+from evencall.domain.patterns import WEEKDAYS
 from evencall.features.users.jobs import erase_due_accounts
 from evencall.models.history import ChangeKind
 from evencall.models.notice import Notice
@@ -144,6 +145,18 @@ def remove_slot(scenario, day):
     scenario.send_as_owner("PUT", f"/positions/{scenario.group.position_id}", body)
 
 
+def move_hours_of_requested_call(scenario, day):
+    """`day` is a Friday. The change also ends the block that the request names, which closes it."""
+    scenario.group.set_block("thu", "fri")
+    days = ["2027-01-28", day]
+    scenario.assign_ann(*days)
+    scenario.ann.create_swap(days, scenario.cy.id)
+    scenario.delete_notices()
+    shifts = [{"days": list(WEEKDAYS), "startTime": "08:00", "endTime": "08:00"}]
+    body = {"name": "Primary", "shifts": shifts, "blocks": [], "effectiveDate": "2027-01-16"}
+    scenario.send_as_owner("PUT", f"/positions/{scenario.group.position_id}", body)
+
+
 def retire_position(scenario, day):
     position_id = scenario.group.add_position("Backup")
     scenario.assign_ann(day, position_id=position_id)
@@ -177,6 +190,12 @@ def merge_members(scenario, day):
     scenario.send_as_owner("POST", f"/members/{scenario.bob.id}/merges/{duplicate_id}", {})
 
 
+def merge_removed_member(scenario, day):
+    remove_member(scenario, day)
+    scenario.delete_notices()
+    scenario.send_as_owner("POST", f"/members/{scenario.bob.id}/merges/{scenario.ann.id}", {})
+
+
 BOTH_CALLS = ["ann calls_changed", "bob calls_changed"]
 BOTH_COVERS = ["ann cover_changed", "bob cover_changed"]
 EDITORS = ["eve cover_needed", "owner cover_needed"]
@@ -203,12 +222,15 @@ CASES = [
     (undo_autofill, [NEAR], BOTH_CALLS),
     (undo_autofill, [FAR], []),
     (remove_slot, [NEAR], ["ann calls_changed"]),
+    (move_hours_of_requested_call, [NEAR], ["ann settings_changed", "cy swap_closed"]),
     (retire_position, [NEAR], ["ann calls_changed"]),
     (retire_position, [FAR], []),
     (remove_member, [NEAR], ["ann member_removed", *EDITORS]),
     (leave_group, [NEAR], EDITORS),
     (erase_account, [FAR], EDITORS),
     (merge_members, [NEAR], ["bob member_merged"]),
+    (merge_removed_member, [NEAR], ["bob calls_changed"]),
+    (merge_removed_member, [FAR], ["bob member_merged"]),
 ]
 
 

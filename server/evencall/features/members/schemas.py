@@ -133,6 +133,8 @@ class MergeClashResponse(ApiModel):
 class MergePlanResponse(ApiModel):
     display_name: str
     moved_call_count: int
+    # The dates of the upcoming calls that the merged entry's removal opened, and that return.
+    restored_dates: list[date]
     clashes: list[MergeClashResponse]
     erases_personal_data: bool
 
