@@ -26,7 +26,6 @@ const IMPURE_PACKAGES = {
 	regex: '^(react|@react-native|@tanstack|@legendapp|axios|expo(?!-localization))',
 	message: 'This directory has no React and no I/O; use hooks/, services/ or state/.',
 };
-const IMPURE_LIB_FILES = ['lib/haptics.js', 'lib/noticeDelivery.js', 'lib/toasts.js'];
 
 module.exports = defineConfig([
 	globalIgnores(['**/dist/', '**/.expo/', 'server/', 'api/schema.d.ts', 'test-results/']),
@@ -50,7 +49,7 @@ module.exports = defineConfig([
 	},
 	{
 		files: LAYERS.flat().map((directory) => `${directory}/**/*.{js,jsx}`),
-		ignores: ['**/__tests__/**', ...IMPURE_LIB_FILES],
+		ignores: ['**/__tests__/**'],
 		rules: {
 			'import/no-cycle': ['error', { ignoreExternal: true }],
 			'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
@@ -58,7 +57,7 @@ module.exports = defineConfig([
 	},
 	{
 		files: LAYERS.at(-1).map((directory) => `${directory}/**/*.js`),
-		ignores: ['**/__tests__/**', ...IMPURE_LIB_FILES],
+		ignores: ['**/__tests__/**'],
 		rules: {
 			'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns: [IMPURE_PACKAGES] }],
 		},

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import AppRoot from '@/components/navigation/AppRoot';
-import { defineNoticeTask } from '@/lib/noticeDelivery';
+import { defineNoticeTask } from '@/services/noticeDelivery';
 import { phoneServices } from '@/services/phoneServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;

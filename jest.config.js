@@ -13,7 +13,7 @@ const PLATFORM_SPECIFIC_TESTS = [
 	'<rootDir>/components/navigation/__tests__/RootNavigator.test.jsx',
 	'<rootDir>/components/ui/__tests__/sheet.test.jsx',
 	'<rootDir>/hooks/__tests__/notices.test.jsx',
-	'<rootDir>/lib/__tests__/noticeDelivery.test.js',
+	'<rootDir>/services/__tests__/noticeDelivery.test.js',
 ];
 
 function buildProject(platform, testMatch) {

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import AppRoot from '@/components/navigation/AppRoot';
-import { defineNoticeTask } from '@/lib/noticeDelivery';
+import { defineNoticeTask } from '@/services/noticeDelivery';
 
 // Some of the phone's modules throw when a browser evaluates them, so they are required lazily.
 const platformServices =

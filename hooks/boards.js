@@ -9,7 +9,7 @@ import {
 	removeBoardEntry,
 	renameBoard,
 } from '@/api/resources/boards';
-import { playSuccessHaptic } from '@/lib/haptics';
+import { playSuccessHaptic } from '@/services/haptics';
 
 import { buildUserKey } from './queryKeys';
 

@@ -5,7 +5,7 @@ import { fetchExport } from '@/api/resources/exports';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useServices } from '@/context/ServicesContext';
 import { buildFileName } from '@/lib/fileNames';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 function showExportError(error) {
 	if (error instanceof ApiError) {

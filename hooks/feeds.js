@@ -2,7 +2,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createFeed, fetchFeed, revokeFeed, updateFeed } from '@/api/resources/feeds';
-import { playSuccessHaptic } from '@/lib/haptics';
+import { playSuccessHaptic } from '@/services/haptics';
 
 import { buildGroupKey, buildUserKey } from './queryKeys';
 

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { playSuccessHaptic } from '@/lib/haptics';
+import { playSuccessHaptic } from '@/services/haptics';
 
 import { invalidateGroupData } from './queryKeys';
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { EventSocket } from '@/api/EventSocket';
 import { useServices } from '@/context/ServicesContext';
-import { deliverPendingNotices } from '@/lib/noticeDelivery';
+import { deliverPendingNotices } from '@/services/noticeDelivery';
 
 import { buildMessagesKey, buildUnreadCountKey } from './messages';
 import { showOverwriteToast } from './overwriteToast';

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { fetchNoticeSettings, setNoticeSwitch } from '@/api/resources/notices';
 import { useServices } from '@/context/ServicesContext';
-import { showErrorToast } from '@/lib/toasts';
+import { showErrorToast } from '@/state/toasts';
 
 import { buildUserKey } from './queryKeys';
 

@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { showErrorToast } from '@/lib/toasts';
 import { choices$ } from '@/state/choices';
 import { session$ } from '@/state/session';
+import { showErrorToast } from '@/state/toasts';
 
 import { openGroup, useGroup } from './groups';
 

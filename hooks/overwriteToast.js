@@ -1,5 +1,5 @@
 import { formatDate } from '@/lib/dates';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 import { buildGroupKey } from './queryKeys';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 /** Calls `onClose`, and says why, when the viewer lacks `permission`, which is optional. */
 export function useCloseOnPermissionLoss(permission, onClose) {

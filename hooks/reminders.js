@@ -2,7 +2,6 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { showToast } from '@/lib/toasts';
 import {
 	cancelReminders,
 	readReminderSettings,
@@ -10,6 +9,7 @@ import {
 	scheduleReminders,
 } from '@/state/reminders';
 import { session$ } from '@/state/session';
+import { showToast } from '@/state/toasts';
 
 import { useMySchedule } from './mySchedule';
 import { useNoticePermission } from './noticeSettings';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { formatCount } from '@/lib/text';
 import { pickDecidedFields } from '@/lib/timeOff';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 import { useDecideTimeOff, useShortageCheck } from './timeOff';
 

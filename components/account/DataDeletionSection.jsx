@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/section';
 import { useCancelDeletion, useDeletion } from '@/hooks/account';
 import { useIsOnline } from '@/hooks/connectivity';
 import { formatDate } from '@/lib/dates';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 import DeletionAlert from './DeletionAlert';
 

@@ -22,7 +22,7 @@ import {
 import { trimPins } from '@/lib/autofill/pins';
 import { formatApiError } from '@/lib/errors';
 import { joinParts } from '@/lib/text';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 import PinsRow from './PinsRow';
 import ProposalView from './ProposalView';

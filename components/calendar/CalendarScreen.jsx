@@ -9,7 +9,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { selectCalendarView, showCalendarWeek, useCalendarPeriod } from '@/hooks/calendarPeriod';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useMonths } from '@/hooks/schedules';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 import DaySheet from './DaySheet';
 import MonthView from './MonthView';

@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 /** Dials the `phone` from describeTurn, which needs no data connection. Absent without one. */
 export default function CallButton({ phone, className }) {

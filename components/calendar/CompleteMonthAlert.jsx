@@ -18,7 +18,7 @@ import {
 } from '@/lib/monthProblems';
 import { isSupportedDate } from '@/lib/periods';
 import { formatCount } from '@/lib/text';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 const MAX_LATER_MONTH_COUNT = 11;
 // How many months after the last selected one are offered.

@@ -6,7 +6,7 @@ import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useUnlockMonth } from '@/hooks/schedules';
 import { formatDate } from '@/lib/dates';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 /** Absent unless the month is complete and the viewer may unlock it. */
 export default function UnlockButton({ schedule: { month, status } }) {

@@ -6,7 +6,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useAssignCover } from '@/hooks/covers';
 import { useCreateSwap } from '@/hooks/swaps';
 import { formatAssignmentNote, formatHours, formatRequestNote } from '@/lib/covers';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 /** Sums up and sends the `draft`, which is `{ hours, recipientId }` or null while incomplete. */
 export default function CoverFooter({ method, slot, options, hoursInput, draft, onSent }) {

@@ -10,7 +10,7 @@ import { useEndCover, useRemoveCover } from '@/hooks/covers';
 import { formatShiftInterval } from '@/lib/shifts';
 import { formatPartyName } from '@/lib/swaps';
 import { joinParts } from '@/lib/text';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 const ACTIONS = {
 	end: {

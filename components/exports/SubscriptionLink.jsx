@@ -12,8 +12,8 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { POLLING_DELAY_MESSAGE } from '@/constants/feeds';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useRevokeFeed, useUpdateFeed } from '@/hooks/feeds';
-import { showErrorToast, showToast } from '@/lib/toasts';
 import { copyLink } from '@/services/clipboard';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 // Most Android phones have no handler for webcal: URLs.
 const openCalendarApp = (webcalUrl) =>

@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { POLLING_DELAY_MESSAGE } from '@/constants/feeds';
 import { useCreateFeed, useFeed } from '@/hooks/feeds';
-import { showErrorToast } from '@/lib/toasts';
+import { showErrorToast } from '@/state/toasts';
 
 import SubscriptionLink from './SubscriptionLink';
 

@@ -2,7 +2,7 @@ import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useDeleteGroup } from '@/hooks/groups';
 import { formatCount } from '@/lib/text';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 export default function DeleteGroupAlert({ onClose }) {
 	const { group, activeMembers } = useCurrentGroup();

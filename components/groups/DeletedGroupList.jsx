@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useDeletedGroups, useRestoreGroup } from '@/hooks/deletedGroups';
 import { joinParts } from '@/lib/text';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 function DeletedGroupRow({ group }) {
 	const restoration = useRestoreGroup();

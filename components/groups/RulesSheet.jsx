@@ -10,8 +10,8 @@ import { useUpdateRules } from '@/hooks/groups';
 import { useRecordForm } from '@/hooks/recordForm';
 import { formatDate } from '@/lib/dates';
 import { describeSwitch } from '@/lib/settingsChanges';
-import { showToast } from '@/lib/toasts';
 import { MIN_DAYS_BETWEEN_CALLS_LIMIT, MIN_REST_HOURS_LIMIT, rulesSchema } from '@/schemas/group';
+import { showToast } from '@/state/toasts';
 
 import DatedEditorSheet from './DatedEditorSheet';
 

@@ -15,7 +15,7 @@ import {
 	formatUndoSkip,
 } from '@/lib/history';
 import { formatCount, formatList } from '@/lib/text';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 const hasEffect = (undo) => undo.restoredSlotCount > 0 || formatUndoRemovals(undo) !== '';
 

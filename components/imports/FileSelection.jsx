@@ -15,7 +15,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/ServicesContext';
 import { formatApiError } from '@/lib/errors';
-import { showErrorToast } from '@/lib/toasts';
+import { showErrorToast } from '@/state/toasts';
 
 const LAYOUTS = [
 	{ icon: List, title: 'A list', subtitle: 'A date or a week in each row, and names' },

@@ -14,7 +14,7 @@ import { openGroup } from '@/hooks/groups';
 import { useAcceptInvite } from '@/hooks/invites';
 import { formatSharePercent } from '@/lib/callShares';
 import { formatApiError } from '@/lib/errors';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 function DetailRow({ title, value }) {
 	return (

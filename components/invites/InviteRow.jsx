@@ -13,7 +13,7 @@ import { ROLE_LABELS } from '@/constants/roles';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { isInviteSending, useResendInvite } from '@/hooks/invites';
 import { joinParts } from '@/lib/text';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 import RevokeInviteAlert from './RevokeInviteAlert';
 

@@ -12,8 +12,8 @@ import { useCreateInvites } from '@/hooks/invites';
 import { useSchemaForm } from '@/hooks/schemaForm';
 import { parseEmailList } from '@/lib/pastedLists';
 import { formatCount } from '@/lib/text';
-import { showToast } from '@/lib/toasts';
 import { addsMember, formatInvalidEmail, invitesSchema, selectLinks } from '@/schemas/member';
+import { showToast } from '@/state/toasts';
 
 import InviteLinkPicker from './InviteLinkPicker';
 import TakesCallPicker from './TakesCallPicker';

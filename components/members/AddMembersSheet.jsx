@@ -9,8 +9,8 @@ import { useAddMembers, useNameList } from '@/hooks/members';
 import { useSchemaForm } from '@/hooks/schemaForm';
 import { FULL_SHARE_PERCENT } from '@/lib/callShares';
 import { formatCount } from '@/lib/text';
-import { showToast } from '@/lib/toasts';
 import { newMembersSchema } from '@/schemas/member';
+import { showToast } from '@/state/toasts';
 
 import CallShareRows from './CallShareRows';
 import CallStartRows from './CallStartRows';

@@ -6,7 +6,7 @@ import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useSentInvitesWarning } from '@/hooks/invites';
 import { useLeaveGroup } from '@/hooks/members';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 import RemovalSummary from './RemovalSummary';
 

@@ -19,7 +19,7 @@ import { useIsOnline } from '@/hooks/connectivity';
 import { useLoadRemovalImpact } from '@/hooks/members';
 import { formatCurrentShare } from '@/lib/callShares';
 import { joinParts } from '@/lib/text';
-import { showErrorToast } from '@/lib/toasts';
+import { showErrorToast } from '@/state/toasts';
 
 import CallSharesSheet from './CallSharesSheet';
 import LeaveGroupAlert from './LeaveGroupAlert';

@@ -11,7 +11,7 @@ import { useMergeMembers, useMergePlan } from '@/hooks/members';
 import { formatDate } from '@/lib/dates';
 import { formatApiError } from '@/lib/errors';
 import { formatCount } from '@/lib/text';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 import MemberAvatar from './MemberAvatar';
 

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useConfirmOwnershipTransfer, useStartOwnershipTransfer } from '@/hooks/members';
 import { formatApiError } from '@/lib/errors';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 import MemberAvatar from './MemberAvatar';
 

@@ -2,7 +2,7 @@ import { Callout } from '@/components/ui/callout';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { useSentInvitesWarning } from '@/hooks/invites';
 import { useRemoveMember } from '@/hooks/members';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 import RemovalSummary from './RemovalSummary';
 

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { playSelectionHaptic } from '@/lib/haptics';
+import { playSelectionHaptic } from '@/services/haptics';
 import { drafts$ } from '@/state/messages';
 
 const MAX_BODY_LENGTH = 1000;

@@ -11,8 +11,8 @@ import { RowGroup } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useReorderPositions, useRetirementPreview } from '@/hooks/positions';
-import { showErrorToast } from '@/lib/toasts';
 import { MAX_ACTIVE_POSITION_COUNT } from '@/schemas/group';
+import { showErrorToast } from '@/state/toasts';
 
 import AddPositionSheet from './AddPositionSheet';
 import EditPositionSheet from './EditPositionSheet';

@@ -15,7 +15,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { usePreferenceDraft, usePreferences, useSavePreferenceDraft } from '@/hooks/preferences';
 import { formatApiError } from '@/lib/errors';
 import { formatRank } from '@/lib/preferences';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 import PreferencesForm from './PreferencesForm';
 

@@ -10,8 +10,8 @@ import { ActionMenu } from '@/components/ui/action-menu';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { WEEKDAY_NAMES } from '@/lib/dates';
-import { playSelectionHaptic } from '@/lib/haptics';
 import { convertOrderToRank, convertRankToOrder, moveWeekday } from '@/lib/preferences';
+import { playSelectionHaptic } from '@/services/haptics';
 
 import WeekdayRankRow from './WeekdayRankRow';
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { useServices } from '@/context/ServicesContext';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 /** Shares or saves an image of the view in `viewRef`. Neither needs the network. */
 export default function ImageButtons({ viewRef }) {

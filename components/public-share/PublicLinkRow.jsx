@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { showErrorToast } from '@/lib/toasts';
 import { copyLink } from '@/services/clipboard';
+import { showErrorToast } from '@/state/toasts';
 
 export default function PublicLinkRow({ url }) {
 	return (

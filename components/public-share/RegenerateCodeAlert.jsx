@@ -1,5 +1,5 @@
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
-import { showToast } from '@/lib/toasts';
+import { showToast } from '@/state/toasts';
 
 const MESSAGE =
 	'The current link and every printed or shared copy of this QR code stop working at once and show “Schedule not found”. You will need to replace them.';

@@ -12,8 +12,8 @@ import { useSchemaForm } from '@/hooks/schemaForm';
 import { addDaysToDate, addMonthsToMonth, formatMonth, getMonthOfDate } from '@/lib/dates';
 import { formatRoundMonths } from '@/lib/requestRounds';
 import { formatCount } from '@/lib/text';
-import { showToast } from '@/lib/toasts';
 import { MAX_ROUND_MONTH_COUNT, requestRoundSchema } from '@/schemas/timeOff';
+import { showToast } from '@/state/toasts';
 
 const DEFAULT_ANSWER_DAY_COUNT = 14;
 const OFFERED_MONTH_COUNT = 18;

@@ -15,7 +15,7 @@ import { useAnswerRequestRound, useRoundDays } from '@/hooks/requestRounds';
 import { useTimeOff } from '@/hooks/timeOff';
 import { formatDateRange } from '@/lib/dates';
 import { buildDayNotes, formatDeadline } from '@/lib/requestRounds';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 import AnswersRow from './AnswersRow';
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { useDecideSwap } from '@/hooks/swaps';
 import { formatCallDates, formatDecisionResult } from '@/lib/swaps';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 const ACTIONS = {
 	accept: { label: 'Accept', isClosing: false },

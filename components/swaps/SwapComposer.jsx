@@ -6,7 +6,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useCreateSwap } from '@/hooks/swaps';
 import { isBlock } from '@/lib/swaps';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { showErrorToast, showToast } from '@/state/toasts';
 
 import BlockDayPicker from './BlockDayPicker';
 import OfferStep from './OfferStep';

@@ -9,7 +9,7 @@ import { MIN_YEAR } from '@/components/ui/year-stepper';
 import { useCurrentYear } from '@/hooks/currentYear';
 import { useSetPriorHoliday } from '@/hooks/tallies';
 import { formatCount, joinParts } from '@/lib/text';
-import { showErrorToast } from '@/lib/toasts';
+import { showErrorToast } from '@/state/toasts';
 
 function PriorYearSheet({ holiday, ...pickerProps }) {
 	const currentYear = useCurrentYear();

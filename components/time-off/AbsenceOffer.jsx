@@ -16,8 +16,8 @@ import { formatApiError } from '@/lib/errors';
 import { toggleItem } from '@/lib/selections';
 import { formatCount } from '@/lib/text';
 import { formatTimeOffDates } from '@/lib/timeOff';
-import { showToast } from '@/lib/toasts';
 import { absenceOfferGroupId$ } from '@/state/timeOff';
+import { showToast } from '@/state/toasts';
 
 const endOffer = () => absenceOfferGroupId$.set(null);
 

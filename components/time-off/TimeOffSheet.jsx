@@ -18,8 +18,8 @@ import { useCreateTimeOff, useUpdateTimeOff } from '@/hooks/timeOff';
 import { formatDate } from '@/lib/dates';
 import { isAbsenceType, isWishType } from '@/lib/timeOff';
 import { buildFormValues, buildTimeOffInput, describeSave } from '@/lib/timeOffForm';
-import { showToast } from '@/lib/toasts';
 import { MAX_NOTE_LENGTH, timeOffSchema } from '@/schemas/timeOff';
+import { showToast } from '@/state/toasts';
 
 import GroupChecklist from './GroupChecklist';
 import PeriodFields from './PeriodFields';

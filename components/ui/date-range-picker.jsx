@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { mergeClassNames } from '@/lib/classNames';
 import { formatDate } from '@/lib/dates';
-import { playSelectionHaptic } from '@/lib/haptics';
+import { playSelectionHaptic } from '@/services/haptics';
 
 import { Card } from './card';
 import { DateGrid } from './date-picker';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { FLOATING_SHADOW } from '@/constants/theme';
-import { presentLatestToast } from '@/lib/toasts';
+import { presentLatestToast } from '@/state/toasts';
 
 import { Icon } from './icon';
 import { Text } from './text';

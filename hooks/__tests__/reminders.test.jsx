@@ -6,7 +6,7 @@ import { FakePushService } from '@/dev/FakePushService';
 import { buildMyCall, buildMySchedule } from '@/dev/testing/mySchedule';
 import { createNoticeApi } from '@/dev/testing/notices';
 import { renderScreen } from '@/dev/testing/rendering';
-import { defineNoticeTask } from '@/lib/noticeDelivery';
+import { defineNoticeTask } from '@/services/noticeDelivery';
 import { endSession } from '@/state/session';
 
 import { useReminderScheduling } from '../reminders';

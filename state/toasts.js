@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { formatApiError } from './errors';
+import { formatApiError } from '@/lib/errors';
 
 const VISIBILITY_MS = 4000;
 

@@ -8,8 +8,7 @@ import { acknowledgeNotice, fetchPendingNotices, registerDevice } from '@/api/re
 import { visibleThreadGroupId$ } from '@/state/messages';
 import { refreshReminders } from '@/state/reminders';
 import { readCredentials } from '@/state/session';
-
-import { showToast } from './toasts';
+import { showToast } from '@/state/toasts';
 
 const INSTALLATION_ID_KEY = 'evencall.installationId';
 // The server returns a notice again if its acknowledgement was lost.
