@@ -49,9 +49,9 @@ def compute_segments(
     covers: Sequence[CoverPeriod],
     removal_times: Mapping[str, datetime],
 ) -> tuple[Segment, ...]:
-    """Return segments that tile the shift. A later item of `covers` lies over an earlier one.
+    """Return segments that tile the shift. A later item of `covers` overrides an earlier one.
 
-    A member's hours after their removal are open. They do not return to the member underneath,
+    A member's hours after their removal are open. They do not return to the previous member,
     who is not expecting them.
     """
     starts_at, ends_at = definition.starts_at, definition.ends_at

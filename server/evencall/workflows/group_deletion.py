@@ -6,7 +6,7 @@ invite. Deletion detaches all three and keeps the data, so no reader needs a fil
 
 from datetime import timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
 from evencall.core.contexts import GroupContext
 from evencall.core.outbox import queue_notice
@@ -17,12 +17,14 @@ from evencall.domain.notices import NoticeKind
 from evencall.domain.permissions import Permission, Role
 from evencall.infrastructure.encryption import generate_token, hash_token
 from evencall.infrastructure.events import EventType
+from evencall.models.board import BoardEntry
 from evencall.models.group import Group
 from evencall.models.group_deletion import GroupDeletion
 from evencall.models.invite import Invite, InviteStatus
 from evencall.models.member import Member
 
 RESTORE_PERIOD = timedelta(days=14)
+ERASED_GROUP_NAME = "Deleted group"
 
 
 def delete_group(context: GroupContext) -> None:
@@ -47,7 +49,9 @@ def restore_group(context: GroupContext) -> None:
 
 
 def erase_group(context: GroupContext) -> None:
-    """Foreign keys cascade to all of the group's data."""
+    """Foreign keys cascade to all of the group's data. A board keeps an entry without its name."""
+    board_entries = update(BoardEntry).where(BoardEntry.group_id == context.group.id)
+    context.session.execute(board_entries.values(group_name=ERASED_GROUP_NAME, site=""))
     context.session.execute(delete(Group).where(Group.id == context.group.id))
 
 

@@ -86,7 +86,8 @@ def assert_tallies_agree(group, segments):
 
 def assert_spreadsheet_agrees(group, segments):
     content = fetch_export(group, "schedule.csv", startDate="2027-12-01", endDate="2028-01-31")
-    text_by_date = {row[0]: f"{' '.join(row)} " for row in csv.reader(StringIO(content.decode()))}
+    rows = csv.reader(StringIO(content.decode()))
+    text_by_date = {row[0]: " ".join(row).replace("\n", " ") + " " for row in rows}
     members = fetch_members(group)
     for segment in segments:
         assert f"{members[segment.member_id]['displayName']} " in text_by_date[segment.date]

@@ -29,7 +29,7 @@ def test_future_day_is_open(group, day):
     assert list_member_ids(group, day) == [None]
 
 
-def test_hours_that_he_covered_are_open_and_do_not_return_to_the_holder(group):
+def test_hours_that_member_covered_are_open_and_do_not_return_to_the_holder(group):
     assert list_member_ids(group, "2027-02-20") == [group.owner_member_id, None]
 
 
@@ -41,7 +41,7 @@ def test_tallies_credit_only_the_hours_worked(group, ben_id):
     assert counts[ben_id] == 0.25
 
 
-def test_autofill_fills_his_day_after_unlock(group):
+def test_autofill_fills_opened_day_after_unlock(group):
     group.add_member("Carmen Ruiz")
     send_month_action(group, "2027-03", "unlock")
 

@@ -8,7 +8,9 @@ from tests.support.populated_group import create_populated_group
 from tests.support.public_page import get_public_url
 
 ACCOUNT_TABLE_NAMES = ["users", "login_sessions", "device_tokens", "stored_replies"]
-TABLES = load_metadata().sorted_tables
+# A board belongs to an account, and reports an erased group as unavailable.
+BOARD_TABLE_NAMES = ["boards", "board_entries"]
+TABLES = [table for table in load_metadata().sorted_tables if table.name not in BOARD_TABLE_NAMES]
 
 
 def cascades_from_groups(table):
@@ -35,7 +37,18 @@ def test_erasure_deletes_all_rows_of_the_group_and_no_others(runtime, clock, own
     owner.fetch_json("DELETE", deleted_group.path)
     erase_groups_after(runtime, clock, days=14)
 
-    assert read_all_rows(runtime.engine) == expected_rows
+    actual_rows = read_all_rows(runtime.engine)
+    assert all(actual_rows[table.name] == expected_rows[table.name] for table in TABLES)
+
+
+def test_erasure_removes_name_of_the_group_from_boards(runtime, clock, owner):
+    group, _ = create_populated_group(owner)
+
+    owner.fetch_json("DELETE", group.path)
+    erase_groups_after(runtime, clock, days=14)
+
+    entries = read_all_rows(runtime.engine)["board_entries"]
+    assert [entry.group_name for entry in entries] == ["Deleted group"]
 
 
 @pytest.mark.parametrize("column_name", ["group_id", "member_id", "position_id", "notice_id"])

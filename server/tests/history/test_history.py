@@ -8,7 +8,7 @@ from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import get_month_range, get_year_range
 from evencall.domain.slots import Slot
 from evencall.models.history import ChangeKind
-from evencall.workflows.position_retirement import retire_position
+from evencall.workflows.position_retirement import plan_retirement, retire_position
 from evencall.workflows.settings_changes import SettingsChange, apply_settings_change
 from tests.support.factories import GroupFixture
 from tests.support.history import list_change_sets, write_change_set
@@ -140,7 +140,7 @@ def test_change_of_hand_off_names_the_setting_and_its_first_date(group):
 def test_retirement_names_the_position(group):
     backup_id = group.add_position("Backup")
     with group.open_context() as context:
-        retire_position(context, backup_id)
+        retire_position(context, plan_retirement(context, backup_id))
 
     change_set = list_change_sets(group)[0]
 

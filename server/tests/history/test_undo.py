@@ -157,6 +157,7 @@ def test_undo_assigns_nobody_to_a_retired_position(owner, group, ben_id):
 def test_undo_assigns_nobody_before_the_start_of_a_position(owner, group, ben_id):
     group.assign_days({"2027-06-01": ben_id})
     path = write_change_set(group, "autofill", {"2027-06-01": None})
+    group.add_position("Backup")
     body = {"name": "Primary", "startDate": "2027-06-02"}
     owner.fetch_json("PUT", f"{group.path}/positions/{group.position_id}", body)
 

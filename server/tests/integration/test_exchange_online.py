@@ -83,7 +83,7 @@ def list_delivery_statuses(group):
 
 
 def build_message():
-    values = {"message": {"title": "Cardiology", "body": "March is final"}}
+    values = {"message": {"title": "Cardiology", "body": "March is final"}, "has_access": True}
     return render_email("notice_email", "a@clinic.example", "Cardiology", values)
 
 

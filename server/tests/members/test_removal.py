@@ -4,6 +4,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.invites import list_invites, send_invite_email
 from tests.support.members import fetch_members, remove_member
 from tests.support.notices import list_pending_notices, register_device
+from tests.support.public_page import PublicPage
 from tests.support.sockets import open_event_socket, receive_events
 
 
@@ -69,14 +70,13 @@ def test_removal_before_hand_off_keeps_shift_in_progress(group, member, clock):
     assert group.get_assignees("2027-07") == {"2027-07-03": member.id}
 
 
-def test_public_page_omits_removed_member_who_was_on_call(client, group, owner, member):
+def test_public_page_no_longer_names_removed_member_as_on_call(group, member):
     group.assign_days({"2027-06-01": member.id})
-    url = owner.fetch_json("GET", f"{group.path}/public-link")["url"]
-    assert member.user.display_name in client.get(url).text
+    assert PublicPage(group).current_names == [member.user.display_name]
 
     remove_member(group, member.id)
 
-    assert member.user.display_name not in client.get(url).text
+    assert PublicPage(group).current_names == []
 
 
 def test_removal_replaces_future_call_shares_with_zero(group, owner, member):

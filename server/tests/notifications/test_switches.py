@@ -38,7 +38,7 @@ def test_settings_reflect_last_value_of_each_switch(owner):
         ("cover_needed", ("cover_needed", "slot_open", "erasure_pending")),
         ("swaps", "swap_"),
         ("time_off", ("time_off_", "requests_")),
-        ("membership", ("ownership_", "role_", "member_", "group_")),
+        ("membership", ("ownership_", "role_", "member_", "group_", "deleted_group_")),
         ("messages", "message_"),
     ],
 )

@@ -98,7 +98,7 @@ def test_entry_of_erased_group_stays_unavailable(owner, group, board):
     with group.open_context() as context:
         erase_group(context)
 
-    assert list_entry_states(owner) == [("Cardiology", False)]
+    assert list_entry_states(owner) == [("Deleted group", False)]
 
 
 def test_removed_entry_is_not_listed(owner, board):
