@@ -1,17 +1,17 @@
-"""The inner loop of the search, which Numba compiles: draw a move, then keep it or undo it.
-
-Numba's disk cache notices changes to one file only, so every compiled function is in this one.
-"""
+"""The inner loop of the search, which Numba compiles: draw a move, then keep it or undo it."""
 
 from math import exp
 from random import random, seed
 from typing import NamedTuple
 
 import numpy as np
-from numba import njit
+from numba import config, njit
 
 from evencall.domain.autofill.evaluation import FloatArray, IntArray
+from evencall.model_service.compilation_cache import build_cache_directory
 from evencall.model_service.tables import RaggedArray, SlotTables, State, TermTables
+
+config.CACHE_DIR = build_cache_directory(config.CACHE_DIR)  # type: ignore[attr-defined]
 
 COST_TOLERANCE = 1e-6
 FOCUS_PROBABILITY = 0.5
