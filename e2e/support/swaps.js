@@ -1,6 +1,6 @@
-import { getMonthOfDate } from '../../lib/dates';
 import { getDateFromToday } from './dates';
 import { createOwnedGroup } from './groups';
+import { getMonthOfDate } from '../../lib/dates';
 
 /** Extends `createOwnedGroup` with two View Only members who have signed in. */
 export async function createSwapGroup(options) {
