@@ -37,6 +37,8 @@ async function answerRound(page, member, firstDay, lastDay) {
 	}
 	await tapButton(page, `Add Apr ${firstDay} – ${lastDay}`);
 	await tapButton(page, 'Save');
+	await expect(page.getByRole('dialog')).toBeHidden();
+	await waitForText(page, 'Waiting for approval');
 	await tapButton(page, /^Done$/);
 	await waitForText(page, 'You’re done, and can still add days');
 }

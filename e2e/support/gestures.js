@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 20;
+const ACTIVATION_TIMEOUT_MS = 4000;
 
 /** Puts one finger on the point `start`. Playwright itself can only tap. */
 async function startTouch(page, start) {
@@ -39,10 +40,15 @@ async function getHandleCenter(page, weekdayName) {
 /** Drags a weekday of an unranked list onto another, and returns the function that releases it. */
 export async function dragWeekday(page, weekdayName, targetWeekdayName) {
 	await page.getByTestId(`drag-handle-${weekdayName}`).tap({ trial: true });
-	const end = await getHandleCenter(page, targetWeekdayName);
-	const { moveTouch, endTouch } = await startTouch(page, await getHandleCenter(page, weekdayName));
-	// The rows show their ranks once the drag is active.
-	await expect(page.getByRole('button', { name: `${weekdayName}, choice` })).toBeVisible();
-	await moveTouch(end);
-	return endTouch;
+	let touch;
+	// The list ignores a touch until it has measured its rows, which nothing on the page shows.
+	await expect(async () => {
+		await touch?.endTouch();
+		touch = await startTouch(page, await getHandleCenter(page, weekdayName));
+		// The rows show their ranks once the drag is active.
+		const rankedRow = page.getByRole('button', { name: `${weekdayName}, choice` });
+		await expect(rankedRow).toBeVisible({ timeout: ACTIVATION_TIMEOUT_MS });
+	}).toPass({ timeout: 5 * ACTIVATION_TIMEOUT_MS });
+	await touch.moveTouch(await getHandleCenter(page, targetWeekdayName));
+	return touch.endTouch;
 }
