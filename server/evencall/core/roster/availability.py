@@ -1,27 +1,20 @@
 """Loads each member's call shares, eligibility, requests and calls in other groups."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from datetime import date
 
 from sqlalchemy import bindparam, exists, func, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
+from evencall.core.roster.external_duties import IS_SAME_USER, load_external_duties
 from evencall.core.roster.time_off import load_time_off_periods
-from evencall.core.schedule.reader import load_schedules
 from evencall.domain.availability import Availability
 from evencall.domain.call_shares import DatedShare
 from evencall.domain.dates import DateRange
-from evencall.domain.group_calendar import GroupCalendar
-from evencall.domain.rules import Duty
 from evencall.models.group import Group
 from evencall.models.member import CallShare, Member
 from evencall.models.position import Eligibility
 
-# Time zones and hand-offs move another group's date by at most this much.
-MAX_DATE_OFFSET_DAYS = 3
-
-OtherMember = aliased(Member)
-IS_SAME_USER = (OtherMember.user_id == Member.user_id) & (OtherMember.id != Member.id)
 POSITION_IDS = select(func.array_agg(Eligibility.position_id)).where(
     Eligibility.member_id == Member.id, Eligibility.accrual_end_date.is_(None)
 )
@@ -39,13 +32,6 @@ MEMBERS_QUERY = (
     .join(CallShare, CallShare.member_id == Member.id)
     .where(Member.group_id.in_(bindparam("group_ids")))
     .order_by(Member.sort_order, CallShare.start_date.nulls_first())
-)
-OTHER_MEMBERSHIPS_QUERY = (
-    select(Member.id, OtherMember.id.label("other_member_id"), Group)
-    .join(OtherMember, IS_SAME_USER)
-    .join(Group, Group.id == OtherMember.group_id)
-    .where(Member.id.in_(bindparam("member_ids")))
-    .order_by(OtherMember.id)
 )
 
 
@@ -71,28 +57,7 @@ def load_availabilities(
         availabilities[member_id].time_off = [item for item in periods if not item.is_wish]
         availabilities[member_id].wishes = [item for item in periods if item.is_wish]
     if calendar_by_shared_member:
-        duties = _load_external_duties(session, calendar_by_shared_member, dates)
+        duties = load_external_duties(session, calendar_by_shared_member, dates)
         for member_id, member_duties in duties.items():
             availabilities[member_id].external_duties = member_duties
     return availabilities_by_group
-
-
-def _load_external_duties(
-    session: Session, calendar_by_member: Mapping[str, GroupCalendar], dates: DateRange
-) -> dict[str, list[Duty]]:
-    """A duty counts on the date of the member's own group that contains its midpoint."""
-    rows = session.execute(OTHER_MEMBERSHIPS_QUERY, {"member_ids": list(calendar_by_member)}).all()
-    schedules = load_schedules(
-        session,
-        list({row.Group for row in rows}),
-        dates.add_margin(MAX_DATE_OFFSET_DAYS),
-        [row.other_member_id for row in rows],
-    )
-    duties_by_member: dict[str, list[Duty]] = {member_id: [] for member_id in calendar_by_member}
-    for member_id, other_member_id, other_group in rows:
-        for call, segment in schedules[other_group.id].list_member_segments(other_member_id):
-            midpoint = segment.starts_at + (segment.ends_at - segment.starts_at) / 2
-            day = calendar_by_member[member_id].compute_shift_date(midpoint)
-            duty = Duty(day, segment.starts_at, segment.ends_at, call.definition.is_full_day)
-            duties_by_member[member_id].append(duty)
-    return duties_by_member

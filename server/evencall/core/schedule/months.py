@@ -27,7 +27,8 @@ def find_complete_months_by_group(
 ) -> defaultdict[str, set[str]]:
     parameters = {"group_ids": group_ids, "months": list(set(months))}
     months_by_group = defaultdict(set)
-    for group_id, month in session.execute(COMPLETE_MONTHS_QUERY, parameters):
+    session.flush()
+    for group_id, month in session.connection().execute(COMPLETE_MONTHS_QUERY, parameters):
         months_by_group[group_id].add(month)
     return months_by_group
 
