@@ -1,17 +1,15 @@
 """Which slots exist, with the hours, points and block of each."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import date, datetime
-from functools import lru_cache
 
-from evencall.domain.dates import ONE_DAY, DateRange, format_month, get_month_range
+from evencall.domain.dates import DateRange, format_month
 from evencall.domain.group_calendar import GroupCalendar
-from evencall.domain.patterns import DAYS_PER_WEEK, PositionPattern, ShiftRule, is_weekend_day
+from evencall.domain.pattern_months import PatternMonth, get_pattern_month
+from evencall.domain.patterns import DAYS_PER_WEEK, PositionPattern
 from evencall.domain.slots import Slot
 from evencall.domain.timeline import Timeline
-
-CACHED_MONTH_COUNT = 2048
 
 
 @dataclass(frozen=True)
@@ -56,7 +54,10 @@ class SlotCalendar:
     group: GroupCalendar
     # Every position by id, retired ones included, in display order.
     positions: Mapping[str, PositionDefinition]
-    _months: dict[tuple[str, int, int], Mapping[date, SlotDefinition]] = field(
+    _months: dict[tuple[str, int, int], PatternMonth] = field(
+        default_factory=dict, init=False, compare=False
+    )
+    _slots: dict[Slot, SlotDefinition | None] = field(
         default_factory=dict, init=False, compare=False
     )
 
@@ -71,12 +72,9 @@ class SlotCalendar:
 
     def find_slot(self, slot: Slot) -> SlotDefinition | None:
         """Return None if the position has no slot on that date."""
-        position_id, day = slot
-        key = (position_id, day.year, day.month)
-        if key not in self._months:
-            position = self.positions[position_id]
-            self._months[key] = _define_month(self.group, position, format_month(day))
-        return self._months[key].get(day)
+        if slot not in self._slots:
+            self._slots[slot] = self._define_slot(slot)
+        return self._slots[slot]
 
     def find_position_label(self, slot: Slot) -> str | None:
         """Return the position's name, or None if it is the group's only one from that date on."""
@@ -102,58 +100,12 @@ class SlotCalendar:
         others = filter(None, map(self.find_slot, slots))
         return [other.slot for other in others if other.shares_block_with(definition)]
 
-
-@lru_cache(CACHED_MONTH_COUNT)
-def _define_month(
-    group: GroupCalendar, position: PositionDefinition, month: str
-) -> Mapping[date, SlotDefinition]:
-    """The arguments are immutable values, so the cache cannot return an outdated month."""
-    dates = get_month_range(month).compute_overlap(position.active_dates)
-    return (
-        {item.slot.date: item for item in _generate_slots(group, position, dates)} if dates else {}
-    )
-
-
-def _generate_slots(
-    group: GroupCalendar, position: PositionDefinition, dates: DateRange
-) -> Iterator[SlotDefinition]:
-    holiday_dates = {holiday.date for holiday in group.list_holidays(dates.add_margin(1))}
-
-    def find_shift(day: date, settings_date: date) -> ShiftRule | None:
-        hand_off = group.settings.get_value(settings_date).shift_start
-        pattern = position.patterns.get_value(settings_date)
-        return pattern.find_shift(day, day in holiday_dates, hand_off)
-
-    def compute_end(day: date, shift: ShiftRule) -> datetime:
-        if not shift.ends_next_day:
-            return group.compute_instant(day, shift.end_time)
-        # The settings of the date on which a shift ends decide its end, so a change leaves no gap.
-        next_day = day + ONE_DAY
-        changed_shift = find_shift(day, next_day)
-        if changed_shift and changed_shift.ends_next_day:
-            shift = changed_shift
-        # A position never overlaps itself.
-        next_shift = find_shift(next_day, next_day)
-        end_time = min(shift.end_time, next_shift.start_time) if next_shift else shift.end_time
-        return group.compute_instant(next_day, end_time)
-
-    for day in dates:
-        if shift := find_shift(day, day):
-            pattern, is_holiday = position.patterns.get_value(day), day in holiday_dates
-            block = pattern.find_block(day, is_holiday)
-            starts_at, ends_at = (
-                group.compute_instant(day, shift.start_time),
-                compute_end(day, shift),
-            )
-            # A shift can lie wholly within the hour that daylight saving skips.
-            if starts_at < ends_at:
-                yield SlotDefinition(
-                    slot=Slot(position.id, day),
-                    starts_at=starts_at,
-                    ends_at=ends_at,
-                    is_full_day=shift.start_time == shift.end_time,
-                    is_holiday=is_holiday,
-                    is_weekend=is_weekend_day(day, block),
-                    points=pattern.get_points(day, is_holiday),
-                    block_period=block.find_period(day, is_holiday) if block else None,
-                )
+    def _define_slot(self, slot: Slot) -> SlotDefinition | None:
+        position, day = self.positions[slot.position_id], slot.date
+        if not position.is_active_on(day):
+            return None
+        key = (position.id, day.year, day.month)
+        if key not in self._months:
+            self._months[key] = get_pattern_month(self.group, position.patterns, format_month(day))
+        pattern_day = self._months[key].find_day(day)
+        return SlotDefinition(slot, *pattern_day) if pattern_day else None
