@@ -7,9 +7,9 @@ from enum import StrEnum
 
 from evencall.core.contexts import MemberContext
 from evencall.core.roster.actions import MemberAction, authorize_action
-from evencall.core.roster.availability import load_availabilities
 from evencall.core.roster.time_off import load_time_off_periods
 from evencall.core.schedule.reader import load_schedule
+from evencall.core.schedule.snapshot import load_snapshot
 from evencall.domain.dates import DateRange
 from evencall.domain.schedule import ResolvedCall, Schedule
 from evencall.domain.segments import Segment
@@ -96,10 +96,10 @@ def _find_external_overlaps(
     if not days:
         return set()
     dates = DateRange(min(days), max(days))
-    availabilities = load_availabilities(context.session, [context.group], dates)
+    availabilities = load_snapshot(context, dates, includes_limits=False).availability_by_member
     return {
         Clash(call.slot.date, ClashKind.OVERLAP)
-        for duty in availabilities[context.group.id][member_id].external_duties
+        for duty in availabilities[member_id].external_duties
         for call, segment in segments
         if duty.starts_at < segment.ends_at and segment.starts_at < duty.ends_at
     }

@@ -1,12 +1,11 @@
-"""Loads each member's call shares, eligibility, requests and calls in other groups."""
+"""Loads each member's call shares, eligibility and requests."""
 
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
-from evencall.core.roster.external_duties import IS_SAME_USER, load_external_duties
 from evencall.core.roster.time_off import load_time_off_periods
 from evencall.domain.availability import Availability
 from evencall.domain.call_shares import DatedShare
@@ -25,7 +24,6 @@ MEMBERS_QUERY = (
         Member.group_id,
         Member.removed_at,
         POSITION_IDS.scalar_subquery().label("position_ids"),
-        exists().where(IS_SAME_USER).label("has_other_group"),
         CallShare.start_date,
         CallShare.percent,
     )
@@ -38,26 +36,22 @@ MEMBERS_QUERY = (
 def load_availabilities(
     session: Session, groups: Sequence[Group], dates: DateRange
 ) -> dict[str, dict[str, Availability]]:
-    """Return every member's availability on `dates`, by group id and then by member id."""
-    calendars = {group.id: group.calendar for group in groups}
-    parameters = {"group_ids": list(calendars)}
-    availabilities_by_group: dict[str, dict[str, Availability]] = {key: {} for key in calendars}
+    """Return every member's availability on `dates`, by group id and then by member id.
+
+    `external_duties` stays empty; a snapshot has them.
+    """
+    group_ids = [group.id for group in groups]
+    parameters = {"group_ids": group_ids}
+    availabilities_by_group: dict[str, dict[str, Availability]] = {key: {} for key in group_ids}
     availabilities: dict[str, Availability] = {}
-    calendar_by_shared_member = {}
     session.flush()
     for row in session.connection().execute(MEMBERS_QUERY, parameters).all():
-        member_id, group_id, removed_at, position_ids, has_other_group, start_date, percent = row
+        member_id, group_id, removed_at, position_ids, start_date, percent = row
         if member_id not in availabilities:
             availability = Availability(position_ids=set(position_ids or ()), removed_at=removed_at)
             availabilities[member_id] = availabilities_by_group[group_id][member_id] = availability
         availabilities[member_id].call_shares.append(DatedShare(start_date or date.min, percent))
-        if has_other_group:
-            calendar_by_shared_member[member_id] = calendars[group_id]
-    for member_id, periods in load_time_off_periods(session, calendars, dates).items():
+    for member_id, periods in load_time_off_periods(session, group_ids, dates).items():
         availabilities[member_id].time_off = [item for item in periods if not item.is_wish]
         availabilities[member_id].wishes = [item for item in periods if item.is_wish]
-    if calendar_by_shared_member:
-        duties = load_external_duties(session, calendar_by_shared_member, dates)
-        for member_id, member_duties in duties.items():
-            availabilities[member_id].external_duties = member_duties
     return availabilities_by_group

@@ -1,14 +1,15 @@
-"""Loads the hours that members work in their other groups."""
+"""The hours that members work in their other groups."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from typing import NamedTuple
 
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session, aliased
 
-from evencall.core.schedule.reader import load_calls
-from evencall.domain.dates import DateRange
 from evencall.domain.group_calendar import GroupCalendar
 from evencall.domain.rules import Duty
+from evencall.domain.schedule import Schedule
 from evencall.domain.slot_calendar import PositionDefinition, SlotCalendar
 from evencall.models.group import Group
 from evencall.models.member import Member
@@ -18,46 +19,71 @@ from evencall.models.position import Position, build_position_definition
 MAX_DATE_OFFSET_DAYS = 3
 
 OtherMember = aliased(Member)
-IS_SAME_USER = (OtherMember.user_id == Member.user_id) & (OtherMember.id != Member.id)
-# One row for each position of another group. The two arrays pair a member with their member there.
-OTHER_POSITIONS_QUERY = (
+LINKS = (
+    select(Member.id, OtherMember.id.label("other_id"), OtherMember.group_id)
+    .join(OtherMember, (OtherMember.user_id == Member.user_id) & (OtherMember.id != Member.id))
+    .where(Member.group_id.in_(bindparam("group_ids")))
+    .cte()
+)
+RELATED_GROUP_IDS = select(LINKS.c.group_id).union(
+    select(Group.id).where(Group.id.in_(bindparam("group_ids")))
+)
+# One row for each position. The two arrays pair a member with their member in that row's group.
+RELATED_POSITIONS_QUERY = (
     select(
         Position.__table__,
         Group.calendar_settings,
-        func.array_agg(Member.id).label("member_ids"),
-        func.array_agg(OtherMember.id).label("other_member_ids"),
+        func.array_agg(LINKS.c.id).filter(LINKS.c.id.is_not(None)).label("member_ids"),
+        func.array_agg(LINKS.c.other_id).filter(LINKS.c.id.is_not(None)).label("other_ids"),
     )
-    .select_from(Member)
-    .join(OtherMember, IS_SAME_USER)
-    .join(Group, Group.id == OtherMember.group_id)
-    .join(Position, Position.group_id == Group.id)
-    .where(Member.id.in_(bindparam("member_ids")))
+    .join(Group, Group.id == Position.group_id)
+    .outerjoin(LINKS, LINKS.c.group_id == Group.id)
+    .where(Group.id.in_(RELATED_GROUP_IDS))
     .group_by(Group.id, Position.id)
+    .order_by(Position.sort_order, Position.id)
 )
 
 
-def load_external_duties(
-    session: Session, calendar_by_member: Mapping[str, GroupCalendar], dates: DateRange
-) -> dict[str, list[Duty]]:
-    """A duty counts on the date of the member's own group that contains its midpoint."""
+class OtherMembership(NamedTuple):
+    group_id: str
+    member_id: str
+
+
+@dataclass
+class RelatedGroups:
+    """Some groups, and every group that shares a user with one of them."""
+
+    calendars: dict[str, SlotCalendar] = field(default_factory=dict)
+    # Keyed by the id of a member of the requested groups.
+    memberships: dict[str, set[OtherMembership]] = field(default_factory=dict)
+
+
+def load_related_groups(session: Session, groups: Sequence[Group]) -> RelatedGroups:
+    related = RelatedGroups()
     positions_by_group: dict[str, dict[str, PositionDefinition]] = {}
-    calendars: dict[str, SlotCalendar] = {}
-    memberships: set[tuple[str, str, str]] = set()
-    parameters = {"member_ids": list(calendar_by_member)}
-    for row in session.connection().execute(OTHER_POSITIONS_QUERY, parameters).all():
+    parameters = {"group_ids": [group.id for group in groups]}
+    session.flush()
+    for row in session.connection().execute(RELATED_POSITIONS_QUERY, parameters).all():
         positions = positions_by_group.setdefault(row.group_id, {})
         positions[row.id] = build_position_definition(row)
-        calendars[row.group_id] = SlotCalendar(GroupCalendar(row.calendar_settings), positions)
-        pairs = zip(row.member_ids, row.other_member_ids, strict=True)
-        memberships.update((member_id, row.group_id, other_id) for member_id, other_id in pairs)
+        calendar = GroupCalendar(row.calendar_settings)
+        related.calendars[row.group_id] = SlotCalendar(calendar, positions)
+        for member_id, other_id in zip(row.member_ids or (), row.other_ids or (), strict=True):
+            membership = OtherMembership(row.group_id, other_id)
+            related.memberships.setdefault(member_id, set()).add(membership)
+    return related
 
-    other_ids = [other_id for _, _, other_id in memberships]
-    schedules = load_calls(session, calendars, dates.add_margin(MAX_DATE_OFFSET_DAYS), other_ids)
-    duties_by_member: dict[str, list[Duty]] = {member_id: [] for member_id in calendar_by_member}
-    for member_id, group_id, other_id in sorted(memberships):
-        for call, segment in schedules[group_id].list_member_segments(other_id):
+
+def list_external_duties(
+    calendar: GroupCalendar, memberships: set[OtherMembership], schedules: Mapping[str, Schedule]
+) -> list[Duty]:
+    """A duty counts on the date of `calendar`, the member's own, that contains its midpoint."""
+    duties = []
+    for group_id, member_id in sorted(memberships):
+        for call, segment in schedules[group_id].list_member_segments(member_id):
             midpoint = segment.starts_at + (segment.ends_at - segment.starts_at) / 2
-            day = calendar_by_member[member_id].compute_shift_date(midpoint)
-            duty = Duty(day, segment.starts_at, segment.ends_at, call.definition.is_full_day)
-            duties_by_member[member_id].append(duty)
-    return duties_by_member
+            day = calendar.compute_shift_date(midpoint)
+            duties.append(
+                Duty(day, segment.starts_at, segment.ends_at, call.definition.is_full_day)
+            )
+    return duties

@@ -56,7 +56,8 @@ CALLS_QUERY = (
 RANGE_QUERY = CALLS_QUERY.where(Assignment.date.between(bindparam("start"), bindparam("end")))
 DATES_QUERY = CALLS_QUERY.where(Assignment.date == any_(bindparam("dates", type_=ARRAY(Date))))
 MEMBERS_RANGE_QUERY = RANGE_QUERY.where(
-    Assignment.member_id.in_(bindparam("member_ids"))
+    Assignment.group_id.in_(bindparam("unfiltered_group_ids"))
+    | Assignment.member_id.in_(bindparam("member_ids"))
     | exists().where(
         MemberCover.position_id == Assignment.position_id,
         MemberCover.date == Assignment.date,
@@ -106,8 +107,12 @@ def load_calls(
     calendars: Mapping[str, SlotCalendar],
     dates: DateRange | Collection[date],
     member_ids: Collection[str] | None = None,
+    unfiltered_group_ids: Collection[str] = (),
 ) -> dict[str, Schedule]:
-    """Return the schedule of each of `calendars`, which are keyed by group id."""
+    """Return the schedule of each of `calendars`, which are keyed by group id.
+
+    `member_ids` does not limit the slots of `unfiltered_group_ids`.
+    """
     parameters: dict[str, object] = {"group_ids": list(calendars)}
     if not isinstance(dates, DateRange):
         assert member_ids is None, "member_ids requires dates to be a DateRange"
@@ -115,6 +120,7 @@ def load_calls(
     else:
         query = RANGE_QUERY if member_ids is None else MEMBERS_RANGE_QUERY
         parameters |= {"start": dates.start, "end": dates.end, "member_ids": list(member_ids or ())}
+        parameters["unfiltered_group_ids"] = list(unfiltered_group_ids)
 
     stored_calls: dict[str, dict[Slot, StoredCall]] = {group_id: {} for group_id in calendars}
     calls_by_position = {

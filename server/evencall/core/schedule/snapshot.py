@@ -7,7 +7,12 @@ from sqlalchemy.orm import Session
 
 from evencall.core.contexts import GroupContext
 from evencall.core.roster.availability import load_availabilities
-from evencall.core.schedule.reader import load_calls, load_slot_calendars
+from evencall.core.roster.external_duties import (
+    MAX_DATE_OFFSET_DAYS,
+    list_external_duties,
+    load_related_groups,
+)
+from evencall.core.schedule.reader import load_calls
 from evencall.domain.dates import DateRange
 from evencall.domain.limits import Limit
 from evencall.domain.rules import RULE_MARGIN_DAYS
@@ -39,14 +44,21 @@ def load_snapshots(
 
     A limit can need the calls of a whole year; `includes_limits=False` leaves limits unchecked.
     """
-    calendars = load_slot_calendars(session, groups)
+    group_ids, related = [group.id for group in groups], load_related_groups(session, groups)
     limits: dict[str, list[Limit]] = {group.id: [] for group in groups}
     if includes_limits:
-        for row in session.scalars(LIMITS_QUERY, {"group_ids": list(calendars)}):
+        for row in session.scalars(LIMITS_QUERY, {"group_ids": group_ids}):
             limits[row.group_id].append(row.limit)
-    loaded_dates = _compute_loaded_dates(dates, groups, calendars, limits)
-    schedules = load_calls(session, calendars, loaded_dates)
+    loaded_dates = _compute_loaded_dates(dates, groups, related.calendars, limits)
+    other_ids = [item.member_id for items in related.memberships.values() for item in items]
+    call_dates = loaded_dates.add_margin(MAX_DATE_OFFSET_DAYS)
+    schedules = load_calls(session, related.calendars, call_dates, other_ids or None, group_ids)
     availabilities = load_availabilities(session, groups, loaded_dates)
+    for group in groups:
+        for member_id, availability in availabilities[group.id].items():
+            if memberships := related.memberships.get(member_id):
+                duties = list_external_duties(group.calendar, memberships, schedules)
+                availability.external_duties = duties
     return {
         group.id: ScheduleSnapshot(
             group.call_rules, schedules[group.id], availabilities[group.id], limits[group.id]
