@@ -14,7 +14,8 @@ from evencall.infrastructure.errors import ServiceUnavailableError
 MAX_WRITE_COUNT_PER_KEY = 2
 # Half of the 40 threads in which FastAPI runs routes.
 MAX_WRITE_COUNT = 20
-ADMISSION_TIMEOUT_SECONDS = 5
+# With the database's lock_timeout, this stays below the app's request timeout of 15 seconds.
+ADMISSION_TIMEOUT_SECONDS = 10
 
 
 class WriteLimiter:
