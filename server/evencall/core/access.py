@@ -18,7 +18,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 
 from evencall.core.accounts.login_sessions import decode_bearer_token, get_signed_in_user
-from evencall.core.contexts import MemberContext, UserContext, lock_group
+from evencall.core.contexts import MemberContext, UserContext, lock_group, lock_single_group
 from evencall.core.idempotency import read_idempotency_key
 from evencall.core.write_requests import WriteRequest
 from evencall.domain.permissions import Permission
@@ -98,12 +98,16 @@ class GroupRequirement:
     login_session_id: str
     group_id: str
     permission: Permission
+    locks_related_groups: bool = True
 
     def build_context(self, transaction: Transaction, *, is_read_only: bool) -> MemberContext:
         context = self._authorize_member(transaction)
         if is_read_only:
             return context
-        lock_group(transaction, self.group_id)
+        if self.locks_related_groups:
+            lock_group(transaction, self.group_id)
+        else:
+            lock_single_group(transaction, self.group_id)
         # The membership or role may have changed during the wait for the lock.
         return self._authorize_member(transaction)
 
@@ -124,10 +128,13 @@ class GroupCaller:
     caller: Caller
     group_id: str
     permission: Permission
+    locks_related_groups: bool = True
 
     @property
     def requirement(self) -> GroupRequirement:
-        return GroupRequirement(self.caller.login_session_id, self.group_id, self.permission)
+        return GroupRequirement(
+            self.caller.login_session_id, self.group_id, self.permission, self.locks_related_groups
+        )
 
     @contextmanager
     def open_context(self) -> Iterator[MemberContext]:
@@ -143,12 +150,17 @@ class GroupCaller:
 @dataclass(frozen=True)
 class PermissionRequirement:
     permission: Permission
+    locks_related_groups: bool = True
 
     async def __call__(self, caller: UserAccess, group_id: Id) -> GroupCaller:
-        return GroupCaller(caller, group_id, self.permission)
+        return GroupCaller(caller, group_id, self.permission, self.locks_related_groups)
 
 
 ParticipateAccess = Annotated[GroupCaller, Depends(PermissionRequirement(Permission.PARTICIPATE))]
+# A message changes nothing that another group reads, so it need not wait for one.
+MessageAccess = Annotated[
+    GroupCaller, Depends(PermissionRequirement(Permission.PARTICIPATE, locks_related_groups=False))
+]
 EditScheduleAccess = Annotated[
     GroupCaller, Depends(PermissionRequirement(Permission.EDIT_SCHEDULE))
 ]

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date, datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, aliased
 
 from evencall.domain.permissions import PERMISSIONS_BY_ROLE, Permission
@@ -14,6 +14,24 @@ from evencall.infrastructure.transaction import Transaction
 from evencall.models.group import Group
 from evencall.models.member import Member
 from evencall.models.user import User
+
+OtherMember = aliased(Member)
+RELATED_GROUP_IDS = (
+    select(OtherMember.group_id)
+    .join(Member, Member.user_id == OtherMember.user_id)
+    .where(Member.group_id.in_(bindparam("group_ids")))
+    .union(select(Group.id).where(Group.id.in_(bindparam("group_ids"))))
+)
+RELATED_GROUPS_LOCK = (
+    select(Group)
+    .where(Group.id.in_(RELATED_GROUP_IDS))
+    .order_by(Group.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+SINGLE_GROUP_LOCK = (
+    select(Group.id).where(Group.id == bindparam("group_id")).with_for_update(key_share=True)
+)
 
 
 @dataclass(frozen=True)
@@ -88,18 +106,10 @@ def lock_groups(transaction: Transaction, group_ids: Collection[str]) -> dict[st
     One statement locks the rows in id order, so two transactions cannot deadlock, provided that
     each calls this function once and before it takes any other lock.
     """
-    other_member = aliased(Member)
-    related_ids = (
-        select(other_member.group_id)
-        .join(Member, Member.user_id == other_member.user_id)
-        .where(Member.group_id.in_(group_ids))
-        .union(select(Group.id).where(Group.id.in_(group_ids)))
-    )
-    groups = transaction.session.scalars(
-        select(Group)
-        .where(Group.id.in_(related_ids))
-        .order_by(Group.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    groups = transaction.session.scalars(RELATED_GROUPS_LOCK, {"group_ids": list(group_ids)})
     return {group.id: GroupContext(transaction, group) for group in groups}
+
+
+def lock_single_group(transaction: Transaction, group_id: str) -> None:
+    """Use instead of lock_groups for a write that no other group reads."""
+    transaction.session.execute(SINGLE_GROUP_LOCK, {"group_id": group_id})

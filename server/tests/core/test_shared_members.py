@@ -4,6 +4,7 @@ from functools import partial
 
 import pytest
 
+from evencall.core.contexts import lock_single_group
 from tests.support.autofill import preview_autofill, send_apply
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import GroupFixture, UserClient
@@ -55,3 +56,13 @@ def test_call_of_unshared_member_sends_no_event_to_other_group(groups, event_bus
     send_assignment(groups[0], "2027-03-01", groups[0].owner_member_id)
 
     assert groups[1].id not in [event.group_id for event in event_bus.events]
+
+
+def test_message_does_not_wait_for_lock_of_other_group(groups, runtime):
+    body = {"idempotencyKey": groups[0].id, "body": "Running late"}
+
+    with runtime.begin_transaction() as transaction:
+        lock_single_group(transaction, groups[1].id)
+        response = groups[0].owner.send("POST", f"{groups[0].path}/messages", body)
+
+    assert response.is_success

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from evencall.core.access import ParticipateAccess, RuntimeDependency
+from evencall.core.access import MessageAccess, RuntimeDependency
 from evencall.domain.schemas import SerialId
 from evencall.features.messages import service
 from evencall.features.messages.schemas import (
@@ -16,14 +16,14 @@ router = APIRouter(tags=["messages"])
 
 
 @router.get("/groups/{group_id}/messages")
-def list_messages(access: ParticipateAccess, before: SerialId | None = None) -> MessagePageResponse:
+def list_messages(access: MessageAccess, before: SerialId | None = None) -> MessagePageResponse:
     with access.open_context() as context:
         return service.list_messages(context, before)
 
 
 @router.post("/groups/{group_id}/messages", status_code=201)
 def send_message(
-    access: ParticipateAccess, runtime: RuntimeDependency, body: MessageInput
+    access: MessageAccess, runtime: RuntimeDependency, body: MessageInput
 ) -> MessageResponse:
     with access.open_context() as context:
         message = service.find_sent_message(context, body.idempotency_key)
@@ -34,12 +34,12 @@ def send_message(
 
 
 @router.get("/groups/{group_id}/messages/unread-count")
-def count_unread_messages(access: ParticipateAccess) -> UnreadCountResponse:
+def count_unread_messages(access: MessageAccess) -> UnreadCountResponse:
     with access.open_context() as context:
         return UnreadCountResponse(unread_count=service.count_unread_messages(context))
 
 
 @router.put("/groups/{group_id}/messages/read-marker", status_code=204)
-def advance_read_marker(access: ParticipateAccess, body: ReadMarkerInput) -> None:
+def advance_read_marker(access: MessageAccess, body: ReadMarkerInput) -> None:
     with access.open_context() as context:
         service.advance_read_marker(context, body.message_id)
