@@ -44,7 +44,8 @@ async function answerRound(page, member, firstDay, lastDay) {
 }
 
 async function approveRequests(page) {
-	await tapButton(page, 'Decide several at once');
+	await tapButton(page, 'Actions for Time Out');
+	await tapButton(page, 'Decide several');
 	await page.getByRole('checkbox', { name: 'Select all' }).tap();
 	await tapButton(page, 'Approve 2 requests');
 	await waitForText(page, '2 requests approved');
