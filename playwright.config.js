@@ -26,8 +26,6 @@ module.exports = defineConfig({
 	workers: 2,
 	reporter: 'list',
 	forbidOnly: Boolean(process.env.CI),
-	// A test that passes on its retry is reported as flaky.
-	retries: process.env.CI ? 1 : 0,
 	use: {
 		baseURL: APP_URL,
 		viewport: { width: 390, height: 844 },
