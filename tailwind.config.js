@@ -20,8 +20,6 @@ module.exports = {
 			white: '#FFFFFF',
 			black: '#000000',
 			transparent: 'transparent',
-			// Tailwind's base styles color placeholders with gray.400.
-			gray: { 400: colors.muted },
 		},
 		fontSize: {
 			xs: ['11px', '14px'],

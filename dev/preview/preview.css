@@ -5,6 +5,12 @@ textarea {
 	outline: none;
 }
 
+/* Tailwind's base styles, as Metro compiles them, color the empty field itself light gray. */
+input:placeholder-shown,
+textarea:placeholder-shown {
+	color: var(--placeholderTextColor) !important;
+}
+
 /* A multiline TextInput grows with its text. */
 textarea[aria-label='Message'] {
 	field-sizing: content;
