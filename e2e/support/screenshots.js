@@ -14,6 +14,7 @@ const COVERED_SHEET_SELECTOR = '[aria-modal]:not([role])';
 
 export async function listSeriousViolations(page) {
 	const { violations } = await new AxeBuilder({ page })
+		.options({ resultTypes: ['violations'] })
 		.exclude(COVERED_SHEET_SELECTOR)
 		.setLegacyMode()
 		.analyze();
