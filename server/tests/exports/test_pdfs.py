@@ -5,6 +5,7 @@ import pytest
 from pypdf import PdfReader
 
 from evencall.domain.dates import get_month_range
+from evencall.features.exports.pdf.text import split_runs
 from tests.support.exports import fetch_export, send_export
 from tests.support.members import remove_member
 from tests.support.shift_inputs import WORKDAYS, build_shift
@@ -47,10 +48,25 @@ def test_month_composes_combining_accents(group):
     assert "Jos\u00e9" in fetch_text(group)
 
 
+@pytest.mark.parametrize("name", ["李明", "김민준", "さくら", "محمد", "דוד", "अमित", "สมชาย"])
+def test_month_draws_name_in_a_fallback_font(group, name):
+    group.assign_days({"2027-05-03": group.add_member(name)})
+
+    page = fetch_page(group)
+
+    assert "\ufffd" not in page.extract_text()
+    assert b"c" in [operator for _, operator in page.get_contents().operations]
+
+
+def test_right_to_left_words_form_one_run_beside_their_footnote_number():
+    runs = split_runs("[1] د. محمد علي [2] דוד כהן")
+
+    texts = [run if isinstance(run, str) else (run.text, run.is_right_to_left) for run in runs]
+    assert texts == ["[1] ", ("د. محمد علي", True), " [2] ", ("דוד כהן", True)]
+
+
 def test_month_numbers_and_explains_names_with_missing_glyphs(group):
-    group.assign_days(
-        {"2027-05-03": group.add_member("李明"), "2027-05-04": group.add_member("王芳")}
-    )
+    group.assign_days({"2027-05-03": group.add_member("አበ"), "2027-05-04": group.add_member("ሀና")})
 
     text = fetch_text(group)
 

@@ -8,7 +8,12 @@ from typing import Literal, NamedTuple
 from reportlab.lib.colors import Color
 from reportlab.pdfgen.canvas import Canvas
 
-from evencall.features.exports.pdf.text import REGULAR_FONT, TextStyle, replace_missing_glyphs
+from evencall.features.exports.pdf.text import (
+    REGULAR_FONT,
+    TextStyle,
+    replace_missing_glyphs,
+    split_runs,
+)
 
 CAP_HEIGHT_RATIO = 0.71
 OFFSET_RATIO_BY_ALIGNMENT = {"left": 0, "center": 0.5, "right": 1}
@@ -74,4 +79,10 @@ def draw_lines(
         left = box.left + (box.width - width * scale) * OFFSET_RATIO_BY_ALIGNMENT[alignment]
         line_center = first_line_center - index * style.line_height
         canvas.setFont(style.font, style.size * scale)
-        canvas.drawString(left, line_center - style.size * scale * CAP_HEIGHT_RATIO / 2, line)
+        baseline = line_center - style.size * scale * CAP_HEIGHT_RATIO / 2
+        for run in split_runs(line):
+            if isinstance(run, str):
+                canvas.drawString(left, baseline, run)
+            else:
+                run.draw_outlines(canvas, left, baseline, style.size * scale)
+            left += style.measure_run_width(run) * scale

@@ -3,10 +3,14 @@
 import re
 import unicodedata
 from importlib.resources import files
+from itertools import groupby
 from typing import NamedTuple
 
+import uharfbuzz
 from reportlab.pdfbase import pdfmetrics
 from reportlab.pdfbase.ttfonts import TTFont
+
+from evencall.features.exports.pdf.fallback_fonts import FallbackRun, find_fallback_font
 
 REGULAR_FONT = "Roboto-Regular"
 MEDIUM_FONT = "Roboto-Medium"
@@ -17,6 +21,12 @@ LINE_HEIGHT_RATIO = 1.15
 REPLACEMENT_CHARACTER = "\ufffd"
 # A line can break after a space or a hyphen.
 LINE_BREAK_PATTERN = re.compile(r"(?<=[ -])")
+# Hebrew and Arabic, without the Arabic digits, which run from left to right.
+RIGHT_TO_LEFT_LETTER = "[\u0590-\u065f\u066e-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]"
+# A bracket or digit ends a run, so that a footnote number stays beside its own name.
+RIGHT_TO_LEFT_RUN_PATTERN = re.compile(
+    f"({RIGHT_TO_LEFT_LETTER}(?:[ .,'’\"…\u200c\u200d-]*{RIGHT_TO_LEFT_LETTER})*)"
+)
 
 
 def _register_font(name: str) -> set[int]:
@@ -26,7 +36,7 @@ def _register_font(name: str) -> set[int]:
     return {code_point for code_point, glyph in font.face.charToGlyph.items() if glyph}
 
 
-PRINTABLE_CODE_POINTS = set.intersection(
+MAIN_FONT_CODE_POINTS = set.intersection(
     *map(_register_font, (REGULAR_FONT, MEDIUM_FONT, BOLD_FONT))
 )
 
@@ -41,13 +51,39 @@ class TextStyle(NamedTuple):
         return self.size * LINE_HEIGHT_RATIO
 
     def measure_width(self, text: str) -> float:
-        return pdfmetrics.stringWidth(text, self.font, self.size)
+        return sum(map(self.measure_run_width, split_runs(text)))
+
+    def measure_run_width(self, run: str | FallbackRun) -> float:
+        if isinstance(run, str):
+            return pdfmetrics.stringWidth(run, self.font, self.size)
+        return run.measure_width() * self.size
+
+
+def split_runs(text: str) -> list[str | FallbackRun]:
+    """Return the parts of `text` from left to right. A string is a part in the main font."""
+    if text.isascii():
+        return [text]
+    runs: list[str | FallbackRun] = []
+    for index, part in enumerate(RIGHT_TO_LEFT_RUN_PATTERN.split(text)):
+        if index % 2 and (font := find_fallback_font(part[0])):
+            runs.append(FallbackRun(part, font, is_right_to_left=True))
+            continue
+        for font, characters in groupby(part, _select_fallback_font):
+            run = "".join(characters)
+            runs.append(FallbackRun(run, font, is_right_to_left=False) if font else run)
+    return runs
+
+
+def _select_fallback_font(character: str) -> uharfbuzz.Font | None:
+    return None if ord(character) in MAIN_FONT_CODE_POINTS else find_fallback_font(character)
 
 
 def replace_missing_glyphs(text: str) -> str:
     """Return `text` with REPLACEMENT_CHARACTER for each character that would print as a blank."""
     return "".join(
-        character if ord(character) in PRINTABLE_CODE_POINTS else REPLACEMENT_CHARACTER
+        character
+        if ord(character) in MAIN_FONT_CODE_POINTS or find_fallback_font(character)
+        else REPLACEMENT_CHARACTER
         for character in unicodedata.normalize("NFC", text)
     )
 
