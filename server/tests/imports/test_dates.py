@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.imports import build_csv, capture_parse_error, parse_rows
+from tests.support.imports import (
+    build_csv,
+    capture_parse_error,
+    list_unused_cells,
+    parse_rows,
+    read_schedule,
+)
 
 
 def build_list(*dates):
@@ -79,3 +85,10 @@ def test_year_of_date_above_header_is_not_year_of_title():
     content = b"Call 2026\n# Exported: 2025-02-16\nDate,Name\nNov 3,Doe"
 
     assert parse_rows(content) == {("2026-11-03", None, "Doe")}
+
+
+@pytest.mark.parametrize("text", ["Nov 2, 16", "11/2, 16", "2, 9, 16", "Nov 2-4, 9, 2026"])
+def test_list_of_days_is_reported_instead_of_read_as_another_date(text):
+    schedule = read_schedule(build_list("11/1/2026", text, "11/20/2026"))
+
+    assert text in [cell.text for cell in list_unused_cells(schedule)]

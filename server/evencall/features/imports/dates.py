@@ -48,6 +48,8 @@ DATE_PATTERNS = (
     re.compile(r"(?P<year>20\d\d)(?P<month>[01]\d)(?P<day>[0-3]\d)"),
 )
 DECIMAL_PATTERN = re.compile(r"-?\d+[.,]\d+")
+# `Nov 2, 16` can be two days, so it is not read as a date in 2016.
+DAY_LIST_PATTERN = re.compile(r"\d(?:st|nd|rd|th)? ?, ?\d{1,2}(?!\d)")
 SERIAL_DATE_PATTERN = re.compile(r"(\d{5})(?:[.,]\d+)?")
 RANGE_SEPARATOR_PATTERN = re.compile(r" ?[-–—] ?| (?:to|through|thru|until) ")
 DAY_NUMBER = r"\d{1,2}(?:st|nd|rd|th)?"
@@ -99,6 +101,8 @@ def split_date(text: str) -> DateParts | None:
         return None
     text = WEEKDAY_PATTERN.sub("", text.lower().replace("\n", " "))
     text = TIME_PATTERN.sub("", text.strip(" ,.-'"))
+    if DAY_LIST_PATTERN.search(text):
+        return None
     for pattern in DATE_PATTERNS:
         if match := pattern.fullmatch(text):
             month, day = _parse_month(match["month"]), int(match["day"])
