@@ -5,6 +5,7 @@ import { configureApiClient } from '@/api/client';
 import { useConnectivityMonitor } from '@/hooks/connectivity';
 import { useSession } from '@/hooks/session';
 import { restoreChoices } from '@/state/choices';
+import { eraseUnsentText, persistUnsentText, restoreUnsentText } from '@/state/messages';
 import {
 	createQueryClient,
 	eraseQueryCache,
@@ -21,12 +22,14 @@ async function restoreSession(secretStore, queryClient) {
 	if (credentials) {
 		await restoreQueryCache(queryClient, credentials.userId).catch(console.error);
 		resumeSession(credentials);
+		await restoreUnsentText(secretStore, credentials.userId).catch(console.error);
 	}
 }
 
-async function eraseUserData(queryClient, fileService) {
+async function eraseUserData(queryClient, fileService, secretStore) {
 	await eraseQueryCache(queryClient);
 	fileService.eraseFiles();
+	await eraseUnsentText(secretStore);
 }
 
 /** Renders its children once the stored session, choices and offline cache are restored. */
@@ -53,9 +56,15 @@ export default function SessionProvider({ children }) {
 			return persistQueryCache(queryClient, userId);
 		}
 		if (isRestored) {
-			eraseUserData(queryClient, fileService).catch(console.error);
+			eraseUserData(queryClient, fileService, secretStore).catch(console.error);
 		}
-	}, [fileService, isRestored, queryClient, userId]);
+	}, [fileService, isRestored, queryClient, secretStore, userId]);
+
+	useEffect(() => {
+		if (userId && isRestored) {
+			return persistUnsentText(secretStore, userId);
+		}
+	}, [isRestored, secretStore, userId]);
 
 	useConnectivityMonitor(apiUrl);
 

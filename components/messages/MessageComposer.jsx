@@ -24,8 +24,8 @@ export default function MessageComposer({ onSend }) {
 
 	function handleSend() {
 		playSelectionHaptic();
-		onSend(body);
 		drafts$[groupId].set('');
+		onSend(body);
 	}
 
 	return (

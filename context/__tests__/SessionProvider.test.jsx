@@ -6,7 +6,7 @@ import { GROUP_PATH, buildGroup } from '@/dev/testing/groups';
 import { advanceTime, renderApp } from '@/dev/testing/rendering';
 import { createCalendarApi } from '@/dev/testing/schedules';
 import { openGroup } from '@/hooks/groups';
-import { drafts$ } from '@/state/messages';
+import { addUnsentMessage, drafts$ } from '@/state/messages';
 import { endSession, startSession } from '@/state/session';
 
 const WRITE_DELAY_MS = 3000;
@@ -57,6 +57,16 @@ it('discards message drafts at sign-out', async () => {
 	await signOut();
 
 	expect(drafts$.get()).toEqual({});
+});
+
+it('erases stored unsent messages at sign-out', async () => {
+	act(() => addUnsentMessage({ idempotencyKey: 'key', body: 'On my way' }));
+	expect(await readStorage()).toContain('On my way');
+
+	await signOut();
+	await advanceTime(0);
+
+	expect(await readStorage()).not.toContain('On my way');
 });
 
 it('shows none of the cached data to the next account', async () => {

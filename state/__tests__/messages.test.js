@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
+
+import {
+	addUnsentMessage,
+	drafts$,
+	persistUnsentText,
+	restoreUnsentText,
+	unsentMessages$,
+} from '../messages';
+import { session$ } from '../session';
+
+const MESSAGE = { groupId: 'cardiology', idempotencyKey: 'key', body: 'On my way' };
+
+let stopPersisting;
+let notifyAppStateChange;
+
+beforeEach(() => {
+	jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
+		notifyAppStateChange = listener;
+		return { remove() {} };
+	});
+	session$.userId.set('amara');
+	stopPersisting = persistUnsentText(AsyncStorage, 'amara');
+});
+
+afterEach(() => session$.userId.set(null));
+
+async function restartApp(userId) {
+	stopPersisting();
+	session$.userId.set(null);
+	session$.userId.set(userId);
+	await restoreUnsentText(AsyncStorage, userId);
+}
+
+it('restores a message that was being sent as failed, with its idempotency key', async () => {
+	addUnsentMessage(MESSAGE);
+
+	await restartApp('amara');
+
+	expect(unsentMessages$.get()).toEqual([
+		{ ...MESSAGE, errorText: 'Evencall closed before this was sent.' },
+	]);
+});
+
+it('restores the draft that the composer had when the app went to the background', async () => {
+	drafts$.cardiology.set('Can you cover?');
+	notifyAppStateChange('background');
+
+	await restartApp('amara');
+
+	expect(drafts$.get()).toEqual({ cardiology: 'Can you cover?' });
+});
+
+it('restores nothing for another account', async () => {
+	addUnsentMessage(MESSAGE);
+
+	await restartApp('ben');
+
+	expect(unsentMessages$.get()).toEqual([]);
+});
