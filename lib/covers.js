@@ -4,6 +4,19 @@ import { formatShiftInterval, isShiftInProgress } from './shifts';
 import { formatList } from './text';
 
 const TIME_STEP_MS = 30 * 60 * 1000;
+// In a final month, an editor can assign cover from this long before a shift.
+const URGENT_COVER_MS = 24 * 60 * 60 * 1000;
+
+/** Returns the date of `turn`, and the later `days` whose shift in its position starts within 24 hours. */
+export function listUrgentCoverDates(turn, days, now) {
+	const isUrgent = ({ positionId, shift }) =>
+		positionId === turn.assignment.positionId &&
+		Date.parse(shift.startsAt) - now <= URGENT_COVER_MS;
+	const laterDays = days.filter(
+		({ date, assignments }) => date > turn.date && assignments.some(isUrgent),
+	);
+	return [turn.date, ...laterDays.map(({ date }) => date)];
+}
 
 /** Returns the shift's half hours and both its ends as options. A value is YYYY-MM-DDTHH:mm. */
 export function listTimeOptions(date, { startTime, endDate, endTime }) {
@@ -20,11 +33,14 @@ export function listTimeOptions(date, { startTime, endDate, endTime }) {
 	});
 }
 
-/** Returns the initial `{ mode, start, end }`: from now, else a gap in the shift, else all of it. */
-export function buildDefaultPeriod({ shift, segments }, now) {
+/**
+ * Returns the initial `{ mode, start, end }`: from now, else a gap in the shift, else all of it.
+ * With `isPartial`, a shift that is not running starts in the mode `times`.
+ */
+export function buildDefaultPeriod({ shift, segments }, now, isPartial) {
 	const gap = segments.length > 1 && segments.find((segment) => !segment.memberId);
 	const [first, last] = gap ? [gap, gap] : [segments[0], segments.at(-1)];
-	const plannedMode = gap ? 'times' : 'whole';
+	const plannedMode = gap || isPartial ? 'times' : 'whole';
 	return {
 		mode: isShiftInProgress(shift, now) ? 'now' : plannedMode,
 		start: `${first.startDate}T${first.startTime}`,

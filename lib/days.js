@@ -12,6 +12,8 @@ export const isOpen = (assignment) => listCallMemberIds(assignment).includes(nul
 
 export const hasConflict = (assignment) => assignment.conflicts?.length > 0;
 
+export const hasCover = (assignment) => assignment.segments.some((segment) => segment.coverId);
+
 const isStaffed = (assignment) => listCallMemberIds(assignment).some(Boolean);
 
 export const hasNoAssignee = (days) => !days.some((day) => day.assignments.some(isStaffed));

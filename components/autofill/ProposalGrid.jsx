@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useMonth } from '@/hooks/schedules';
 import { isOverwritten } from '@/lib/autofill/days';
 import { addDaysToDate } from '@/lib/dates';
+import { hasCover } from '@/lib/days';
 
 // A day gets the first marker that matches it.
 const MARKERS = [
@@ -36,12 +37,12 @@ const findDay = (days, date) => days?.find((day) => day.date === date);
 /** A ProposalDay names only the holder, so a kept day takes its covers from `savedDay`. */
 function buildAssignment({ memberId, blockStartDate, origin }, positionId, savedDay) {
 	const savedCall = savedDay?.assignments.find((call) => call.positionId === positionId);
-	const hasCover = origin === 'kept' && savedCall?.segments.some((segment) => segment.coverId);
+	const keepsCover = origin === 'kept' && savedCall && hasCover(savedCall);
 	return {
 		positionId,
 		memberId,
 		blockStartDate,
-		...(hasCover && { segments: savedCall.segments }),
+		...(keepsCover && { segments: savedCall.segments }),
 	};
 }
 

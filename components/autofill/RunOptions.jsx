@@ -1,10 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { SelectionMark } from '@/components/ui/choice-row';
-import { Icon } from '@/components/ui/icon';
-import { OptionPickerSheet } from '@/components/ui/option-picker';
+import { OptionPickerButton } from '@/components/ui/option-picker';
 import { Text } from '@/components/ui/text';
 import { mergeClassNames } from '@/lib/classNames';
 import { addMonthsToMonth, formatMonth } from '@/lib/dates';
@@ -21,9 +18,7 @@ const listMonthCountOptions = (month) =>
 
 /** `onChange` receives the changed fields of `options`. */
 export default function RunOptions({ options, disabled, onChange }) {
-	const [isPickerOpen, setIsPickerOpen] = useState(false);
 	const { month, monthCount, replacesAll } = options;
-	const monthCountLabel = formatCount(monthCount, 'month');
 	return (
 		<View className={mergeClassNames('flex-row items-center gap-3', disabled && 'opacity-40')}>
 			<Pressable
@@ -41,25 +36,13 @@ export default function RunOptions({ options, disabled, onChange }) {
 					</Text>
 				</View>
 			</Pressable>
-			<Pressable
-				role="button"
-				aria-label={`Months to fill: ${monthCountLabel}`}
+			<OptionPickerButton
+				title="Months to fill"
+				options={listMonthCountOptions(month)}
+				value={monthCount}
 				disabled={disabled}
-				className="min-h-11 flex-row items-center gap-1 active:opacity-60"
-				onPress={() => setIsPickerOpen(true)}
-			>
-				<Text className="font-medium text-md text-tint">{monthCountLabel}</Text>
-				<Icon as={ChevronDown} color="tint" size={16} strokeWidth={2.2} />
-			</Pressable>
-			{isPickerOpen && (
-				<OptionPickerSheet
-					title="Months to fill"
-					options={listMonthCountOptions(month)}
-					value={monthCount}
-					onChange={(value) => onChange({ monthCount: value })}
-					onClose={() => setIsPickerOpen(false)}
-				/>
-			)}
+				onChange={(value) => onChange({ monthCount: value })}
+			/>
 		</View>
 	);
 }

@@ -13,7 +13,7 @@ import {
 	matchesSearch,
 } from '@/components/ui/search-field';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { hasConflict } from '@/lib/days';
+import { hasConflict, hasCover } from '@/lib/days';
 
 import CandidateRow from './CandidateRow';
 import LatestChange from './LatestChange';
@@ -75,7 +75,7 @@ export default function CandidateList({
 				/>
 			</RowGroup>
 			{latestChange && <LatestChange change={latestChange} />}
-			{assignment.segments.some((segment) => segment.memberId) && (
+			{hasCover(assignment) && (
 				<CoverButton date={date} assignment={assignment} className="-mt-2 self-start px-0" />
 			)}
 		</View>

@@ -3,6 +3,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import CoverButton from '@/components/covers/CoverButton';
 import { Callout } from '@/components/ui/callout';
 import { ChipPicker } from '@/components/ui/chip-picker';
 import { SaveButton } from '@/components/ui/editor-sheet';
@@ -70,6 +71,22 @@ function DayEditor({ day, initialPositionId, onClose, ...sheetProps }) {
 		}
 	}
 
+	const { [positionId]: chosenId, ...otherChoices } = choices;
+	const isReassigned = Boolean(chosenId && assignment.memberId) && chosenId !== assignment.memberId;
+	const footer = (warnings.length > 0 || isReassigned) && (
+		<>
+			{warnings.length > 0 && <Callout variant="warning" message={warnings.join('\n')} />}
+			{isReassigned && (
+				<CoverButton
+					date={date}
+					assignment={assignment}
+					label="Cover only some hours"
+					variant="secondary"
+					sheetProps={{ initialAssigneeId: chosenId, onSent: () => setChoices(otherChoices) }}
+				/>
+			)}
+		</>
+	);
 	const saveButton = (
 		<SaveButton
 			disabled={inputs.length === 0}
@@ -84,7 +101,7 @@ function DayEditor({ day, initialPositionId, onClose, ...sheetProps }) {
 			subtitle={subtitle}
 			isFullHeight
 			action={saveButton}
-			footer={warnings.length > 0 && <Callout variant="warning" message={warnings.join('\n')} />}
+			footer={footer}
 			query={query}
 			onClose={onClose}
 			{...sheetProps}

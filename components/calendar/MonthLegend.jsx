@@ -1,46 +1,25 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import MemberChip from '@/components/members/MemberChip';
-import { Icon } from '@/components/ui/icon';
-import { OptionPickerSheet } from '@/components/ui/option-picker';
+import { OptionPickerButton } from '@/components/ui/option-picker';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { listCallMemberIds } from '@/lib/days';
 import { filterDaysByPosition, listPositionIds } from '@/lib/monthChips';
 
 function PositionFilter({ positions, value, onChange }) {
-	const [isOpen, setIsOpen] = useState(false);
 	const options = [
 		{ value: null, label: 'All positions' },
 		...positions.map(({ id, name }) => ({ value: id, label: name })),
 	];
-	const { label } = options.find((option) => option.value === value);
 	return (
-		<>
-			<Pressable
-				role="button"
-				aria-label={`Showing ${label}`}
-				accessibilityHint="Opens a list of positions"
-				className="min-h-11 max-w-[45%] flex-row items-center gap-0.5 pl-4 active:opacity-60"
-				onPress={() => setIsOpen(true)}
-			>
-				<Text numberOfLines={1} className="shrink font-semibold text-sm text-tint">
-					{label}
-				</Text>
-				<Icon as={ChevronDown} color="tint" size={16} />
-			</Pressable>
-			{isOpen && (
-				<OptionPickerSheet
-					title="Show position"
-					options={options}
-					value={value}
-					onChange={onChange}
-					onClose={() => setIsOpen(false)}
-				/>
-			)}
-		</>
+		<OptionPickerButton
+			title="Show position"
+			options={options}
+			value={value}
+			className="max-w-[45%] pl-4"
+			onChange={onChange}
+		/>
 	);
 }
 

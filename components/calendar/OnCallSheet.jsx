@@ -9,15 +9,19 @@ import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { listUrgentCoverDates } from '@/lib/covers';
 import { describeTurn } from '@/lib/onCallLabels';
 
 import AssigneeAvatar from './AssigneeAvatar';
 import CallButton from './CallButton';
 
-function TurnRow({ turn, now, isRunning = false }) {
+function TurnRow({ turn, days, now, isRunning = false }) {
 	const currentGroup = useCurrentGroup();
 	const call = describeTurn(turn, currentGroup, now);
 	const nextCall = turn.next && describeTurn(turn.next, currentGroup, now);
+	const coverDates = currentGroup.hasPermission('edit_schedule')
+		? listUrgentCoverDates(turn, days, now)
+		: [turn.date];
 	return (
 		<ListRow
 			title={call.name}
@@ -39,6 +43,7 @@ function TurnRow({ turn, now, isRunning = false }) {
 			<CoverButton
 				date={turn.date}
 				assignment={turn.assignment}
+				sheetProps={{ dates: coverDates }}
 				className="-mb-2.5 self-start px-0"
 			/>
 		</ListRow>
@@ -46,11 +51,17 @@ function TurnRow({ turn, now, isRunning = false }) {
 }
 
 /** Lists every running position, and when each of the others begins. `onCall` is from useOnCall. */
-export default function OnCallSheet({ onCall: { running, upcoming, now, query }, onClose }) {
+export default function OnCallSheet({ onCall: { running, upcoming, days, now, query }, onClose }) {
 	const renderTurns = (turns, isRunning) => (
 		<RowGroup>
 			{turns.map((turn) => (
-				<TurnRow key={turn.assignment.positionId} turn={turn} now={now} isRunning={isRunning} />
+				<TurnRow
+					key={turn.assignment.positionId}
+					turn={turn}
+					days={days}
+					now={now}
+					isRunning={isRunning}
+				/>
 			))}
 		</RowGroup>
 	);

@@ -5,23 +5,21 @@ import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { mergeClassNames } from '@/lib/classNames';
 import { formatDate } from '@/lib/dates';
-import { isOpen } from '@/lib/days';
-import { hasShiftEnded } from '@/lib/shifts';
+import { hasCover, isOpen } from '@/lib/days';
+import { hasShiftEnded, isShiftInProgress } from '@/lib/shifts';
 
 import DateColumn from './DateColumn';
 import HolidayLabel from './HolidayLabel';
 import SegmentRow from './SegmentRow';
 
-const IMMINENT_CALL_MS = 24 * 60 * 60 * 1000;
-
-/** Other calls get cover through Swap or the Day Sheet, so that a week is not a column of buttons. */
+/** Other calls get cover through On call now, Swap or the Day Sheet. */
 function hasCoverShortcut(assignment, monthStatus, viewerId, now) {
-	const { shift, segments } = assignment;
-	const isSwappable = assignment.memberId === viewerId && now < Date.parse(shift.startsAt);
-	const isImminent = Date.parse(shift.startsAt) - now <= IMMINENT_CALL_MS;
+	const { memberId, shift } = assignment;
+	if (memberId === viewerId) {
+		return isShiftInProgress(shift, now);
+	}
 	const isLockedOpen = monthStatus === 'complete' && isOpen(assignment);
-	const hasCover = segments.some((segment) => segment.coverId);
-	return !isSwappable && !hasShiftEnded(shift, now) && (isImminent || isLockedOpen || hasCover);
+	return !hasShiftEnded(shift, now) && (isLockedOpen || hasCover(assignment));
 }
 
 function DayDetails({ day }) {

@@ -10,9 +10,16 @@ import CoverSheet from './CoverSheet';
 
 /**
  * Opens the Get cover sheet for a DayAssignmentResponse. It is there for an editor, and until the
- * shift ends for its holder and whoever works it. Other props go to the Button.
+ * shift ends for its holder and whoever works it. `sheetProps` go to the CoverSheet, and other props
+ * to the Button.
  */
-export default function CoverButton({ date, assignment, label = 'Get cover', ...buttonProps }) {
+export default function CoverButton({
+	date,
+	assignment,
+	label = 'Get cover',
+	sheetProps,
+	...buttonProps
+}) {
 	const { groupId, viewer, hasPermission } = useCurrentGroup();
 	const now = useCurrentMinute();
 	const [isOpen, setIsOpen] = useState(false);
@@ -38,6 +45,7 @@ export default function CoverButton({ date, assignment, label = 'Get cover', ...
 					positionId={assignment.positionId}
 					date={date}
 					onClose={() => setIsOpen(false)}
+					{...sheetProps}
 				/>
 			)}
 		</>

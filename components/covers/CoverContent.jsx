@@ -14,8 +14,8 @@ const NO_HOURS_MESSAGE = 'You have no hours left in this shift.';
 const isOwnRequest = ({ actions, call }, { positionId, date }) =>
 	actions.includes('withdraw') && call.positionId === positionId && call.dates.includes(date);
 
-/** `options` are those of the whole shift. `children` appear at the top. */
-export default function CoverContent({ slot, options, onSent, children }) {
+/** `options` are those of the whole shift. `children` appear at the top. Other props go to CoverForm. */
+export default function CoverContent({ slot, options, children, ...formProps }) {
 	const ownRequest = useSwaps().data?.find((swap) => isOwnRequest(swap, slot));
 	const methods = [
 		options.request && !ownRequest && 'request',
@@ -31,7 +31,7 @@ export default function CoverContent({ slot, options, onSent, children }) {
 	);
 	if (methods.length > 0) {
 		return (
-			<CoverForm slot={slot} options={options} methods={methods} header={header} onSent={onSent} />
+			<CoverForm slot={slot} options={options} methods={methods} header={header} {...formProps} />
 		);
 	}
 	return (

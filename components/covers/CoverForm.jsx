@@ -29,15 +29,17 @@ const NO_COLLEAGUE_MESSAGES = {
 const NO_HOURS_MESSAGE = 'There is nothing left to cover between these times.';
 
 /** Picks the hours and a colleague. `methods` has `request`, `assignment` or both. */
-export default function CoverForm({ slot, options, methods, header, onSent }) {
+export default function CoverForm({ slot, options, methods, header, initialAssigneeId, onSent }) {
 	const { groupId, getMember } = useCurrentGroup();
 	const now = useCurrentMinute();
 	const [chosenMethod, setChosenMethod] = useState(
-		options.request?.colleagues.length ? 'request' : 'assignment',
+		!initialAssigneeId && options.request?.colleagues.length ? 'request' : 'assignment',
 	);
-	const [period, setPeriod] = useState(() => buildDefaultPeriod(options, now));
+	const [period, setPeriod] = useState(() =>
+		buildDefaultPeriod(options, now, Boolean(initialAssigneeId)),
+	);
 	// A member id, or null for everyone.
-	const [recipientId, setRecipientId] = useState(undefined);
+	const [recipientId, setRecipientId] = useState(initialAssigneeId);
 	const method = methods.includes(chosenMethod) ? chosenMethod : methods[0];
 	const hoursInput = buildHoursInput(period);
 	const query = useCoverOptionsForHours(groupId, { ...slot, ...hoursInput });

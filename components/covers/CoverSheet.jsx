@@ -7,12 +7,16 @@ import { formatDate } from '@/lib/dates';
 
 import CoverContent from './CoverContent';
 
-/** Shows who works a call, and assigns, asks for, ends or removes cover. `dates` are its block's. */
+/**
+ * Shows who works a call, and assigns, asks for, ends or removes cover. The user can switch to any of
+ * `dates`. With `initialAssigneeId`, the form starts as an assignment of some hours to that member.
+ */
 export default function CoverSheet({
 	groupId,
 	positionId,
 	date,
 	dates = [date],
+	initialAssigneeId,
 	onClose,
 	onSent = onClose,
 }) {
@@ -27,7 +31,13 @@ export default function CoverSheet({
 			query={query}
 			onClose={onClose}
 		>
-			<CoverContent key={selectedDate} slot={slot} options={query.data} onSent={onSent}>
+			<CoverContent
+				key={selectedDate}
+				slot={slot}
+				options={query.data}
+				initialAssigneeId={initialAssigneeId}
+				onSent={onSent}
+			>
 				<BlockDayPicker dates={dates} value={selectedDate} onChange={setSelectedDate} />
 			</CoverContent>
 		</CallSheet>

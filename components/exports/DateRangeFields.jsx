@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-import { ChipPicker } from '@/components/ui/chip-picker';
+import { RowGroup } from '@/components/ui/card';
 import { DateRangePicker } from '@/components/ui/date-range-picker';
+import { OptionPickerRow } from '@/components/ui/option-picker';
 import { useToday } from '@/hooks/onCall';
 import { findRangePreset, listRangePresets } from '@/lib/rangePresets';
 
-/** Common ranges above a calendar. `value` is `{ startDate, endDate }`. */
+/** A picker of common ranges above a calendar. `value` is `{ startDate, endDate }`. */
 export default function DateRangeFields({ value, onChange }) {
 	const presets = listRangePresets(useToday());
 	const [selectionCount, setSelectionCount] = useState(0);
@@ -17,12 +18,15 @@ export default function DateRangeFields({ value, onChange }) {
 
 	return (
 		<>
-			<ChipPicker
-				label="Dates"
-				options={presets}
-				value={findRangePreset(presets, value)?.value}
-				onChange={selectPreset}
-			/>
+			<RowGroup>
+				<OptionPickerRow
+					title="Period"
+					placeholder="Custom"
+					options={presets}
+					value={findRangePreset(presets, value)?.value}
+					onChange={selectPreset}
+				/>
+			</RowGroup>
 			{/* A new key pages the grid to the preset's first month. */}
 			<DateRangePicker key={selectionCount} value={value} onChange={onChange} />
 		</>

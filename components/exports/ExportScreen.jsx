@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -7,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
 import GroupScreen from '@/components/groups/GroupScreen';
+import { ActionMenu } from '@/components/ui/action-menu';
 import { RowGroup } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
@@ -35,25 +37,46 @@ function SheetRow({ icon, renderSheet, ...rowProps }) {
 	);
 }
 
-export default function ExportScreen() {
+function SubscriptionRow() {
 	const { group } = useCurrentGroup();
+	const [sheetProps, setSheetProps] = useState(null);
+	const title = 'Add to your calendar';
+	const actions = [
+		{
+			label: 'My call',
+			description: 'Your days in all of your groups',
+			icon: Stethoscope,
+			onPress: () => setSheetProps({}),
+		},
+		{
+			label: 'Everyone’s call',
+			description: group.name,
+			icon: Users,
+			onPress: () => setSheetProps({ group }),
+		},
+	];
+	return (
+		<>
+			<SheetRow
+				icon={CalendarPlus}
+				title={title}
+				subtitle="Your call, or everyone’s"
+				renderSheet={(closeMenu) => (
+					<ActionMenu title={title} actions={actions} onClose={closeMenu} />
+				)}
+			/>
+			{sheetProps && <SubscriptionSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
+		</>
+	);
+}
+
+export default function ExportScreen() {
 	return (
 		<GroupScreen title="Print and export" backHref="/more">
 			<ScrollContent>
-				<Section title="Add to your calendar" hint={POLLING_DELAY_MESSAGE}>
+				<Section title="Subscribe" hint={POLLING_DELAY_MESSAGE}>
 					<RowGroup>
-						<SheetRow
-							icon={Stethoscope}
-							title="My call"
-							subtitle="Your days in all of your groups"
-							renderSheet={(closeSheet) => <SubscriptionSheet onClose={closeSheet} />}
-						/>
-						<SheetRow
-							icon={Users}
-							title="Everyone’s call"
-							subtitle={group.name}
-							renderSheet={(closeSheet) => <SubscriptionSheet group={group} onClose={closeSheet} />}
-						/>
+						<SubscriptionRow />
 					</RowGroup>
 				</Section>
 				<Section title="Print">

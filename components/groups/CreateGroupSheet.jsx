@@ -1,7 +1,7 @@
 import { getCalendars } from 'expo-localization';
 import { useWatch } from 'react-hook-form';
 
-import CallShareRows from '@/components/members/CallShareRows';
+import { TakesCallRow } from '@/components/members/CallShareRows';
 import CallKindFields from '@/components/positions/CallKindFields';
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
@@ -68,7 +68,7 @@ export default function CreateGroupSheet({ onCreated, onClose }) {
 			</GroupFields>
 			<Section title="You, the Owner">
 				<RowGroup>
-					<FormField as={CallShareRows} form={form} name="callSharePercent" />
+					<FormField as={TakesCallRow} form={form} name="callSharePercent" />
 				</RowGroup>
 			</Section>
 		</EditorSheet>

@@ -21,15 +21,22 @@ export function CallPercentRow({ value, onChange }) {
 	);
 }
 
+/** A switch between the percents 0 and FULL_SHARE_PERCENT. */
+export function TakesCallRow({ value, onChange }) {
+	return (
+		<SwitchRow
+			title="Takes call?"
+			value={value > 0}
+			onChange={(takesCall) => onChange(takesCall ? FULL_SHARE_PERCENT : 0)}
+		/>
+	);
+}
+
 /** The rows of a RowGroup that set a call share. `value` is the percent; 0 takes no call. */
 export default function CallShareRows({ value, onChange }) {
 	return (
 		<>
-			<SwitchRow
-				title="Takes call?"
-				value={value > 0}
-				onChange={(takesCall) => onChange(takesCall ? FULL_SHARE_PERCENT : 0)}
-			/>
+			<TakesCallRow value={value} onChange={onChange} />
 			{value > 0 && (
 				<>
 					<Divider />

@@ -1,15 +1,19 @@
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
-import { Section } from '@/components/ui/section';
+import { ListRow } from '@/components/ui/list-row';
 import { TextField } from '@/components/ui/text-field';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { useUpdateMemberProfile } from '@/hooks/members';
+import { useMemberActions, useUpdateMemberProfile } from '@/hooks/members';
 import { useRecordForm } from '@/hooks/recordForm';
 import { memberProfileSchema } from '@/schemas/member';
 
 import CoveringRow from './CoveringRow';
 import MemberColorPicker from './MemberColorPicker';
+import MergeMembersSheet from './MergeMembersSheet';
 
 const REFUSAL_MESSAGES = {
 	displayName: 'Enter a name.',
@@ -24,8 +28,31 @@ const FIELDS = {
 	isCovering: (isCovering) => `They are ${isCovering ? 'now' : 'no longer'} a covering provider`,
 };
 
+/** Disabled while `form` has unsaved changes, since a merge closes the form. */
+function MergeRow({ member, form, onMerged }) {
+	const { isDirty } = useFormState({ control: form.control });
+	const [isOpen, setIsOpen] = useState(false);
+	return (
+		<>
+			<RowGroup>
+				<ListRow
+					title="Merge with another entry"
+					subtitle={isDirty ? 'Save your changes first' : 'A duplicate, or someone who returned'}
+					hasChevron
+					disabled={isDirty}
+					onPress={() => setIsOpen(true)}
+				/>
+			</RowGroup>
+			{isOpen && (
+				<MergeMembersSheet member={member} onMerged={onMerged} onClose={() => setIsOpen(false)} />
+			)}
+		</>
+	);
+}
+
 export default function MemberProfileSheet({ member, onClose }) {
 	const { viewer } = useCurrentGroup();
+	const canMerge = useMemberActions().data?.[member.id]?.actions.includes('merge');
 	const update = useUpdateMemberProfile();
 	const form = useRecordForm(memberProfileSchema, member, { fields: FIELDS });
 
@@ -67,12 +94,11 @@ export default function MemberProfileSheet({ member, onClose }) {
 				hint="Only this group’s members see it. Put an extension after a comma."
 				inputMode="tel"
 			/>
-			<Section title="Color">
-				<FormField as={MemberColorPicker} form={form} name="color" />
-			</Section>
 			<RowGroup>
+				<FormField as={MemberColorPicker} form={form} name="color" />
 				<FormField as={CoveringRow} form={form} name="isCovering" />
 			</RowGroup>
+			{canMerge && <MergeRow member={member} form={form} onMerged={onClose} />}
 		</EditorSheet>
 	);
 }

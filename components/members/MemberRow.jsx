@@ -2,7 +2,6 @@ import { format } from 'date-fns/format';
 import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
 import Shield from 'lucide-react-native/icons/shield';
@@ -26,10 +25,10 @@ import LeaveGroupAlert from './LeaveGroupAlert';
 import MemberAvatar from './MemberAvatar';
 import MemberProfileSheet from './MemberProfileSheet';
 import MemberRoleSheet from './MemberRoleSheet';
-import MergeMembersSheet from './MergeMembersSheet';
 import OwnershipTransferSheet from './OwnershipTransferSheet';
 import RemoveMemberAlert from './RemoveMemberAlert';
 
+// The action `merge` has no entry: it is a row of MemberProfileSheet.
 const MENU_ENTRY_BY_ACTION = {
 	invite: { label: 'Invite by e-mail', icon: Mail, Dialog: InviteSheet },
 	edit_profile: { label: 'Edit details', icon: Pencil, Dialog: MemberProfileSheet },
@@ -41,12 +40,6 @@ const MENU_ENTRY_BY_ACTION = {
 	},
 	change_role: { label: 'Change role', icon: Shield, Dialog: MemberRoleSheet },
 	make_owner: { label: 'Make Owner', icon: Crown, Dialog: OwnershipTransferSheet },
-	merge: {
-		label: 'Merge',
-		description: 'A duplicate, or someone who returned',
-		icon: Merge,
-		Dialog: MergeMembersSheet,
-	},
 	remove: {
 		label: 'Remove from group',
 		icon: UserMinus,
@@ -60,6 +53,7 @@ const MENU_ENTRY_BY_ACTION = {
 export default function MemberRow({ member, actions = [], erasureAt, today, openDialog }) {
 	const { viewer } = useCurrentGroup();
 	const isOnline = useIsOnline();
+	const canMerge = actions.includes('merge');
 	const impactLoad = useLoadRemovalImpact();
 
 	function openRemovalDialog(Dialog) {
@@ -72,12 +66,15 @@ export default function MemberRow({ member, actions = [], erasureAt, today, open
 		const { Dialog, endsMembership, ...item } = MENU_ENTRY_BY_ACTION[action];
 		return {
 			...item,
+			...(action === 'edit_profile' &&
+				canMerge && { description: 'Name, phone, or merge a duplicate' }),
 			isDestructive: endsMembership,
 			onPress: () => (endsMembership ? openRemovalDialog(Dialog) : openDialog(Dialog, { member })),
 		};
 	}
 
-	const menuProps = { title: member.displayName, actions: actions.map(buildMenuAction) };
+	const menuActions = actions.filter((action) => action !== 'merge').map(buildMenuAction);
+	const menuProps = { title: member.displayName, actions: menuActions };
 	const hasMenu = isOnline && actions.length > 0;
 
 	return (

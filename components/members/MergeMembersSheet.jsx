@@ -19,7 +19,7 @@ import MemberAvatar from './MemberAvatar';
 import MergePlanSheet from './MergePlanSheet';
 
 /** Picks the other entry of `member`. The entry that has an account is the one that stays. */
-export default function MergeMembersSheet({ member, onClose }) {
+export default function MergeMembersSheet({ member, onMerged, onClose }) {
 	const { group } = useCurrentGroup();
 	const entriesByMember = useMemberActions().data ?? {};
 	const [searchText, setSearchText] = useState('');
@@ -69,7 +69,7 @@ export default function MergeMembersSheet({ member, onClose }) {
 				renderRow={renderRow}
 				empty={searchText ? <NoMatchesState /> : noCandidatesState}
 			/>
-			{pair && <MergePlanSheet {...pair} onMerged={onClose} onClose={() => setPair(null)} />}
+			{pair && <MergePlanSheet {...pair} onMerged={onMerged} onClose={() => setPair(null)} />}
 		</Sheet>
 	);
 }

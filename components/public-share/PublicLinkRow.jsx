@@ -1,26 +1,42 @@
 import { openURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
-import { Pressable, View } from 'react-native';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Link from 'lucide-react-native/icons/link';
+import { useState } from 'react';
+import { Pressable } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { ActionMenu } from '@/components/ui/action-menu';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { copyLink } from '@/services/clipboard';
 import { showErrorToast } from '@/state/toasts';
 
 export default function PublicLinkRow({ url }) {
+	const [isMenuOpen, setIsMenuOpen] = useState(false);
+	const actions = [
+		{ label: 'Copy link', icon: Copy, onPress: () => copyLink(url) },
+		{
+			label: 'Open the page',
+			icon: ExternalLink,
+			onPress: () => openURL(url).catch(showErrorToast),
+		},
+	];
 	return (
-		<View className="flex-row items-center rounded-xl bg-card">
+		<>
 			<Pressable
-				role="link"
-				accessibilityHint="Opens the public page"
-				className="min-h-11 flex-1 justify-center pl-3.5 active:opacity-60"
-				onPress={() => openURL(url).catch(showErrorToast)}
+				role="button"
+				accessibilityHint="Copies or opens the link"
+				className="min-h-11 flex-row items-center gap-3 rounded-xl bg-card px-3.5 active:opacity-60"
+				onPress={() => setIsMenuOpen(true)}
 			>
-				<Text numberOfLines={1} className="text-md">
+				<Icon as={Link} color="tint" size={18} />
+				<Text numberOfLines={1} className="flex-1 text-md text-tint">
 					{url.replace(/^https?:\/\//, '')}
 				</Text>
 			</Pressable>
-			<IconButton icon={Copy} label="Copy link" size={19} onPress={() => copyLink(url)} />
-		</View>
+			{isMenuOpen && (
+				<ActionMenu title="Link" actions={actions} onClose={() => setIsMenuOpen(false)} />
+			)}
+		</>
 	);
 }

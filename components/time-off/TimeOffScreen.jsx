@@ -12,9 +12,10 @@ import { OverflowMenu } from '@/components/ui/action-menu';
 import { AddButton } from '@/components/ui/add-button';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { OptionPickerButton } from '@/components/ui/option-picker';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { YearStepper } from '@/components/ui/year-stepper';
+import { MIN_YEAR } from '@/components/ui/year-stepper';
 import { CONTENT_SIZED_CHILDREN } from '@/constants/layout';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useCurrentYear } from '@/hooks/currentYear';
@@ -30,21 +31,27 @@ const SCOPE_OPTIONS = [
 	{ value: 'viewer', label: 'Mine' },
 	{ value: 'group', label: 'Everyone' },
 ];
-const PERIOD_OPTIONS = [
-	{ value: 'upcoming', label: 'Upcoming' },
-	{ value: 'year', label: 'By year' },
-];
+
+function listPeriodOptions(currentYear) {
+	const lastYear = currentYear + 1;
+	const years = Array.from({ length: lastYear - MIN_YEAR + 1 }, (_, index) => lastYear - index);
+	return [
+		{ value: null, label: 'Upcoming' },
+		...years.map((year) => ({ value: year, label: String(year) })),
+	];
+}
 
 export default function TimeOffScreen() {
 	const { viewer, hasPermission } = useCurrentGroup();
 	const isEditor = hasPermission('edit_schedule');
 	const [scope, setScope] = useState(isEditor ? 'group' : 'viewer');
-	const [period, setPeriod] = useState('upcoming');
-	const [year, setYear] = useState(useCurrentYear());
+	const currentYear = useCurrentYear();
+	// Null lists the upcoming entries.
+	const [year, setYear] = useState(null);
 	const [sheetName, setSheetName] = useState(null);
 	const showsMember = scope === 'group';
 	const timeOffQuery = useTimeOff({
-		year: period === 'year' ? year : undefined,
+		year: year ?? undefined,
 		memberId: showsMember ? undefined : viewer.id,
 	});
 	const rounds = useRequestRounds().data ?? [];
@@ -90,24 +97,23 @@ export default function TimeOffScreen() {
 
 	return (
 		<GroupScreen title="Time Out" backHref="/more" action={menu} query={timeOffQuery}>
-			<View className="gap-1 px-4 py-1">
-				<View className="flex-row flex-wrap gap-2" style={CONTENT_SIZED_CHILDREN}>
-					<SegmentedControl
-						label="Members"
-						options={SCOPE_OPTIONS}
-						value={scope}
-						onChange={setScope}
-						className="grow"
-					/>
-					<SegmentedControl
-						label="Period"
-						options={PERIOD_OPTIONS}
-						value={period}
-						onChange={setPeriod}
-						className="grow"
-					/>
-				</View>
-				{period === 'year' && <YearStepper value={year} onChange={setYear} />}
+			<View
+				className="flex-row flex-wrap items-center justify-between gap-x-3 px-4"
+				style={CONTENT_SIZED_CHILDREN}
+			>
+				<SegmentedControl
+					label="Members"
+					options={SCOPE_OPTIONS}
+					value={scope}
+					onChange={setScope}
+					className="min-w-[60%]"
+				/>
+				<OptionPickerButton
+					title="Period"
+					options={listPeriodOptions(currentYear)}
+					value={year}
+					onChange={setYear}
+				/>
 			</View>
 			<QueryView query={timeOffQuery}>
 				{() => (
@@ -118,7 +124,7 @@ export default function TimeOffScreen() {
 						empty={
 							<EmptyState
 								icon={Plane}
-								title={period === 'year' ? `No time out in ${year}` : 'No time out coming up'}
+								title={year ? `No time out in ${year}` : 'No time out coming up'}
 								message="Tap + to add a vacation, other days without call, or a wish. Auto-fill takes them into account."
 							/>
 						}

@@ -5,7 +5,8 @@ import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
-import { OptionGrid } from '@/components/ui/option-grid';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { OptionPickerRow } from '@/components/ui/option-picker';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import { TIME_OFF_TYPES } from '@/constants/timeOff';
@@ -24,7 +25,14 @@ import { showToast } from '@/state/toasts';
 import GroupChecklist from './GroupChecklist';
 import PeriodFields from './PeriodFields';
 
-const TYPE_OPTIONS = Object.entries(TIME_OFF_TYPES).map(([value, { label }]) => ({ value, label }));
+const TYPE_OPTIONS = Object.entries(TIME_OFF_TYPES).map(
+	([value, { label, description, icon }]) => ({
+		value,
+		label,
+		description,
+		leading: <IconCircle icon={icon} />,
+	}),
+);
 const NEW_ENTRY = {
 	type: 'vacation',
 	note: '',
@@ -97,16 +105,20 @@ export default function TimeOffSheet({ entry, dates, onSaved, onClose }) {
 			onSubmit={entry ? form.guardSave(saveEntry) : saveEntry}
 			onClose={onClose}
 		>
-			{isEditor && !entry && (
-				<RowGroup>
-					<FormField as={MemberPickerRow} form={form} name="memberId" />
-				</RowGroup>
-			)}
 			{!isEditor && entry && entry.status !== 'pending' && !isWishType(type) && (
 				<Callout message="A change sends this to a scheduler for approval." />
 			)}
 			<Section hint={TIME_OFF_TYPES[type].description}>
-				<FormField as={OptionGrid} form={form} name="type" label="Type" options={TYPE_OPTIONS} />
+				<RowGroup>
+					{isEditor && !entry && <FormField as={MemberPickerRow} form={form} name="memberId" />}
+					<FormField
+						as={OptionPickerRow}
+						form={form}
+						name="type"
+						title="Type"
+						options={TYPE_OPTIONS}
+					/>
+				</RowGroup>
 			</Section>
 			<PeriodFields form={form} />
 			{hasGroupChoice && (

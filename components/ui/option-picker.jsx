@@ -1,10 +1,16 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
+import { Pressable } from 'react-native';
+
+import { mergeClassNames } from '@/lib/classNames';
 
 import { CardList } from './card-list';
 import { ChoiceRow } from './choice-row';
+import { Icon } from './icon';
 import { PickerRow } from './picker-row';
 import { MIN_SEARCHABLE_COUNT, NoMatchesState, SearchField, matchesSearch } from './search-field';
 import { Sheet } from './sheet';
+import { Text } from './text';
 
 const filterOptions = (options, searchText) =>
 	options.filter(({ label, description = '' }) =>
@@ -68,5 +74,32 @@ export function OptionPickerRow({
 				/>
 			)}
 		/>
+	);
+}
+
+/** A link that shows the selected option and opens an OptionPickerSheet with `pickerProps`. */
+export function OptionPickerButton({ disabled, className, ...pickerProps }) {
+	const [isOpen, setIsOpen] = useState(false);
+	const { title, options, value } = pickerProps;
+	const { label } = options.find((option) => option.value === value);
+	return (
+		<>
+			<Pressable
+				role="button"
+				aria-label={`${title}: ${label}`}
+				disabled={disabled}
+				className={mergeClassNames(
+					'min-h-11 flex-row items-center gap-1 active:opacity-60',
+					className,
+				)}
+				onPress={() => setIsOpen(true)}
+			>
+				<Text numberOfLines={1} className="shrink font-medium text-md text-tint">
+					{label}
+				</Text>
+				<Icon as={ChevronDown} color="tint" size={16} strokeWidth={2.2} />
+			</Pressable>
+			{isOpen && <OptionPickerSheet {...pickerProps} onClose={() => setIsOpen(false)} />}
+		</>
 	);
 }

@@ -48,6 +48,7 @@ test('an independent parser reads the feed of a group', async ({ page }) => {
 	await group.assignDay(`${NEXT_YEAR}-07-10`, group.memberId);
 	await openApp(page, group, '/more/export');
 
+	await tapButton(page, 'Add to your calendar');
 	await tapButton(page, 'Everyone’s call');
 
 	expect(await fetchEvents(await createAndCopyLink(page))).toEqual([
@@ -110,7 +111,9 @@ test('a member shares a date range as a workbook and as CSV', async ({ page }) =
 	await group.assignDay(CALL_DATE, group.colleagueIds[0]);
 	await openApp(page, group, '/more/export');
 	await tapButton(page, 'Spreadsheet');
+	await tapButton(page, /^Period/);
 	await page.getByRole('radio', { name: 'Next year' }).tap();
+	await expect(page.getByRole('dialog', { name: 'Period' })).toBeHidden();
 	await pickNextMonthDays(page, 10, 12);
 
 	const workbook = await downloadFile(page, 'Share Excel file');

@@ -63,7 +63,8 @@ test('the Owner merges a duplicate', async ({ page }) => {
 		'/more/members',
 	);
 
-	await selectRowAction(page, 'Omar Dup', 'Merge');
+	await selectRowAction(page, 'Omar Dup', 'Edit details');
+	await tapButton(page, 'Merge with another entry');
 	await tapButton(page.getByRole('dialog'), 'Dr. O. Dup');
 	await tapButton(page, /^Merge$/);
 

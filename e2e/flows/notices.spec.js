@@ -86,6 +86,7 @@ test('a tap that launches the app opens its screen in a cached group', async ({ 
 test('a switch in Settings stops its notices', async ({ page }) => {
 	await openRegisteredApp(page, null, '/groups/settings');
 	const save = page.waitForResponse(`${API_URL}/me/notice-settings/month_completed`);
+	await page.getByRole('button', { name: 'Notify me about' }).tap();
 	await page.getByRole('switch', { name: 'Month is final' }).tap();
 	await save;
 

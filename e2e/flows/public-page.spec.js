@@ -5,7 +5,7 @@ import { createScheduledGroup } from '../support/publicPage';
 
 const NAMES = ['Carmen Ruiz', 'Ben Lindqvist'];
 
-const getLink = (page) => page.getByRole('link', { name: /\/public\// });
+const getLink = (page) => page.getByRole('button', { name: /\/public\// });
 const readPublicUrl = async (page) => `http://${await getLink(page).innerText()}`;
 
 test.beforeEach(async ({ page }) => {

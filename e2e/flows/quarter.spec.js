@@ -107,7 +107,8 @@ async function readReport(page) {
 	await tapButton(page, 'Call report');
 	await waitForText(page, 'No calls on these dates');
 	await tapButton(page, /^Dates/);
-	await page.getByRole('dialog').getByText('Next year', { exact: true }).tap();
+	await tapButton(page, /^Period/);
+	await tapRadio(page, 'Next year');
 	await tapButton(page, 'Show report');
 	return readMemberCounts(page);
 }

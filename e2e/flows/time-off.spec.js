@@ -16,6 +16,7 @@ test('a View Only member requests time off through the date picker', async ({ pa
 	await openApp(page, requester, '/more/time-off');
 
 	await page.getByRole('button', { name: 'Request time out' }).tap();
+	await page.getByRole('button', { name: 'Type' }).tap();
 	await page.getByRole('radio', { name: 'CME' }).tap();
 	await pickNextMonthDays(page, 10, 14);
 	await page.getByLabel('Note (optional)').fill('ACC meeting');

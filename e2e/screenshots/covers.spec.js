@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { getMonthOfDate } from '../../lib/dates';
 import { openApp, test } from '../support/app';
+import { getDayCell } from '../support/calendar';
 import { selectRowAction, tapButton } from '../support/controls';
 import { getDateFromToday } from '../support/dates';
 import { LONG_NAME } from '../support/names';
@@ -43,4 +45,24 @@ test('Get cover for a covered call', async ({ page }) => {
 	await captureScreen(page, 'cover-times');
 	await selectRowAction(page, `cover by ${LONG_NAME}`, 'Remove cover');
 	await captureScreen(page, 'cover-removal');
+});
+
+test('Get cover as a scheduler', async ({ page }) => {
+	const group = await createSwapGroup();
+	const date = getDateFromToday(3);
+	await group.assignDay(date, group.ben.memberId);
+	await openApp(page, group, `/?month=${getMonthOfDate(date)}`);
+	await getDayCell(page, date).tap();
+	await page.getByRole('radio', { name: 'Carmen Ruiz' }).tap();
+	await captureScreen(page, 'day-sheet-reassigned');
+	await tapButton(page, 'Cover only some hours');
+	await expect(page.getByRole('button', { name: 'Assign cover' })).toBeEnabled();
+	await captureScreen(page, 'cover-some-hours');
+
+	await group.assignRunningShift(group.ben);
+	await page.reload();
+	await tapButton(page, 'On call now');
+	await tapButton(page, 'Get cover');
+	await expect(page.getByRole('radio', { name: 'From now' })).toBeVisible();
+	await captureScreen(page, 'cover-on-call');
 });

@@ -11,6 +11,9 @@ test('Print and export', async ({ page, context }) => {
 	await openApp(page, await createOwnedGroup(), '/more/export');
 	await expect(page.getByText('QR code poster')).toBeVisible();
 	await captureScreen(page, 'export');
+	await tapButton(page, 'Add to your calendar');
+	await captureScreen(page, 'export-subscriptions');
+	await tapButton(page, 'Cancel');
 	await tapButton(page, 'Month on one page');
 	await captureScreen(page, 'export-month');
 	await tapButton(page, 'Close');
@@ -23,7 +26,11 @@ test('Print and export', async ({ page, context }) => {
 });
 
 test('calendar subscription', async ({ page }) => {
-	const openSheet = () => tapButton(page, 'Everyone’s call');
+	async function openSheet() {
+		await tapButton(page, 'Add to your calendar');
+		await tapButton(page, 'Everyone’s call');
+	}
+
 	await openApp(page, await createOwnedGroup({ name: LONG_GROUP_NAME }), '/more/export');
 	await openSheet();
 	await expect(page.getByText('Subscribe once')).toBeVisible();

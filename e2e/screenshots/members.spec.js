@@ -118,7 +118,8 @@ test('Merge', async ({ page }) => {
 		endDate: date,
 	});
 	await openApp(page, group, '/more/members');
-	await selectRowAction(page, 'Omar Dup', 'Merge');
+	await selectRowAction(page, 'Omar Dup', 'Edit details');
+	await tapButton(page, 'Merge with another entry');
 	await captureScreen(page, 'merge-picker');
 	await tapButton(page.getByRole('dialog'), 'Dr. O. Dup');
 	await expect(page.getByText('A call during Time Out')).toBeVisible();

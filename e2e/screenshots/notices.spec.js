@@ -34,14 +34,17 @@ test('Messages when empty, with long text and with a failed send', async ({ page
 
 test('Settings', async ({ page }) => {
 	await openApp(page, await signInToSeededGroup(), '/more/settings');
-	await expect(page.getByRole('switch', { name: 'Swaps' })).toBeVisible();
+	await expect(page.getByRole('switch', { name: 'Also by e-mail' })).toBeVisible();
 	await captureScreen(page, 'settings');
+	await page.getByRole('button', { name: 'Notify me about' }).tap();
+	await captureScreen(page, 'settings-notices');
+	await page.getByRole('button', { name: 'Close' }).tap();
 	await captureLoadStates(page, 'settings', /notice-settings$/);
 });
 
 test('Settings without a group', async ({ page }) => {
 	await openApp(page, { account: await createAccount(LONG_NAME) }, '/groups/settings');
-	await expect(page.getByRole('switch', { name: 'Swaps' })).toBeVisible();
+	await expect(page.getByRole('switch', { name: 'Also by e-mail' })).toBeVisible();
 	await page.getByText('Request data deletion').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'settings-end');
 	await page.getByRole('button', { name: 'Sign out', exact: true }).tap();

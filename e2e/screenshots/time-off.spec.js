@@ -57,7 +57,9 @@ test('Time Out for an editor', async ({ page }) => {
 	await pickNextMonthDays(page, 10, 19);
 	await captureScreen(page, 'time-off-sheet');
 
-	await page.getByRole('radio', { name: 'No call' }).tap();
+	await page.getByRole('button', { name: 'Type' }).tap();
+	await captureScreen(page, 'time-off-types');
+	await page.getByRole('radio', { name: /^No call/ }).tap();
 	await page.getByRole('switch', { name: 'Repeats' }).tap();
 	await page.getByRole('checkbox', { name: 'Wednesday', exact: true }).tap();
 	await captureScreen(page, 'time-off-sheet-repeating');
@@ -73,9 +75,11 @@ test('Time Out for a View Only member', async ({ page }) => {
 	await captureScreen(page, 'time-off-wish');
 	await page.getByRole('button', { name: 'Close' }).tap();
 
-	await page.getByRole('radio', { name: 'By year' }).tap();
+	await page.getByRole('button', { name: 'Period' }).tap();
+	await page.getByRole('radio', { name: String(NEXT_YEAR - 1) }).tap();
 	await expect(page.getByText('No time out in')).toBeVisible();
 	await captureScreen(page, 'time-off-empty');
+	await page.getByRole('button', { name: 'Period' }).tap();
 	await page.getByRole('radio', { name: 'Upcoming' }).tap();
 	await captureLoadStates(page, 'time-off', /\/time-off$/);
 });

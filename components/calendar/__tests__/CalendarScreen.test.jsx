@@ -226,7 +226,7 @@ describe('with three positions', () => {
 	it('shows only the position that is picked in the filter', async () => {
 		await renderCalendar(options);
 
-		await pressControl('Showing All positions');
+		await pressControl('Show position: All positions');
 		fireEvent.press(await screen.findByRole('radio', { name: 'Echo' }));
 
 		expect(await screen.findByLabelText(/November 17/)).toHaveTextContent('17BL');

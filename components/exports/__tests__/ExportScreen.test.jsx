@@ -52,6 +52,7 @@ it.each([
 
 	pressControl('button', /Spreadsheet/);
 	pressControl('radio', 'CSV');
+	pressControl('button', /^Period/);
 	pressControl('radio', label);
 	pressControl('button', 'Share CSV file');
 

@@ -24,6 +24,17 @@ it('keeps the typed phone number when the name changed meanwhile', async () => {
 	expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('555-0142');
 });
 
+it('disables the merge while the form has unsaved changes', async () => {
+	const api = new InMemoryApi().setResponse('GET', `${GROUP_PATH}/members`, [
+		{ id: 'ben', actions: ['merge'] },
+	]);
+	await renderScreen(<MemberProfileSheet member={BEN} onClose={jest.fn()} />, { api });
+
+	fireEvent.changeText(screen.getByLabelText('Phone number'), '555-0142');
+
+	expect(await screen.findByRole('button', { name: /Save your changes first/ })).toBeDisabled();
+});
+
 it('keeps a leave that was added while the share form was open', async () => {
 	const leaves = [{ startDate: '2028-01-20', endDate: '2028-01-27' }];
 	const path = `${BEN_PATH}/call-shares`;
@@ -53,7 +64,10 @@ it('shows the clashes and restored calls before it merges, and keeps the entry t
 		.setResponse('GET', path, plan)
 		.setResponse('POST', path, null);
 	const carmen = buildGroup().members[2];
-	await renderScreen(<MergeMembersSheet member={carmen} onClose={jest.fn()} />, { api });
+	await renderScreen(
+		<MergeMembersSheet member={carmen} onMerged={jest.fn()} onClose={jest.fn()} />,
+		{ api },
+	);
 	await pressButton('Ben Lindqvist');
 	await screen.findByText('Two calls at the same time');
 	expect(screen.getByText('Thu, Feb 3, 2028')).toBeOnTheScreen();

@@ -67,6 +67,7 @@ it('requests the selected quarter', async () => {
 	const api = await renderReport();
 
 	await pressControl('button', /Dates/);
+	await pressControl('button', /^Period/);
 	await pressControl('radio', 'Last quarter');
 	await pressControl('button', 'Show report');
 

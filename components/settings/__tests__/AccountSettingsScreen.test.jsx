@@ -26,15 +26,26 @@ async function renderSettings() {
 	await screen.findByText('Notifications');
 }
 
+async function renderNoticeKinds() {
+	await renderSettings();
+	fireEvent.press(screen.getByText('Notify me about'));
+}
+
 // The native switch takes `value` on iOS and `on` on Android.
 function isSwitchOn(label) {
 	const { value, on } = screen.getByLabelText(label).props;
 	return value ?? on;
 }
 
+it('counts the enabled kinds of notice', async () => {
+	await renderSettings();
+
+	expect(screen.getByText('7 of 8 kinds')).toBeOnTheScreen();
+});
+
 it('saves a changed switch', async () => {
 	api.setResponse('PUT', `${PATH}/swaps`, null);
-	await renderSettings();
+	await renderNoticeKinds();
 
 	fireEvent(screen.getByLabelText('Swaps'), 'valueChange', true);
 
@@ -44,7 +55,7 @@ it('saves a changed switch', async () => {
 
 it('restores a switch whose save fails', async () => {
 	api.setError('PUT', `${PATH}/swaps`, 503, 'service_unavailable');
-	await renderSettings();
+	await renderNoticeKinds();
 
 	fireEvent(screen.getByLabelText('Swaps'), 'valueChange', true);
 
@@ -53,7 +64,7 @@ it('restores a switch whose save fails', async () => {
 });
 
 it('disables the switches while offline', async () => {
-	await renderSettings();
+	await renderNoticeKinds();
 
 	setIsOnline(false);
 

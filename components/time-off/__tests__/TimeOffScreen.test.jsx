@@ -165,3 +165,12 @@ it('disables decisions while offline', async () => {
 
 	expect(screen.getByRole('button', { name: /^Approve Ben/ })).toBeDisabled();
 });
+
+it('requests the entries of the picked year', async () => {
+	const api = await renderTimeOff();
+
+	pressButton('Period: Upcoming');
+	fireEvent.press(screen.getByRole('radio', { name: '2026' }));
+
+	await waitFor(() => expect(api.listRequests('GET', LIST_PATH).at(-1).params.year).toBe(2026));
+});

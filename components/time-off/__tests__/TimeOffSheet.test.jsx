@@ -45,7 +45,8 @@ it('shows a field error for a note of 201 characters', async () => {
 it('sends a weekly entry without an end', async () => {
 	const api = await renderSheet();
 
-	pressControl('radio', 'No call');
+	pressControl('button', /^Type/);
+	pressControl('radio', /^No call/);
 	fireEvent(screen.getByLabelText('Repeats'), 'valueChange', true);
 	pressControl('checkbox', 'Wednesday');
 
