@@ -19,9 +19,10 @@ from evencall.bootstrap.application import declare_api
 from evencall.infrastructure.adapters.interfaces import Adapters
 from evencall.infrastructure.child_processes import preload_module
 from evencall.infrastructure.runtime import Runtime
+from evencall.infrastructure.session_factory import SessionFactory
 from evencall.model_service.main import app as model_app
-from evencall.models.metadata import load_metadata
 from tests.support import fakes
+from tests.support.database import delete_all_rows
 from tests.support.factories import GroupFixture, UserClient
 
 PUBLIC_URL = "https://evencall.test"
@@ -36,6 +37,14 @@ def database_url():
     prepare_database(url)
     yield url
     drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def session_factory(database_url):
+    """Shared by all tests, so that each SQL statement is compiled once."""
+    factory = SessionFactory(build_dev_settings(database_url, PUBLIC_URL))
+    yield factory
+    factory.engine.dispose()
 
 
 @pytest.fixture
@@ -112,16 +121,12 @@ def app():
 
 
 @pytest.fixture
-def client(app, settings, adapters, job_queue):
+def client(app, settings, adapters, session_factory, job_queue):
     """A client that sends no bearer token."""
-    job_queue.runtime = app.state.runtime = Runtime(settings, adapters)
+    job_queue.runtime = app.state.runtime = Runtime(settings, adapters, session_factory)
     with TestClient(app, PUBLIC_URL, follow_redirects=False) as test_client:
         yield test_client
-    engine = app.state.runtime.engine
-    with engine.begin() as connection:
-        for table in reversed(load_metadata().sorted_tables):
-            connection.execute(table.delete())
-    engine.dispose()
+    delete_all_rows(session_factory.engine)
 
 
 @pytest.fixture

@@ -13,8 +13,9 @@ from evencall.core.schedule.reader import load_slot_calendar
 from evencall.core.write_requests import WriteRequest
 from evencall.infrastructure.events import Event
 from evencall.infrastructure.job_names import JobName
+from evencall.infrastructure.session_factory import SessionFactory
 from evencall.infrastructure.settings import Settings
-from evencall.infrastructure.transaction_factory import TransactionFactory
+from evencall.infrastructure.transaction import Transaction
 
 # Up to here, an operation costs less CPU time than a child's connection and cold caches.
 MAX_INLINE_SLOT_COUNT = 1500
@@ -67,8 +68,9 @@ class _ChildRequest(Generic[Result]):
     operation: Callable[[MemberContext], Result]
 
     def run_transaction(self) -> tuple[Result, list[Event], list[tuple[JobName, str]]]:
-        factory, is_read_only = TransactionFactory(self.settings), self.is_read_only
-        with factory.begin_transaction(self.received_at, is_read_only=is_read_only) as transaction:
+        factory, is_read_only = SessionFactory(self.settings), self.is_read_only
+        with factory.begin_session(is_read_only=is_read_only) as session:
+            transaction = Transaction(session, self.settings, self.received_at)
             request = WriteRequest(
                 lambda: nullcontext(transaction),
                 self.requirement.login_session_id,

@@ -2,11 +2,11 @@ import asyncio
 from contextlib import ExitStack, asynccontextmanager
 
 import pytest
-from sqlalchemy import event as sqlalchemy_event
 
 from evencall.core.accounts.login_sessions import decode_bearer_token
 from evencall.features.events.dispatcher import MAX_QUEUED_FRAME_COUNT, EventDispatcher
 from evencall.infrastructure.events import Event, EventType
+from tests.support.database import record_statements
 from tests.support.fakes import RecordingEventBus
 
 pytestmark = pytest.mark.anyio
@@ -64,12 +64,8 @@ async def run_dispatcher(runtime):
 async def test_one_statement_serves_1000_connections(
     runtime, event_bus, login_session_id, schedule_event
 ):
-    statements = []
-    sqlalchemy_event.listen(
-        runtime.engine, "before_cursor_execute", lambda *arguments: statements.append(arguments[2])
-    )
     async with run_dispatcher(runtime) as dispatcher:
-        with ExitStack() as stack:
+        with record_statements(runtime.engine) as statements, ExitStack() as stack:
             connections = [
                 stack.enter_context(dispatcher.open_connection(login_session_id))
                 for _ in range(1000)

@@ -10,6 +10,7 @@ from dev_server.processes import wait_until
 from dev_server.settings import build_dev_settings
 from evencall.infrastructure import database_watchdog
 from evencall.infrastructure.database import create_unpooled_engine
+from evencall.infrastructure.session_factory import SessionFactory
 from tests.support.concurrency import run_concurrently
 
 
@@ -57,6 +58,13 @@ def settings(settings, proxy):
     url = make_url(settings.database_url).set(host="127.0.0.1", port=proxy.port, query={})
     settings.database_url = url.render_as_string(hide_password=False)
     return settings
+
+
+@pytest.fixture
+def session_factory(settings):
+    factory = SessionFactory(settings)
+    yield factory
+    factory.engine.dispose()
 
 
 def test_requests_return_503_until_database_resumes(client, owner, proxy):

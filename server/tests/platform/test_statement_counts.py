@@ -1,8 +1,9 @@
 import pytest
-from sqlalchemy import event, select
+from sqlalchemy import select
 
 from evencall.features.imports.jobs import parse_import
 from evencall.models.schedule_import import ImportUpload, UploadStatus
+from tests.support.database import record_statements
 from tests.support.factories import GroupFixture, UserClient
 from tests.support.group_routes import GROUP_ROUTES
 from tests.support.populated_group import create_populated_group
@@ -12,14 +13,8 @@ USER_PATHS = ["/groups", "/me/deletion", "/me/notices", "/me/schedule", "/me/swa
 
 
 def count_statements(user, request):
-    statements = []
-
-    def record_statement(connection, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(user.runtime.engine, "before_execute", record_statement)
-    response = user.send(**request)
-    event.remove(user.runtime.engine, "before_execute", record_statement)
+    with record_statements(user.runtime.engine) as statements:
+        response = user.send(**request)
     assert response.is_success, f"{request} returned {response.text}"
     return len(statements)
 

@@ -1,20 +1,17 @@
-"""Opens transactions on a process's connections to PostgreSQL."""
+"""Opens sessions on a process's connections to PostgreSQL."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import datetime
 
 from sqlalchemy.orm import Session
 
 from evencall.infrastructure.database import create_database_engine, create_unpooled_engine
 from evencall.infrastructure.database_watchdog import DatabaseWatchdog
 from evencall.infrastructure.settings import Settings
-from evencall.infrastructure.transaction import Transaction
 
 
-class TransactionFactory:
+class SessionFactory:
     def __init__(self, settings: Settings) -> None:
-        self._settings = settings
         self.engine = create_database_engine(settings)
         self.unpooled_engine = create_unpooled_engine(settings)
         self._watchdog = DatabaseWatchdog(self.engine, self.unpooled_engine)
@@ -24,12 +21,12 @@ class TransactionFactory:
         )
 
     @contextmanager
-    def begin_transaction(self, now: datetime, *, is_read_only: bool) -> Iterator[Transaction]:
-        """Commit when the block exits normally. The caller dispatches the events and jobs."""
+    def begin_session(self, *, is_read_only: bool) -> Iterator[Session]:
+        """Commit when the block exits normally."""
         engine = self._read_only_engine if is_read_only else self.engine
         with (
             self._watchdog.watch_transaction(),
             Session(engine, expire_on_commit=False) as session,
             session.begin(),
         ):
-            yield Transaction(session, self._settings, now)
+            yield session
