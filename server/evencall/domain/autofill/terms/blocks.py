@@ -14,7 +14,7 @@ from evencall.domain.autofill.terms.specs import (
     count_each,
     penalize_both,
 )
-from evencall.domain.dates import ONE_DAY
+from evencall.domain.dates import ONE_DAY, DateRange
 from evencall.domain.rules import RULE_MARGIN_DAYS
 from evencall.domain.slots import Slot
 
@@ -65,6 +65,25 @@ def generate_block_continuation_terms(calls: CallSet) -> Iterator[TermSpec]:
         if later_slots:
             weights = calls.compute_by_member(partial(_is_unavailable, calls, later_slots))
             yield TermSpec(Rule.BLOCK_CONTINUATION, count_each(block[-1:]), upper=0, weight=weights)
+            yield from _generate_later_run_terms(calls, block[-1], later_slots)
+
+
+def _generate_later_run_terms(
+    calls: CallSet, last_call: GroupCall, later_slots: list[Slot]
+) -> Iterator[TermSpec]:
+    """Penalize a run above max_consecutive that the holder of `last_call` gets by `later_slots`."""
+    block_slots = calls.inputs.calendar.list_block_slots(last_call.definition.slot)
+    block_dates = {slot.date for slot in block_slots}
+    later_dates = {slot.date for slot in later_slots}
+    span = calls.rules.max_consecutive * ONE_DAY
+    for start in DateRange(min(later_dates) - span, max(later_dates)):
+        window = DateRange(start, start + span)
+        if not block_dates.issuperset(window) and not later_dates.isdisjoint(window):
+            summands = [
+                count_any([last_call] if day in later_dates else calls.get_calls(day))
+                for day in window
+            ]
+            yield TermSpec(Rule.BLOCK_CONTINUATION, summands, upper=len(summands) - 1)
 
 
 def collect_week_block_calls(calls: CallSet) -> set[Call]:
