@@ -32,6 +32,12 @@ def test_declined_entry_is_hidden_from_other_non_editors(group, owner, send_deci
     assert list_entries(group.add_signed_in_member().user) == []
 
 
+def test_declined_entry_is_visible_to_its_member(owner, requester, send_decision, list_entries):
+    send_decision(owner, "declined")
+
+    assert [entry["status"] for entry in list_entries(requester.user)] == ["declined"]
+
+
 @pytest.mark.usefixtures("pending_entry")
 def test_entry_lists_covered_calls_of_its_member(group, requester, list_entries):
     call_dates = ["2027-03-09", "2027-03-10", "2027-03-14", "2027-03-15"]

@@ -44,6 +44,20 @@ def test_entry_covers_only_its_position_weekday_and_weeks(group, requester, add_
     assert entry["assignedDates"] == ["2027-03-10"]
 
 
+def test_entry_applies_from_its_start_date(group, requester, add_entry):
+    group.assign_days(dict.fromkeys(["2027-02-24", "2027-03-03"], requester.id))
+
+    assert add_entry(requester.user, **WEDNESDAYS)["assignedDates"] == ["2027-03-03"]
+
+
+def test_repeating_entry_is_hidden_from_other_non_editors(
+    owner, requester, add_entry, list_entries
+):
+    add_entry(owner, **WEDNESDAYS)
+
+    assert list_entries(requester.user) == []
+
+
 def test_conflict_of_repeating_entry_has_no_end_date(group, owner, add_entry):
     group.assign_days({"2027-03-03": group.owner_member_id})
     add_entry(owner, **WEDNESDAYS | {"endDate": "2027-12-31"})

@@ -18,7 +18,9 @@ from evencall.models.time_off import ApprovalStatus, TimeOff
 IS_PENDING = TimeOff.status == ApprovalStatus.PENDING
 IS_REPEATING = func.cardinality(TimeOff.days) + func.cardinality(TimeOff.weeks_of_month) > 0
 # The others are seen only by their member and the editors.
-IS_PUBLIC = (TimeOff.status != ApprovalStatus.DECLINED) & TimeOff.type.not_in(WISH_TYPES)
+IS_PUBLIC = (
+    (TimeOff.status != ApprovalStatus.DECLINED) & TimeOff.type.not_in(WISH_TYPES) & ~IS_REPEATING
+)
 
 
 def get_editable_entry(context: MemberContext, time_off_id: str) -> TimeOff:
