@@ -2,18 +2,12 @@
 
 from collections.abc import Collection
 
-from pydantic import model_validator
-
 from evencall.core.contexts import GroupContext
 from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.reader import load_slot_calendar
 from evencall.domain.dates import format_month
 from evencall.domain.schemas import MAX_YEAR, ApiModel, CalendarDate, Id
 from evencall.domain.slots import Slot
-
-
-def list_block_slots(context: GroupContext, slot: Slot) -> list[Slot]:
-    return list_editable_slots(context, [slot])
 
 
 def list_editable_slots(context: GroupContext, slots: Collection[Slot]) -> list[Slot]:
@@ -44,11 +38,3 @@ class SlotSelection(ApiModel):
     date: CalendarDate
     # Extends the selection to the editable days of the date's block, if it has one.
     includes_block: bool = False
-
-    @model_validator(mode="before")
-    @classmethod
-    def rename_released_field(cls, values: object) -> object:
-        """Installed apps of the first release would otherwise save one day of the block shown."""
-        if isinstance(values, dict) and "includesWeekendBlock" in values:
-            return values | {"includesBlock": values["includesWeekendBlock"]}
-        return values

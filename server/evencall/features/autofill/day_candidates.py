@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import get_position
-from evencall.core.schedule.selection import SlotSelection, list_block_slots
+from evencall.core.schedule.selection import SlotSelection, list_editable_slots
 from evencall.core.schedule.snapshot import load_snapshot
 from evencall.domain.autofill.calls import CallSet
 from evencall.domain.autofill.evaluation import Evaluation
@@ -32,7 +32,7 @@ def build_candidates_response(
 ) -> DayCandidatesResponse:
     position = get_position(context, selection.position_id)
     slot, month = Slot(position.id, selection.date), get_month_range(format_month(selection.date))
-    block_slots = list_block_slots(context, slot)
+    block_slots = list_editable_slots(context, [slot])
     slots = block_slots if selection.includes_block else [slot]
     dates = DateRange(slots[0].date, slots[-1].date)
     inputs = load_fill_inputs(

@@ -1,7 +1,7 @@
 import datetime as dt
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from evencall.core.schedule.conflict_schema import AssignedConflictResponse
 from evencall.core.schedule.selection import SlotSelection
@@ -42,6 +42,9 @@ class MonthResponse(ApiModel):
 
 
 class AssignmentInput(SlotSelection):
+    # A misnamed includesBlock must not save one day in place of the block.
+    model_config = ConfigDict(extra="forbid")
+
     # Null leaves the selection open.
     member_id: Id | None
 
