@@ -62,6 +62,15 @@ def test_pinned_day_takes_the_rest_of_its_block(group, member_ids):
     assert {assignees[f"2027-03-0{day}"] for day in (5, 6, 7)} == {member_ids[3]}
 
 
+def test_day_pinned_open_does_not_split_its_block(group, member_ids):
+    group.set_block("fri", "sat", "sun")
+
+    apply_autofill(group, "2027-03", pins=build_pins(group, {"2027-03-06": None}))
+
+    assignees = group.get_assignees("2027-03")
+    assert assignees["2027-03-05"] == assignees["2027-03-07"]
+
+
 @pytest.mark.parametrize(
     ("fields", "expected_code"),
     [

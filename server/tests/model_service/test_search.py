@@ -5,10 +5,11 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from evencall.domain.autofill.evaluation import Evaluation
+from evencall.domain.autofill.greedy import GreedySolver
 from evencall.domain.autofill.priorities import RULES, Rule
 from evencall.domain.autofill.problems import build_problem
 from evencall.model_service.annealing import solve_problem
-from tests.support.fill import MemoryGroup, solve_with_model
+from tests.support.fill import MemoryGroup, parametrize_solver, solve_with_model
 from tests.support.fill_strategies import build_calls, generate_groups
 
 
@@ -31,6 +32,17 @@ def test_search_finds_the_score_of_exhaustive_search(day_count, position_count, 
     assert compute_score(evaluation, solve_with_model(problem)) == expected_score
 
 
+@settings(max_examples=10)
+@given(generate_groups(10, 2, "abcdef"))
+def test_search_scores_no_worse_than_greedy_schedule(group):
+    problem = build_problem(build_calls(group, 10))
+    evaluation = Evaluation(problem)
+    GreedySolver(evaluation).fill_blocks()
+    greedy_score = evaluation.compute_score()
+
+    assert compute_score(evaluation, solve_with_model(problem)) <= greedy_score
+
+
 @pytest.fixture
 def problem():
     group = MemoryGroup("abcd")
@@ -38,8 +50,9 @@ def problem():
     return build_problem(group.build_calls("2027-03"))
 
 
-def test_equal_problems_give_equal_schedules(problem):
-    assert solve_with_model(problem) == solve_with_model(problem)
+@parametrize_solver
+def test_equal_problems_give_equal_schedules(solve, problem):
+    assert solve(problem) == solve(problem)
 
 
 def test_search_within_its_time_limit_is_not_cut_short(problem):

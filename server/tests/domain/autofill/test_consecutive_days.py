@@ -46,3 +46,21 @@ def test_block_does_not_extend_fixed_run_above_max_consecutive(solve):
     group.fill_dates("2027-03-06", "2027-03-07", solve)
 
     assert group.list_members("2027-03-05", "2027-03-07") == "abb"
+
+
+def test_run_includes_external_calls_on_both_sides(solve):
+    group = MemoryGroup("a")
+    group.add_external_call("a", "2027-02-28")
+    group.add_external_call("a", "2027-03-02")
+
+    group.fill_dates("2027-03-01", solve=solve)
+
+    assert group.list_members("2027-03-01") == "-"
+
+
+def test_run_does_not_exceed_max_consecutive_across_year_end(solve):
+    group = MemoryGroup("a")
+
+    group.fill_dates("2027-12-30", "2028-01-03", solve)
+
+    assert group.list_members("2027-12-30", "2028-01-03") == "aa-aa"
