@@ -37,13 +37,21 @@ test('an import is undone from its result screen', async ({ page }) => {
 	expect(await listAssigneeIds(group, '2025-04')).toEqual([]);
 });
 
-test('the editor decides an ambiguous name and date order', async ({ page }) => {
-	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe', 'John Doe'] });
+test('the editor decides an ambiguous date order', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe'] });
 	await openApp(page, group, '/more/import');
 
 	await chooseFile(page, buildTabSeparatedFile([['3/4/2025', 'Dr. Doe']]));
 	await page.getByRole('switch', { name: 'Day comes first' }).tap();
+
 	await expect(page.getByText('Apr 3, 2025')).toBeVisible();
+});
+
+test('the editor decides an ambiguous name', async ({ page }) => {
+	const group = await createOwnedGroup({ colleagueNames: ['Jane Doe', 'John Doe'] });
+	await openApp(page, group, '/more/import');
+
+	await chooseFile(page, buildTabSeparatedFile([['2025-04-03', 'Dr. Doe']]));
 	await tapButton(page, /^Dr. Doe/);
 	await page.getByRole('radio', { name: /^John Doe/ }).tap();
 	await tapButton(page, 'Import 1 day');
