@@ -16,7 +16,7 @@ export function useDismissalToTabs() {
 	}, [destination, navigation]);
 }
 
-/** The second step, taken by the tabs: they ignore navigation until their group has loaded. */
+/** The second step runs in the tabs, which ignore navigation until their group has loaded. */
 export function useDestinationNavigation(loadedGroupId) {
 	const destination = useSelector(groupDestination$);
 	useEffect(() => {

@@ -16,7 +16,7 @@ function formatOverwrite(group, { date, positionId, memberId, actorMemberId }) {
 	return `${actorName} ${change} after your save.`;
 }
 
-/** Reports the later save that won. `change` is `{ date, positionId, memberId, actorMemberId }`. */
+/** Reports the save that overwrote the viewer's. `change` is `{ date, positionId, memberId, actorMemberId }`. */
 export function showOverwriteToast(queryClient, groupId, change) {
 	const group = queryClient.getQueryData(buildGroupKey(groupId, 'details'));
 	showToast(formatOverwrite(group, change), 'info');

@@ -43,7 +43,7 @@ export const formatMonthNames = (months) =>
 export const formatFinalMonths = (months) =>
 	`${formatMonthNames(months)} ${months.length > 1 ? 'are' : 'is'} final`;
 
-/** Returns the Calendar's banner for an OpenDaysResponse, or null if nothing needs doing. */
+/** Returns the Calendar's banner for an OpenDaysResponse, or null if no action is needed. */
 export function formatOpenDaysAlert({ dayCount, firstCalls, unfilledMonth }) {
 	if (dayCount > 0) {
 		const date = formatDate(firstCalls[0].date);

@@ -6,8 +6,8 @@ import { groupIntoSections } from './sections';
 import { formatSegmentEnd, formatShiftInterval, hasShiftEnded } from './shifts';
 import { joinParts } from './text';
 
-// A row with more separate stretches than this lists its hours by weekday.
-const MAX_LISTED_STRETCH_COUNT = 2;
+// A row with more separate intervals than this lists its hours by weekday.
+const MAX_LISTED_INTERVAL_COUNT = 2;
 
 export const getSiteLabel = (call) => call.site || call.groupName;
 
@@ -61,32 +61,32 @@ export function buildRows(calls, now) {
 
 /** Joins calls that follow each other without a break. Each result has its first call's fields. */
 export function mergeAdjacentCalls(calls) {
-	const stretches = [];
+	const intervals = [];
 	for (const call of calls) {
-		const previous = stretches.at(-1);
+		const previous = intervals.at(-1);
 		if (previous?.shift.endsAt === call.shift.startsAt) {
 			const { endsAt, endDate, endTime, endZone } = call.shift;
 			previous.shift = { ...previous.shift, endsAt, endDate, endTime, endZone };
 		} else {
-			stretches.push({ ...call });
+			intervals.push({ ...call });
 		}
 	}
-	return stretches;
+	return intervals;
 }
 
 /** Returns "Fri 5:00 PM – Mon 7:00 AM". The end has its date if it is about a week later. */
-export function formatStretch({ shift, timeZone }) {
+export function formatCallInterval({ shift, timeZone }) {
 	const start = `${formatDate(shift.startDate, 'EEE')} ${formatTimeOfDay(shift.startTime)}`;
 	return shift.startDate === shift.endDate
 		? `${formatDate(shift.startDate, 'EEE')} ${formatShiftInterval({ date: shift.startDate, shift }, timeZone)}`
 		: `${start} – ${formatSegmentEnd(shift, timeZone, Date.parse(shift.startsAt))}`;
 }
 
-/** Returns the hours of a block's `calls`, one line for each stretch or for each set of hours. */
+/** Returns the hours of a block's `calls`, one line for each interval or for each set of hours. */
 export function listBlockHours(calls) {
-	const stretches = mergeAdjacentCalls(calls);
-	if (stretches.length <= MAX_LISTED_STRETCH_COUNT) {
-		return stretches.map(formatStretch);
+	const intervals = mergeAdjacentCalls(calls);
+	if (intervals.length <= MAX_LISTED_INTERVAL_COUNT) {
+		return intervals.map(formatCallInterval);
 	}
 	const sets = groupCalls(calls, ({ shift }) => shift.startTime + shift.endTime);
 	return sets.map((items) => {

@@ -21,7 +21,7 @@ export const formatShiftStart = ({ shift }, timeZone) =>
 	formatGroupTime(shift.startTime, shift.startZone, timeZone);
 
 /** Returns "Wed 7:00 AM". */
-export const formatShiftEnd = ({ shift }, timeZone) =>
+const formatShiftEnd = ({ shift }, timeZone) =>
 	`${formatDate(shift.endDate, 'EEE')} ${formatGroupTime(shift.endTime, shift.endZone, timeZone)}`;
 
 /** Returns "7:00 AM – Wed 7:00 AM", or "7:00 AM – 7:00 PM" if `shift` ends on `date`. */

@@ -55,7 +55,7 @@ function ApplyFailure({ error }) {
 export default function AutofillSheet({ month, onClose }) {
 	const { hasPermission } = useCurrentGroup();
 	const [options, setOptions] = useState({ ...DEFAULT_OPTIONS, month });
-	// Held here so that the displayed month and position outlast a new run.
+	// Stored here so that the displayed month and position persist across runs.
 	const [selection, setSelection] = useState({ month, positionId: null });
 	const [openAlertName, setOpenAlertName] = useState(null);
 	const { run, error } = useAutofillRun(options);

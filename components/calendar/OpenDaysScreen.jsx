@@ -28,7 +28,7 @@ const getSectionTitle = ({ date, monthStatus }) =>
 
 const openMonth = (month) => router.navigate({ pathname: '/', params: { month } });
 
-/** The Day Sheet edits only a draft, and gives away the whole shift. */
+/** The Day Sheet edits only a draft, and assigns the whole shift. */
 const needsCover = ({ monthStatus, assignment }) =>
 	monthStatus === 'complete' || assignment.segments.length > 1;
 

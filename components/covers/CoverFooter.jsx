@@ -8,7 +8,7 @@ import { useCreateSwap } from '@/hooks/swaps';
 import { formatAssignmentNote, formatHours, formatRequestNote } from '@/lib/covers';
 import { showErrorToast, showToast } from '@/state/toasts';
 
-/** Sums up and sends the `draft`, which is `{ hours, recipientId }` or null while incomplete. */
+/** Summarizes and sends the `draft`, which is `{ hours, recipientId }` or null while incomplete. */
 export default function CoverFooter({ method, slot, options, hoursInput, draft, onSent }) {
 	const currentGroup = useCurrentGroup();
 	const assignment = useAssignCover();

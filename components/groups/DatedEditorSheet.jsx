@@ -5,8 +5,7 @@ import { useSettingsPreviewRead } from '@/hooks/groups';
 
 import SettingsReviewSheet from './SettingsReviewSheet';
 
-const isTrivialChange = (preview) =>
-	preview?.effectiveDate === null && preview.effects.length === 0;
+const canSkipReview = (preview) => preview?.effectiveDate === null && preview.effects.length === 0;
 
 /**
  * An EditorSheet for a `useRecordForm` form whose fields `datedNames` apply from a date. If one of
@@ -29,7 +28,7 @@ export default function DatedEditorSheet({
 	/** Resolves to `{ effectiveDate, previewHash }`, or to null if the user cancels. */
 	async function requestTiming(change) {
 		const { preview, previewHash } = await previewRead.mutateAsync(change);
-		if (isTrivialChange(preview)) {
+		if (canSkipReview(preview)) {
 			return { effectiveDate: null, previewHash };
 		}
 		const timing = await new Promise((resolve) => setReview({ change, resolve }));

@@ -5,7 +5,7 @@ import HolidayLabel from '@/components/calendar/HolidayLabel';
 import { InlineWarning } from '@/components/ui/callout';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { formatStretch, listBlockHours } from '@/lib/mySchedule';
+import { formatCallInterval, listBlockHours } from '@/lib/mySchedule';
 import { formatShiftInterval, isShiftInProgress } from '@/lib/shifts';
 import { formatCallDates } from '@/lib/swaps';
 import { joinParts } from '@/lib/text';
@@ -64,7 +64,7 @@ export default function CallRow({ row, site, now, hasDraftLabel, isLost, onPress
 	const lines = [
 		...(row.dates.length > 1 ? listBlockHours(row.calls) : []),
 		row.isCover && `Covering for ${row.coveringForName ?? 'an open call'}`,
-		...row.coveredCalls.map((call) => `${call.coveredByName} covers ${formatStretch(call)}`),
+		...row.coveredCalls.map((call) => `${call.coveredByName} covers ${formatCallInterval(call)}`),
 	];
 	const details = joinParts(
 		site.label,

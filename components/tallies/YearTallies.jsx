@@ -34,7 +34,7 @@ function NoCallsCard({ year }) {
 const formatPositionLabel = ({ name, isRetired } = { name: '…' }) =>
 	isRetired ? `${name} (retired)` : name;
 
-/** Returns the totals, if there are any, and then each tally. `threshold` words its highlight. */
+/** Returns the totals, if there are any, and then each tally. `threshold` describes its highlight. */
 function listTables({ positions, totals }, positionsById) {
 	const tables = positions.map(({ positionId, positionIds, toleratedExcess, rows }) => ({
 		id: positionId,

@@ -4,7 +4,7 @@ import { API_URL } from './addresses';
 import { TIME_ZONE } from './dates';
 
 /** The logins of the seed data. Tests that write create their own accounts and groups instead. */
-export const SEEDED_EMAILS = {
+const SEEDED_EMAILS = {
 	owner: 'amara.okafor@riverside.example',
 	scheduleEditor: 'ben.lindqvist@riverside.example',
 	memberManager: 'carmen.ruiz@riverside.example',
@@ -31,7 +31,7 @@ async function getRedirectUrl(url, options) {
 }
 
 /** Signs in over HTTP. The account's `sendRequest(method, path, body)` calls the API as that user. */
-export async function signIn(email) {
+async function signIn(email) {
 	const codeVerifier = randomUUID() + randomUUID();
 	const { authorizationUrl } = await sendApiRequest('POST', '/auth/microsoft', {
 		redirectUri: 'evencall://sign-in',

@@ -19,7 +19,7 @@ export function formatEngine({ engine, proposal }) {
 }
 
 /** The server counts slots, which are days only while there is one position. */
-export const selectSlotNoun = ({ months }) =>
+const selectSlotNoun = ({ months }) =>
 	months.some((month) => month.positions.length > 1) ? 'call' : 'day';
 
 /** Returns whether Apply overwrites anything other than the result of an earlier auto-fill. */

@@ -102,7 +102,7 @@ it('expands a long list of details', async () => {
 	expect(screen.getByText(/Nov 28 and Nov 30$/)).toBeOnTheScreen();
 });
 
-it('says on demand why a wish was not granted', async () => {
+it('expands the reason why a wish was not granted', async () => {
 	const date = '2027-11-03';
 	const wish = {
 		timeOffId: 'wish',

@@ -29,7 +29,7 @@ it('sends the changed rule with the stored values of the others', async () => {
 	);
 });
 
-it('names what is lost before it deletes the group', async () => {
+it('lists the affected data before deleting the group', async () => {
 	const api = new InMemoryApi();
 	await renderScreen(<GroupSettingsScreen />, { api });
 

@@ -56,7 +56,7 @@ it('lists the members who have not answered', async () => {
 	expect(screen.getByText('Ben Lindqvist')).toBeOnTheScreen();
 });
 
-it('says that a deleted round is over', async () => {
+it('shows a deleted round as closed', async () => {
 	await renderRound([]);
 
 	expect(await screen.findByText('No longer asking')).toBeOnTheScreen();

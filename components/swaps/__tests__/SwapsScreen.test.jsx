@@ -46,7 +46,7 @@ it('accepts with one tap', async () => {
 	expect(await screen.findByText('Swapped. The schedule is updated.')).toBeOnTheScreen();
 });
 
-it('gives the reason when the request has closed', async () => {
+it('shows the reason when the request has closed', async () => {
 	const api = await renderSwaps([buildSwap()]);
 	api.setError('POST', `${SWAP_PATH}/accept`, 409, 'swap_closed', { status: 'reassigned' });
 

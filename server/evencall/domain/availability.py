@@ -69,7 +69,7 @@ class TimeOffPeriod:
         return has_position and self.includes_date(slot.date)
 
     def includes_period(self, other: "TimeOffPeriod") -> bool:
-        """Return whether `other` asks for nothing beyond this period."""
+        """Return whether `other` is a subset of this period."""
         return (
             (other.type is self.type or not (self.is_wish or other.is_wish))
             and self.dates.compute_overlap(other.dates) == other.dates

@@ -23,7 +23,7 @@ class ConflictKind(StrEnum):
     SPLIT_BLOCK = "split_block"
 
 
-# These come from settings that keep no history, so they cannot be judged for a past shift.
+# These come from settings that keep no history, so they cannot be evaluated for a past shift.
 UNDATED_CONFLICT_KINDS = {
     ConflictKind.NOT_ELIGIBLE,
     ConflictKind.REST_HOURS,

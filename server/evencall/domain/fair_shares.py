@@ -24,9 +24,9 @@ class Participation:
     eligible_periods: Sequence[DateRange]
     # The member also accrues in these months, in which they work a call.
     call_months: Collection[str] = ()
-    # An imported file says who took call then, so eligible_periods do not apply to its dates.
+    # An import determines the participants, so eligible_periods do not apply to its dates.
     imported_periods: Sequence[DateRange] = ()
-    # What applies there instead: from the month of the member's first call, if they have one.
+    # Used there instead: from the month of the member's first call, if they have one.
     service_period: DateRange | None = None
 
     def get_weight(self, day: date) -> int:

@@ -52,9 +52,9 @@ def _compute_load_ratios(
         position_ids = sorted({position_id for pool in weights for position_id in pool})
         sizes = range(len(position_ids), 0, -1)
         subsets = (subset for size in sizes for subset in combinations(position_ids, size))
-        busiest_ids = max(subsets, key=compute_ratio)
-        ratio = compute_ratio(busiest_ids)
-        for pool in [pool for pool in weights if not pool.isdisjoint(busiest_ids)]:
+        max_ratio_ids = max(subsets, key=compute_ratio)
+        ratio = compute_ratio(max_ratio_ids)
+        for pool in [pool for pool in weights if not pool.isdisjoint(max_ratio_ids)]:
             ratios[pool] = ratio
             del weights[pool]
     return ratios

@@ -1,4 +1,4 @@
-"""What a notice can be about."""
+"""The kinds of notice, and the rules on their recipients."""
 
 from enum import StrEnum
 

@@ -1,4 +1,4 @@
-"""Which open calls a scheduler has to act on."""
+"""Selects the open calls for a scheduler's list and alerts."""
 
 from collections.abc import Collection
 from datetime import datetime, timedelta

@@ -14,15 +14,15 @@ from evencall.domain.snapshot import ScheduleSnapshot
 
 
 class RefusalReason(StrEnum):
-    """Why auto-fill went against a wish on one date."""
+    """The reason why auto-fill did not grant a wish on one date."""
 
     # The date was assigned, pinned or past, so auto-fill did not choose its member.
     ALREADY_SET = "already_set"
-    # Time off, call at another site, or a call that was already assigned rules the member out.
+    # Time off, call at another site, or a call that was already assigned excludes the member.
     UNAVAILABLE = "unavailable"
     # The colleague who has the call also asked for it.
     COLLEAGUE_WISH = "colleague_wish"
-    # The next reasons name the first rule that would be worse off if only that call were moved.
+    # The next reasons name the first rule whose cost would rise if only that call were moved.
     NOBODY_ELSE = "nobody_else"
     REST_RULES = "rest_rules"
     BLOCKS = "blocks"

@@ -109,7 +109,7 @@ class _Search:
                 move_count=move_count // len(TEMPERATURES),
                 penalties=weights / self._cost_units[: rule_index + 1] / temperature,
                 split_probability=SPLIT_PROBABILITY if _may_split_blocks(best_costs) else 0.0,
-                focus_rows=self._find_costly_rows(state, is_violated),
+                focus_rows=self._find_rows_with_cost(state, is_violated),
                 slots_by_term=self._slots_by_term,
             )
             if run_round(self._slots, self._terms, state, options, best_member_indexes, best_costs):
@@ -118,7 +118,7 @@ class _Search:
         return last_round_index
 
     def _list_blocks(self, rule_index: int) -> list[list[int]]:
-        """Return the blocks whose member matters to the rule."""
+        """Return the blocks whose member affects the rule's cost."""
         term_indexes = np.flatnonzero(self._evaluation.rule_indexes == rule_index)
         slots = {slot for index in term_indexes for slot in self._open_slots_by_term[index]}
         return [block for block in self._evaluation.problem.blocks if not slots.isdisjoint(block)]
@@ -139,7 +139,7 @@ class _Search:
             costs += block_costs[is_of_rule & (distances > 0)].tolist()
         return float(np.median(costs)) if costs else 1
 
-    def _find_costly_rows(self, state: tables.State, is_rule_included: BoolArray) -> IntArray:
+    def _find_rows_with_cost(self, state: tables.State, is_rule_included: BoolArray) -> IntArray:
         """Return the pairs of a member and a term of the included rules that have a cost."""
         evaluation, term_count = self._evaluation, state.rows.shape[1]
         is_included = is_rule_included[evaluation.rule_indexes[:term_count]]

@@ -7,7 +7,7 @@ from evencall.models.base import Base, define_reference
 
 
 class WishRefusal(Base):
-    """Why an applied auto-fill went against a wish, on the first date on which it did."""
+    """The reason why an applied auto-fill did not grant a wish, on the wish's first unmet date."""
 
     __tablename__ = "wish_refusals"
 

@@ -150,7 +150,7 @@ def test_run_waits_for_a_worker_for_30_minutes(
 
 
 @pytest.mark.parametrize(("start_count", "expected_status"), [(1, "proposed"), (2, "failed")])
-def test_run_whose_worker_died_is_started_once_more(
+def test_run_is_restarted_once_after_worker_crash(
     group, runtime, clock, pending_run, start_count, expected_status
 ):
     update_row(group, AutofillRun, pending_run["id"], progress_percent=40, start_count=start_count)

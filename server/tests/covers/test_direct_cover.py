@@ -64,7 +64,7 @@ def test_repeated_cover_changes_nothing(group, holder, ben_id):
     assert [item["kind"] for item in list_change_sets(group)] == ["cover", "manual"]
 
 
-def test_cover_by_the_holder_takes_hours_back(group, holder, ben_id):
+def test_cover_by_the_holder_restores_their_hours(group, holder, ben_id):
     send_cover(group, ben_id)
 
     response = send_cover(group, holder.id, startTime="13:00", endTime="19:00")

@@ -75,7 +75,7 @@ def test_split_name_list_returns_each_name(text, expected):
         ("office@x.org", "", None),
     ],
 )
-def test_address_matches_only_person_who_fits(address, recipient_name, expected):
+def test_address_matches_only_unambiguous_name(address, recipient_name, expected):
     matcher = AddressMatcher({"felix": "Dr. Felix Tran", "jane": "Jane Doe", "john": "John Doe"})
 
     assert matcher.find_person_id(address, recipient_name) == expected

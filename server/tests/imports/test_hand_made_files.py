@@ -113,7 +113,7 @@ def test_position_above_each_list_is_its_task():
 
 
 @pytest.mark.parametrize("remark", ["(pm)", "(night only)", "(vacation)", "[off]"])
-def test_remark_that_restricts_call_asks_editor(group, ben_id, remark):
+def test_remark_that_restricts_call_leaves_name_undecided(group, ben_id, remark):
     upload_path = upload_rows(group, [["2027-06-12", f"Ben Lindqvist {remark}"]])
 
     [name] = fetch_preview(group, upload_path)["names"]

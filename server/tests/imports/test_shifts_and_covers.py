@@ -68,7 +68,7 @@ def test_cover_alone_keeps_stored_holder(group, ben_id):
     assert list_segment_member_ids(group) == [group.owner_member_id, ben_id]
 
 
-def test_time_outside_shift_leaves_call_out(group, ben_id):
+def test_call_with_time_outside_shift_is_omitted(group, ben_id):
     group.set_pattern(shifts=WEEKNIGHTS)
 
     preview = fetch_preview(group, upload_rows(group, [(DAY, "Okafor\nLindqvist (from 12:00)")]))

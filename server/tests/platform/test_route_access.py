@@ -56,8 +56,8 @@ def test_only_listed_routes_work_without_token(operations):
 
 @pytest.mark.parametrize("route", ROUTES, ids=str)
 def test_route_allows_exactly_its_roles(route, group, client):
-    outsider = GroupFixture(UserClient(client)).owner
-    senders = {"anonymous": client.request, "outsider": outsider.send}
+    non_member = GroupFixture(UserClient(client)).owner
+    senders = {"anonymous": client.request, "non_member": non_member.send}
     for role in ALL_ROLES:
         user = group.owner if role == "owner" else group.add_signed_in_member(role).user
         senders[role] = user.send
@@ -69,7 +69,7 @@ def test_route_allows_exactly_its_roles(route, group, client):
 
     assert results == {
         "anonymous": "unauthenticated",
-        "outsider": "group_not_found",
+        "non_member": "group_not_found",
         **{role: "allowed" if role in route.roles else "permission_denied" for role in ALL_ROLES},
     }
 

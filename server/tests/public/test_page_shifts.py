@@ -85,7 +85,7 @@ def test_consecutive_days_of_one_member_end_with_the_last(group, ben_id):
     assert PublicPage(group).on_call_now.endswith(expected)
 
 
-def test_call_that_outlasts_listed_days_has_no_exact_end(group):
+def test_call_that_ends_after_listed_days_has_no_exact_end(group):
     group.assign_days({f"2027-01-{day}": group.owner_member_id for day in range(15, 32)})
 
     assert PublicPage(group).on_call_now.endswith("At least until Sat, Jan 30 at 7:00 AM")

@@ -28,7 +28,7 @@ def test_completing_a_month_twice_counts_its_calls_once(group, owner, member_id,
     assert fetch_row()["callCount"] == 5
 
 
-def test_reassigned_day_leaves_previous_assignee(group, member_id, fetch_row):
+def test_reassigned_day_is_not_counted_for_previous_assignee(group, member_id, fetch_row):
     group.assign_days({"2027-03-01": member_id})
     group.assign_days({"2027-03-01": group.owner_member_id})
 

@@ -64,7 +64,9 @@ def test_tally_year_starts_in_chosen_month(group, member_id, fetch_row):
 
 
 @pytest.mark.parametrize(("week_count", "is_flagged"), [(1, False), (3, True)])
-def test_weekly_group_tolerates_one_block(group, member_id, fetch_row, week_count, is_flagged):
+def test_weekly_group_does_not_flag_excess_of_one_block(
+    group, member_id, fetch_row, week_count, is_flagged
+):
     group.set_block(*WEEK)
 
     assign_march(group, group.position_id, [member_id] * 7 * week_count)

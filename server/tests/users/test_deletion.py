@@ -160,7 +160,7 @@ def test_group_is_deleted_when_successor_is_erased_too(runtime, owner, member, e
 
 
 @pytest.mark.parametrize("repetition", range(3))
-def test_account_survives_exactly_if_concurrent_cancellation_succeeds(
+def test_account_remains_exactly_if_concurrent_cancellation_succeeds(
     runtime, member, clock, repetition
 ):
     member.user.fetch_json("POST", "/me/deletion")

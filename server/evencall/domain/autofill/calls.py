@@ -1,4 +1,4 @@
-"""The calls that the rules count: the slots to fill, and the calls that stay as they are."""
+"""The calls that the rules count: the slots to fill, and the fixed calls."""
 
 from collections import defaultdict
 from collections.abc import Callable, Hashable, Iterable, Iterator
@@ -21,7 +21,7 @@ Key = TypeVar("Key", bound=Hashable)
 
 @dataclass(eq=False)
 class Call:
-    """Used as it is for a call in another group."""
+    """Instantiated directly for a call in another group."""
 
     date: date
     # None for a call to fill.
@@ -41,7 +41,7 @@ class GroupCall(Call):
     fraction: float
     # Whether this is the largest part, to which a holiday is credited.
     is_main_part: bool = True
-    # Who can take a call to fill, in the group's member order.
+    # The candidates of a call to fill, in the group's member order.
     candidate_ids: tuple[str, ...] = ()
 
     @property
@@ -74,7 +74,7 @@ class CallSet:
         self._calls_by_date: dict[date, list[Call]] = defaultdict(list)
         for call in self._generate_fixed_calls():
             self._calls_by_date[call.date].append(call)
-        # A slot that nobody can take is not among them.
+        # Excludes the slots without a candidate.
         self.open_calls = [call for call in self._generate_open_calls() if call.candidate_ids]
         for call in self.open_calls:
             self._calls_by_date[call.date].append(call)

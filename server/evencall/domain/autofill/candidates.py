@@ -1,4 +1,4 @@
-"""Who can take a slot, given the calls that stay as they are."""
+"""Computes the candidate members of a slot, given the fixed calls."""
 
 from collections import defaultdict
 from collections.abc import Iterable
@@ -16,7 +16,7 @@ from evencall.domain.snapshot import NEARBY_DAY_OFFSETS
 
 # Blocks of at least this many slots are week blocks. Two adjoin only to avoid an open day.
 MIN_WEEK_BLOCK_LENGTH = 5
-# Auto-fill accepts these conflicts where it must.
+# Auto-fill minimizes these conflicts. Every other kind is a constraint.
 SOFT_CONFLICT_KINDS = {
     ConflictKind.LIMIT_EXCEEDED,
     ConflictKind.SHORT_REST,
@@ -78,13 +78,13 @@ class CandidateFinder:
             member_id
             for member_id in self.list_eligible_ids(slot)
             if member_id not in unavailable_ids
-            and not (member_id in nearby_member_ids and self._has_clash(member_id, slot))
+            and not (member_id in nearby_member_ids and self._has_hard_conflict(member_id, slot))
         ]
 
-    def _has_clash(self, member_id: str, slot: Slot) -> bool:
+    def _has_hard_conflict(self, member_id: str, slot: Slot) -> bool:
         conflicts = list_hard_conflicts(self._snapshot.list_conflicts(member_id, slot))
         kinds = {conflict.kind for conflict in conflicts}
-        # A week block may adjoin another, so the problem's terms judge its runs.
+        # A week block may adjoin another, so the problem's terms constrain its runs.
         if is_in_week_block(self._snapshot.schedule.calendar, slot):
             kinds.discard(ConflictKind.CONSECUTIVE_LIMIT)
         return bool(kinds)

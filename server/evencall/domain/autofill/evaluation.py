@@ -49,12 +49,12 @@ class Evaluation:
             self.member_indexes + problem.fixed_member_indexes
         ):
             self._update_totals(slot_index, member_index, 1)
-        # Fixed calls may already break a constraint. New calls may not make that worse.
+        # Fixed calls may already break a constraint. New calls may not increase the violation.
         constraints = self.rows[:, : sum(term.rule is Rule.CONSTRAINT for term in self.terms)]
         constraints["upper"] = np.maximum(constraints["upper"], constraints["total"])
 
     def remove_slots(self, slot_indexes: Iterable[int]) -> None:
-        """Take the slots out of every total, until add_slots puts them back."""
+        """Subtract the slots from every total, until add_slots adds them again."""
         for slot_index in slot_indexes:
             self._update_totals(slot_index, self.member_indexes[slot_index], -1)
 
@@ -77,7 +77,7 @@ class Evaluation:
     def compute_added_costs(
         self, slot_indexes: tuple[int, ...], member_indexes: Sequence[int]
     ) -> FloatArray:
-        """Return by member and rule the cost of adding slots that remove_slots took out."""
+        """Return by member and rule the cost of adding slots after remove_slots."""
         effect = self.get_effect(slot_indexes)
         members = np.array(member_indexes, np.int64)[:, np.newaxis]
         counts = self.counts[members, effect.indicator_indexes]

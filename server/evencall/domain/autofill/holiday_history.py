@@ -1,4 +1,4 @@
-"""Who has had which holiday, in any position, and how many each member may have in a year."""
+"""Each member's holiday history across positions, and their yearly holiday cap."""
 
 from collections.abc import Sequence
 

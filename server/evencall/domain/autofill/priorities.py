@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 
 
 class Rule(StrEnum):
-    """In strict order: no gain in a later rule makes up for a loss in an earlier one."""
+    """In strict order: a later rule's lower cost never offsets an earlier rule's higher cost."""
 
     # Overlap, rest hours and the consecutive limit. A valid schedule has a cost of 0.
     CONSTRAINT = auto()

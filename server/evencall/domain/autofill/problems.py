@@ -58,7 +58,7 @@ class _ProblemBuilder:
         self._terms: list[Term] = []
 
     def add_term(self, spec: TermSpec) -> None:
-        """What fixed calls add to a total moves the bounds. A term that cannot vary is left out."""
+        """Subtract the fixed calls' totals from the bounds. Omit a term whose cost is constant."""
         summands: list[Summand] = []
         fixed_totals = np.zeros(len(self._calls.member_ids) + 1)
         for summand in spec.summands:

@@ -75,7 +75,7 @@ class TallyShares:
         return shares
 
     def compute_month_ceilings(self, amounts: Amounts) -> tuple[FloatArray, FloatArray]:
-        """Return each member's share of the slots of one month, and the most they should take."""
+        """Return each member's share of the slots of one month, and their month ceiling."""
         shares = self.compute_slot_shares(amounts)
         available_shares = shares.copy()
         for row, slot in zip(available_shares, amounts, strict=True):
@@ -85,9 +85,9 @@ class TallyShares:
         return round_shares(shares.sum(axis=0)), np.ceil(round_shares(ceilings))
 
     def forecast_shortfalls(self, get_amount: Callable[[SlotDefinition], float]) -> FloatArray:
-        """Return how far absences will leave each member short in the year's later open slots.
+        """Return each member's expected shortfall, due to absences, in the year's later open slots.
 
-        The value is negative for those who will take these slots in their place.
+        The value is negative for the members who take these slots instead.
         """
         inputs, shortfalls = self._calls.inputs, np.zeros(len(self._calls.member_ids))
         later_dates = DateRange(inputs.dates.end + ONE_DAY, self.year.end)
@@ -124,12 +124,12 @@ class TallyShares:
         for day_calls in group_by(self._calls.open_calls, lambda call: call.date).values():
             for index, call in enumerate(day_calls):
                 if len(call.candidate_ids) <= index and call.position_id in self.position_ids:
-                    rival_count = sum(
+                    competing_call_count = sum(
                         set(other.candidate_ids) <= set(call.candidate_ids)
                         and not self._calls.may_hold_both(call, other)
                         for other in day_calls[:index]
                     )
-                    if rival_count >= len(call.candidate_ids):
+                    if competing_call_count >= len(call.candidate_ids):
                         yield call
 
 

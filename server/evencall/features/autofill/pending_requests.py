@@ -47,7 +47,7 @@ def _generate_pending_periods(result: RunResult) -> Iterator[tuple[str, TimeOffP
 
 
 def _list_dates_left_open(result: RunResult, member_id: str, period: TimeOffPeriod) -> list[date]:
-    """Only kept and pinned calls can stand in the way, since a new run moves the proposed ones."""
+    """Only kept and pinned calls can conflict, since a new run moves the proposed ones."""
     kept_snapshot = result.inputs.fill.snapshot
     availability = kept_snapshot.availability_by_member[member_id]
     other_periods = [item for item in availability.time_off if item is not period]

@@ -26,7 +26,7 @@ class ExcludedMember(ApiModel):
 
 class ExternalCallCount(ApiModel):
     member_id: str
-    # The dates to fill on which call at another site keeps the member from a slot.
+    # The dates to fill on which call at another site excludes the member from a slot.
     day_count: int
 
 
@@ -122,7 +122,7 @@ class AutofillProposal(ApiModel):
     # Over all positions.
     totals: list[ProposalTotal]
     wishes: list[WishOutcome]
-    # The member whose turn it is in the holiday rotation comes first.
+    # In the order of the holiday rotation.
     blocking_requests: list[BlockingRequest]
 
     def collect_updates(self) -> AssignmentUpdates:

@@ -88,9 +88,9 @@ class WishExplainer:
         )
 
     def _compute_change(self, wish: Wish, call: GroupCall) -> list[float] | None:
-        """Return the change in each rule's cost if the call's block goes where the wish needs it.
+        """Return the change in each rule's cost if the call's block moves to grant the wish.
 
-        That is to the wish's member, or else to whoever can best take it over. None means that the
+        It goes to the wish's member, or else to the lowest-cost other member. None means that the
         member cannot take the whole block.
         """
         evaluation, calls = self._result.evaluation, self._result.calls

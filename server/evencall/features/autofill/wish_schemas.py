@@ -15,9 +15,9 @@ class WishOutcome(ApiModel):
     type: TimeOffType
     start_date: dt.date
     end_date: dt.date
-    # The dates on which the schedule goes against the wish. Empty if it is granted.
+    # The dates on which the wish is unmet. Empty if it is granted.
     unmet_dates: list[dt.date]
-    # Why auto-fill went against it. Null if it is granted, or if auto-fill did not decide it.
+    # Why auto-fill did not grant it. Null if it is granted, or if auto-fill did not decide it.
     reason: RefusalReason | None
 
 

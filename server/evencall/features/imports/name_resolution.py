@@ -42,7 +42,7 @@ class NameResolver:
         ]
         self._display_names = [format_person_name(name) for name in names]
         self._choices = choices
-        self._taken_names = {
+        self._used_names = {
             normalize_display_name(item.display_name) for item in members if not item.removed_at
         }
         self._new_member_by_index = self._build_new_members()
@@ -80,8 +80,8 @@ class NameResolver:
 
     def _get_new_display_name(self, index: int) -> str | None:
         name = self._display_names[index]
-        is_taken = normalize_display_name(name) in self._taken_names
-        return name if 0 < len(name) <= MAX_DISPLAY_NAME_LENGTH and not is_taken else None
+        is_used = normalize_display_name(name) in self._used_names
+        return name if 0 < len(name) <= MAX_DISPLAY_NAME_LENGTH and not is_used else None
 
     def _build_new_members(self) -> dict[int, ImportNewMemberResponse]:
         """`Doe, Jane` and `Jane Doe` become one member even if both are added."""

@@ -73,7 +73,7 @@ class ReadingOptions(ApiModel):
 
 @dataclass(frozen=True)
 class KnownNames:
-    """In lower case. They outrank the word lists, so a member `Open` is a name, not an open day."""
+    """In lower case. They override the word lists, so a member `Open` is not an open day."""
 
     members: frozenset[str] = frozenset()
     positions: frozenset[str] = frozenset()

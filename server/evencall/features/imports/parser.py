@@ -32,8 +32,8 @@ from evencall.features.imports.sheets import Sheet
 UNSUPPORTED_SUFFIXES = {".doc", ".docx", ".htm", ".html", ".ics", ".numbers", ".ods", ".pdf"}
 # A file with more two-digit years than this probably has year-first dates such as 26-11-01.
 MAX_TWO_DIGIT_YEAR_COUNT = 20
-# A date order is not tried if it has more misfits than the other by this margin.
-MAX_STRAY_DATE_COUNT = 10
+# A date order is not tried if it has more invalid dates than the other by this margin.
+INVALID_DATE_MARGIN = 10
 PERIOD_SHEET_NAME_PATTERN = re.compile(rf"\d|\b{MONTH_NAME}\b", re.IGNORECASE)
 TABLE_LAYOUTS = (Layout.LIST, Layout.STAFF_COLUMNS)
 FILE_READ_PERCENT = 20
@@ -128,12 +128,12 @@ def _list_date_orders(sheets: Sequence[Sheet], preferred_order: DateOrder) -> li
     if year_count > MAX_TWO_DIGIT_YEAR_COUNT:
         detail = f"dates end in {year_count} different two-digit years; expected four-digit years"
         raise ScheduleFileError("import_year_ambiguous", detail)
-    misfit_counts = {
+    invalid_counts = {
         DateOrder.MONTH_FIRST: sum(parts.month > 12 for parts in dates),
         DateOrder.DAY_FIRST: sum(parts.day > 12 for parts in dates),
     }
-    max_misfit_count = min(misfit_counts.values()) + MAX_STRAY_DATE_COUNT
-    orders = [order for order in DateOrder if misfit_counts[order] <= max_misfit_count]
+    max_invalid_count = min(invalid_counts.values()) + INVALID_DATE_MARGIN
+    orders = [order for order in DateOrder if invalid_counts[order] <= max_invalid_count]
     return (
         sorted(orders, key=lambda order: order is not preferred_order)
         if dates

@@ -8,7 +8,7 @@ from evencall.features.invites.service import list_pending_invites
 
 
 def suggest_links(context: MemberContext, body: RecipientsInput) -> list[InviteLink]:
-    """An earlier invite to the address outranks its spelling. No member is suggested twice."""
+    """An earlier invite to the address overrides a match by name. No member is suggested twice."""
     members = list_active_members(context)
     matcher = AddressMatcher({member.id: member.display_name for member in members})
     available_ids = {member.id for member in members if member.user_id is None}

@@ -17,7 +17,7 @@ from evencall.models.member import Member
 class UnseenChanges:
     # How each changed slot is marked if the user has it now.
     marks: dict[Slot, CallChange] = field(default_factory=dict)
-    # The changed slots that the user knew as theirs: from My schedule, or from a notice.
+    # The changed slots that My schedule or a notice had shown as the user's.
     known_slots: set[Slot] = field(default_factory=set)
     last_id: int | None = None
 

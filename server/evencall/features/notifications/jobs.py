@@ -118,11 +118,11 @@ def _email_notice(runtime: Runtime, notice: Notice, message: PushMessage) -> Ema
     for member_id, address in address_by_member.items():
         attempt = _begin_mail_attempt(runtime, notice)
         if attempt is None:
-            # After a failure, only progress keeps the attempt from counting.
-            is_stuck = (
+            # After a failure, the attempt counts unless it has sent at least one e-mail.
+            has_no_progress = (
                 outcome is EmailOutcome.FAILED and emailed_member_ids == notice.emailed_member_ids
             )
-            return EmailOutcome.FAILED if is_stuck else EmailOutcome.POSTPONED
+            return EmailOutcome.FAILED if has_no_progress else EmailOutcome.POSTPONED
         try:
             mail_attempts.send_attempt(runtime, attempt, build_notice_email(message, address))
         except Exception as error:

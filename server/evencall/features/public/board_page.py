@@ -57,9 +57,9 @@ def render_board_page(transaction: Transaction, token_hash: str) -> HTMLResponse
 
 
 def _load_schedules(transaction: Transaction, groups: Sequence[Group]) -> list[PublicSchedule]:
-    """Read all the public page's dates only for the groups that the next few days do not settle."""
+    """Load UPCOMING_DAY_COUNT days only for the groups that need more than NEAR_DAY_COUNT."""
     session, calendars = transaction.session, load_public_calendars(transaction, groups)
     schedules = load_public_schedules(session, calendars, NEAR_DAY_COUNT)
-    unsettled = [item.calendar for item in schedules if not item.on_call.is_settled]
-    schedules += load_public_schedules(session, unsettled, UPCOMING_DAY_COUNT)
+    incomplete = [item.calendar for item in schedules if not item.on_call.is_complete]
+    schedules += load_public_schedules(session, incomplete, UPCOMING_DAY_COUNT)
     return list({item.calendar.group.id: item for item in schedules}.values())

@@ -42,7 +42,7 @@ class OnCall(NamedTuple):
     upcoming: list[Turn]
 
     @property
-    def is_settled(self) -> bool:
+    def is_complete(self) -> bool:
         """Whether the calls of later dates cannot change the result."""
         return bool(self.running or self.upcoming) and all(item.successor for item in self.running)
 

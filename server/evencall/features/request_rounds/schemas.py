@@ -47,6 +47,6 @@ class RequestRoundResponse(ApiModel):
 
 class RoundDayResponse(ApiModel):
     date: date
-    # The members other than the caller who take call and have an entry that binds.
+    # The members other than the caller who take call and have an entry other than a wish.
     out_count: int
     has_viewer_entry: bool

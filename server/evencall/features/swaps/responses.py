@@ -50,7 +50,7 @@ def build_swap_responses(
             response = _build_base_response(context, policy.snapshot.schedule, swap)
             _add_open_swap_fields(response, swap, policy, context.actor.id)
         else:
-            # A closed request shows nothing of today's calls.
+            # A closed request omits the current state of its calls.
             response = _build_base_response(context, Schedule(calendar, {}, {}), swap)
         responses.append(response)
     return responses

@@ -48,7 +48,7 @@ class SmtpMailer:
             timeout=CONNECT_TIMEOUT_SECONDS,
         )
         async with asyncio.timeout(MAIL_TIMEOUT.total_seconds()), client:
-            # The reply to DATA can take minutes, and giving up would not stop the message.
+            # The reply to DATA can take minutes, and a timeout would not cancel the message.
             await client.send_message(message, timeout=None)
 
     def _convert_error(self, error: Exception) -> MailDeliveryError:

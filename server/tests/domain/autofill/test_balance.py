@@ -98,7 +98,7 @@ def test_shared_tally_gives_equal_totals_to_members_with_one_or_two_positions(so
     assert set(group.count_calls("2027-04").values()) == {5}
 
 
-def test_shared_tally_evens_out_the_mix_of_positions():
+def test_shared_tally_balances_the_mix_of_positions():
     group = MemoryGroup("abcde")
     group.set_position("backup", tally_id="primary")
 
@@ -108,7 +108,7 @@ def test_shared_tally_evens_out_the_mix_of_positions():
 
 
 @parametrize_solver
-def test_points_are_evened_out_in_place_of_calls(solve):
+def test_points_are_balanced_instead_of_calls(solve):
     group = MemoryGroup("ab", max_consecutive=7)
     group.set_position("primary", points={"mon": 3})
 
@@ -117,7 +117,7 @@ def test_points_are_evened_out_in_place_of_calls(solve):
     assert group.list_members("2027-03-01", "2027-03-04") in ("abbb", "baaa")
 
 
-def test_slots_without_points_are_evened_out_by_count():
+def test_slots_without_points_are_balanced_by_count():
     group = create_ranking_group("abcde")
     group.set_position("primary", points=dict.fromkeys(["mon", "tue", "wed", "thu", "fri"], 0))
 
@@ -180,7 +180,7 @@ def test_holiday_rotation_counts_every_position(solve):
 
 
 @parametrize_solver
-def test_nobody_gets_christmas_and_the_next_new_years_day(solve):
+def test_no_member_gets_christmas_and_the_next_new_years_day(solve):
     group = MemoryGroup("abc")
     group.assign_days("b", "2026-01-01")
     group.assign_days("c", "2027-01-01")
@@ -201,7 +201,7 @@ def test_holidays_of_a_year_go_to_different_members():
 
 
 @pytest.mark.parametrize(("has_cap", "expected_member_id"), [(True, "b"), (False, "a")])
-def test_holiday_cap_comes_before_the_rotation(has_cap, expected_member_id):
+def test_holiday_cap_overrides_rotation(has_cap, expected_member_id):
     group = MemoryGroup("ab")
     group.has_holiday_cap = has_cap
     group.assign_days("b", "2026-11-26")

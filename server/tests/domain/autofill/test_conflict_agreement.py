@@ -1,4 +1,4 @@
-"""The solvers' terms and the Day Sheet's warnings judge every schedule alike."""
+"""The solvers' terms and the Day Sheet's warnings agree on every schedule."""
 
 from hypothesis import given, settings
 from hypothesis import strategies as st

@@ -10,7 +10,7 @@ from tests.support.fill import MemoryGroup, parametrize_solver
 pytestmark = parametrize_solver
 
 
-def test_member_limit_comes_before_even_totals(solve):
+def test_member_limit_overrides_month_balance(solve):
     group = MemoryGroup("abc")
     group.add_limit(7, "calls", "month", member_ids=["a"])
 
@@ -105,7 +105,9 @@ def test_wishes_are_granted_before_weekday_rank(solve):
 
 
 @pytest.mark.parametrize(("granted_id", "expected_id"), ["ab", "ba"])
-def test_contested_day_goes_to_whoever_has_had_fewest_wishes(solve, granted_id, expected_id):
+def test_day_that_two_wish_for_goes_to_member_with_fewest_granted_wishes(
+    solve, granted_id, expected_id
+):
     group = MemoryGroup("abcd")
     group.add_request(granted_id, "2027-01-12", request_type="prefer_on")
     group.assign_days(granted_id, "2027-01-12")

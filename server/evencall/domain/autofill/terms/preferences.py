@@ -1,4 +1,4 @@
-"""The rules that follow what each member asked for."""
+"""The rules on wishes, the eve of time off and weekday ranks."""
 
 from collections.abc import Iterator
 
@@ -20,14 +20,14 @@ WishCalls = list[tuple[Wish, list[GroupCall]]]
 def generate_wish_terms(calls: CallSet) -> Iterator[TermSpec]:
     """Everyone's granted wishes of the tally year are measured against one target.
 
-    The shortfall is squared, so one more wish is worth most to whoever has had the fewest.
+    The shortfall is squared, so a grant lowers the cost most for the member with the fewest.
     """
     for year in calls.inputs.tally_years:
         wishes_by_member = [_list_wish_calls(calls, key, year) for key in calls.member_ids]
         target = max(map(len, wishes_by_member), default=0)
         for member_index, wishes in enumerate(wishes_by_member):
             summands = [_count_granted(wish, wish_calls) for wish, wish_calls in wishes]
-            # A wish against call counts as granted until its summand takes 1 off.
+            # A wish against call counts as granted until its summand subtracts 1.
             lower = target - sum(not wish.is_for_call for wish, _ in wishes)
             yield TermSpec(Rule.WISHES, summands, lower, is_squared=True, member_index=member_index)
             yield from _generate_wish_day_terms(wishes, member_index)
@@ -49,7 +49,7 @@ def _count_granted(wish: Wish, wish_calls: list[GroupCall]) -> Summand:
 
 
 def _generate_wish_day_terms(wishes: WishCalls, member_index: int) -> Iterator[TermSpec]:
-    """Of a longer wish that cannot be granted whole, as many days as possible are."""
+    """Each unmet day of a wish of several days costs 1."""
     summands, wished_day_count = [], 0
     for wish, wish_calls in wishes:
         days = group_by(wish_calls, lambda call: call.date).values()

@@ -18,14 +18,14 @@ def generate_overlap_terms(calls: CallSet) -> Iterator[TermSpec]:
     earlier_calls: set[GroupCall] = set()
     for call in calls.open_calls:
         candidate_ids = set(call.candidate_ids)
-        clashing_calls = [
+        incompatible_calls = [
             other
             for other in calls.list_group_calls(list_nearby_dates(call.date))
             if other in earlier_calls
             and not candidate_ids.isdisjoint(other.candidate_ids)
             and not calls.may_hold_both(call, other)
         ]
-        yield penalize_both(Rule.CONSTRAINT, [call], clashing_calls)
+        yield penalize_both(Rule.CONSTRAINT, [call], incompatible_calls)
         earlier_calls.add(call)
 
 

@@ -1,4 +1,4 @@
-"""Draws the weeks of a month. Names are black on a light tint, so they survive gray printing."""
+"""Draws the weeks of a month. Names are black on a light tint, so they are legible in grayscale."""
 
 from datetime import date
 

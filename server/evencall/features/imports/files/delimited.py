@@ -13,7 +13,7 @@ from evencall.features.imports.sheets import Row, Sheet, SizeCounter, build_shee
 
 # Among all encodings, a short Windows-1252 file is often detected as another code page.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
-# The comma is last and so loses a tie, because it also occurs in names and dates.
+# The comma has the lowest priority in a tie, because it also occurs in names and dates.
 DELIMITERS = "\t;|,"
 SAMPLE_LENGTH = 20_000
 SAMPLE_ROW_COUNT = 200

@@ -74,7 +74,7 @@ class Margins:
             or index in self._corrected_roles
             or (self._has_person_heading(index) and self._has_tasks_in_days(index))
         ]
-        # Of equal candidates the first wins: the one nearest to the days, on the left.
+        # Of equal candidates the first is chosen: the one nearest to the days, on the left.
         candidates = [
             index
             for index in reversed(right_indexes + self._left_indexes)
