@@ -63,21 +63,21 @@ export function buildHoursInput({ mode, start, end }) {
 export const formatHours = (hours, date, timeZone) =>
 	formatList(hours.map((shift) => formatShiftInterval({ date, shift }, timeZone)));
 
-/** Says what happens next, for a request. */
+/** Describes the next step of a request. */
 export const formatRequestNote = ({ isUrgent }) =>
 	isUrgent
 		? 'You stay on call until a colleague accepts. No approval is needed this close to the shift.'
 		: 'The call stays yours until the request goes through.';
 
-/** Says who learns of an assignment of `hours` to `memberId`, and who does not. */
+/** Lists who is and is not notified of an assignment of `hours` to `memberId`. */
 export function formatAssignmentNote({ segments }, hours, memberId, { getMember }) {
 	const hasOverlap = (segment, { startsAt, endsAt }) =>
 		Date.parse(segment.startsAt) < Date.parse(endsAt) &&
 		Date.parse(startsAt) < Date.parse(segment.endsAt);
-	const relievedIds = segments
+	const replacedIds = segments
 		.filter((segment) => segment.memberId && hours.some((item) => hasOverlap(segment, item)))
 		.map((segment) => segment.memberId);
-	const members = [...new Set([memberId, ...relievedIds])].map(getMember);
+	const members = [...new Set([memberId, ...replacedIds])].map(getMember);
 	const unreached = members.filter((member) => !member.hasAccount);
 	const formatNames = (items) => formatList(items.map((member) => member.displayName));
 	return unreached.length > 0
