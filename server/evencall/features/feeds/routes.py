@@ -1,10 +1,7 @@
-from functools import partial
-
 from fastapi import APIRouter, Response
 
 from evencall.core.access import ParticipateAccess, RuntimeDependency, UserAccess
 from evencall.core.accounts.locking import lock_signed_in_user
-from evencall.core.large_operations import MAX_INLINE_SLOT_COUNT
 from evencall.features.feeds import links
 from evencall.features.feeds.calendars import load_calendar
 from evencall.features.feeds.schemas import FeedInput, FeedResponse
@@ -19,10 +16,7 @@ router = APIRouter(tags=["exports"])
 def get_feed_calendar(runtime: RuntimeDependency, token: str) -> Response:
     with runtime.begin_transaction(is_read_only=True) as transaction:
         calendar = load_calendar(transaction, token)
-    serialize = partial(serialize_calendar, calendar)
-    is_large = len(calendar.events) > MAX_INLINE_SLOT_COUNT
-    content = runtime.child_processes.run_function(serialize) if is_large else serialize()
-    return Response(content, media_type="text/calendar")
+    return Response(serialize_calendar(calendar), media_type="text/calendar")
 
 
 @router.get("/me/feed")

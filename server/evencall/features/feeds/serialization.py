@@ -2,14 +2,21 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import cache
+from itertools import starmap
 from typing import NamedTuple
 
 import icalendar
+from icalendar.parser import Contentline
 
 REFRESH_INTERVAL = timedelta(hours=1)
+LAST_LINE = b"END:VCALENDAR\r\n"
+
+PropertyValue = str | datetime | date
 
 
 class CalendarEvent(NamedTuple):
+    # Written as it is, so it has at most 70 ASCII characters and none that needs an escape.
     uid: str
     sequence: int
     # Instants in UTC, or dates for an all-day event. The end is exclusive.
@@ -37,6 +44,21 @@ class LiteralText(icalendar.vText):
 
 
 def serialize_calendar(calendar: Calendar) -> bytes:
+    """Most lines repeat among events, so each distinct one is escaped and folded once.
+
+    An `icalendar.Event` for each event takes ten times as long.
+    """
+    serialize_property = cache(_serialize_property)
+    lines = []
+    for event in calendar.events:
+        lines.append(f"BEGIN:VEVENT\r\nUID:{event.uid}\r\n".encode())
+        lines += starmap(serialize_property, _list_properties(event, calendar.created_at))
+        lines.append(b"END:VEVENT\r\n")
+    header = _build_empty_calendar(calendar.name).to_ical(sorted=False).removesuffix(LAST_LINE)
+    return b"".join([header, *lines, LAST_LINE])
+
+
+def _build_empty_calendar(name: str) -> icalendar.Calendar:
     component = icalendar.Calendar()
     component.add("VERSION", "2.0")
     component.add("PRODID", "-//Evencall//Call schedule//EN")
@@ -44,14 +66,10 @@ def serialize_calendar(calendar: Calendar) -> bytes:
     component.add("METHOD", "PUBLISH")
     component.add("REFRESH-INTERVAL", REFRESH_INTERVAL, {"VALUE": "DURATION"})
     component["X-PUBLISHED-TTL"] = icalendar.vDuration(REFRESH_INTERVAL)
-    component["NAME"] = component["X-WR-CALNAME"] = LiteralText(calendar.name)
+    component["NAME"] = component["X-WR-CALNAME"] = LiteralText(name)
     # A calendar needs at least one component, also when it has no event.
     component.add_component(_build_utc_time_zone())
-    stamp = icalendar.vDatetime(calendar.created_at)
-    for event in calendar.events:
-        component.add_component(_build_event(event, stamp))
-    content: bytes = component.to_ical(sorted=False)
-    return content
+    return component
 
 
 def _build_utc_time_zone() -> icalendar.Timezone:
@@ -64,19 +82,22 @@ def _build_utc_time_zone() -> icalendar.Timezone:
     return time_zone
 
 
-def _build_event(event: CalendarEvent, stamp: icalendar.vDatetime) -> icalendar.Event:
-    return icalendar.Event(
-        {
-            "UID": icalendar.vText(event.uid),
-            "SEQUENCE": icalendar.vInt(event.sequence),
-            "DTSTAMP": stamp,
-            "DTSTART": icalendar.vDDDTypes(event.start),
-            "DTEND": icalendar.vDDDTypes(event.end),
-            "SUMMARY": LiteralText(event.summary),
-            "LOCATION": LiteralText(event.location),
-            "DESCRIPTION": LiteralText(event.description),
-            "STATUS": icalendar.vText("TENTATIVE" if event.is_tentative else "CONFIRMED"),
-            "TRANSP": icalendar.vText("TRANSPARENT"),
-            "X-MICROSOFT-CDO-BUSYSTATUS": icalendar.vText("FREE"),
-        }
-    )
+def _list_properties(event: CalendarEvent, created_at: datetime) -> list[tuple[str, PropertyValue]]:
+    return [
+        ("SEQUENCE", str(event.sequence)),
+        ("DTSTAMP", created_at),
+        ("DTSTART", event.start),
+        ("DTEND", event.end),
+        ("SUMMARY", event.summary),
+        ("LOCATION", event.location),
+        ("DESCRIPTION", event.description),
+        ("STATUS", "TENTATIVE" if event.is_tentative else "CONFIRMED"),
+        ("TRANSP", "TRANSPARENT"),
+        ("X-MICROSOFT-CDO-BUSYSTATUS", "FREE"),
+    ]
+
+
+def _serialize_property(name: str, value: PropertyValue) -> bytes:
+    typed_value = LiteralText(value) if isinstance(value, str) else icalendar.vDDDTypes(value)
+    line: bytes = Contentline.from_parts(name, typed_value.params, typed_value).to_ical()
+    return line + b"\r\n"
