@@ -1,7 +1,6 @@
 """The date from which a change of settings applies if the Owner picks none."""
 
 from collections.abc import Callable
-from dataclasses import replace
 from datetime import date, datetime, timedelta
 
 from evencall.domain.dates import ONE_DAY, DateRange
@@ -44,7 +43,7 @@ def changes_slots_or_blocks(before: SlotCalendar, after: SlotCalendar, start_dat
 
 def clip_shift(definition: SlotDefinition, now: datetime) -> SlotDefinition:
     """Return the shift as far as it has run. Its end can move while that is still ahead."""
-    return replace(definition, ends_at=min(definition.ends_at, now + timedelta.resolution))
+    return definition._replace(ends_at=min(definition.ends_at, now + timedelta.resolution))
 
 
 def _has_started(calendar: SlotCalendar, day: date, now: datetime) -> bool:

@@ -1,12 +1,13 @@
 """Checks a member's calls against every rule."""
 
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Collection, Iterator, Mapping, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import date, timedelta
 
 from evencall.domain.availability import Availability
 from evencall.domain.call_shares import get_share_percent
 from evencall.domain.conflicts import Conflict, ConflictKind
+from evencall.domain.dates import DateRange
 from evencall.domain.limits import Limit
 from evencall.domain.rules import CallRules, Duty, build_duty, find_run
 from evencall.domain.schedule import CoverUpdates, Schedule
@@ -42,6 +43,23 @@ class ScheduleSnapshot:
         """Return the snapshot as it would be after `updates`."""
         return replace(self, schedule=self.schedule.apply_updates(updates, covers))
 
+    def preview_updates(
+        self,
+        member_ids: Collection[str],
+        updates: AssignmentUpdates,
+        covers: CoverUpdates | None = None,
+    ) -> "ScheduleSnapshot":
+        """Like apply_updates, but the result can check only `member_ids` in the updated slots.
+
+        It omits the calls that cannot conflict, so its cost does not grow with the schedule.
+        """
+        schedule = self.schedule
+        slots = [slot for member_id in member_ids for slot in schedule.list_member_slots(member_id)]
+        for slot in (*updates, *(covers or ())):
+            slots += schedule.calendar.list_block_slots(slot)
+        selection = schedule.select_slots(sorted(slots))
+        return replace(self, schedule=selection.apply_updates(updates, covers))
+
     def list_conflicts(
         self, member_id: str, slot: Slot, segment: Segment | None = None
     ) -> list[Conflict]:
@@ -54,7 +72,7 @@ class ScheduleSnapshot:
             return []
         duty = _build_segment_duty(definition, segment)
         conflicts = [
-            *self.find_availability_conflicts(member_id, slot, segment),
+            *self._find_availability_conflicts(member_id, slot, duty),
             *self._find_pattern_conflicts(member_id, slot, duty),
             *self._find_limit_conflicts(member_id, definition, duty),
         ]
@@ -64,7 +82,8 @@ class ScheduleSnapshot:
 
     def list_combined_conflicts(self, member_id: str, slots: Sequence[Slot]) -> list[Conflict]:
         """Return the distinct conflicts of `member_id` holding all of `slots`."""
-        snapshot = self.apply_updates(dict.fromkeys(slots, member_id)) if len(slots) > 1 else self
+        updates: AssignmentUpdates = dict.fromkeys(slots, member_id)
+        snapshot = self.preview_updates([member_id], updates) if len(slots) > 1 else self
         conflicts = (item for slot in slots for item in snapshot.list_conflicts(member_id, slot))
         return list(dict.fromkeys(conflicts))
 
@@ -72,11 +91,14 @@ class ScheduleSnapshot:
         self, member_id: str, slot: Slot, segment: Segment | None = None
     ) -> Iterator[Conflict]:
         """Yield the conflicts that no other assignment of this group can cause or resolve."""
+        if definition := self.schedule.calendar.find_slot(slot):
+            duty = _build_segment_duty(definition, segment)
+            yield from self._find_availability_conflicts(member_id, slot, duty)
+
+    def _find_availability_conflicts(
+        self, member_id: str, slot: Slot, duty: Duty
+    ) -> Iterator[Conflict]:
         availability = self.availability_by_member[member_id]
-        definition = self.schedule.calendar.find_slot(slot)
-        if definition is None:
-            return
-        duty = _build_segment_duty(definition, segment)
         if availability.is_removed_at(duty.ends_at - timedelta.resolution):
             yield Conflict(ConflictKind.MEMBER_REMOVED)
             return
@@ -121,9 +143,10 @@ class ScheduleSnapshot:
         ]
         yield from self._find_duty_conflicts(duty, others)
         run = find_run(duties_by_date, slot.date)
-        run_duties = (other for day in run for other in duties_by_date.get(day, ()))
-        if len(run) > rules.max_consecutive and not rules.is_run_allowed([duty, *run_duties]):
-            yield Conflict(ConflictKind.CONSECUTIVE_LIMIT, len(run), rules.max_consecutive)
+        if len(run) > rules.max_consecutive:
+            run_duties = (other for day in run for other in duties_by_date.get(day, ()))
+            if not rules.is_run_allowed([duty, *run_duties]):
+                yield Conflict(ConflictKind.CONSECUTIVE_LIMIT, len(run), rules.max_consecutive)
         if free_day_count := rules.find_short_rest(duties_by_date, duty):
             yield Conflict(ConflictKind.SHORT_REST, free_day_count, rules.min_days_between_calls)
         availability = self.availability_by_member[member_id]
@@ -137,16 +160,22 @@ class ScheduleSnapshot:
             if not (limit.applies_to_member(member_id) and limit.counts_slot(definition)):
                 continue
             fraction = (duty.ends_at - duty.starts_at) / (definition.ends_at - definition.starts_at)
+            windows = limit.list_windows(definition.slot.date, self.rules.tally_start_month)
+            span = DateRange(windows[0].start, windows[-1].end)
+            slots = (
+                slot for slot in self.schedule.list_member_slots(member_id) if slot.date in span
+            )
             fractions = {
-                call.definition: call.compute_fractions()[member_id]
-                for call, _ in self.schedule.list_member_segments(member_id)
+                call.definition: worked_fraction
+                for call in filter(None, map(self.schedule.find_call, slots))
                 if limit.counts_slot(call.definition)
+                and (worked_fraction := call.compute_fractions().get(member_id))
             } | {definition: fraction}
             amount = max(
                 limit.compute_amount(
                     item for item in fractions.items() if item[0].slot.date in dates
                 )
-                for dates in limit.list_windows(definition.slot.date, self.rules.tally_start_month)
+                for dates in windows
             )
             if (amount := round(amount, AMOUNT_DECIMAL_COUNT)) > limit.max_count:
                 yield Conflict(ConflictKind.LIMIT_EXCEEDED, limit_id=limit.id, amount=amount)
@@ -154,7 +183,7 @@ class ScheduleSnapshot:
     def _is_block_split(self, member_id: str, definition: SlotDefinition) -> bool:
         """Return whether a member other than `member_id` holds another slot of the block."""
         return definition.block_period is not None and any(
-            self.assignments.get(slot, member_id) != member_id
+            self.schedule.find_holder_id(slot) not in (None, member_id)
             for slot in self.schedule.calendar.list_block_slots(definition.slot)
             if slot != definition.slot
         )

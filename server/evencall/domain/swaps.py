@@ -1,7 +1,7 @@
 """What a swap or a cover moves, and the conflicts that the move causes."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date, datetime
 
 from evencall.domain.conflicts import Conflict, ConflictKind
@@ -86,7 +86,7 @@ def list_movable_calls(schedule: Schedule, slot: Slot, now: datetime) -> list[Ca
 
     Shifts that have begun are left out.
     """
-    holder_id = schedule.assignments.get(slot)
+    holder_id = schedule.find_holder_id(slot)
     calls = filter(None, map(schedule.find_call, schedule.calendar.list_block_slots(slot)))
     dates = tuple(
         call.slot.date
@@ -102,7 +102,7 @@ def list_transfer_conflicts(
 ) -> list[MemberConflict]:
     """Return the receivers' distinct conflicts in the schedule after all `transfers`."""
     updates = build_updates(snapshot.schedule, transfers)
-    updated_snapshot = _narrow_snapshot(snapshot, transfers).apply_updates(*updates)
+    updated_snapshot = snapshot.preview_updates([item.member_id for item in transfers], *updates)
     conflicts = (
         MemberConflict(transfer.member_id, conflict)
         for transfer in transfers
@@ -112,20 +112,6 @@ def list_transfer_conflicts(
         if not (segment and conflict.kind is ConflictKind.SPLIT_BLOCK)
     )
     return list(dict.fromkeys(conflicts))
-
-
-def _narrow_snapshot(snapshot: ScheduleSnapshot, transfers: Sequence[Transfer]) -> ScheduleSnapshot:
-    """Keep only the calls that can conflict; a trade list evaluates hundreds of options."""
-    schedule = snapshot.schedule
-    slots = {
-        call.slot for item in transfers for call, _ in schedule.list_member_segments(item.member_id)
-    }
-    for transfer in transfers:
-        slots.update(schedule.calendar.list_block_slots(transfer.call.slots[0]))
-    stored_calls = {
-        slot: schedule.stored_calls[slot] for slot in sorted(slots) if slot in schedule.stored_calls
-    }
-    return replace(snapshot, schedule=replace(schedule, stored_calls=stored_calls))
 
 
 def is_receiver_eligible(snapshot: ScheduleSnapshot, transfer: Transfer) -> bool:

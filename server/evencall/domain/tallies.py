@@ -70,10 +70,13 @@ class TallyInputs:
         return [position.id for position in positions if position.tally_id == tally_id]
 
     def list_calls(self, position_ids: Collection[str], dates: DateRange) -> list[ResolvedCall]:
-        calls = self.schedule.staffed_calls.items()
-        return [
-            call for slot, call in calls if slot.position_id in position_ids and slot.date in dates
-        ]
+        schedule, selected_ids = self.schedule, set(position_ids)
+        slots = (
+            slot
+            for slot in schedule.stored_calls
+            if slot.position_id in selected_ids and slot.date in dates
+        )
+        return [call for call in map(schedule.find_call, slots) if call and call.is_staffed]
 
 
 def count_calls(calls: Sequence[ResolvedCall]) -> defaultdict[str, Tally]:
@@ -136,7 +139,7 @@ def collect_holiday_years(
         years_by_member[member_id][holiday_key] = {year}
     for holiday in inputs.holidays:
         for position_id in position_ids:
-            call = inputs.schedule.staffed_calls.get(Slot(position_id, holiday.date))
+            call = inputs.schedule.find_call(Slot(position_id, holiday.date))
             if call and (main_member_id := call.find_main_member_id()):
                 years_by_member[main_member_id].setdefault(holiday.key, set()).add(holiday.year)
     return years_by_member

@@ -1,4 +1,3 @@
-from dataclasses import asdict
 from datetime import date, datetime
 
 from evencall.domain.availability import TimeOffType
@@ -39,6 +38,6 @@ def build_call_conflicts(
         if segment.ends_at > now or conflict.kind not in UNDATED_CONFLICT_KINDS
     )
     return [
-        AssignedConflictResponse(member_id=member_id, **asdict(conflict))
+        AssignedConflictResponse(member_id=member_id, **vars(conflict))
         for member_id, conflict in dict.fromkeys(conflicts)
     ]

@@ -37,10 +37,10 @@ def _format_call(table: ScheduleTable, call: ResolvedCall) -> str:
     holder_id = None if is_partly_open else call.member_id
     lines = [table.member_by_id[holder_id].display_name] if holder_id else []
     for member_id, starts_at, ends_at, _ in call.segments:
-        start, end = map(table.calendar.group.compute_local_time, (starts_at, ends_at))
         # Two equal times would read as 24 hours.
         is_within_one_minute = starts_at.timestamp() // 60 == ends_at.timestamp() // 60
         if (holder_id is None or member_id != holder_id) and not is_within_one_minute:
+            start, end = map(table.calendar.group.compute_local_time, (starts_at, ends_at))
             name = table.member_by_id[member_id].display_name if member_id else "Open"
             until = f" until {end:%H:%M}" if ends_at < call.definition.ends_at else ""
             lines.append(f"{name} (from {start:%H:%M}{until})")

@@ -43,7 +43,7 @@ def get_movable_call(
 ) -> Call:
     position_id = get_position(context, call_input.position_id).id
     bounds = Call(position_id, (call_input.start_date, call_input.end_date))
-    if any(schedule.assignments.get(slot) != holder_member_id for slot in bounds.slots):
+    if any(schedule.find_holder_id(slot) != holder_member_id for slot in bounds.slots):
         detail = f"member_id={holder_member_id} does not hold {bounds}"
         raise ConflictError("swap_call_reassigned", detail)
     if bounds.has_started(schedule.calendar, context.now):

@@ -33,7 +33,7 @@ def build_swap_options(context: MemberContext, slot: Slot) -> SwapOptionsRespons
     block = Call(slot.position_id, tuple(day for _, day in calendar.list_block_slots(slot)))
     policy = load_swap_policy(context, [block])
     schedule = policy.snapshot.schedule
-    is_held = schedule.assignments.get(slot) == actor_id
+    is_held = schedule.find_holder_id(slot) == actor_id
     calls = list_movable_calls(schedule, slot, context.now) if is_held else []
     own_swaps = [
         swap
@@ -77,8 +77,8 @@ def list_trade_options(
     choice_count = 1 if len(call.dates) > 1 else None
     return_calls = dict.fromkeys(
         return_call
-        for slot, holder_id in snapshot.assignments.items()
-        if holder_id == colleague.id and slot.date in search_range
+        for slot in schedule.list_member_slots(colleague.id)
+        if slot.date in search_range and schedule.find_holder_id(slot) == colleague.id
         for return_call in list_movable_calls(schedule, slot, context.now)[:choice_count]
     )
     transfer = Transfer(call, colleague.id)
