@@ -157,9 +157,13 @@ class PermissionRequirement:
 
 
 ParticipateAccess = Annotated[GroupCaller, Depends(PermissionRequirement(Permission.PARTICIPATE))]
-# A message changes nothing that another group reads, so it need not wait for one.
+# A message and a manual save read nothing of other groups, so they need not wait for one.
 MessageAccess = Annotated[
     GroupCaller, Depends(PermissionRequirement(Permission.PARTICIPATE, locks_related_groups=False))
+]
+ManualSaveAccess = Annotated[
+    GroupCaller,
+    Depends(PermissionRequirement(Permission.EDIT_SCHEDULE, locks_related_groups=False)),
 ]
 EditScheduleAccess = Annotated[
     GroupCaller, Depends(PermissionRequirement(Permission.EDIT_SCHEDULE))

@@ -111,5 +111,8 @@ def lock_groups(transaction: Transaction, group_ids: Collection[str]) -> dict[st
 
 
 def lock_single_group(transaction: Transaction, group_id: str) -> None:
-    """Use instead of lock_groups for a write that no other group reads."""
+    """Use instead of lock_groups for a write that reads and changes nothing of other groups.
+
+    A write of another group that reads this one's calls holds this lock too.
+    """
     transaction.session.execute(SINGLE_GROUP_LOCK, {"group_id": group_id})

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from fastapi import Request
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 
 from evencall.infrastructure.encryption import hash_token
 from evencall.infrastructure.errors import InvalidInputError
@@ -16,6 +16,10 @@ from evencall.models.stored_reply import StoredReply
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
 REPLY_LIFETIME = timedelta(hours=24)
+KEY_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("name"), 0)))
+REPLY_QUERY = select(StoredReply.request_hash, StoredReply.body).where(
+    StoredReply.user_id == bindparam("user_id"), StoredReply.key_hash == bindparam("key_hash")
+)
 
 
 @dataclass(frozen=True)
@@ -42,15 +46,15 @@ def find_reply(transaction: Transaction, user_id: str, key: IdempotencyKey) -> s
 
     Call it before taking any other lock. The key stays locked until the transaction ends.
     """
-    lock_id = func.hashtextextended(f"{user_id}:{key.key_hash}", 0)
-    transaction.session.execute(select(func.pg_advisory_xact_lock(lock_id)))
-    reply = transaction.session.get(StoredReply, (user_id, key.key_hash))
+    connection = transaction.session.connection()
+    connection.execute(KEY_LOCK, {"name": f"{user_id}:{key.key_hash}"})
+    reply = connection.execute(REPLY_QUERY, {"user_id": user_id, "key_hash": key.key_hash}).first()
     if reply is None:
         return None
     if reply.request_hash != key.request_hash:
         detail = f"{IDEMPOTENCY_HEADER} was used for a request with another method, URL or body"
         raise InvalidInputError("idempotency_key_reused", detail)
-    return reply.body
+    return str(reply.body)
 
 
 def store_reply(transaction: Transaction, user_id: str, key: IdempotencyKey, body: str) -> None:

@@ -2,20 +2,28 @@
 
 from collections.abc import Mapping, Sequence
 
-from sqlalchemy import ARRAY, func, inspect, literal, select
+from sqlalchemy import ARRAY, bindparam, func, inspect, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import DeclarativeBase
 
 
 def build_bulk_insert(
-    model: type[DeclarativeBase], rows: Sequence[Mapping[str, object]], **shared_values: object
+    model: type[DeclarativeBase], row_names: Sequence[str], shared_names: Sequence[str]
 ) -> Insert:
-    """`rows` is not empty, and its items have the same keys. Every row gets `shared_values`."""
-    columns, names = inspect(model).columns, list(rows[0])
+    """The columns of `row_names` have a value for each row, those of `shared_names` one for all."""
+    columns = inspect(model).columns
     arrays = (
-        literal([row[name] for row in rows], ARRAY(columns[name].type, dimensions=1))
-        for name in names
+        bindparam(f"row_{name}", type_=ARRAY(columns[name].type, dimensions=1))
+        for name in row_names
     )
-    source = func.unnest(*arrays).table_valued(*names).render_derived()
-    constants = (literal(value, columns[name].type) for name, value in shared_values.items())
-    return insert(model).from_select([*names, *shared_values], select(source, *constants))
+    source = func.unnest(*arrays).table_valued(*row_names).render_derived()
+    constants = (bindparam(f"shared_{name}", type_=columns[name].type) for name in shared_names)
+    return insert(model).from_select([*row_names, *shared_names], select(source, *constants))
+
+
+def build_bulk_parameters(
+    rows: Sequence[Mapping[str, object]], **shared_values: object
+) -> dict[str, object]:
+    """Return the parameters of a bulk insert. `rows` is not empty."""
+    arrays = {f"row_{name}": [row[name] for row in rows] for name in rows[0]}
+    return {**arrays, **{f"shared_{name}": value for name, value in shared_values.items()}}

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from evencall.infrastructure.errors import UnauthorizedError
 from evencall.infrastructure.settings import Settings
@@ -15,6 +15,7 @@ LOGIN_SESSION_LIFETIME = timedelta(days=90)
 # Half a day, so that a recheck that has to be retried is still a daily one.
 RECHECK_INTERVAL = timedelta(hours=12)
 ALGORITHM = "HS256"
+USER_QUERY = select(User).join(LoginSession).where(LoginSession.id == bindparam("login_session_id"))
 
 
 def issue_bearer_token(
@@ -51,9 +52,7 @@ def decode_bearer_token(settings: Settings, token: str, now: datetime) -> str:
 
 
 def get_signed_in_user(transaction: Transaction, login_session_id: str) -> User:
-    user = transaction.session.scalar(
-        select(User).join(LoginSession).where(LoginSession.id == login_session_id)
-    )
+    user = transaction.session.scalar(USER_QUERY, {"login_session_id": login_session_id})
     if user is None:
         raise UnauthorizedError("unauthenticated", "bearer token was revoked")
     return user

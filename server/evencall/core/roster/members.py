@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from evencall.core.contexts import GroupContext, MemberContext, UserContext
@@ -13,6 +13,10 @@ from evencall.domain.permissions import PERMISSIONS_BY_ROLE, Permission
 from evencall.infrastructure.errors import NotFoundError
 from evencall.models.group import Group
 from evencall.models.member import CallShare, Member
+
+ROLES_QUERY = select(Member.group_id, Member.id, Member.role).where(
+    Member.group_id.in_(bindparam("group_ids")), Member.user_id.is_not(None)
+)
 
 
 def list_members(context: GroupContext) -> Sequence[Member]:
@@ -53,11 +57,7 @@ def load_permitted_member_ids(
     session: Session, group_ids: Sequence[str]
 ) -> defaultdict[tuple[str, Permission], set[str]]:
     """Return the members who have access, keyed by group id and each permission of their role."""
-    rows = session.execute(
-        select(Member.group_id, Member.id, Member.role).where(
-            Member.group_id.in_(group_ids), Member.user_id.is_not(None)
-        )
-    )
+    rows = session.execute(ROLES_QUERY, {"group_ids": group_ids})
     member_ids = defaultdict(set)
     for group_id, member_id, role in rows:
         for permission in PERMISSIONS_BY_ROLE[role]:

@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterator, Sequence
 from datetime import timedelta
 from typing import NamedTuple
 
-from sqlalchemy import insert, select
+from sqlalchemy import bindparam, select
 
 from evencall.core.contexts import GroupContext
 from evencall.core.outbox import queue_notice
@@ -17,6 +17,7 @@ from evencall.domain.permissions import Permission
 from evencall.domain.schedule import ResolvedCall, Schedule
 from evencall.domain.slot_calendar import SlotDefinition
 from evencall.domain.slots import Slot
+from evencall.infrastructure.bulk_insert import build_bulk_insert, build_bulk_parameters
 from evencall.models.call_change import UnseenCallChange
 from evencall.models.history import ChangeKind
 from evencall.models.schedule import MonthSchedule
@@ -28,6 +29,14 @@ NOTICE_KINDS = {
     ChangeKind.SWAP: NoticeKind.SWAP_APPLIED,
     ChangeKind.COVER: NoticeKind.COVER_CHANGED,
 }
+PUBLISHED_MONTHS_QUERY = select(MonthSchedule.month).where(
+    MonthSchedule.group_id == bindparam("group_id"), MonthSchedule.month.in_(bindparam("months"))
+)
+UNSEEN_CHANGES_INSERT = build_bulk_insert(
+    UnseenCallChange,
+    ["member_id", "position_id", "date", "had_call", "is_notified"],
+    ["group_id"],
+)
 
 
 class _CallChange(NamedTuple):
@@ -102,11 +111,9 @@ def _collect_member_ids(call: ResolvedCall) -> set[str]:
 
 def _find_published_months(context: GroupContext, slots: Collection[Slot]) -> set[str]:
     """Return the months that are or have been complete: only those have a row."""
-    months = {format_month(slot.date) for slot in slots}
-    query = select(MonthSchedule.month).where(
-        MonthSchedule.group_id == context.group.id, MonthSchedule.month.in_(months)
-    )
-    return set(context.session.scalars(query))
+    months = list({format_month(slot.date) for slot in slots})
+    parameters = {"group_id": context.group.id, "months": months}
+    return set(context.session.scalars(PUBLISHED_MONTHS_QUERY, parameters))
 
 
 def _queue_notices(context: GroupContext, kind: NoticeKind, changes: Sequence[_CallChange]) -> None:
@@ -126,7 +133,6 @@ def _insert_unseen_changes(
 ) -> None:
     rows = [
         {
-            "group_id": context.group.id,
             "member_id": change.member_id,
             **change.definition.slot._asdict(),
             "had_call": change.had_call,
@@ -136,4 +142,5 @@ def _insert_unseen_changes(
         if change.definition.ends_at > context.now
     ]
     if rows:
-        context.session.connection().execute(insert(UnseenCallChange), rows)
+        parameters = build_bulk_parameters(rows, group_id=context.group.id)
+        context.session.connection().execute(UNSEEN_CHANGES_INSERT, parameters)

@@ -6,21 +6,52 @@ The caller holds the group's lock and has checked the status of each month.
 from collections.abc import Mapping, Sequence
 from dataclasses import asdict
 
-from sqlalchemy import bindparam, delete, func, insert
-from sqlalchemy.dialects import postgresql
+from sqlalchemy import Insert, bindparam, delete, func, insert
 
 from evencall.core.contexts import GroupContext
 from evencall.core.schedule.call_changes import announce_call_changes
 from evencall.core.schedule.change_sets import publish_to_other_groups, record_change_set
 from evencall.core.schedule.reader import load_schedule
-from evencall.core.swaps.reassignment import list_swapped_slots, update_swap_statuses
+from evencall.core.swaps.reassignment import (
+    list_affected_swaps,
+    list_swapped_slots,
+    update_swap_statuses,
+)
 from evencall.domain.covers import release_open_hours, remove_holder_covers
 from evencall.domain.schedule import CoverUpdates, Schedule, StoredCall
 from evencall.domain.slots import AssignmentUpdates, Slot
-from evencall.infrastructure.bulk_insert import build_bulk_insert
+from evencall.infrastructure.bulk_insert import build_bulk_insert, build_bulk_parameters
 from evencall.models.cover import Cover
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 from evencall.models.schedule import Assignment, AssignmentSource
+
+HISTORY_INSERT = build_bulk_insert(
+    AssignmentChange,
+    ["position_id", "date", "previous_member_id", "new_member_id", "previous_covers", "new_covers"],
+    ["change_set_id"],
+)
+ASSIGNMENTS_INSERT = build_bulk_insert(
+    Assignment,
+    ["position_id", "date", "member_id"],
+    ["group_id", "revision", "source", "change_set_id", "updated_at", "updated_by_member_id"],
+)
+NEW_ROW = ASSIGNMENTS_INSERT.excluded
+ASSIGNMENTS_UPSERT = ASSIGNMENTS_INSERT.on_conflict_do_update(
+    index_elements=[Assignment.position_id, Assignment.date],
+    set_={
+        "member_id": NEW_ROW.member_id,
+        "revision": Assignment.revision + 1,
+        "source": NEW_ROW.source,
+        "change_set_id": NEW_ROW.change_set_id,
+        "updated_at": func.greatest(Assignment.updated_at, NEW_ROW.updated_at),
+        "updated_by_member_id": NEW_ROW.updated_by_member_id,
+    },
+)
+SAVE_TIME_UPSERT = ASSIGNMENTS_INSERT.on_conflict_do_update(
+    index_elements=[Assignment.position_id, Assignment.date],
+    set_={"updated_at": NEW_ROW.updated_at, "updated_by_member_id": NEW_ROW.updated_by_member_id},
+    where=Assignment.updated_at < NEW_ROW.updated_at,
+)
 
 
 def write_assignments(
@@ -49,9 +80,8 @@ def write_assignments(
 
     change_set = record_change_set(context, kind, change_count=len(changes), **details)
     _insert_history(context, previous, changes, change_set)
-    _upsert_assignments(
-        context, {slot: call.member_id for slot, call in changes.items()}, change_set
-    )
+    holder_ids = {slot: call.member_id for slot, call in changes.items()}
+    _upsert_assignments(context, ASSIGNMENTS_UPSERT, holder_ids, change_set)
     _replace_covers(
         context,
         {
@@ -60,9 +90,10 @@ def write_assignments(
             if call.covers != previous[slot].covers
         },
     )
-    swapped_slots = list_swapped_slots(context, before, changes)
+    swaps = list_affected_swaps(context, changes)
+    swapped_slots = list_swapped_slots(swaps, before, changes)
     notified_ids = announce_call_changes(context, kind, before, after, changes, swapped_slots)
-    update_swap_statuses(context, kind, before, after, changes, notified_ids)
+    update_swap_statuses(context, swaps, kind, before, after, changes, notified_ids)
     calls = [call for slot in changes for call in (previous[slot], changes[slot])]
     member_ids = {call.member_id for call in calls if call.member_id}
     publish_to_other_groups(
@@ -84,47 +115,26 @@ def _merge_holder_covers(schedule: Schedule, slots: Sequence[Slot]) -> Schedule:
 
 def record_manual_save(context: GroupContext, slots: Sequence[Slot]) -> None:
     """Store the save's arrival time in `slots`, including those whose member it did not change."""
-    values = {"updated_at": context.now, "updated_by_member_id": context.actor_member_id}
-    statement = (
-        postgresql.insert(Assignment)
-        .values(group_id=context.group.id, source=AssignmentSource.MANUAL, revision=0, **values)
-        .on_conflict_do_update(
-            index_elements=[Assignment.position_id, Assignment.date],
-            set_=values,
-            where=Assignment.updated_at < context.now,
-        )
-    )
-    context.session.connection().execute(statement, [slot._asdict() for slot in slots])
+    _upsert_assignments(context, SAVE_TIME_UPSERT, dict.fromkeys(slots), change_set=None)
 
 
 def _upsert_assignments(
-    context: GroupContext, changes: AssignmentUpdates, change_set: ChangeSet
+    context: GroupContext,
+    statement: Insert,
+    holder_ids: AssignmentUpdates,
+    change_set: ChangeSet | None,
 ) -> None:
-    is_autofill = change_set.kind is ChangeKind.AUTOFILL
-    shared_values = {
-        "source": AssignmentSource.AUTO if is_autofill else AssignmentSource.MANUAL,
-        "change_set_id": change_set.id,
-        "updated_by_member_id": context.actor_member_id,
-    }
-    rows = [{**slot._asdict(), "member_id": member_id} for slot, member_id in changes.items()]
-    statement = build_bulk_insert(
-        Assignment,
-        rows,
+    is_autofill = change_set and change_set.kind is ChangeKind.AUTOFILL
+    parameters = build_bulk_parameters(
+        [{**slot._asdict(), "member_id": member_id} for slot, member_id in holder_ids.items()],
         group_id=context.group.id,
-        revision=1,
+        revision=1 if change_set else 0,
+        source=AssignmentSource.AUTO if is_autofill else AssignmentSource.MANUAL,
+        change_set_id=change_set.id if change_set else None,
         updated_at=context.now,
-        **shared_values,
+        updated_by_member_id=context.actor_member_id,
     )
-    statement = statement.on_conflict_do_update(
-        index_elements=[Assignment.position_id, Assignment.date],
-        set_={
-            "member_id": statement.excluded.member_id,
-            "revision": Assignment.revision + 1,
-            "updated_at": func.greatest(Assignment.updated_at, context.now),
-            **shared_values,
-        },
-    )
-    context.session.connection().execute(statement)
+    context.session.connection().execute(statement, parameters)
 
 
 def _insert_history(
@@ -143,8 +153,8 @@ def _insert_history(
         }
         for slot, call in changes.items()
     ]
-    statement = build_bulk_insert(AssignmentChange, rows, change_set_id=change_set.id)
-    context.session.connection().execute(statement)
+    parameters = build_bulk_parameters(rows, change_set_id=change_set.id)
+    context.session.connection().execute(HISTORY_INSERT, parameters)
 
 
 def _replace_covers(context: GroupContext, covers: CoverUpdates) -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Date, cast, select
+from sqlalchemy import ColumnElement, Date, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -18,6 +18,16 @@ RECENT_SWAP_PERIOD = timedelta(days=30)
 MAX_RECENT_SWAP_COUNT = 20
 
 IS_UNRESOLVED = SwapRequest.resolved_at.is_(None)
+DATES = bindparam("dates", type_=ARRAY(Date))
+SWAPS_ON_DATES_QUERY = (
+    select(SwapRequest)
+    .where(
+        SwapRequest.group_id == bindparam("group_id"),
+        SwapRequest.status.in_(bindparam("statuses")),
+        DATES.overlap(SwapRequest.dates) | DATES.overlap(SwapRequest.return_dates),
+    )
+    .order_by(SwapRequest.created_at, SwapRequest.id)
+)
 
 
 def get_swap(context: GroupContext, swap_id: str) -> SwapRequest:
@@ -75,16 +85,9 @@ def list_swaps_for_slots(
     context: GroupContext, slots: Collection[Slot], statuses: Collection[SwapStatus]
 ) -> list[SwapRequest]:
     """Return the requests that have one of `statuses` and name one of `slots`."""
-    dates = cast(sorted({slot.date for slot in slots}), ARRAY(Date))
-    swaps = context.session.scalars(
-        select(SwapRequest)
-        .where(
-            SwapRequest.group_id == context.group.id,
-            SwapRequest.status.in_(statuses),
-            dates.overlap(SwapRequest.dates) | dates.overlap(SwapRequest.return_dates),
-        )
-        .order_by(SwapRequest.created_at, SwapRequest.id)
-    )
+    dates = sorted({slot.date for slot in slots})
+    parameters = {"group_id": context.group.id, "statuses": statuses, "dates": dates}
+    swaps = context.session.scalars(SWAPS_ON_DATES_QUERY, parameters)
     return [swap for swap in swaps if any(slot in slots for slot in swap.slots)]
 
 

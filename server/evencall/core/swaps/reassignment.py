@@ -17,13 +17,19 @@ APPLIED_STATUSES = (SwapStatus.APPLIED, SwapStatus.SUPERSEDED)
 UNRESOLVED_STATUSES = (SwapStatus.PENDING, SwapStatus.AWAITING_APPROVAL)
 
 
+def list_affected_swaps(context: GroupContext, slots: Collection[Slot]) -> list[SwapRequest]:
+    """Return the unresolved and the applied requests that name one of `slots`."""
+    return list_swaps_for_slots(context, slots, UNRESOLVED_STATUSES + APPLIED_STATUSES)
+
+
 def list_swapped_slots(
-    context: GroupContext, schedule: Schedule, slots: Collection[Slot]
+    swaps: Collection[SwapRequest], schedule: Schedule, slots: Collection[Slot]
 ) -> set[Slot]:
-    """Return those of `slots` that their holder in `schedule` received through a swap."""
+    """Return those of `slots` that their holder in `schedule` received through one of `swaps`."""
     return {
         slot
-        for swap in list_swaps_for_slots(context, slots, APPLIED_STATUSES)
+        for swap in swaps
+        if swap.status in APPLIED_STATUSES
         for slot, member_id in swap.receiver_ids.items()
         if slot in slots and schedule.assignments.get(slot) == member_id
     }
@@ -31,18 +37,19 @@ def list_swapped_slots(
 
 def update_swap_statuses(
     context: GroupContext,
+    swaps: Collection[SwapRequest],
     kind: ChangeKind,
     before: Schedule,
     after: Schedule,
     slots: Collection[Slot],
     notified_member_ids: Collection[str],
 ) -> None:
-    """Close the requests that the write of `slots` made impossible, and supersede applied ones."""
+    """Close the `swaps` that the write of `slots` made impossible, and supersede applied ones."""
     reassigned_slots = {
         slot for slot in slots if before.assignments.get(slot) != after.assignments.get(slot)
     }
     minute, applied_swaps = truncate_to_minute(context.now), []
-    for swap in list_swaps_for_slots(context, slots, UNRESOLVED_STATUSES + APPLIED_STATUSES):
+    for swap in swaps:
         if not swap.is_cover and reassigned_slots.isdisjoint(swap.slots):
             continue
         if swap.status in APPLIED_STATUSES:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 
 from evencall.core.contexts import MemberContext
 from evencall.core.group.positions import get_position
@@ -14,6 +14,7 @@ from evencall.core.schedule.reader import load_slot_calendar
 from evencall.core.schedule.selection import list_editable_slots
 from evencall.core.schedule.writer import record_manual_save, write_assignments
 from evencall.domain.dates import format_month
+from evencall.domain.slot_calendar import SlotCalendar
 from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.features.schedules.schemas import AssignmentInput
 from evencall.infrastructure.errors import ConflictError
@@ -21,6 +22,22 @@ from evencall.infrastructure.events import Event, EventType
 from evencall.models.history import ChangeKind, ChangeSet
 from evencall.models.member import Member
 from evencall.models.schedule import Assignment
+
+STORED_ASSIGNMENTS_QUERY = (
+    select(
+        Assignment.position_id,
+        Assignment.date,
+        Assignment.member_id,
+        Assignment.updated_at,
+        ChangeSet.kind,
+        Assignment.updated_by_member_id,
+        Member.user_id,
+    )
+    .outerjoin(ChangeSet, ChangeSet.id == Assignment.change_set_id)
+    .outerjoin(Member, Member.id == Assignment.updated_by_member_id)
+    .where(tuple_(Assignment.position_id, Assignment.date).in_(bindparam("slots")))
+    .order_by(Assignment.date, Assignment.position_id)
+)
 
 
 class _StoredAssignment(NamedTuple):
@@ -35,9 +52,10 @@ class _StoredAssignment(NamedTuple):
 def update_assignments(context: MemberContext, inputs: Sequence[AssignmentInput]) -> None:
     """Write all of `inputs` as one change, or none. Of two that name a slot, the last applies."""
     require_draft_months(context, (format_month(item.date) for item in inputs))
+    calendar = load_slot_calendar(context)
     updates: AssignmentUpdates = {}
     for item in inputs:
-        updates |= dict.fromkeys(_list_selected_slots(context, item), item.member_id)
+        updates |= dict.fromkeys(_list_selected_slots(context, calendar, item), item.member_id)
     replaced = _list_replaced_assignments(context, updates)
     _require_no_later_change(context, replaced)
     write_assignments(context, updates, ChangeKind.MANUAL)
@@ -45,11 +63,13 @@ def update_assignments(context: MemberContext, inputs: Sequence[AssignmentInput]
     _notify_overwritten_editors(context, updates, replaced)
 
 
-def _list_selected_slots(context: MemberContext, item: AssignmentInput) -> list[Slot]:
+def _list_selected_slots(
+    context: MemberContext, calendar: SlotCalendar, item: AssignmentInput
+) -> list[Slot]:
     slot = Slot(get_position(context, item.position_id).id, item.date)
     if item.member_id:
         get_active_member(context, item.member_id)
-        if not load_slot_calendar(context).find_slot(slot):
+        if not calendar.find_slot(slot):
             detail = f"position_id={slot.position_id} has no slot on date={slot.date}"
             raise ConflictError("position_inactive", detail)
     return list_editable_slots(context, [slot]) if item.includes_block else [slot]
@@ -58,21 +78,7 @@ def _list_selected_slots(context: MemberContext, item: AssignmentInput) -> list[
 def _list_replaced_assignments(
     context: MemberContext, updates: AssignmentUpdates
 ) -> list[_StoredAssignment]:
-    rows = context.session.execute(
-        select(
-            Assignment.position_id,
-            Assignment.date,
-            Assignment.member_id,
-            Assignment.updated_at,
-            ChangeSet.kind,
-            Assignment.updated_by_member_id,
-            Member.user_id,
-        )
-        .outerjoin(ChangeSet, ChangeSet.id == Assignment.change_set_id)
-        .outerjoin(Member, Member.id == Assignment.updated_by_member_id)
-        .where(tuple_(Assignment.position_id, Assignment.date).in_(list(updates)))
-        .order_by(Assignment.date, Assignment.position_id)
-    )
+    rows = context.session.execute(STORED_ASSIGNMENTS_QUERY, {"slots": list(updates)})
     stored = (_StoredAssignment(Slot(*row[:2]), *row[2:]) for row in rows)
     return [item for item in stored if item.member_id != updates[item.slot]]
 

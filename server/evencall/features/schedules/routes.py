@@ -2,6 +2,7 @@ from fastapi import APIRouter, Response
 
 from evencall.core.access import (
     EditScheduleAccess,
+    ManualSaveAccess,
     ParticipateAccess,
     UnlockMonthAccess,
 )
@@ -30,13 +31,13 @@ def get_month(access: ParticipateAccess, month: Month) -> Response:
 
 
 @router.put("/groups/{group_id}/assignments", status_code=204)
-def update_assignment(access: EditScheduleAccess, body: AssignmentInput) -> None:
+def update_assignment(access: ManualSaveAccess, body: AssignmentInput) -> None:
     with access.open_context() as context:
         editing.update_assignments(context, [body])
 
 
 @router.patch("/groups/{group_id}/assignments", status_code=204)
-def update_assignments(access: EditScheduleAccess, body: AssignmentListInput) -> None:
+def update_assignments(access: ManualSaveAccess, body: AssignmentListInput) -> None:
     with access.open_context() as context:
         editing.update_assignments(context, body.assignments)
 
