@@ -1,4 +1,22 @@
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import {
+	fireEvent,
+	fireEventAsync,
+	isHiddenFromAccessibility,
+	screen,
+} from '@testing-library/react-native';
+
+export const findButton = (name) => screen.findByRole('button', { name });
+
+export const pressByRole = async (role, name) =>
+	fireEventAsync.press(await screen.findByRole(role, { name }));
+
+export const pressButton = (name) => pressByRole('button', name);
+
+export async function pressTexts(...texts) {
+	for (const text of texts) {
+		fireEvent.press(await screen.findByText(text));
+	}
+}
 
 const CONTROL_ROLES = ['button', 'link', 'radio', 'checkbox', 'switch', 'adjustable'];
 

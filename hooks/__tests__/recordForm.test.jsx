@@ -5,6 +5,7 @@ import { ApiError } from '@/api/ApiError';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { FormField } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/text-field';
+import { pressButton } from '@/dev/testing/controls';
 import { renderScreen } from '@/dev/testing/rendering';
 
 import { useRecordForm } from '../recordForm';
@@ -26,8 +27,6 @@ function RecordSheet({ save, onClose }) {
 	);
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 let save;
 let onClose;
 
@@ -37,7 +36,7 @@ beforeEach(async () => {
 	onClose = jest.fn();
 	await renderScreen(<RecordSheet save={save} onClose={onClose} />);
 	fireEvent.changeText(screen.getByLabelText('Name'), 'Renal');
-	pressButton('Save');
+	await pressButton('Save');
 	await screen.findByText(/Not saved/);
 });
 
@@ -55,13 +54,13 @@ it('keeps the edited field and updates the other after a refusal', () => {
 });
 
 it('asks before discarding the input after a refusal', async () => {
-	pressButton('Close');
+	await pressButton('Close');
 
 	expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
 it('sends the new values as seen with the next save', async () => {
-	pressButton('Save');
+	await pressButton('Save');
 
 	await waitFor(() => expect(onClose).toHaveBeenCalled());
 	const seen = { name: 'Heart', site: 'South' };

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH } from '@/dev/testing/groups';
 import { renderScreen } from '@/dev/testing/rendering';
 import {
@@ -13,8 +14,6 @@ import {
 import MonthActions from '../MonthActions';
 
 const COMPLETION_PATH = `${GROUP_PATH}/months/complete`;
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openConfirmation({ days, ...completion } = {}) {
 	const api = createCalendarApi({ days }).setResponse('POST', COMPLETION_PATH, ({ body }) => ({

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressTexts } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildMember } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -48,12 +49,6 @@ async function renderSheet(fields, { colleague = BEN, swaps = [] } = {}) {
 	const onClose = jest.fn();
 	await renderScreen(<CoverSheet groupId="cardiology" {...SLOT} onClose={onClose} />, { api });
 	return { api, onClose };
-}
-
-async function pressTexts(...texts) {
-	for (const text of texts) {
-		fireEvent.press(await screen.findByText(text));
-	}
 }
 
 async function pressWhenEnabled(name) {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { findButton } from '@/dev/testing/controls';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
 
@@ -10,8 +11,6 @@ const LINK = {
 	webcalUrl: 'webcal://evencall.test/feeds/token.ics',
 	isAllDay: false,
 };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function openSubscription(link) {
 	const api = new InMemoryApi().setResponse('GET', '/me/feed', { link });

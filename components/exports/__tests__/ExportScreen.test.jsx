@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressByRole } from '@/dev/testing/controls';
 import { GROUP_PATH } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
@@ -11,8 +12,6 @@ const POSTER_PATH = `${GROUP_PATH}/exports/poster.pdf`;
 const MONTH_PATH = `${GROUP_PATH}/exports/schedule.pdf`;
 const CSV_PATH = `${GROUP_PATH}/exports/schedule.csv`;
 
-const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
-
 async function renderExportScreen(shareFile = jest.fn()) {
 	const api = new InMemoryApi();
 	[POSTER_PATH, MONTH_PATH, CSV_PATH].forEach((path) => api.setResponse('GET', path, CONTENT));
@@ -23,7 +22,7 @@ async function renderExportScreen(shareFile = jest.fn()) {
 it('shares the poster under the name of the group', async () => {
 	const { shareFile } = await renderExportScreen();
 
-	pressControl('button', /QR code poster/);
+	await pressByRole('button', /QR code poster/);
 
 	await waitFor(() =>
 		expect(shareFile).toHaveBeenCalledWith('Cardiology on-call poster.pdf', CONTENT),
@@ -33,10 +32,10 @@ it('shares the poster under the name of the group', async () => {
 it('requests the PDF of the selected month', async () => {
 	const { api, shareFile } = await renderExportScreen();
 
-	pressControl('button', /Month on one page/);
-	pressControl('button', 'Next year');
-	pressControl('radio', 'February 2028');
-	pressControl('button', 'Print or share February 2028');
+	await pressByRole('button', /Month on one page/);
+	await pressByRole('button', 'Next year');
+	await pressByRole('radio', 'February 2028');
+	await pressByRole('button', 'Print or share February 2028');
 
 	await waitFor(() => expect(shareFile).toHaveBeenCalled());
 	expect(api.listRequests('GET', MONTH_PATH)).toEqual([{ params: { month: '2028-02' } }]);
@@ -50,11 +49,11 @@ it.each([
 ])('requests the CSV of the preset %s', async (label, startDate, endDate) => {
 	const { api, shareFile } = await renderExportScreen();
 
-	pressControl('button', /Spreadsheet/);
-	pressControl('radio', 'CSV');
-	pressControl('button', /^Period/);
-	pressControl('radio', label);
-	pressControl('button', 'Share CSV file');
+	await pressByRole('button', /Spreadsheet/);
+	await pressByRole('radio', 'CSV');
+	await pressByRole('button', /^Period/);
+	await pressByRole('radio', label);
+	await pressByRole('button', 'Share CSV file');
 
 	await waitFor(() => expect(shareFile).toHaveBeenCalled());
 	expect(api.listRequests('GET', CSV_PATH)).toEqual([{ params: { startDate, endDate } }]);
@@ -64,8 +63,8 @@ it('explains month_exceeds_page', async () => {
 	const { api } = await renderExportScreen();
 	api.setError('GET', MONTH_PATH, 422, 'month_exceeds_page');
 
-	pressControl('button', /Month on one page/);
-	pressControl('button', /Print or share/);
+	await pressByRole('button', /Month on one page/);
+	await pressByRole('button', /Print or share/);
 
 	expect(await screen.findByText(/Share it as a spreadsheet instead/)).toBeOnTheScreen();
 });
@@ -73,7 +72,7 @@ it('explains month_exceeds_page', async () => {
 it('reports a failure of the share sheet', async () => {
 	await renderExportScreen(() => Promise.reject(new Error('ENOSPC')));
 
-	pressControl('button', /QR code poster/);
+	await pressByRole('button', /QR code poster/);
 
 	expect(await screen.findByText('The file couldn’t be shared. Try again.')).toBeOnTheScreen();
 });

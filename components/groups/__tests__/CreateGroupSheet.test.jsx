@@ -1,5 +1,6 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressByRole } from '@/dev/testing/controls';
 import { buildGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -8,9 +9,6 @@ import CreateGroupSheet from '../CreateGroupSheet';
 
 const CHRISTMAS = { key: 'christmas', label: 'Christmas', rule: '12-25' };
 const JUNETEENTH = { key: 'juneteenth', label: 'Juneteenth', rule: '06-19' };
-
-const pressByRole = async (role, name) =>
-	fireEventAsync.press(await screen.findByRole(role, { name }));
 
 const buildApi = () =>
 	new InMemoryApi()

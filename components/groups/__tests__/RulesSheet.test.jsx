@@ -1,5 +1,6 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildViewOnlyGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -8,9 +9,6 @@ import RulesSheet from '../RulesSheet';
 
 const RULES_PATH = `${GROUP_PATH}/rules`;
 const PREVIEW_PATH = `${GROUP_PATH}/settings-preview`;
-
-const pressButton = async (name) =>
-	fireEventAsync.press(await screen.findByRole('button', { name }));
 
 function buildPreview({ body: { effectiveDate } }) {
 	const effect = {

@@ -1,6 +1,7 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import { pressByRole } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildLimit, buildMember } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -11,9 +12,6 @@ const PATH = `${GROUP_PATH}/limits`;
 const MEMBERS = ['Amara Okafor', 'Ben Lindqvist'].map((name) =>
 	buildMember(name, { id: randomUUID() }),
 );
-
-const pressByRole = async (role, name) =>
-	fireEventAsync.press(await screen.findByRole(role, { name }));
 
 async function renderLimits(limits = []) {
 	const api = new InMemoryApi()

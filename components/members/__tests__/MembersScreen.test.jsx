@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildMember, buildViewOnlyGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
@@ -23,8 +24,6 @@ const createApi = (invites = []) =>
 	new InMemoryApi()
 		.setResponse('GET', `${GROUP_PATH}/members`, [{ id: 'ben', actions: ['make_owner', 'remove'] }])
 		.setResponse('GET', INVITES_PATH, invites);
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('offers only the actions that the server allows', async () => {
 	await renderScreen(<MembersScreen />, { api: createApi() });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildMember } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -10,8 +11,6 @@ import MergeMembersSheet from '../MergeMembersSheet';
 
 const BEN = buildMember('Ben Lindqvist');
 const BEN_PATH = `${GROUP_PATH}/members/ben`;
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('keeps the typed phone number when the name changed meanwhile', async () => {
 	const api = new InMemoryApi().setStaleForm('PUT', BEN_PATH, { displayName: 'Ben Lund' }, null);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
@@ -42,13 +43,11 @@ async function renderThread() {
 
 const typeMessage = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 async function renderFailedMessage() {
 	api.setError('POST', PATH, 503, 'service_unavailable');
 	await renderThread();
 	typeMessage('On my way');
-	pressButton('Send');
+	await pressButton('Send');
 	await screen.findByText('Not sent');
 }
 
@@ -65,7 +64,7 @@ it('shows a message before the server has stored it', async () => {
 	await renderThread();
 	typeMessage('On my way');
 
-	pressButton('Send');
+	await pressButton('Send');
 
 	expect(await screen.findByLabelText('You: On my way, Sending…')).toBeOnTheScreen();
 });
@@ -74,7 +73,7 @@ it('resends a failed message with the same idempotency key', async () => {
 	await renderFailedMessage();
 	api.setResponse('POST', PATH, storeMessage);
 
-	pressButton('Resend');
+	await pressButton('Resend');
 
 	await screen.findByLabelText(/You: On my way, \d/);
 	const [firstRequest, secondRequest] = api.listRequests('POST', PATH);
@@ -95,8 +94,8 @@ it('shows a message once when only its response was lost', async () => {
 it('discards a failed message after confirmation', async () => {
 	await renderFailedMessage();
 
-	pressButton('Discard');
-	pressButton('Discard message');
+	await pressButton('Discard');
+	await pressButton('Discard message');
 
 	await waitFor(() => expect(screen.queryByText('On my way')).not.toBeOnTheScreen());
 });
@@ -139,7 +138,7 @@ it('loads the page before the oldest loaded message', async () => {
 	);
 	await renderThread();
 
-	pressButton('Earlier messages');
+	await pressButton('Earlier messages');
 
 	expect(await screen.findByText('Message 1')).toBeOnTheScreen();
 });

@@ -1,14 +1,12 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildMember, buildPosition } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
 
 import PositionsSection from '../PositionsSection';
-
-const pressButton = async (name) =>
-	fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function renderPositions(names, api) {
 	const members = ['Amara Okafor', 'Ben Lindqvist'].map((name) =>

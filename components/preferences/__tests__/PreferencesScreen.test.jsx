@@ -2,6 +2,7 @@ import { observable } from '@legendapp/state';
 import { useSelector } from '@legendapp/state/react';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -11,7 +12,6 @@ import PreferencesScreen from '../PreferencesScreen';
 const PATH = `${GROUP_PATH}/members/amara/preferences`;
 const PREFERENCES = { weekdayRank: [1, 4, 2, 3, 6, 7, 5], canEditRank: true };
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const SEEN = { weekdayRank: PREFERENCES.weekdayRank };
 
 async function renderPreferences(element = <PreferencesScreen />) {
@@ -24,7 +24,7 @@ async function renderPreferences(element = <PreferencesScreen />) {
 }
 
 async function saveAndGetBody(api) {
-	pressButton('Save');
+	await pressButton('Save');
 	await waitFor(() => expect(api.listRequests('PATCH', PATH)).toHaveLength(1));
 	return api.listRequests('PATCH', PATH)[0].body;
 }
@@ -32,8 +32,8 @@ async function saveAndGetBody(api) {
 it('reorders a weekday through its menu, without dragging', async () => {
 	const api = await renderPreferences();
 
-	pressButton('Thursday, choice 3 of 7');
-	pressButton('Make first choice');
+	await pressButton('Thursday, choice 3 of 7');
+	await pressButton('Make first choice');
 
 	expect(await saveAndGetBody(api)).toEqual({ weekdayRank: [2, 4, 3, 1, 6, 7, 5], seen: SEEN });
 });
@@ -41,7 +41,7 @@ it('reorders a weekday through its menu, without dragging', async () => {
 it('sends a null rank after Clear ranking', async () => {
 	const api = await renderPreferences();
 
-	pressButton('Clear ranking');
+	await pressButton('Clear ranking');
 
 	expect(await saveAndGetBody(api)).toEqual({ weekdayRank: null, seen: SEEN });
 });
@@ -49,10 +49,10 @@ it('sends a null rank after Clear ranking', async () => {
 it('disables Save after a change is reverted', async () => {
 	await renderPreferences();
 
-	pressButton('Wednesday, choice 2 of 7');
-	pressButton('Make first choice');
-	pressButton('Monday, choice 2 of 7');
-	pressButton('Make first choice');
+	await pressButton('Wednesday, choice 2 of 7');
+	await pressButton('Make first choice');
+	await pressButton('Monday, choice 2 of 7');
+	await pressButton('Make first choice');
 
 	expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -60,9 +60,9 @@ it('disables Save after a change is reverted', async () => {
 it('keeps the changes after a failed save', async () => {
 	const api = await renderPreferences();
 	api.setError('PATCH', PATH, 503, 'service_unavailable');
-	pressButton('Clear ranking');
+	await pressButton('Clear ranking');
 
-	pressButton('Save');
+	await pressButton('Save');
 
 	await screen.findByText(/Evencall is unavailable/);
 	expect(screen.getByText(/No ranking/)).toBeOnTheScreen();
@@ -70,7 +70,7 @@ it('keeps the changes after a failed save', async () => {
 
 it('asks before switching to another member with unsaved changes', async () => {
 	await renderPreferences();
-	pressButton('Clear ranking');
+	await pressButton('Clear ranking');
 
 	fireEvent.press(screen.getByText('Amara Okafor'));
 	fireEvent.press(screen.getByText('Carmen Ruiz'));
@@ -81,11 +81,11 @@ it('asks before switching to another member with unsaved changes', async () => {
 it('shows a ranking that changed meanwhile, and overwrites it on the next save', async () => {
 	const api = await renderPreferences();
 	api.setStaleForm('PATCH', PATH, { weekdayRank: [7, 6, 5, 4, 3, 2, 1] }, PREFERENCES);
-	pressButton('Clear ranking');
-	pressButton('Save');
+	await pressButton('Clear ranking');
+	await pressButton('Save');
 	await screen.findByText(/Saved ranking: Sunday, Saturday/);
 
-	pressButton('Save');
+	await pressButton('Save');
 
 	expect(await screen.findByText('Preferences saved')).toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ it('keeps unsaved changes when a group switch remounts the screen', async () => 
 	const key$ = observable(0);
 	const KeyedScreen = () => <PreferencesScreen key={useSelector(key$)} />;
 	const api = await renderPreferences(<KeyedScreen />);
-	pressButton('Clear ranking');
+	await pressButton('Clear ranking');
 
 	act(() => key$.set(1));
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressByRole } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildPosition } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -19,8 +20,6 @@ const buildReport = (amounts = AMOUNTS) => ({
 	positions: [{ key: 'primary', ...amounts }],
 	draftMonths: ['2027-11'],
 });
-
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function renderReport(report = buildReport(), options = {}) {
 	const api = new InMemoryApi().setResponse('GET', REPORT_PATH, report);
@@ -58,7 +57,7 @@ it('lists the positions of a group with several', async () => {
 	const group = buildGroup({ positions: [buildPosition('Primary'), buildPosition('Backup')] });
 	await renderReport(buildReport(), { group });
 
-	await pressControl('radio', 'By position');
+	await pressByRole('radio', 'By position');
 
 	expect(screen.getByText('Primary')).toBeOnTheScreen();
 });
@@ -66,10 +65,10 @@ it('lists the positions of a group with several', async () => {
 it('requests the selected quarter', async () => {
 	const api = await renderReport();
 
-	await pressControl('button', /Dates/);
-	await pressControl('button', /^Period/);
-	await pressControl('radio', 'Last quarter');
-	await pressControl('button', 'Show report');
+	await pressByRole('button', /Dates/);
+	await pressByRole('button', /^Period/);
+	await pressByRole('radio', 'Last quarter');
+	await pressByRole('button', 'Show report');
 
 	const expectedParams = { startDate: '2027-07-01', endDate: '2027-09-30' };
 	await waitFor(() =>
@@ -80,7 +79,7 @@ it('requests the selected quarter', async () => {
 it('requests the months of the tapped member', async () => {
 	const api = await renderReport();
 
-	await pressControl('button', new RegExp(MEMBER.displayName));
+	await pressByRole('button', new RegExp(MEMBER.displayName));
 
 	expect(await screen.findByText('November 2027 (draft)')).toBeOnTheScreen();
 	expect(api.listRequests('GET', REPORT_PATH).at(-1).params.memberId).toBe(MEMBER.id);
@@ -91,8 +90,8 @@ it('shares the workbook of the displayed dates', async () => {
 	const api = await renderReport(buildReport(), { services: { fileService: { shareFile } } });
 	api.setResponse('GET', `${GROUP_PATH}/exports/report.xlsx`, new ArrayBuffer(8));
 
-	await pressControl('button', 'Share report');
-	await pressControl('button', /Excel/);
+	await pressByRole('button', 'Share report');
+	await pressByRole('button', /Excel/);
 
 	await waitFor(() => expect(shareFile).toHaveBeenCalled());
 	expect(shareFile.mock.calls[0][0]).toBe('Cardiology call report 2027-11-01 to 2027-11-30.xlsx');

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressTexts } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildMember } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -46,12 +47,6 @@ async function renderSheet(optionFields) {
 		{ api, group: buildGroup({ id: 'heart-center' }) },
 	);
 	return { api, onClose };
-}
-
-async function pressTexts(...texts) {
-	for (const text of texts) {
-		fireEvent.press(await screen.findByText(text));
-	}
 }
 
 it.each([

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { findButton } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildPosition, buildViewOnlyGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -8,8 +9,6 @@ import TalliesScreen from '../TalliesScreen';
 
 const PATH = `${GROUP_PATH}/tallies`;
 const CALL_COUNT_BY_POSITION = { primary: 5, backup: 3 };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function buildRow(callCount, fields) {
 	return {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH, buildViewOnlyGroup } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
@@ -10,8 +11,6 @@ import TimeOffScreen from '../TimeOffScreen';
 const LIST_PATH = `${GROUP_PATH}/time-off`;
 const DECISIONS_PATH = `${LIST_PATH}/decisions`;
 const SHORTAGE_PATH = `${LIST_PATH}/shortage`;
-
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function buildApi(...entryFields) {
 	return new InMemoryApi()
@@ -54,7 +53,7 @@ it.each([
 it('sends the displayed dates with a decision', async () => {
 	const api = await renderTimeOff();
 
-	pressButton(/^Decline Ben/);
+	await pressButton(/^Decline Ben/);
 
 	await screen.findByText('Request declined');
 	expect(api.listRequests('POST', DECISIONS_PATH)[0].body).toMatchObject({
@@ -66,7 +65,7 @@ it('sends the displayed dates with a decision', async () => {
 it('explains a decision that is refused because the request changed', async () => {
 	await renderTimeOff(buildApi({}).setError('POST', DECISIONS_PATH, 409, 'time_off_changed'));
 
-	pressButton(/^Approve Ben/);
+	await pressButton(/^Approve Ben/);
 
 	expect(await screen.findByText(/A request has changed/)).toBeOnTheScreen();
 });
@@ -74,11 +73,11 @@ it('explains a decision that is refused because the request changed', async () =
 it('approves despite a shortage only after confirmation', async () => {
 	const api = buildApi({}).setResponse('GET', SHORTAGE_PATH, { dates: ['2027-12-11'] });
 	await renderTimeOff(api);
-	pressButton(/^Approve Ben/);
+	await pressButton(/^Approve Ben/);
 	await screen.findByText(/too few people are left to take call on Dec 11/);
 	expect(api.listRequests('POST', DECISIONS_PATH)).toHaveLength(0);
 
-	pressButton('Approve anyway');
+	await pressButton('Approve anyway');
 
 	expect(await screen.findByText('Request approved')).toBeOnTheScreen();
 });
@@ -92,7 +91,7 @@ it('decides the selected requests in one request', async () => {
 	fireEvent.press(await screen.findByRole('checkbox', { name: 'Select all' }));
 	fireEvent.press(screen.getByRole('checkbox', { name: /Carmen/ }));
 
-	pressButton('Approve 2 requests');
+	await pressButton('Approve 2 requests');
 
 	await screen.findByText('2 requests approved');
 	expect(api.listRequests('POST', DECISIONS_PATH)).toMatchObject([
@@ -124,7 +123,7 @@ it('appends the next page', async () => {
 	}));
 	await renderTimeOff(api);
 
-	pressButton('Show more');
+	await pressButton('Show more');
 
 	expect(await screen.findByText('Carmen Ruiz')).toBeOnTheScreen();
 	expect(screen.getByText('Ben Lindqvist')).toBeOnTheScreen();
@@ -148,12 +147,12 @@ it('shows why a wish was not granted', async () => {
 it('deletes an entry only after confirmation', async () => {
 	const entryPath = `${LIST_PATH}/${WEDDING_ID}`;
 	const api = await renderTimeOff(buildApi({}).setResponse('DELETE', entryPath, null));
-	pressButton(/^Actions for Ben/);
-	pressButton('Delete');
+	await pressButton(/^Actions for Ben/);
+	await pressButton('Delete');
 	await screen.findByText('Delete this time out?');
 	expect(api.listRequests('DELETE', entryPath)).toHaveLength(0);
 
-	pressButton('Delete');
+	await pressButton('Delete');
 
 	await waitFor(() => expect(api.listRequests('DELETE', entryPath)).toHaveLength(1));
 });
@@ -169,7 +168,7 @@ it('disables decisions while offline', async () => {
 it('requests the entries of the picked year', async () => {
 	const api = await renderTimeOff();
 
-	pressButton('Period: Upcoming');
+	await pressButton('Period: Upcoming');
 	fireEvent.press(screen.getByRole('radio', { name: '2026' }));
 
 	await waitFor(() => expect(api.listRequests('GET', LIST_PATH).at(-1).params.year).toBe(2026));

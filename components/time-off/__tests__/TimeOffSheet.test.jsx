@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { pressByRole } from '@/dev/testing/controls';
 import { GROUP_PATH } from '@/dev/testing/groups';
 import { InMemoryApi } from '@/dev/testing/InMemoryApi';
 import { renderScreen } from '@/dev/testing/rendering';
@@ -11,8 +12,6 @@ const LIST_PATH = `${GROUP_PATH}/time-off`;
 const ENTRY_PATH = `${LIST_PATH}/${WEDDING_ID}`;
 const DATES = { startDate: '2027-12-10', endDate: '2027-12-20' };
 
-const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
-
 const buildGroupSummary = (fields) => ({ site: '', role: 'owner', isCovering: false, ...fields });
 
 async function renderSheet(props, api = new InMemoryApi()) {
@@ -22,7 +21,7 @@ async function renderSheet(props, api = new InMemoryApi()) {
 }
 
 async function saveAndGetBody(api) {
-	pressControl('button', 'Save');
+	await pressByRole('button', 'Save');
 	await waitFor(() => expect(api.listRequests('POST', LIST_PATH)).toHaveLength(1));
 	return api.listRequests('POST', LIST_PATH)[0].body;
 }
@@ -37,7 +36,7 @@ it('shows a field error for a note of 201 characters', async () => {
 	await renderSheet();
 
 	fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'n'.repeat(201));
-	pressControl('button', 'Save');
+	await pressByRole('button', 'Save');
 
 	expect(await screen.findByText('Use at most 200 characters.')).toBeOnTheScreen();
 });
@@ -45,10 +44,10 @@ it('shows a field error for a note of 201 characters', async () => {
 it('sends a weekly entry without an end', async () => {
 	const api = await renderSheet();
 
-	pressControl('button', /^Type/);
-	pressControl('radio', /^No call/);
+	await pressByRole('button', /^Type/);
+	await pressByRole('radio', /^No call/);
 	fireEvent(screen.getByLabelText('Repeats'), 'valueChange', true);
-	pressControl('checkbox', 'Wednesday');
+	await pressByRole('checkbox', 'Wednesday');
 
 	expect(await saveAndGetBody(api)).toMatchObject({
 		type: 'no_call',
@@ -78,7 +77,7 @@ it('says that an unchanged declined entry is still declined', async () => {
 	const entry = buildTimeOffEntry({ status: 'declined' });
 	await renderSheet({ entry }, new InMemoryApi().setResponse('PUT', ENTRY_PATH, entry));
 
-	pressControl('button', 'Save');
+	await pressByRole('button', 'Save');
 
 	expect(
 		await screen.findByText('Nothing changed. This request is still declined.'),
@@ -90,10 +89,10 @@ it('keeps the typed note and takes the new dates after a stale save', async () =
 	const api = new InMemoryApi().setStaleForm('PUT', ENTRY_PATH, { endDate: '2027-12-12' }, entry);
 	await renderSheet({ entry }, api);
 	fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Reunion');
-	pressControl('button', 'Save');
+	await pressByRole('button', 'Save');
 	await screen.findByText(/The last day is now Sun, Dec 12/);
 
-	pressControl('button', 'Save');
+	await pressByRole('button', 'Save');
 
 	await waitFor(() => expect(api.listRequests('PUT', ENTRY_PATH)).toHaveLength(2));
 	expect(api.listRequests('PUT', ENTRY_PATH)[1].body).toMatchObject({

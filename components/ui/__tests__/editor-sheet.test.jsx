@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
+import { pressButton } from '@/dev/testing/controls';
 import { renderScreen, setIsOnline } from '@/dev/testing/rendering';
 import { useSchemaForm } from '@/hooks/schemaForm';
 
@@ -26,12 +27,10 @@ async function enterName(name, onSubmit = jest.fn()) {
 	return { onSubmit, onClose };
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 it('closes after a successful submit', async () => {
 	const { onClose } = await enterName('Ada');
 
-	pressButton('Save');
+	await pressButton('Save');
 
 	await waitFor(() => expect(onClose).toHaveBeenCalled());
 });
@@ -39,7 +38,7 @@ it('closes after a successful submit', async () => {
 it('shows a field error instead of submitting invalid input', async () => {
 	const { onSubmit } = await enterName('A');
 
-	pressButton('Save');
+	await pressButton('Save');
 
 	expect(await screen.findByText('Too short')).toBeOnTheScreen();
 	expect(onSubmit).not.toHaveBeenCalled();
@@ -48,7 +47,7 @@ it('shows a field error instead of submitting invalid input', async () => {
 it('keeps the input when the submit fails', async () => {
 	await enterName('Ada', jest.fn().mockRejectedValue({ code: 'month_locked' }));
 
-	pressButton('Save');
+	await pressButton('Save');
 
 	expect(await screen.findByText('Month is locked')).toBeOnTheScreen();
 	expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada');
@@ -57,7 +56,7 @@ it('keeps the input when the submit fails', async () => {
 it('asks before closing with unsaved changes', async () => {
 	const { onClose } = await enterName('Ada');
 
-	pressButton('Close');
+	await pressButton('Close');
 
 	expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 	expect(onClose).not.toHaveBeenCalled();

@@ -5,9 +5,9 @@ import pytest
 
 from evencall.domain.autofill.contract import Solution, SolveUpdate
 from evencall.features.autofill.solver import solve_with_fallback
-from evencall.model_service.annealing import solve_problem
 from evencall.model_service.main import WARM_UP_PROBLEM
 from tests.support.autofill import find_longest_run, get_previewed_assignees, preview_autofill
+from tests.support.fill import solve_with_model
 
 pytestmark = pytest.mark.usefixtures("member_ids")
 
@@ -30,10 +30,6 @@ def assign_every_slot(problem, member_index):
     return encode_solution([member_index] * len(problem.open_slots))
 
 
-def find_member_indexes(problem):
-    return list(solve_problem(problem))[-1].solution.member_indexes
-
-
 FAILING_HANDLERS = {
     "connect_error": raise_connect_error,
     "read_timeout": raise_read_timeout,
@@ -42,7 +38,7 @@ FAILING_HANDLERS = {
     "not_json": lambda problem: httpx.Response(200, content=b"<html>\xff"),
     "wrong_schema": lambda problem: httpx.Response(200, json={"assignments": 1}),
     "no_solution": lambda problem: httpx.Response(200, json={"progressPercent": 50}),
-    "missing_day": lambda problem: encode_solution(find_member_indexes(problem)[:-1]),
+    "missing_day": lambda problem: encode_solution(solve_with_model(problem)[:-1]),
     "unknown_member": lambda problem: assign_every_slot(problem, 99),
     "negative_member": lambda problem: assign_every_slot(problem, -1),
     "consecutive_limit": lambda problem: assign_every_slot(problem, 0),
@@ -75,7 +71,7 @@ def test_reply_that_ignores_time_off_is_rejected(group, model_transport):
 
 
 def test_result_that_was_cut_short_is_marked(group, model_transport):
-    model_transport.handler = lambda problem: encode_solution(find_member_indexes(problem), True)
+    model_transport.handler = lambda problem: encode_solution(solve_with_model(problem), True)
 
     run = preview_autofill(group, "2027-03")
 
