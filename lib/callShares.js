@@ -1,12 +1,10 @@
 // A member's call shares are `{ startDate, percent }`, ordered by date. Each lasts until the next
 // begins. A null startDate comes first and means "from the start".
-import { addDaysToDate, formatDate } from './dates';
+import { addDaysToDate, formatDate, formatFullDate } from './dates';
 
 export const FULL_SHARE_PERCENT = 100;
 
 const getSortKey = (share) => share.startDate ?? '';
-
-const formatFullDate = (date) => formatDate(date, 'MMM d, yyyy');
 
 export const getPercentOn = (shares, date) =>
 	shares.filter((share) => getSortKey(share) <= date).at(-1)?.percent ?? 0;

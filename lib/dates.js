@@ -20,6 +20,8 @@ export const WEEKDAY_NAMES = [
 /** Formats a date, a month or an ISO instant with a date-fns pattern; an instant in the phone's zone. */
 export const formatDate = (date, pattern = 'EEE, MMM d') => format(parseISO(date), pattern);
 
+export const formatFullDate = (date) => formatDate(date, 'MMM d, yyyy');
+
 export const formatMonth = (month) => formatDate(month, 'MMMM yyyy');
 
 export const formatTimeOfDay = (time) => formatDate(`2000-01-01T${time}`, 'h:mm a');

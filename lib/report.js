@@ -1,4 +1,4 @@
-import { formatDate, formatDateRange, formatMonth } from './dates';
+import { formatDate, formatDateRange, formatFullDate, formatMonth } from './dates';
 import { formatAmount } from './tallies';
 import { joinParts } from './text';
 
@@ -18,7 +18,7 @@ export function formatReportRange({ startDate, endDate }) {
 	const [startYear, endYear] = [startDate, endDate].map((date) => formatDate(date, 'yyyy'));
 	return startYear === endYear
 		? `${formatDateRange(startDate, endDate)}, ${endYear}`
-		: [startDate, endDate].map((date) => formatDate(date, 'MMM d, yyyy')).join(' – ');
+		: [startDate, endDate].map(formatFullDate).join(' – ');
 }
 
 export function formatDraftWarning({ draftMonths }) {

@@ -1,5 +1,5 @@
 // The wording of changes to a group's settings.
-import { formatDate, formatMonth, formatTimeOfDay } from './dates';
+import { formatFullDate, formatMonth, formatTimeOfDay } from './dates';
 import { formatPattern } from './patterns';
 import { formatCount, formatList } from './text';
 
@@ -25,8 +25,6 @@ const SETTING_LABELS = {
 	blocks: 'blocks',
 	points: 'points',
 };
-
-export const formatFullDate = (date) => formatDate(date, 'MMM d, yyyy');
 
 export const formatZoneCity = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
 

@@ -1,4 +1,10 @@
-import { countDaysBetween, formatDate, formatDateRange, formatMonth } from './dates';
+import {
+	countDaysBetween,
+	formatDate,
+	formatDateRange,
+	formatFullDate,
+	formatMonth,
+} from './dates';
 import { formatDays } from './dayTypes';
 import { groupIntoSections } from './sections';
 import { formatCount, formatList } from './text';
@@ -38,9 +44,7 @@ export function formatDuration(entry) {
 	if (!isRepeating(entry)) {
 		return formatCount(countDaysBetween(entry.startDate, entry.endDate) + 1, 'day');
 	}
-	const [start, end] = [entry.startDate, entry.endDate].map(
-		(date) => date && formatDate(date, 'MMM d, yyyy'),
-	);
+	const [start, end] = [entry.startDate, entry.endDate].map((date) => date && formatFullDate(date));
 	return end ? `${start} – ${end}` : `From ${start}`;
 }
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { mergeClassNames } from '@/lib/classNames';
-import { formatDate } from '@/lib/dates';
+import { formatFullDate } from '@/lib/dates';
 import { joinParts } from '@/lib/text';
 
 function listReadings({ cells, entries, entryCount }) {
@@ -13,9 +13,7 @@ function listReadings({ cells, entries, entryCount }) {
 				(uses.includes('heading') ? 'Heading' : 'Not used'),
 		];
 	}
-	const lines = entries.map(({ date, task, name }) =>
-		joinParts(formatDate(date, 'MMM d, yyyy'), task, name),
-	);
+	const lines = entries.map(({ date, task, name }) => joinParts(formatFullDate(date), task, name));
 	return entryCount > lines.length ? [...lines, `and ${entryCount - lines.length} more`] : lines;
 }
 

@@ -1,16 +1,8 @@
 import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { formatDate } from '@/lib/dates';
-import { formatCount, formatList, joinParts } from '@/lib/text';
-
-const MAX_LISTED_DATE_COUNT = 3;
-
-function formatDates(dates) {
-	const labels = dates.slice(0, MAX_LISTED_DATE_COUNT).map((date) => formatDate(date, 'MMM d'));
-	const remainingCount = dates.length - labels.length;
-	return formatList(remainingCount > 0 ? [...labels, `${remainingCount} more`] : labels);
-}
+import { formatCount, joinParts } from '@/lib/text';
+import { formatDateList } from '@/lib/timeOff';
 
 /** What ending a membership does to the member's upcoming calls. */
 export default function RemovalSummary({
@@ -28,7 +20,7 @@ export default function RemovalSummary({
 				<ListRow
 					title={`${formatCount(openedDates.length, 'day')} will be open`}
 					subtitle={joinParts(
-						formatDates(openedDates),
+						formatDateList(openedDates),
 						hasCallInCompleteMonth && 'Includes a final month',
 					)}
 				/>

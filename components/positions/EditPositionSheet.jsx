@@ -2,8 +2,9 @@ import DatedEditorSheet from '@/components/groups/DatedEditorSheet';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useUpdatePosition } from '@/hooks/positions';
 import { useRecordForm } from '@/hooks/recordForm';
+import { formatFullDate } from '@/lib/dates';
 import { formatBlock, formatPointRange, formatShifts } from '@/lib/patterns';
-import { describeMemberChanges, describeSwitch, formatFullDate } from '@/lib/settingsChanges';
+import { describeMemberChanges, describeSwitch } from '@/lib/settingsChanges';
 import { formatList } from '@/lib/text';
 import { positionSchema } from '@/schemas/position';
 

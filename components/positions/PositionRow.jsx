@@ -1,8 +1,8 @@
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { formatFullDate } from '@/lib/dates';
 import { formatPattern } from '@/lib/patterns';
-import { formatFullDate } from '@/lib/settingsChanges';
 import { formatCount, joinParts } from '@/lib/text';
 
 function describePosition({ eligibleMemberIds, isPublic, startDate, endDate }, activeMembers) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
 import { useRetirePosition } from '@/hooks/positions';
-import { formatFullDate } from '@/lib/settingsChanges';
+import { formatFullDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 
 function describeRetirement({ endDate, keptCallCount, removedCallCount }) {

@@ -6,7 +6,7 @@ import { Calendar } from 'react-native-calendars';
 
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { mergeClassNames } from '@/lib/classNames';
-import { addDaysToDate, formatDate, getMonthOfDate } from '@/lib/dates';
+import { addDaysToDate, formatDate, formatFullDate, getMonthOfDate } from '@/lib/dates';
 
 import { IconButton } from './icon-button';
 import { PickerRow } from './picker-row';
@@ -142,7 +142,7 @@ export function DatePickerRow({ title, placeholder = 'Choose', errorMessage, val
 	return (
 		<PickerRow
 			title={title}
-			valueLabel={value ? formatDate(value, 'MMM d, yyyy') : placeholder}
+			valueLabel={value ? formatFullDate(value) : placeholder}
 			errorMessage={errorMessage}
 			renderSheet={renderSheet}
 		/>

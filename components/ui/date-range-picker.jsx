@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { mergeClassNames } from '@/lib/classNames';
-import { formatDate } from '@/lib/dates';
+import { formatFullDate } from '@/lib/dates';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import { Card } from './card';
@@ -19,7 +19,7 @@ function Endpoint({ label, date, isActive }) {
 		>
 			<Text variant="caption">{label}</Text>
 			<Text className={date ? 'font-medium' : 'text-muted'}>
-				{date ? formatDate(date, 'MMM d, yyyy') : 'Tap a day'}
+				{date ? formatFullDate(date) : 'Tap a day'}
 			</Text>
 		</Card>
 	);

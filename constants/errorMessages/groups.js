@@ -1,4 +1,4 @@
-import { formatDate } from '@/lib/dates';
+import { formatFullDate } from '@/lib/dates';
 
 export default {
 	group_limit_reached: ({ limit }) =>
@@ -10,7 +10,7 @@ export default {
 	position_name_taken: 'Another position already has this name.',
 	position_order_stale: 'The positions just changed. Try again.',
 	position_start_too_late: ({ date }) =>
-		`This position has a call on ${formatDate(date, 'MMM d, yyyy')}, so it can’t start later than that.`,
+		`This position has a call on ${formatFullDate(date)}, so it can’t start later than that.`,
 	position_start_leaves_gap:
 		'No other position runs before that day, so those days would have no call at all.',
 	retirement_stale: 'The schedule just changed. Read the above again before you confirm.',
