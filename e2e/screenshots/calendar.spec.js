@@ -173,3 +173,10 @@ test('Day Sheet load states', async ({ page }) => {
 	await expect(page.getByText('Never had Memorial Day')).toBeVisible();
 	await captureLoadStates(page, 'day-sheet', /\/candidates$/, openSheet);
 });
+
+test('Open days when empty, and its load states', async ({ page }) => {
+	await openApp(page, await createOwnedGroup(), '/more/open-days');
+	await expect(page.getByText(/No open days|has no calls yet/)).toBeVisible();
+	await captureScreen(page, 'open-days-empty');
+	await captureLoadStates(page, 'open-days', /\/open-days$/);
+});

@@ -97,3 +97,16 @@ test('Import states', async ({ page }) => {
 	await expect(page.getByText('Import 1 day')).toBeVisible();
 	await captureLoadStates(page, 'import-preview', /\/preview$/, openPreview);
 });
+
+test('Import while the file is read', async ({ page }) => {
+	await page.route(/\/groups\/[\w-]+\/imports(\/[\w-]+)?$/, async (route) => {
+		const response = await route.fetch();
+		const progress = { status: 'pending', progressPercent: 40, sheets: [], rowCount: 0 };
+		await route.fulfill({ response, json: { ...(await response.json()), ...progress } });
+	});
+	await openApp(page, await createOwnedGroup(), '/more/import');
+	await chooseFile(page, HAND_MADE_FILE);
+	await expect(page.getByText('Reading the file…')).toBeVisible();
+	await captureScreen(page, 'import-progress');
+	await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
