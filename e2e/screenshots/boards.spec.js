@@ -8,7 +8,17 @@ import { captureWallDisplays, createScheduledGroup } from '../support/publicPage
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
 const SPECIALTIES = ['Anesthesia', 'Neurology', 'Nephrology', 'Orthopedics', 'Urology'];
-const SITES = ['Riverside', 'Lakeside', 'Hilltop', 'North Campus', 'Children’s', 'Downtown'];
+const SITES = [
+	'Riverside',
+	'Lakeside',
+	'Hilltop',
+	'North Campus',
+	'Children’s',
+	'Downtown',
+	'East',
+	'West',
+	'South',
+];
 
 /** Returns the id of a new group in which `account` is on call on `today`. */
 async function createStaffedGroup({ account, today, timeZone }, name, site) {

@@ -32,13 +32,17 @@ test('public page with one position', async ({ page }) => {
 	await capturePublicPage(page, 'public-page', await createScheduledGroup(PRACTICE_NAMES));
 });
 
-for (const positionCount of [1, 2, 3, 6]) {
+for (const positionCount of [1, 2, 3, 12]) {
 	test(`public page with a 60-character name and positionCount=${positionCount}`, async ({
 		page,
 	}) => {
 		const group = await createScheduledGroup(
 			[LONG_NAME, ...PRACTICE_NAMES],
-			POSITION_NAMES.slice(0, positionCount - 1),
+			[
+				...POSITION_NAMES,
+				...POSITION_NAMES.map((name) => `2nd ${name}`.slice(0, 24)),
+				'Cath lab',
+			].slice(0, positionCount - 1),
 		);
 		await capturePublicPage(page, `public-page-long-name-${positionCount}`, group);
 	});

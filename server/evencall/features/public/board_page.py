@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select
 
 from evencall.core.roster.display_names import load_display_names
 from evencall.domain.formatting import format_time
+from evencall.features.public.board_layout import compute_board_layout
 from evencall.features.public.live_pages import set_refresh_header
 from evencall.features.public.on_call_card import build_on_call_card
 from evencall.features.public.schedule import (
@@ -44,11 +45,13 @@ def render_board_page(transaction: Transaction, token_hash: str) -> HTMLResponse
     names = load_display_names(transaction.session, member_ids)
     cards = [build_on_call_card(schedule, names) for schedule in schedules]
     local_time = groups[0].calendar.compute_local_time(transaction.now) if groups else None
+    unavailable_count = len(rows) - len(groups) if rows[0].id else 0
     response = render_page(
         "public_board.html",
         board_name=rows[0].name,
         cards=cards,
-        unavailable_count=len(rows) - len(groups) if rows[0].id else 0,
+        unavailable_count=unavailable_count,
+        layout=compute_board_layout(rows[0].name, cards, unavailable_count > 0),
         date_label=local_time and f"{local_time:%A, %B} {local_time.day}",
         render_time=local_time and format_time(local_time),
     )

@@ -9,6 +9,7 @@ from evencall.domain.segment_labels import list_named_member_ids
 from evencall.features.public.day_list import build_day_list
 from evencall.features.public.live_pages import set_refresh_header
 from evencall.features.public.on_call_card import build_on_call_card
+from evencall.features.public.page_layout import PageLayout
 from evencall.features.public.schedule import (
     UPCOMING_DAY_COUNT,
     load_public_calendars,
@@ -29,11 +30,14 @@ def render_public_page(transaction: Transaction, token_hash: str) -> HTMLRespons
     (calendar,) = load_public_calendars(transaction, [group])
     (schedule,) = load_public_schedules(session, [calendar], UPCOMING_DAY_COUNT)
     names = load_display_names(session, list_named_member_ids(schedule.calls))
+    card, days = build_on_call_card(schedule, names), build_day_list(schedule, names)
+    position_count = len(calendar.position_ids)
     response = render_page(
         "public_schedule.html",
-        card=build_on_call_card(schedule, names),
-        days=build_day_list(schedule, names),
-        position_count=len(calendar.position_ids),
+        card=card,
+        days=days,
+        position_count=position_count,
+        layout=PageLayout(card, [lines for _, lines in days], position_count),
         date_label=f"{calendar.today:%A, %B} {calendar.today.day}",
         render_time=format_time(group.calendar.compute_local_time(transaction.now)),
     )
