@@ -46,12 +46,15 @@ export function formatChangeSetTitle({ kind, month, undoneKind }) {
 	}
 }
 
+/** Returns false for a group's only position. The undo of an import can delete a position. */
+function formatPositionName(positionId, { group, positionsById }) {
+	const position = positionsById[positionId];
+	return position ? group.positions.length > 1 && position.name : 'Removed position';
+}
+
 /** Returns what a change of settings or a retirement applied to, and from when; else null. */
-export function formatChangeScope(
-	{ kind, settingNames, effectiveDate, positionId },
-	{ group, positionsById },
-) {
-	const positionName = group.positions.length > 1 && positionsById[positionId]?.name;
+export function formatChangeScope({ kind, settingNames, effectiveDate, positionId }, currentGroup) {
+	const positionName = positionId && formatPositionName(positionId, currentGroup);
 	const dates = effectiveDate
 		? `from ${formatDate(effectiveDate, 'MMM d, yyyy')}`
 		: 'for every date';
@@ -88,11 +91,14 @@ export function formatChangeSummary({ changeCount, firstChanges, lastDate }, cur
 	const dates = firstDate.startsWith(year)
 		? `${formatDateRange(firstDate, lastDate)}, ${year}`
 		: `${formatDate(firstDate, 'MMM yyyy')} – ${formatDate(lastDate, 'MMM yyyy')}`;
-	return joinParts(formatSlotCount(changeCount, currentGroup), dates);
+	const namesPosition = firstChanges.some(({ positionId }) =>
+		formatPositionName(positionId, currentGroup),
+	);
+	return joinParts(formatCount(changeCount, namesPosition ? 'call' : 'day'), dates);
 }
 
-export function formatChangedSlot({ date, positionId }, { group, positionsById }) {
-	const positionName = group.positions.length > 1 && positionsById[positionId]?.name;
+export function formatChangedSlot({ date, positionId }, currentGroup) {
+	const positionName = formatPositionName(positionId, currentGroup);
 	return joinParts(formatDate(date, 'EEE, MMM d, yyyy'), positionName);
 }
 
@@ -129,14 +135,22 @@ export function listChangeLines(change, currentGroup) {
 }
 
 /** Returns what an undo removes besides calls, as in "3 members and 1 Time Out entry"; else "". */
-export const formatUndoRemovals = ({ removedMemberCount, removedTimeOffCount }) =>
+export const formatUndoRemovals = ({
+	removedPositionCount,
+	removedMemberCount,
+	removedTimeOffCount,
+}) =>
 	formatList(
 		[
+			removedPositionCount > 0 && formatCount(removedPositionCount, 'position'),
 			removedMemberCount > 0 && formatCount(removedMemberCount, 'member'),
 			removedTimeOffCount > 0 &&
 				formatCount(removedTimeOffCount, 'Time Out entry', 'Time Out entries'),
 		].filter(Boolean),
 	);
+
+export const formatPositionStart = ({ positionId, startDate }, { positionsById }) =>
+	`The first day of ${positionsById[positionId]?.name} becomes ${formatDate(startDate, 'MMM d, yyyy')}.`;
 
 export const formatUndoSkip = ({ reason, slotCount }, currentGroup) =>
 	`${formatSlotCount(slotCount, currentGroup)} ${SKIP_REASON_PHRASES[reason]}`;

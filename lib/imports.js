@@ -4,7 +4,13 @@ import { formatDays } from './dayTypes';
 import { formatSlotCount } from './history';
 import { formatCount, formatList } from './text';
 
-export const EMPTY_CHOICES = { tasks: [], names: [], duplicates: [], overwritesAssigned: false };
+export const EMPTY_CHOICES = {
+	tasks: [],
+	newPositions: [],
+	names: [],
+	duplicates: [],
+	overwritesAssigned: false,
+};
 
 export const SKIP_REASON_LABELS = {
 	month_complete: 'In a final month',
@@ -30,11 +36,25 @@ export function mergeChoices(choices, kind, newChoices) {
 	return { ...choices, [kind]: [...new Map(entries).values()] };
 }
 
-/** Returns `currentGroup` with a `getMember` that also knows the members that `preview` adds. */
-export const includeNewMembers = (currentGroup, preview) => ({
+/** Returns `choices` with `taskChoice`, and with only those new positions that a task goes to. */
+export function mergeTaskChoice(choices, taskChoice, newPosition) {
+	const { tasks } = mergeChoices(choices, 'tasks', [taskChoice]);
+	const newPositions = [...choices.newPositions, newPosition].filter(
+		(position) => position && tasks.some((task) => task.positionId === position.id),
+	);
+	return { ...choices, tasks, newPositions };
+}
+
+/** Returns `currentGroup` with the members and positions that `preview` adds. */
+export const includeAdditions = (currentGroup, { newMembers, newPositions }) => ({
 	...currentGroup,
-	getMember: (id) =>
-		preview.newMembers.find((member) => member.id === id) ?? currentGroup.getMember(id),
+	group: { ...currentGroup.group, positions: [...currentGroup.group.positions, ...newPositions] },
+	activePositions: [...currentGroup.activePositions, ...newPositions],
+	positionsById: {
+		...currentGroup.positionsById,
+		...Object.fromEntries(newPositions.map((position) => [position.id, position])),
+	},
+	getMember: (id) => newMembers.find((member) => member.id === id) ?? currentGroup.getMember(id),
 });
 
 export const formatImportRange = ({ startDate, endDate }) =>

@@ -46,7 +46,8 @@ const ICONS_BY_KIND = {
 /** Shows a small change set whole. A larger one, or one that can be undone, opens with `onOpen`. */
 export default function ChangeSetRow({ changeSet, onOpen }) {
 	const currentGroup = useHistoryGroup();
-	const { kind, createdAt, changeCount, firstChanges, isUndone, canUndo } = changeSet;
+	const { kind, createdAt, changeCount, firstChanges, isUndone, isPartlyUndone, canUndo } =
+		changeSet;
 	const isSummarized = canUndo || changeCount > firstChanges.length;
 	const isTimeOffOnly = kind === 'import' && changeCount === 0;
 	const scope = formatChangeScope(changeSet, currentGroup);
@@ -60,7 +61,11 @@ export default function ChangeSetRow({ changeSet, onOpen }) {
 					<IconCircle icon={ICONS_BY_KIND[kind]} />
 				</View>
 			}
-			trailing={isUndone && <Badge label="Undone" className="bg-background" />}
+			trailing={
+				isUndone && (
+					<Badge label={isPartlyUndone ? 'Partly undone' : 'Undone'} className="bg-background" />
+				)
+			}
 			hasChevron={isSummarized}
 			className="py-3"
 			onPress={isSummarized ? onOpen : undefined}

@@ -44,7 +44,12 @@ export default function ChangeSetSheet({ changeSet, onClose }) {
 			subtitle={formatChangeSummary(changeSet, currentGroup)}
 			footer={
 				changeSet.canUndo && (
-					<UndoButton changeSetId={changeSet.id} kind={changeSet.kind} onUndone={onClose} />
+					<UndoButton
+						changeSetId={changeSet.id}
+						kind={changeSet.kind}
+						isPartlyUndone={changeSet.isPartlyUndone}
+						onUndone={onClose}
+					/>
 				)
 			}
 			query={changesQuery}

@@ -10,6 +10,7 @@ import { useUndoChangeSet, useUndoPreview } from '@/hooks/history';
 import { describeCallConflicts } from '@/lib/conflicts';
 import {
 	CHANGE_KIND_LABELS,
+	formatPositionStart,
 	formatSlotCount,
 	formatUndoRemovals,
 	formatUndoSkip,
@@ -17,7 +18,8 @@ import {
 import { formatCount, formatList } from '@/lib/text';
 import { showErrorToast, showToast } from '@/state/toasts';
 
-const hasEffect = (undo) => undo.restoredSlotCount > 0 || formatUndoRemovals(undo) !== '';
+const hasEffect = (undo) =>
+	undo.restoredSlotCount > 0 || undo.positionStarts.length > 0 || formatUndoRemovals(undo) !== '';
 
 function describePreview(preview, currentGroup) {
 	const removals = formatUndoRemovals(preview);
@@ -27,9 +29,20 @@ function describePreview(preview, currentGroup) {
 		preview.restoredSlotCount > 0 &&
 			`${formatSlotCount(preview.restoredSlotCount, currentGroup)} will be restored to the earlier name, or left open if there was none.`,
 		removals && `${removals} that it added will be removed.`,
+		...preview.positionStarts.map((start) => formatPositionStart(start, currentGroup)),
 		skips.length > 0 && `Undo leaves alone ${formatList(skips)}.`,
+		preview.skips.some((skip) => skip.reason === 'month_complete') &&
+			'Once a month is unlocked, its days can be undone in History.',
 	];
 	return sentences.filter(Boolean).join(' ');
+}
+
+function describeResult(result, currentGroup) {
+	if (result.restoredSlotCount > 0) {
+		return `${formatSlotCount(result.restoredSlotCount, currentGroup)} restored`;
+	}
+	const removals = formatUndoRemovals(result);
+	return removals ? `${removals} removed` : 'First day restored';
 }
 
 function RestoredConflicts({ preview: { conflictingSlotCount, firstConflicts } }) {
@@ -50,7 +63,7 @@ function RestoredConflicts({ preview: { conflictingSlotCount, firstConflicts } }
 }
 
 /** Undoes a change set of `kind` autofill or import, exactly as its confirmation describes. */
-export default function UndoButton({ changeSetId, kind, onUndone }) {
+export default function UndoButton({ changeSetId, kind, isPartlyUndone, onUndone }) {
 	const currentGroup = useCurrentGroup();
 	const previewRequest = useUndoPreview(changeSetId);
 	const undo = useUndoChangeSet();
@@ -61,11 +74,7 @@ export default function UndoButton({ changeSetId, kind, onUndone }) {
 	async function sendUndo() {
 		try {
 			const result = await undo.mutateAsync({ changeSetId, planHash: preview.planHash });
-			showToast(
-				result.restoredSlotCount > 0
-					? `${formatSlotCount(result.restoredSlotCount, currentGroup)} restored`
-					: `${formatUndoRemovals(result)} removed`,
-			);
+			showToast(describeResult(result, currentGroup));
 			onUndone();
 		} catch (error) {
 			if (error.code === 'undo_stale') {
@@ -81,7 +90,7 @@ export default function UndoButton({ changeSetId, kind, onUndone }) {
 				<Callout message={describePreview(preview, currentGroup)} />
 			)}
 			<Button
-				label={`Undo ${kindName}`}
+				label={isPartlyUndone ? 'Undo the rest' : `Undo ${kindName}`}
 				icon={Undo2}
 				variant="secondary"
 				requiresNetwork

@@ -19,7 +19,7 @@ import {
 	formatImportedCover,
 	formatTimeOffCount,
 	getSlotKey,
-	includeNewMembers,
+	includeAdditions,
 	mergeChoices,
 } from '@/lib/imports';
 import { joinParts } from '@/lib/text';
@@ -28,7 +28,7 @@ import DuplicateRow from './DuplicateRow';
 import ListSheetRow from './ListSheetRow';
 
 export default function ChangeSummary({ preview, choices, onChange }) {
-	const group = includeNewMembers(useCurrentGroup(), preview);
+	const group = includeAdditions(useCurrentGroup(), preview);
 	const { additionCount, overwriteCount, duplicateCount, unchangedCount, timeOffCount } = preview;
 	if (additionCount + overwriteCount + duplicateCount + unchangedCount + timeOffCount === 0) {
 		return null;
@@ -128,6 +128,16 @@ export default function ChangeSummary({ preview, choices, onChange }) {
 						renderRow={renderTimeOff}
 					/>
 				)}
+				{preview.newPositions
+					.filter(({ startDate }) => startDate)
+					.map(({ id, name, startDate }) => (
+						<ListRow
+							key={id}
+							leading={<IconCircle icon={CalendarClock} color="success" />}
+							title={`${name} is a new position`}
+							subtitle={`Its first day is ${formatDate(startDate, 'MMM d, yyyy')}`}
+						/>
+					))}
 				{preview.earlierPositionStarts.map(({ positionId, startDate }) => (
 					<ListRow
 						key={positionId}

@@ -3,7 +3,12 @@ import { Callout, InlineWarning } from '@/components/ui/callout';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatSlotCount } from '@/lib/history';
 import { countUnreadCalls } from '@/lib/importReading';
-import { formatImportCounts, isTaskImported, listUndecidedNames } from '@/lib/imports';
+import {
+	formatImportCounts,
+	includeAdditions,
+	isTaskImported,
+	listUndecidedNames,
+} from '@/lib/imports';
 import { formatCount, formatList } from '@/lib/text';
 
 function formatApplyLabel(preview, currentGroup) {
@@ -31,7 +36,8 @@ function listOmissions(preview, reading, currentGroup) {
 
 /** The Import button, under what it leaves out. `preview` is absent until there is one. */
 export default function ImportFooter({ preview, reading, isOutdated, isLoading, onApply }) {
-	const currentGroup = useCurrentGroup();
+	const storedGroup = useCurrentGroup();
+	const currentGroup = preview ? includeAdditions(storedGroup, preview) : storedGroup;
 	const omissions = preview?.canApply ? listOmissions(preview, reading, currentGroup) : [];
 	return (
 		<>

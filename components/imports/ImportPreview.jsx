@@ -1,4 +1,4 @@
-import { listUndecidedNames, mergeChoices } from '@/lib/imports';
+import { listUndecidedNames, mergeChoices, mergeTaskChoice } from '@/lib/imports';
 
 import ChangeSummary from './ChangeSummary';
 import NameSection from './NameSection';
@@ -10,12 +10,13 @@ import UnknownNameActions from './UnknownNameActions';
 export default function ImportPreview({ preview, choices, onChange }) {
 	const undecidedNames = listUndecidedNames(preview);
 	const decidedNames = preview.names.filter((name) => name.action);
-	const chooseTask = (choice) => onChange(mergeChoices(choices, 'tasks', [choice]));
+	const chooseTask = (choice, newPosition) =>
+		onChange(mergeTaskChoice(choices, choice, newPosition));
 	const chooseNames = (newChoices) => onChange(mergeChoices(choices, 'names', newChoices));
 	const nameProps = { preview, onChoose: (choice) => chooseNames([choice]) };
 	return (
 		<>
-			<TaskSection tasks={preview.tasks} onChoose={chooseTask} />
+			<TaskSection preview={preview} onChoose={chooseTask} />
 			<UnknownNameActions
 				names={undecidedNames.filter((name) => name.isUnknown)}
 				onChoose={chooseNames}

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { formatEntryCount, formatMemberStatus, includeNewMembers } from '@/lib/imports';
+import { formatEntryCount, formatMemberStatus, includeAdditions } from '@/lib/imports';
 import { joinParts } from '@/lib/text';
 
 import NameSheet from './NameSheet';
@@ -42,7 +42,7 @@ function describeName(name, getMember) {
 
 export default function NameRow({ name, preview, onChoose }) {
 	const [isOpen, setIsOpen] = useState(false);
-	const { getMember } = includeNewMembers(useCurrentGroup(), preview);
+	const { getMember } = includeAdditions(useCurrentGroup(), preview);
 	const { leading, status } = describeName(name, getMember);
 	return (
 		<>

@@ -10,13 +10,13 @@ import { Section } from '@/components/ui/section';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatAssignedConflicts } from '@/lib/conflicts';
 import { formatChangedSlot, formatSlotCount } from '@/lib/history';
-import { SKIP_REASON_LABELS, getSlotKey, includeNewMembers } from '@/lib/imports';
+import { SKIP_REASON_LABELS, getSlotKey, includeAdditions } from '@/lib/imports';
 
 import ListSheetRow from './ListSheetRow';
 
 /** Lists the conflicts that the import brings, the calls that it leaves out, and what stays open. */
 export default function ScheduleChecks({ preview }) {
-	const group = includeNewMembers(useCurrentGroup(), preview);
+	const group = includeAdditions(useCurrentGroup(), preview);
 	const { conflictCount, openSlotCount, skips } = preview;
 	if (conflictCount + openSlotCount + skips.length === 0) {
 		return null;

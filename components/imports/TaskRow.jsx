@@ -3,21 +3,26 @@ import { useState } from 'react';
 import { OptionPickerRow } from '@/components/ui/option-picker';
 import { TIME_OFF_TYPES } from '@/constants/timeOff';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { formatEntryCount } from '@/lib/imports';
+import { formatEntryCount, includeAdditions } from '@/lib/imports';
 import { MAX_ACTIVE_POSITION_COUNT } from '@/schemas/group';
 
 import NewPositionAlert from './NewPositionAlert';
 
 const IMPORTABLE_TIME_OFF_TYPES = ['vacation', 'cme', 'out', 'no_call'];
 const NEW_POSITION = 'new_position';
+const MAX_POSITION_NAME_LENGTH = 24;
 
 /** Sends one task of the file to a position, to a new position, to Time Out, or nowhere. */
-export default function TaskRow({ task, onChoose }) {
-	const { group, activePositions, hasPermission } = useCurrentGroup();
+export default function TaskRow({ task, preview, onChoose }) {
+	const { group, activePositions, hasPermission } = includeAdditions(useCurrentGroup(), preview);
 	const [isAddingPosition, setIsAddingPosition] = useState(false);
 	const { taskIndex, name, rowCount, positionId, timeOffType } = task;
+	const positionName = name?.slice(0, MAX_POSITION_NAME_LENGTH).trim();
 	const canAddPosition =
-		name && hasPermission('manage_group') && activePositions.length < MAX_ACTIVE_POSITION_COUNT;
+		positionName &&
+		hasPermission('manage_group') &&
+		activePositions.length < MAX_ACTIVE_POSITION_COUNT &&
+		activePositions.every((position) => position.name.toLowerCase() !== positionName.toLowerCase());
 	const options = [
 		...group.positions.map((position) => ({
 			value: position.id,
@@ -42,6 +47,11 @@ export default function TaskRow({ task, onChoose }) {
 		}
 	}
 
+	function addPosition(shifts) {
+		const id = `new-${taskIndex}`;
+		onChoose({ taskIndex, positionId: id }, { id, name: positionName, shifts });
+	}
+
 	return (
 		<>
 			<OptionPickerRow
@@ -52,8 +62,9 @@ export default function TaskRow({ task, onChoose }) {
 			/>
 			{isAddingPosition && (
 				<NewPositionAlert
-					task={task}
-					onCreated={chooseOption}
+					name={positionName}
+					shifts={task.shifts}
+					onConfirm={addPosition}
 					onClose={() => setIsAddingPosition(false)}
 				/>
 			)}

@@ -7,10 +7,13 @@ import TaskRow from './TaskRow';
 
 const MAX_INLINE_TASK_COUNT = 8;
 
-export default function TaskSection({ tasks, onChoose }) {
+export default function TaskSection({ preview, onChoose }) {
+	const { tasks } = preview;
 	const importedTasks = tasks.filter(isTaskImported);
 	const isTruncated = tasks.length > MAX_INLINE_TASK_COUNT;
-	const renderTask = (task) => <TaskRow key={task.taskIndex} task={task} onChoose={onChoose} />;
+	const renderTask = (task) => (
+		<TaskRow key={task.taskIndex} task={task} preview={preview} onChoose={onChoose} />
+	);
 	return (
 		<Section
 			title={tasks.length === 1 ? 'Import as' : 'Tasks in the file'}

@@ -79,7 +79,7 @@ export default function MergePlanSheet({ kept, merged, onMerged, onClose }) {
 				<RowGroup>
 					<ListRow
 						title={`One entry remains: ${plan.displayName}`}
-						subtitle={`It receives ${formatCount(plan.movedCallCount, 'call')}, with their tallies, holiday history and Time Out.`}
+						subtitle={`It receives ${formatCount(plan.movedCallCount, 'call')}, with their tallies, holiday history, Time Out and leaves.`}
 						leading={<MemberAvatar member={kept} />}
 						className="py-3"
 					/>
@@ -94,11 +94,11 @@ export default function MergePlanSheet({ kept, merged, onMerged, onClose }) {
 			{plan.erasesPersonalData && (
 				<Callout
 					variant="warning"
-					message="The removed entry had a different account, so its messages, notes and phone number are erased. To keep them, invite that account and merge after they have joined."
+					message="The two entries have different accounts, so the messages, notes and phone number of the one that disappears are erased."
 				/>
 			)}
-			{merged.isRemoved && (
-				<Callout message="The removal deleted any upcoming Time Out. It has to be entered again." />
+			{plan.holdsPersonalData && (
+				<Callout message="Their messages, notes and phone number stay, unless a different account accepts this entry’s invite." />
 			)}
 			<ClashList clashes={plan.clashes} />
 			{plan.restoredDates.length > 0 && <RestoredCalls dates={plan.restoredDates} />}

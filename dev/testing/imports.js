@@ -72,6 +72,7 @@ export const PREVIEW = {
 	tasks: [TASK],
 	names: [MATCHED_NAME],
 	newMembers: [],
+	newPositions: [],
 	additions: [],
 	additionCount: 61,
 	overwrites: [],

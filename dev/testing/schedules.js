@@ -114,6 +114,8 @@ export const buildUndo = (fields) => ({
 	restoredSlotCount: 31,
 	removedMemberCount: 0,
 	removedTimeOffCount: 0,
+	removedPositionCount: 0,
+	positionStarts: [],
 	skips: [],
 	changesCurrentShift: false,
 	conflictingSlotCount: 0,

@@ -32,6 +32,7 @@ function buildPage(changeSetFields, nextBefore = null) {
 		lastDate: CHANGE.date,
 		undoneKind: null,
 		isUndone: false,
+		isPartlyUndone: false,
 		canUndo: false,
 		...changeSetFields,
 	};
@@ -147,6 +148,34 @@ it('shows the new count and sends the new hash after undo_stale', async () => {
 	await screen.findByText('61 days restored');
 	const hashes = api.listRequests('POST', UNDO_PATH).map(({ body }) => body.planHash);
 	expect(hashes).toEqual(['first', 'second']);
+});
+
+it('labels a change in a position that an undo deleted', async () => {
+	await renderHistory(buildPage({ firstChanges: [{ ...CHANGE, positionId: 'deleted' }] }));
+
+	expect(await screen.findByText(/· Removed position$/)).toBeOnTheScreen();
+});
+
+it('offers to undo the rest of a partly undone change set', async () => {
+	await renderHistory(
+		buildPage({ kind: 'autofill', isUndone: true, isPartlyUndone: true, canUndo: true }),
+	);
+
+	fireEvent.press(await screen.findByText('Partly undone'));
+
+	expect(await screen.findByRole('button', { name: 'Undo the rest' })).toBeOnTheScreen();
+});
+
+it('names the removed positions and the moved first days in the undo confirmation', async () => {
+	const positionStarts = [{ positionId: 'primary', startDate: '2027-02-01' }];
+
+	await startUndo({ restoredSlotCount: 0, removedPositionCount: 1, positionStarts });
+
+	expect(
+		await screen.findByText(
+			'1 position that it added will be removed. The first day of Primary becomes Feb 1, 2027.',
+		),
+	).toBeOnTheScreen();
 });
 
 it('confirms an undo that only removes Time Out entries', async () => {

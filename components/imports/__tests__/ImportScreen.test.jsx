@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { GROUP_PATH, buildGroup, buildViewOnlyGroup } from '@/dev/testing/groups';
 import {
@@ -126,7 +126,7 @@ it('sends a task to Time Out', async () => {
 	);
 });
 
-it('adds a position with the hours of its task', async () => {
+it('sends a new position as a choice, with the hours of its task', async () => {
 	const shifts = [{ days: ['mon'], startTime: '17:00', endTime: '07:00' }];
 	const api = await chooseFile(
 		buildApi({ tasks: [{ ...TASK, name: 'Night', positionId: null, shifts }] }),
@@ -134,12 +134,13 @@ it('adds a position with the hours of its task', async () => {
 
 	await pressButton(/^Night/);
 	fireEvent.press(await screen.findByText('A new position'));
-	await pressButton('Add position');
+	const addButton = await screen.findByRole('button', { name: 'Add position' });
+	await act(async () => fireEvent.press(addButton));
 
 	await waitFor(() =>
-		expect(api.listRequests('POST', `${GROUP_PATH}/positions`)[0]?.body).toEqual({
-			name: 'Night',
-			shifts,
+		expect(getLastChoices(api)).toMatchObject({
+			tasks: [{ taskIndex: 0, positionId: 'new-0' }],
+			newPositions: [{ id: 'new-0', name: 'Night', shifts }],
 		}),
 	);
 });

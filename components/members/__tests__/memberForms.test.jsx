@@ -57,6 +57,7 @@ it('shows the clashes and restored calls before it merges, and keeps the entry t
 		restoredDates: ['2028-02-03'],
 		clashes: [{ date: '2028-02-01', kind: 'overlap' }],
 		erasesPersonalData: false,
+		holdsPersonalData: false,
 	};
 	const api = new InMemoryApi()
 		.setResponse('GET', `${GROUP_PATH}/members`, [{ id: 'ben', actions: ['merge'] }])

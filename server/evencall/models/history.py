@@ -43,9 +43,9 @@ class ChangeSet(Base):
     actor_member_id: Mapped[str | None] = mapped_column(ID_TYPE)
     # Set for kind=lock and kind=unlock.
     month: Mapped[str | None]
-    # Set for kind=undo.
+    # Set for kind=undo. A further undo of the same change set restores what this one skipped.
     undone_change_set_id: Mapped[int | None] = mapped_column(
-        BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), unique=True
+        BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), index=True
     )
     # Set for kind=settings.
     setting_names: Mapped[list[str] | None] = mapped_column(ARRAY(Text))

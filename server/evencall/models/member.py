@@ -12,10 +12,12 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
+from evencall.domain.dates import DateRange
 from evencall.domain.invisible_characters import remove_invisible_characters
 from evencall.domain.permissions import Role
 from evencall.infrastructure.encryption import EncryptedText
 from evencall.models.base import ID_TYPE, Entity, define_reference, require_same_group
+from evencall.models.value_column import JsonValueColumn
 
 BLANK_NAME_LABEL = "Unnamed member"
 
@@ -54,6 +56,11 @@ class Member(Entity):
     former_user_id: Mapped[str | None] = mapped_column(
         ID_TYPE, ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    # For a member without an account: the account whose messages, notes and phone number a merge
+    # moved here. It grants no access.
+    merged_user_id: Mapped[str | None] = mapped_column(
+        ID_TYPE, ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     display_name: Mapped[str] = mapped_column(DisplayNameText)
     phone_number: Mapped[str | None] = mapped_column(EncryptedText)
     role: Mapped[Role]
@@ -68,11 +75,20 @@ class Member(Entity):
     # When schedulers were last told that the erasure of the account will open calls.
     erasure_warned_at: Mapped[datetime | None]
     removed_at: Mapped[datetime | None]
+    # The unfinished leaves at the time of removal, which a merge restores.
+    suspended_leaves: Mapped[tuple[DateRange, ...]] = mapped_column(
+        JsonValueColumn(tuple[DateRange, ...]), server_default="[]", deferred=True
+    )
 
     @property
     def account_user_id(self) -> str | None:
         """The member's account, whether or not it has access now."""
         return self.user_id or self.former_user_id
+
+    @property
+    def data_owner_user_id(self) -> str | None:
+        """The account to which the member's messages, notes and phone number belong."""
+        return self.account_user_id or self.merged_user_id
 
 
 class CallShare(Entity):

@@ -5,7 +5,7 @@ from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evencall.infrastructure.encryption import EncryptedText
-from evencall.models.base import Base, Entity, define_reference
+from evencall.models.base import ID_TYPE, Base, Entity, define_reference
 
 
 class UploadStatus(StrEnum):
@@ -60,3 +60,21 @@ class ImportedTimeOff(ImportAddition):
     # As imported.
     start_date: Mapped[date]
     end_date: Mapped[date]
+
+
+class ImportedPosition(Base):
+    """A position that an import added, or whose first day it moved."""
+
+    __tablename__ = "imported_positions"
+
+    change_set_id: Mapped[int] = mapped_column(
+        BigInteger, ForeignKey("change_sets.id", ondelete="CASCADE"), primary_key=True
+    )
+    position_id: Mapped[str] = mapped_column(
+        ID_TYPE, ForeignKey("positions.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    group_id: Mapped[str] = define_reference("groups")
+    # Null if the import added the position.
+    previous_start_date: Mapped[date | None]
+    # As the import, or its latest undo, left it.
+    start_date: Mapped[date]

@@ -38,6 +38,8 @@ class TimeOff(Entity):
     start_date: Mapped[date]
     # Null for an entry that repeats without an end.
     end_date: Mapped[date | None]
+    # Set while the member is removed: the last date on which the entry applies.
+    cutoff_date: Mapped[date | None]
     # An empty list selects every position, weekday or week of the month.
     position_ids: Mapped[list[str]] = mapped_column(ARRAY(ID_TYPE), server_default="{}")
     days: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")

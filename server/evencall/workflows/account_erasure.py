@@ -2,11 +2,12 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, or_, select, update
 
 from evencall.core.accounts.addresses import hash_verified_addresses
 from evencall.core.accounts.locking import lock_user
 from evencall.core.contexts import GroupContext, lock_groups
+from evencall.core.roster.suspended_time_off import discard_suspended_time_off
 from evencall.domain.permissions import Role
 from evencall.infrastructure.events import EventType
 from evencall.infrastructure.transaction import Transaction
@@ -40,10 +41,13 @@ def erase_account(transaction: Transaction, user_id: str) -> None:
         return
 
     for member in members:
+        erase_personal_data(contexts[member.group_id], member)
+        contexts[member.group_id].publish_change(EventType.GROUP_CHANGED)
+    own_members = [member for member in members if member.account_user_id == user_id]
+    for member in own_members:
         _erase_member_data(contexts[member.group_id], member)
-    for member in members:
-        if not member.removed_at:
-            _withdraw_from_group(contexts[member.group_id], member)
+    for member in own_members:
+        _withdraw_from_group(contexts[member.group_id], member)
     email_hashes = hash_verified_addresses(transaction.settings, user)
     transaction.session.execute(delete(Invite).where(Invite.email_hash.in_(email_hashes)))
     # Login sessions, devices, notices and every other row keyed by user cascade.
@@ -51,8 +55,9 @@ def erase_account(transaction: Transaction, user_id: str) -> None:
 
 
 def _list_memberships(transaction: Transaction, user_id: str) -> list[Member]:
-    """Include the groups from which the user was removed."""
-    query = select(Member).where((Member.user_id == user_id) | (Member.former_user_id == user_id))
+    """Include the groups from which the user was removed, and entries that received their data."""
+    columns = (Member.user_id, Member.former_user_id, Member.merged_user_id)
+    query = select(Member).where(or_(*(column == user_id for column in columns)))
     return list(transaction.session.scalars(query.execution_options(populate_existing=True)))
 
 
@@ -74,11 +79,9 @@ def erase_personal_data(context: GroupContext, member: Member) -> None:
 def _erase_member_data(context: GroupContext, member: Member) -> None:
     member.display_name = ERASED_DISPLAY_NAME
     context.group.revision += 1
-    erase_personal_data(context, member)
     is_party = (Invite.member_id == member.id) | (Invite.inviter_member_id == member.id)
     context.session.execute(delete(Invite).where(Invite.group_id == context.group.id, is_party))
     delete_group_uploads(context)
-    context.publish_change(EventType.GROUP_CHANGED)
 
 
 def _withdraw_from_group(context: GroupContext, member: Member) -> None:
@@ -88,7 +91,10 @@ def _withdraw_from_group(context: GroupContext, member: Member) -> None:
             erase_group(context)
             return
         replace_owner(context, member, successor)
-    end_membership(context, member)
+    if not member.removed_at:
+        end_membership(context, member)
+    discard_suspended_time_off(context, member.id)
+    context.session.execute(update(Member).filter_by(id=member.id).values(suspended_leaves=()))
 
 
 def delete_group_uploads(context: GroupContext) -> None:

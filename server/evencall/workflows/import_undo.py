@@ -1,24 +1,30 @@
-"""Removes the time off and the members that an import added, when it is undone."""
+"""Removes the time off, members and positions that an import added, when it is undone."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
 
 from sqlalchemy import ARRAY, ColumnElement, any_, delete, exists, literal, select, union
-from sqlalchemy.orm import InstrumentedAttribute, aliased
+from sqlalchemy.orm import InstrumentedAttribute
 
 from evencall.core.contexts import GroupContext
 from evencall.core.roster.time_off_changes import announce_time_off_changes
+from evencall.core.schedule.change_sets import IS_CHANGE_IN_EFFECT
 from evencall.domain.slots import Slot
 from evencall.infrastructure.events import EventType
 from evencall.models.base import ID_TYPE, Base
 from evencall.models.cover import Cover
-from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
+from evencall.models.history import AssignmentChange, ChangeSet
 from evencall.models.limit import CallLimit
 from evencall.models.member import CallShare, Member
 from evencall.models.position import Eligibility
 from evencall.models.schedule import Assignment
 from evencall.models.schedule_import import ImportedMember, ImportedTimeOff
 from evencall.models.time_off import TimeOff
+from evencall.workflows.imported_positions import (
+    PositionUndoPlan,
+    apply_position_undo,
+    plan_position_undo,
+)
 
 # The rows that every added member has, and those that are checked apart.
 EXEMPT_MODELS = (CallShare, Eligibility, ImportedMember, Assignment, Cover, TimeOff)
@@ -28,6 +34,14 @@ EXEMPT_MODELS = (CallShare, Eligibility, ImportedMember, Assignment, Cover, Time
 class ImportAdditions:
     time_off_ids: Collection[str]
     member_ids: Collection[str]
+    positions: PositionUndoPlan
+
+    @property
+    def is_empty(self) -> bool:
+        positions = self.positions
+        return not any(
+            (self.time_off_ids, self.member_ids, positions.removed_ids, positions.start_dates)
+        )
 
 
 def find_removable_additions(
@@ -64,10 +78,11 @@ def find_removable_additions(
     if member_ids:
         member_ids -= _find_scheduled_members(context, member_ids, restored_slots)
         member_ids -= _find_members_in_other_changes(context, change_set_id)
-    return ImportAdditions(time_off_ids, member_ids)
+    positions = plan_position_undo(context, change_set_id, restored_slots)
+    return ImportAdditions(time_off_ids, member_ids, positions)
 
 
-def remove_additions(context: GroupContext, additions: ImportAdditions) -> None:
+def remove_additions(context: GroupContext, change_set_id: int, additions: ImportAdditions) -> None:
     """Call after the slots are restored."""
     entries = context.session.execute(
         delete(TimeOff)
@@ -75,6 +90,7 @@ def remove_additions(context: GroupContext, additions: ImportAdditions) -> None:
         .returning(TimeOff.member_id, TimeOff.end_date)
     )
     announce_time_off_changes(context, entries)
+    apply_position_undo(context, change_set_id, additions.positions)
     if additions.member_ids:
         context.session.execute(delete(Member).where(Member.id.in_(additions.member_ids)))
         context.publish_change(EventType.GROUP_CHANGED)
@@ -110,15 +126,13 @@ def _find_scheduled_members(
 
 def _find_members_in_other_changes(context: GroupContext, change_set_id: int) -> set[str]:
     """A later change that is still in effect keeps the names that its History and its undo need."""
-    undo = aliased(ChangeSet)
     changes = context.session.execute(
         select(AssignmentChange.previous_member_id, AssignmentChange.previous_covers)
         .join(ChangeSet)
         .where(
             ChangeSet.group_id == context.group.id,
             ChangeSet.id > change_set_id,
-            ChangeSet.kind != ChangeKind.UNDO,
-            ~exists().where(undo.undone_change_set_id == ChangeSet.id),
+            IS_CHANGE_IN_EFFECT,
         )
     ).all()
     holder_ids = {member_id for member_id, _ in changes if member_id}

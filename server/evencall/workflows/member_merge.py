@@ -12,6 +12,7 @@ from evencall.core.roster.call_shares import store_call_shares
 from evencall.core.roster.invite_revocation import revoke_invites_for_member
 from evencall.core.roster.members import load_call_shares
 from evencall.core.roster.references import move_references
+from evencall.core.roster.suspended_time_off import discard_suspended_time_off, restore_time_off
 from evencall.core.schedule.call_changes import record_unseen_changes
 from evencall.core.schedule.change_sets import publish_to_other_groups
 from evencall.core.schedule.reader import compute_unfinished_dates, load_schedule
@@ -35,12 +36,16 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
     kept, merged = plan.kept, plan.merged
     if plan.erases_personal_data:
         erase_personal_data(context, merged)
+    if plan.holds_personal_data:
+        kept.merged_user_id = merged.data_owner_user_id
     kept.display_name = plan.display_name
     context.group.revision += 1
     kept.phone_number = kept.phone_number or merged.phone_number
     kept.weekday_rank = kept.weekday_rank or merged.weekday_rank
     close_swaps_for_member(context, merged.id)
     _store_open_hours(context, plan)
+    restore_time_off(plan.restored_time_off)
+    discard_suspended_time_off(context, merged.id)
     _merge_invites(context, kept, merged)
     _merge_call_shares(context, kept, merged)
     _merge_eligibilities(context, kept, merged)
@@ -114,7 +119,7 @@ def _merge_call_shares(context: GroupContext, kept: Member, merged: Member) -> N
             *(share for share in combined if share.start_date > join_date),
         ]
     _, leaves = split_leaves(shares[merged.id])
-    store_call_shares(context, kept.id, apply_leaves(combined, leaves))
+    store_call_shares(context, kept.id, apply_leaves(combined, [*leaves, *merged.suspended_leaves]))
     context.session.execute(delete(CallShare).where(CallShare.member_id == merged.id))
 
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete
 
 from evencall.core.contexts import GroupContext, MemberContext
 from evencall.core.outbox import queue_notice
@@ -13,12 +13,14 @@ from evencall.core.roster.invite_revocation import (
     revoke_invites_for_member,
     suspend_invites_from_member,
 )
-from evencall.core.roster.members import list_member_ids_with_permission
+from evencall.core.roster.members import list_member_ids_with_permission, load_call_shares
+from evencall.core.roster.suspended_time_off import suspend_time_off
 from evencall.core.schedule.change_sets import publish_to_other_groups
 from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.reader import compute_unfinished_dates, load_schedule
 from evencall.core.schedule.writer import write_assignments
 from evencall.core.swaps.closing import close_swaps_for_member
+from evencall.domain.call_shares import split_leaves
 from evencall.domain.dates import ONE_DAY, format_month
 from evencall.domain.notices import NoticeKind
 from evencall.domain.permissions import Permission, Role
@@ -27,7 +29,6 @@ from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind
 from evencall.models.member import CallShare, Member
-from evencall.models.time_off import TimeOff
 
 
 @dataclass(frozen=True)
@@ -85,9 +86,9 @@ def end_membership(context: GroupContext, member: Member) -> None:
     impact = compute_removal_impact(context, member.id)
     revoke_invites_for_member(context, member)
     suspend_invites_from_member(context, member)
-    _end_call_share(context, member.id)
+    _end_call_share(context, member)
     end_member_eligibility(context, member.id)
-    _end_time_off(context, member.id)
+    suspend_time_off(context, member.id)
     close_swaps_for_member(context, member.id)
     updates = dict.fromkeys(impact.opened_slots + impact.emptied_slots)
     write_assignments(context, updates, ChangeKind.REMOVAL, dict.fromkeys(impact.emptied_slots, ()))
@@ -110,22 +111,15 @@ def _revoke_access(context: GroupContext, member: Member) -> None:
     context.group.revision += 1
 
 
-def _end_call_share(context: GroupContext, member_id: str) -> None:
+def _end_call_share(context: GroupContext, member: Member) -> None:
     session, today = context.session, context.current_shift_date
+    _, leaves = split_leaves(load_call_shares(context)[member.id])
+    member.suspended_leaves = tuple(leave for leave in leaves if leave.end > today)
     session.execute(
-        delete(CallShare).where(CallShare.member_id == member_id, CallShare.start_date > today)
+        delete(CallShare).where(CallShare.member_id == member.id, CallShare.start_date > today)
     )
     session.add(
         CallShare(
-            group_id=context.group.id, member_id=member_id, start_date=today + ONE_DAY, percent=0
+            group_id=context.group.id, member_id=member.id, start_date=today + ONE_DAY, percent=0
         )
     )
-
-
-def _end_time_off(context: GroupContext, member_id: str) -> None:
-    """Keep the days already taken, and leave no future out marker."""
-    session, today = context.session, context.current_shift_date
-    belongs_to_member = (TimeOff.group_id == context.group.id) & (TimeOff.member_id == member_id)
-    session.execute(delete(TimeOff).where(belongs_to_member, TimeOff.start_date > today))
-    is_unfinished = TimeOff.end_date.is_(None) | (TimeOff.end_date > today)
-    session.execute(update(TimeOff).where(belongs_to_member, is_unfinished).values(end_date=today))

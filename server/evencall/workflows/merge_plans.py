@@ -7,6 +7,7 @@ from enum import StrEnum
 
 from evencall.core.contexts import MemberContext
 from evencall.core.roster.actions import MemberAction, authorize_action
+from evencall.core.roster.suspended_time_off import list_restorable_time_off
 from evencall.core.roster.time_off import load_time_off_periods
 from evencall.core.schedule.reader import load_schedule
 from evencall.core.schedule.snapshot import load_snapshot
@@ -15,6 +16,7 @@ from evencall.domain.schedule import ResolvedCall, Schedule
 from evencall.domain.segments import Segment
 from evencall.infrastructure.errors import ConflictError, NotFoundError
 from evencall.models.member import Member
+from evencall.models.time_off import ApprovalStatus, TimeOff
 from evencall.workflows.merge_restoration import plan_restoration
 
 ALL_DATES = DateRange(date.min, date.max)
@@ -41,6 +43,8 @@ class MergePlan:
     clashes: list[Clash]
     # The calls that the removal of `merged` opened, and that return.
     restored: Schedule
+    # The entries that the removal of `merged` suspended, and that return.
+    restored_time_off: list[TimeOff]
 
     @property
     def restored_dates(self) -> list[date]:
@@ -58,7 +62,14 @@ class MergePlan:
     @property
     def erases_personal_data(self) -> bool:
         """What one account wrote in private, or under its name, never passes to another."""
-        return self.merged.former_user_id not in (None, self.kept.user_id)
+        user_ids = {self.kept.data_owner_user_id, self.merged.data_owner_user_id}
+        return len(user_ids - {None}) > 1
+
+    @property
+    def holds_personal_data(self) -> bool:
+        """Whether the data stays until an invite is accepted, and then only for its own account."""
+        has_data = bool(self.merged.data_owner_user_id) and not self.erases_personal_data
+        return has_data and not self.kept.user_id
 
 
 def plan_merge(context: MemberContext, kept_id: str, merged_id: str) -> MergePlan:
@@ -79,6 +90,10 @@ def plan_merge(context: MemberContext, kept_id: str, merged_id: str) -> MergePla
     clashes = _find_overlaps(kept_segments + merged_segments)
     clashes |= _find_external_overlaps(context, kept_id, restored_segments)
     time_off = load_time_off_periods(context.session, [context.group.id], ALL_DATES)
+    restored_time_off = list_restorable_time_off(context, merged_id, kept_id)
+    time_off[merged_id] += (
+        entry.period for entry in restored_time_off if entry.status is not ApprovalStatus.DECLINED
+    )
     for segments, other_id in ((kept_segments, merged_id), (merged_segments, kept_id)):
         clashes.update(
             Clash(call.slot.date, ClashKind.TIME_OFF)
@@ -86,7 +101,7 @@ def plan_merge(context: MemberContext, kept_id: str, merged_id: str) -> MergePla
             for period in time_off[other_id]
             if not period.is_wish and period.includes_slot(call.slot)
         )
-    return MergePlan(kept, merged, moved_call_count, sorted(clashes), restored)
+    return MergePlan(kept, merged, moved_call_count, sorted(clashes), restored, restored_time_off)
 
 
 def _find_external_overlaps(

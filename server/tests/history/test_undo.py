@@ -65,6 +65,30 @@ def test_undo_keeps_complete_months(owner, group):
     assert get_skip_counts(undo) == {"month_complete": 1}
 
 
+def test_second_undo_restores_a_month_that_was_unlocked(owner, group, ben_id):
+    undo_path = fill_days(group, "2027-06-30", "2027-07-01")
+    group.mark_complete("2027-06")
+    owner.fetch_json("POST", undo_path)
+    group.assign_days({"2027-07-01": ben_id})
+    owner.fetch_json("POST", f"{group.path}/months/2027-06/unlock")
+
+    undo = owner.fetch_json("POST", undo_path)
+
+    assert group.get_assignees("2027-06") | group.get_assignees("2027-07") == {"2027-07-01": ben_id}
+    assert (undo["restoredSlotCount"], undo["skips"]) == (1, [])
+    assert not list_change_sets(group)[-1]["canUndo"]
+
+
+def test_history_offers_the_rest_of_a_partial_undo(owner, group):
+    undo_path = fill_days(group, "2027-06-30", "2027-07-01")
+    group.mark_complete("2027-06")
+
+    owner.fetch_json("POST", undo_path)
+
+    autofill = list_change_sets(group)[-1]
+    assert (autofill["isPartlyUndone"], autofill["canUndo"]) == (True, True)
+
+
 def test_undo_keeps_shifts_worked_since_the_change(owner, group, clock):
     undo_path = fill_days(group, *(f"2027-01-{day}" for day in range(14, 19)))
     clock.set_time("2027-01-17T07:00-06:00")

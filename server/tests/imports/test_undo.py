@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select, update
 
 from evencall.models.time_off import TimeOff
+from tests.support.history import write_change_set
 from tests.support.imports import apply_import, undo_import, upload_rows
 from tests.support.notices import list_email_recipients
 
@@ -87,3 +88,26 @@ def test_member_is_notified_of_upcoming_time_off_and_of_its_undo(
     undo_import(group, apply_import(group, path))
 
     assert list_email_recipients(mailer) == [user.email] * expected_count
+
+
+def test_second_undo_removes_member_whose_month_was_unlocked(group):
+    result = import_new_member(group, CALL_ROW, ("2027-03-01", "Jane Doe", "Call"))
+    group.mark_complete("2027-02")
+    undo_import(group, result)
+    group.owner.fetch_json("POST", f"{group.path}/months/2027-02/unlock")
+
+    undo_import(group, result)
+
+    assert "Jane Doe" not in get_member_ids(group)
+
+
+def test_member_whom_rest_of_later_undo_restores_stays(group):
+    result = import_new_member(group, CALL_ROW, ("2027-04-01", "Jane Doe", "Call"))
+    updates = dict.fromkeys(["2027-02-01", "2027-03-01"], group.owner_member_id)
+    autofill_path = write_change_set(group, "autofill", updates)
+    group.mark_complete("2027-02")
+    group.owner.fetch_json("POST", f"{autofill_path}/undo")
+
+    undo_import(group, result)
+
+    assert "Jane Doe" in get_member_ids(group)

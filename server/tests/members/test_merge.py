@@ -114,6 +114,7 @@ def test_preview_lists_clashes(group, ben_id, duplicate_id):
             {"date": "2027-02-09", "kind": "time_off"},
         ],
         "erasesPersonalData": False,
+        "holdsPersonalData": False,
     }
 
 

@@ -96,7 +96,7 @@ def test_removal_ends_eligibility(group, owner, member):
     assert position["eligibleMemberIds"] == [group.owner_member_id]
 
 
-def test_removal_deletes_future_time_off(group, owner, member):
+def test_removal_hides_future_time_off(group, owner, member):
     group.add_time_off(member.id, "2027-05-28", "2027-08-04")
     group.add_time_off(member.id, "2027-08-10", "2027-08-12")
 

@@ -1,10 +1,12 @@
 """Position lookups that several features share."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from datetime import date
 
 from sqlalchemy import select
 
 from evencall.core.contexts import GroupContext
+from evencall.domain.dates import ONE_DAY, DateRange
 from evencall.infrastructure.errors import NotFoundError
 from evencall.models.position import Eligibility, Position
 
@@ -33,6 +35,17 @@ def get_active_position(context: GroupContext, position_id: str) -> Position:
     if position.end_date is not None:
         raise NotFoundError("position_not_found", f"position_id={position_id} is retired")
     return position
+
+
+def find_date_without_position(active_ranges: Iterable[DateRange], dates: DateRange) -> date | None:
+    """Return the first of `dates` that is in none of the positions' `active_ranges`."""
+    day = dates.start
+    for active_dates in sorted(active_ranges, key=lambda item: item.start):
+        if day in active_dates:
+            if active_dates.end >= dates.end:
+                return None
+            day = active_dates.end + ONE_DAY
+    return day if day in dates else None
 
 
 def list_eligibilities(context: GroupContext) -> Sequence[Eligibility]:

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from datetime import date
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from evencall.domain.availability import TimeOffPeriod
@@ -26,7 +26,8 @@ PERIODS_QUERY = (
         TimeOff.id,
         TimeOff.member_id,
         TimeOff.start_date,
-        TimeOff.end_date,
+        # PostgreSQL's least() ignores null.
+        func.least(TimeOff.end_date, TimeOff.cutoff_date).label("end_date"),
         TimeOff.type,
         TimeOff.status,
         TimeOff.position_ids,
@@ -36,6 +37,8 @@ PERIODS_QUERY = (
     .where(
         TimeOff.group_id.in_(bindparam("group_ids")),
         build_overlap_filter(bindparam("start"), bindparam("end")),
+        TimeOff.cutoff_date.is_(None)
+        | (TimeOff.cutoff_date >= func.greatest(TimeOff.start_date, bindparam("start"))),
         TimeOff.status != ApprovalStatus.DECLINED,
     )
     .order_by(TimeOff.start_date, TimeOff.id)

@@ -2,13 +2,22 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import aliased
 
 from evencall.core.contexts import GroupContext
 from evencall.infrastructure.events import Event, EventType
-from evencall.models.history import ChangeKind, ChangeSet
+from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 from evencall.models.member import Member
+
+UndoSet, UndoChange = aliased(ChangeSet), aliased(AssignmentChange)
+# For an AssignmentChange joined with its ChangeSet: it is no undo, and no undo has reverted it.
+IS_CHANGE_IN_EFFECT = (ChangeSet.kind != ChangeKind.UNDO) & ~exists().where(
+    UndoSet.undone_change_set_id == AssignmentChange.change_set_id,
+    UndoChange.change_set_id == UndoSet.id,
+    UndoChange.date == AssignmentChange.date,
+    UndoChange.position_id == AssignmentChange.position_id,
+)
 
 
 def record_change_set(context: GroupContext, kind: ChangeKind, **details: object) -> ChangeSet:

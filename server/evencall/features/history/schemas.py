@@ -51,6 +51,8 @@ class ChangeSetResponse(ApiModel):
     # Set for kind=undo.
     undone_kind: ChangeKind | None
     is_undone: bool
+    # With is_undone: some changes were skipped, and a further undo may restore them.
+    is_partly_undone: bool
     can_undo: bool
 
 
@@ -90,12 +92,20 @@ class RestoredConflictResponse(ApiModel):
     conflicts: list[AssignedConflictResponse]
 
 
+class PositionStartResponse(ApiModel):
+    position_id: str
+    start_date: dt.date
+
+
 class UndoResponse(ApiModel):
     plan_hash: str
     restored_slot_count: int
     # What an import added besides calls.
     removed_member_count: int
     removed_time_off_count: int
+    removed_position_count: int
+    # The positions that stay and get a later first day.
+    position_starts: list[PositionStartResponse]
     skips: list[UndoSkipResponse]
     changes_current_shift: bool
     # The restored calls that have not ended and would have a conflict, and the earliest of them.

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import Select, exists, func, select, true
+from sqlalchemy import Select, func, select, true
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from evencall.core.contexts import GroupContext, MemberContext
@@ -26,7 +26,12 @@ FIRST_CHANGE_COUNT = 6
 UNDOABLE_KINDS = {ChangeKind.AUTOFILL, ChangeKind.IMPORT}
 
 OtherSet = aliased(ChangeSet)
-IS_UNDONE = exists().where(OtherSet.undone_change_set_id == ChangeSet.id)
+# The number of changes that undos have reverted; null without an undo.
+RESTORED_COUNT = (
+    select(func.sum(OtherSet.change_count))
+    .where(OtherSet.undone_change_set_id == ChangeSet.id)
+    .scalar_subquery()
+)
 UNDONE_KIND = (
     select(OtherSet.kind).where(OtherSet.id == ChangeSet.undone_change_set_id).scalar_subquery()
 )
@@ -46,7 +51,7 @@ def get_change_set(context: GroupContext, change_set_id: int) -> ChangeSet:
 
 def load_history_page(context: MemberContext, before_id: int | None) -> HistoryPageResponse:
     rows = context.session.execute(
-        select(ChangeSet, LAST_DATE, UNDONE_KIND, IS_UNDONE)
+        select(ChangeSet, LAST_DATE, UNDONE_KIND, RESTORED_COUNT)
         .where(
             ChangeSet.group_id == context.group.id,
             ChangeSet.id < before_id if before_id else true(),
@@ -71,10 +76,13 @@ def load_history_page(context: MemberContext, before_id: int | None) -> HistoryP
             first_changes=first_changes[change_set.id],
             last_date=last_date,
             undone_kind=undone_kind,
-            is_undone=is_undone,
-            can_undo=is_editor and change_set.kind in UNDOABLE_KINDS and not is_undone,
+            is_undone=restored_count is not None,
+            is_partly_undone=restored_count not in (None, change_set.change_count),
+            can_undo=is_editor
+            and change_set.kind in UNDOABLE_KINDS
+            and restored_count != change_set.change_count,
         )
-        for change_set, last_date, undone_kind, is_undone in page_rows
+        for change_set, last_date, undone_kind, restored_count in page_rows
     ]
     next_before = change_sets[-1].id if len(rows) > HISTORY_PAGE_SIZE else None
     return HistoryPageResponse(change_sets=change_sets, next_before=next_before)
@@ -113,8 +121,12 @@ def _load_first_changes(
     changes = context.session.scalars(
         select(first_change)
         .join_from(ChangeSet, first_change, true())
-        .join(Position, Position.id == first_change.position_id)
-        .where(ChangeSet.id.in_(change_set_ids), Position.group_id == context.group.id)
+        # The undo of an import can delete a position that History still names.
+        .outerjoin(
+            Position,
+            (Position.id == first_change.position_id) & (Position.group_id == context.group.id),
+        )
+        .where(ChangeSet.id.in_(change_set_ids))
         .order_by(first_change.date, Position.sort_order)
     )
     calendar, changes_by_set = context.group.calendar, defaultdict(list)

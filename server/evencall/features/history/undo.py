@@ -9,6 +9,7 @@ from evencall.core.schedule.snapshot import load_snapshot
 from evencall.core.schedule.writer import write_assignments
 from evencall.domain.dates import DateRange
 from evencall.features.history.schemas import (
+    PositionStartResponse,
     RestoredConflictResponse,
     UndoResponse,
     UndoSkipReason,
@@ -41,13 +42,13 @@ def undo_change_set(
     if plan_hash and plan_hash != response.plan_hash:
         detail = f"plan_hash={plan_hash} differs from the current {response.plan_hash}"
         raise ConflictError("undo_stale", detail)
-    if not (plan.updates or additions.time_off_ids or additions.member_ids):
+    if not plan.updates and additions.is_empty:
         detail = f"change_set_id={change_set_id} has no restorable slot"
         raise ConflictError("nothing_to_undo", detail)
     details = {"undone_change_set_id": change_set_id}
     if not write_assignments(context, plan.updates, ChangeKind.UNDO, plan.covers, **details):
         record_change_set(context, ChangeKind.UNDO, **details)
-    remove_additions(context, additions)
+    remove_additions(context, change_set_id, additions)
     return response
 
 
@@ -72,12 +73,24 @@ def _build_response(
     conflicts = _list_restored_conflicts(context, plan)
     changes_current_shift = any(item.starts_at <= context.now for item in plan.unfinished_slots)
     removed_ids = sorted([*additions.member_ids, *additions.time_off_ids])
-    effects = (plan.updates, plan.covers, removed_ids, conflicts, changes_current_shift)
+    effects = (
+        plan.updates,
+        plan.covers,
+        removed_ids,
+        additions.positions,
+        conflicts,
+        changes_current_shift,
+    )
     return UndoResponse(
         plan_hash=sha256(repr(effects).encode()).hexdigest(),
         restored_slot_count=len(plan.updates),
         removed_member_count=len(additions.member_ids),
         removed_time_off_count=len(additions.time_off_ids),
+        removed_position_count=len(additions.positions.removed_ids),
+        position_starts=[
+            PositionStartResponse(position_id=position_id, start_date=start_date)
+            for position_id, start_date in additions.positions.start_dates.items()
+        ],
         skips=[
             UndoSkipResponse(reason=reason, slot_count=plan.skip_counts[reason])
             for reason in UndoSkipReason

@@ -9,6 +9,7 @@ from sqlalchemy import case, func, select
 
 from evencall.core.contexts import GroupContext
 from evencall.core.roster.members import list_members
+from evencall.core.schedule.change_sets import IS_CHANGE_IN_EFFECT
 from evencall.core.schedule.months import find_complete_months
 from evencall.core.schedule.reader import load_slot_calendar
 from evencall.domain.dates import format_month
@@ -19,7 +20,7 @@ from evencall.domain.slots import AssignmentUpdates, Slot
 from evencall.features.history.schemas import (
     UndoSkipReason,
 )
-from evencall.features.history.service import IS_UNDONE, UNDOABLE_KINDS, get_change_set
+from evencall.features.history.service import RESTORED_COUNT, UNDOABLE_KINDS, get_change_set
 from evencall.infrastructure.errors import ConflictError
 from evencall.models.history import AssignmentChange, ChangeKind, ChangeSet
 
@@ -38,7 +39,8 @@ def _get_undoable_change_set(context: GroupContext, change_set_id: int) -> Chang
     if change_set.kind not in UNDOABLE_KINDS:
         detail = f"change set has kind={change_set.kind}; expected autofill or import"
         raise ConflictError("change_not_undoable", detail)
-    if context.session.scalar(select(ChangeSet.id).where(ChangeSet.id == change_set_id, IS_UNDONE)):
+    query = select(RESTORED_COUNT).select_from(ChangeSet).where(ChangeSet.id == change_set_id)
+    if context.session.scalar(query) == change_set.change_count:
         raise ConflictError("already_undone", f"change_set_id={change_set_id} is already undone")
     return change_set
 
@@ -58,6 +60,11 @@ def plan_undo(context: GroupContext, change_set_id: int) -> UndoPlan:
     for slot, (member_id, covers, _) in previous_calls.items():
         definition = calendar.find_slot(slot)
         removed_at = removal_times.get(member_id) if member_id else None
+        # The undo of an earlier import can have deleted a member.
+        has_deleted_member = any(
+            key and key not in removal_times
+            for key in (member_id, *(cover.member_id for cover in covers))
+        )
         if slot in changed_slots:
             plan.skip_counts[UndoSkipReason.CHANGED_SINCE] += 1
         elif definition and _was_shift_worked(definition, change_set.created_at, context.now):
@@ -66,7 +73,7 @@ def plan_undo(context: GroupContext, change_set_id: int) -> UndoPlan:
             plan.skip_counts[UndoSkipReason.MONTH_COMPLETE] += 1
         elif member_id and not definition:
             plan.skip_counts[UndoSkipReason.POSITION_RETIRED] += 1
-        elif definition and removed_at and removed_at < definition.ends_at:
+        elif has_deleted_member or (definition and removed_at and removed_at < definition.ends_at):
             plan.skip_counts[UndoSkipReason.MEMBER_REMOVED] += 1
         else:
             plan.updates[slot], plan.covers[slot] = member_id, covers
@@ -84,9 +91,11 @@ def _was_shift_worked(definition: SlotDefinition, changed_at: datetime, now: dat
 
 
 def _load_previous_calls(context: GroupContext, change_set: ChangeSet) -> dict[Slot, StoredCall]:
+    """Omit the slots that an earlier undo has restored."""
     changes = context.session.scalars(
         select(AssignmentChange)
-        .filter_by(change_set_id=change_set.id)
+        .join(ChangeSet)
+        .where(ChangeSet.id == change_set.id, IS_CHANGE_IN_EFFECT)
         .order_by(AssignmentChange.date, AssignmentChange.position_id)
     )
     return {

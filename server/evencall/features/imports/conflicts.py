@@ -77,6 +77,11 @@ def _apply_plan(snapshot: ScheduleSnapshot, plan: ImportPlan) -> ScheduleSnapsho
         member.id: Availability([DatedShare(date.min, FULL_SHARE_PERCENT)], position_ids)
         for member in plan.new_members
     }
+    for availability in availabilities.values():
+        availability.position_ids = {
+            *availability.position_ids,
+            *(item.id for item in plan.new_positions),
+        }
     for member_id, time_off_type, start_date, end_date in plan.time_off:
         period = TimeOffPeriod(DateRange(start_date, end_date), time_off_type)
         availabilities[member_id].time_off.append(period)

@@ -18,12 +18,14 @@ from evencall.domain.slots import Slot
 from evencall.features.imports.calls import TimedMember
 from evencall.features.imports.content import ContentRow, UploadContent
 from evencall.features.imports.name_resolution import NameResolver
+from evencall.features.imports.new_positions import include_new_positions
 from evencall.features.imports.schemas import (
     ImportChoices,
     ImportNameResponse,
     ImportNewMemberResponse,
     ImportTaskResponse,
     NameAction,
+    NewPositionChoice,
 )
 from evencall.features.imports.slot_changes import SlotChanges, SlotComparer, SlotPeople
 from evencall.features.imports.tasks import resolve_tasks
@@ -37,12 +39,13 @@ class ImportPlan:
     tasks: list[ImportTaskResponse]
     names: list[ImportNameResponse]
     new_members: list[ImportNewMemberResponse]
+    new_positions: list[NewPositionChoice]
     # From the file's first call to its last; empty if it has none.
     dates: DateRange
-    # The stored calls on `dates`, in a calendar that has `earlier_start_dates`.
+    # The stored calls on `dates`, in a calendar that has `new_positions` and `start_dates`.
     schedule: Schedule
-    # The new start date of each position that gets a call before its current one.
-    earlier_start_dates: dict[str, date]
+    # The first call of each position that is new, or that gets one before its first day.
+    start_dates: dict[str, date]
     changes: SlotChanges
     time_off: list[PlannedTimeOff]
 
@@ -57,7 +60,7 @@ class ImportPlan:
         return replace(schedule, calendar=self.schedule.calendar, stored_calls=stored_calls)
 
     def compute_hash(self) -> str:
-        lines = [member.model_dump_json() for member in self.new_members]
+        lines = [item.model_dump_json() for item in (*self.new_members, *self.new_positions)]
         lines += map(str, self.time_off)
         for slot, call in self.changes.writes.items():
             stored = self.schedule.staffed_calls.get(slot)
@@ -73,8 +76,13 @@ def build_plan(
 ) -> ImportPlan:
     if any(choice.action is NameAction.ADD_MEMBER for choice in choices.names):
         context.require_permission(Permission.MANAGE_MEMBERS)
+    if choices.new_positions:
+        context.require_permission(Permission.MANAGE_GROUP)
     calendar, members = load_slot_calendar(context), list_members(context)
-    tasks = resolve_tasks(content, calendar, choices.tasks)
+    tasks = resolve_tasks(content, calendar, choices)
+    chosen_ids = {task.position_id for task in tasks}
+    new_positions = {item.id: item for item in choices.new_positions if item.id in chosen_ids}
+    calendar = include_new_positions(calendar, new_positions.values())
     rows = [*content.rows, *(row for row, _, _ in content.cover_rows)]
     call_rows = [row for row in rows if tasks[row[1]].position_id]
     time_off_rows = [row for row in rows + content.hand_off_rows if tasks[row[1]].time_off_type]
@@ -106,9 +114,10 @@ def build_plan(
         tasks=tasks,
         names=sorted(names.values(), key=lambda item: item.name.casefold()),
         new_members=resolver.new_members,
+        new_positions=list(new_positions.values()),
         dates=dates,
         schedule=replace(schedule, calendar=_move_start_dates(calendar, start_dates)),
-        earlier_start_dates=start_dates,
+        start_dates=start_dates,
         changes=comparer.changes,
         time_off=plan_time_off(context, _list_time_off_days(time_off_rows, tasks, names)),
     )

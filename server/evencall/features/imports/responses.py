@@ -21,10 +21,17 @@ def build_preview_response(
     overwrites = islice(changes.overwrites.items(), schemas.MAX_LISTED_OVERWRITE_COUNT)
     conflicts = find_conflicts(context, plan, result)
     open_slots = _list_open_slots(plan, result)
+    new_position_ids = {item.id for item in plan.new_positions}
     return schemas.ImportPreviewResponse(
         tasks=plan.tasks,
         names=plan.names,
         new_members=plan.new_members,
+        new_positions=[
+            schemas.ImportNewPositionResponse(
+                id=item.id, name=item.name, start_date=plan.start_dates.get(item.id)
+            )
+            for item in plan.new_positions
+        ],
         additions=_list_changes(plan.schedule, additions[:MAX_LISTED_ITEM_COUNT]),
         addition_count=len(additions),
         overwrites=_list_changes(plan.schedule, overwrites),
@@ -61,7 +68,8 @@ def build_preview_response(
         ],
         earlier_position_starts=[
             schemas.ImportPositionStartResponse(position_id=position_id, start_date=start_date)
-            for position_id, start_date in plan.earlier_start_dates.items()
+            for position_id, start_date in plan.start_dates.items()
+            if position_id not in new_position_ids
         ],
         changes_current_shift=any(
             call.find_segment(context.now)

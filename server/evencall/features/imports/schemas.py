@@ -2,8 +2,9 @@ import datetime as dt
 from enum import StrEnum
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
+from evencall.core.group.settings_inputs import MAX_ACTIVE_POSITION_COUNT, NamedPatternInput
 from evencall.core.schedule.conflict_schema import ConflictResponse
 from evencall.domain.availability import TimeOffType
 from evencall.domain.pattern_schemas import LocalTime, ShiftSchema
@@ -16,6 +17,7 @@ MAX_LISTED_ITEM_COUNT = 400
 
 # A member's id, or the id of an entry of ImportPreviewResponse.new_members.
 PersonId = Annotated[str, constrain_text(1, 36)]
+NewPositionId = Annotated[str, StringConstraints(pattern=r"^new-[0-9]{1,3}$")]
 ImportableTimeOffType = Literal[
     TimeOffType.VACATION, TimeOffType.OUT, TimeOffType.CME, TimeOffType.NO_CALL
 ]
@@ -38,9 +40,15 @@ class ImportSkipReason(StrEnum):
     MEMBER_REMOVED = "member_removed"
 
 
+class NewPositionChoice(NamedPatternInput):
+    """Apply adds the position if it gets a call."""
+
+    id: NewPositionId
+
+
 class TaskChoice(ApiModel):
     task_index: int = Field(ge=0, lt=limits.TASK_COUNT.maximum)
-    position_id: Id | None
+    position_id: Id | NewPositionId | None
     # Applies if position_id is null. With both null, the task is skipped.
     time_off_type: ImportableTimeOffType | None = None
 
@@ -53,7 +61,7 @@ class NameChoice(ApiModel):
 
 
 class DuplicateChoice(ApiModel):
-    position_id: Id
+    position_id: Id | NewPositionId
     date: CalendarDate
     # Null leaves the slot out.
     member_id: PersonId | None
@@ -63,6 +71,7 @@ class ImportChoices(ApiModel):
     """The editor's decisions. A task or name without one is matched by the server."""
 
     tasks: list[TaskChoice] = Field(default=[], max_length=limits.TASK_COUNT.maximum)
+    new_positions: list[NewPositionChoice] = Field(default=[], max_length=MAX_ACTIVE_POSITION_COUNT)
     names: list[NameChoice] = Field(default=[], max_length=limits.NAME_COUNT.maximum)
     duplicates: list[DuplicateChoice] = Field(default=[], max_length=MAX_LISTED_DUPLICATE_COUNT)
     overwrites_assigned: bool = False
@@ -153,11 +162,19 @@ class ImportPositionStartResponse(ApiModel):
     start_date: dt.date
 
 
+class ImportNewPositionResponse(ApiModel):
+    id: str
+    name: str
+    # The date of its first call. Null if it gets none, and is not added.
+    start_date: dt.date | None
+
+
 class ImportPreviewResponse(ApiModel):
     tasks: list[ImportTaskResponse]
     # Only the names in tasks that are imported.
     names: list[ImportNameResponse]
     new_members: list[ImportNewMemberResponse]
+    new_positions: list[ImportNewPositionResponse]
     # Each list that has a count is truncated; its count is not.
     additions: list[ImportChangeResponse]
     addition_count: int

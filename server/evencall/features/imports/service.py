@@ -10,7 +10,8 @@ from evencall.core.schedule.change_sets import record_change_set
 from evencall.core.schedule.writer import write_assignments
 from evencall.domain.schedule import StoredCall
 from evencall.domain.slots import Slot
-from evencall.features.imports.plan import build_plan
+from evencall.features.imports.new_positions import create_new_position
+from evencall.features.imports.plan import ImportPlan, build_plan
 from evencall.features.imports.responses import build_preview_response
 from evencall.features.imports.schemas import (
     AppliedImportResponse,
@@ -24,7 +25,7 @@ from evencall.features.imports.uploads import get_upload, load_content
 from evencall.infrastructure.errors import ConflictError
 from evencall.infrastructure.events import EventType
 from evencall.models.history import ChangeKind, ChangeSet
-from evencall.models.schedule_import import ImportedMember
+from evencall.models.schedule_import import ImportedMember, ImportedPosition
 from evencall.workflows.settings_changes import set_position_start_date
 
 
@@ -47,10 +48,16 @@ def apply_import(
 
     # Members are added first, so that after an undo they accrue like any other new member.
     created_ids = _create_new_members(context, plan.new_members)
-    for position_id, start_date in plan.earlier_start_dates.items():
-        set_position_start_date(context, get_position(context, position_id), start_date)
-        context.publish_change(EventType.GROUP_CHANGED)
-    change_set = _write_calls(context, plan.changes.writes, created_ids)
+    position_records = _start_positions(context, plan)
+    position_ids = {key: record.position_id for key, record in position_records.items()}
+    calls = {
+        Slot(position_ids.get(position_id, position_id), day): call
+        for (position_id, day), call in plan.changes.writes.items()
+    }
+    change_set = _write_calls(context, calls, created_ids)
+    for record in position_records.values():
+        record.change_set_id = change_set.id
+        context.session.add(record)
     time_off = [
         entry._replace(member_id=created_ids.get(entry.member_id, entry.member_id))
         for entry in plan.time_off
@@ -71,6 +78,23 @@ def apply_import(
         start_date=min(dates),
         end_date=max(dates),
     )
+
+
+def _start_positions(context: MemberContext, plan: ImportPlan) -> dict[str, ImportedPosition]:
+    """Add positions and move first days. Return unsaved records, by the position's id in `plan`."""
+    new_positions = {choice.id: choice for choice in plan.new_positions}
+    records = {}
+    for key in (key for key in plan.schedule.calendar.positions if key in plan.start_dates):
+        record = ImportedPosition(group_id=context.group.id, start_date=plan.start_dates[key])
+        if key in new_positions:
+            record.position_id = create_new_position(context, new_positions[key], record.start_date)
+        else:
+            position = get_position(context, key)
+            record.position_id, record.previous_start_date = key, position.start_date
+            set_position_start_date(context, position, record.start_date)
+            context.publish_change(EventType.GROUP_CHANGED)
+        records[key] = record
+    return records
 
 
 def _write_calls(

@@ -13,7 +13,7 @@ from evencall.domain.position_labels import label_positions
 from evencall.domain.slot_calendar import SlotCalendar
 from evencall.features.imports.content import Hours, UploadContent
 from evencall.features.imports.layouts.table import UNLABELED_RANGE_TASK
-from evencall.features.imports.schemas import ImportTaskResponse, TaskChoice
+from evencall.features.imports.schemas import ImportChoices, ImportTaskResponse
 from evencall.features.imports.sheets import normalize_heading
 from evencall.infrastructure.errors import NotFoundError
 
@@ -30,12 +30,13 @@ DAY_WORDS = {"weekday", "weekdays", "weekend", "weekends"}
 
 
 def resolve_tasks(
-    content: UploadContent, calendar: SlotCalendar, choices: Sequence[TaskChoice]
+    content: UploadContent, calendar: SlotCalendar, choices: ImportChoices
 ) -> list[ImportTaskResponse]:
-    chosen_ids = {choice.position_id for choice in choices if choice.position_id}
-    if unknown_ids := chosen_ids - calendar.positions.keys():
+    chosen_ids = {choice.position_id for choice in choices.tasks if choice.position_id}
+    new_ids = {choice.id for choice in choices.new_positions}
+    if unknown_ids := chosen_ids - calendar.positions.keys() - new_ids:
         raise NotFoundError("position_not_found", f"group has no position_id={min(unknown_ids)}")
-    choice_by_index = {choice.task_index: choice for choice in choices}
+    choice_by_index = {choice.task_index: choice for choice in choices.tasks}
     rows = [*content.rows, *(row for row, _, _ in content.cover_rows)]
     row_counts = Counter(task_index for _, task_index, _ in rows)
     tasks = []

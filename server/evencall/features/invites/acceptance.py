@@ -17,6 +17,7 @@ from evencall.models.group import Group
 from evencall.models.invite import Invite, InviteStatus
 from evencall.models.member import Member
 from evencall.models.message import Message, ReadMarker
+from evencall.workflows.account_erasure import erase_personal_data
 
 
 def find_invite(transaction: Transaction, token: str) -> Invite | None:
@@ -57,7 +58,9 @@ def accept_invite(context: UserContext, token: str) -> Member:
         build_unused_name(group_context, context.user.display_name),
         call_share_percent=invite.call_share_percent,
     )
-    member.user_id = context.user.id
+    if member.merged_user_id not in (None, context.user.id):
+        erase_personal_data(group_context, member)
+    member.user_id, member.merged_user_id = context.user.id, None
     member.linked_at = context.now
     member.role = invite.role
     member.is_covering = member.is_covering or invite.is_covering

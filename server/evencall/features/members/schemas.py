@@ -136,7 +136,10 @@ class MergePlanResponse(ApiModel):
     # The dates of the upcoming calls that the merged entry's removal opened, and that return.
     restored_dates: list[date]
     clashes: list[MergeClashResponse]
+    # The two entries have different accounts.
     erases_personal_data: bool
+    # Only the merged entry had an account. Its data is erased if another accepts an invite.
+    holds_personal_data: bool
 
 
 class MergeInput(FormInput):

@@ -3,6 +3,7 @@ from datetime import date
 
 from evencall.core.contexts import GroupContext, MemberContext
 from evencall.core.group.positions import (
+    find_date_without_position,
     get_active_position,
     get_position,
     list_active_positions,
@@ -108,12 +109,6 @@ def _require_no_call_before(context: GroupContext, position_id: str, start_date:
 
 def _require_other_position(others: Sequence[Position], dates: DateRange) -> None:
     """Refuse to leave one of `dates` without any position."""
-    day = dates.start
-    for active_dates in sorted(
-        (other.definition.active_dates for other in others), key=lambda item: item.start
-    ):
-        if day in active_dates:
-            day = min(active_dates.end, dates.end) + ONE_DAY
-    if day in dates:
+    if day := find_date_without_position((item.definition.active_dates for item in others), dates):
         detail = f"start_date={dates.end + ONE_DAY} leaves date={day} without a position"
         raise ConflictError("position_start_leaves_gap", detail)

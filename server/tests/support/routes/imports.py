@@ -1,3 +1,6 @@
+from datetime import date
+
+from evencall.models.schedule_import import ImportedPosition
 from tests.support.imports import apply_import, fetch_preview, upload_rows
 from tests.support.route import EDITORS, GroupRoute, Overwrite
 
@@ -45,7 +48,16 @@ def create_rows(population):
     past_rows = [("2024-03-01", name, "Call"), ("2024-03-02", "Jane Doe", "Vacation")]
     names = [{"nameIndex": 1, "action": "add_past_member"}]
     past_path = upload_rows(group, past_rows, ("Date", "Name", "Task"))
-    apply_import(group, past_path, tasks=tasks, names=names)
+    result = apply_import(group, past_path, tasks=tasks, names=names)
+    with group.open_context() as context:
+        context.session.add(
+            ImportedPosition(
+                change_set_id=result["changeSetId"],
+                position_id=group.position_id,
+                group_id=group.id,
+                start_date=date(2024, 3, 1),
+            )
+        )
     rows = [(f"2025-03-{day:02}", name) for day, name in enumerate(population.member_names, 1)]
     path = upload_rows(group, rows)
     preview = fetch_preview(group, path, tasks=tasks)
