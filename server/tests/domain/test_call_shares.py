@@ -10,6 +10,10 @@ JANUARY = DateRange(date(2027, 1, 1), date(2027, 1, 31))
 FULL_SHARE = DatedShare(date.min, 100)
 
 
+def test_previous_share_resumes_on_day_after_leave():
+    assert apply_leaves([FULL_SHARE], [JANUARY])[-1] == (date(2027, 2, 1), 100)
+
+
 def test_share_that_starts_during_leave_applies_from_return():
     shares = [FULL_SHARE, DatedShare(date(2027, 1, 15), 50)]
 
