@@ -1,5 +1,5 @@
 // The user's wording of the history. `currentGroup` is the value of `useCurrentGroup()`.
-import { formatDate, formatDateRange, formatMonth, formatTimeOfDay } from './dates';
+import { formatDate, formatDateRange, formatFullDate, formatMonth, formatTimeOfDay } from './dates';
 import { formatCount, formatList, joinParts } from './text';
 
 export const CHANGE_KIND_LABELS = {
@@ -55,17 +55,12 @@ function formatPositionName(positionId, { group, positionsById }) {
 /** Returns what a change of settings or a retirement applied to, and from when; else null. */
 export function formatChangeScope({ kind, settingNames, effectiveDate, positionId }, currentGroup) {
 	const positionName = positionId && formatPositionName(positionId, currentGroup);
-	const dates = effectiveDate
-		? `from ${formatDate(effectiveDate, 'MMM d, yyyy')}`
-		: 'for every date';
+	const dates = effectiveDate ? `from ${formatFullDate(effectiveDate)}` : 'for every date';
 	if (kind === 'retirement') {
 		return `No ${positionName} call ${dates}`;
 	}
 	if (settingNames?.includes('start_date')) {
-		return joinParts(
-			positionName,
-			`First day moved to ${formatDate(effectiveDate, 'MMM d, yyyy')}`,
-		);
+		return joinParts(positionName, `First day moved to ${formatFullDate(effectiveDate)}`);
 	}
 	if (kind === 'settings') {
 		const labels = settingNames.map((name) => SETTING_LABELS[name] ?? 'other settings');
@@ -150,7 +145,7 @@ export const formatUndoRemovals = ({
 	);
 
 export const formatPositionStart = ({ positionId, startDate }, { positionsById }) =>
-	`The first day of ${positionsById[positionId]?.name} becomes ${formatDate(startDate, 'MMM d, yyyy')}.`;
+	`The first day of ${positionsById[positionId]?.name} becomes ${formatFullDate(startDate)}.`;
 
 export const formatUndoSkip = ({ reason, slotCount }, currentGroup) =>
 	`${formatSlotCount(slotCount, currentGroup)} ${SKIP_REASON_PHRASES[reason]}`;

@@ -1,5 +1,5 @@
 // The editor's choices for an import, and the wording of its preview.
-import { formatDate, formatTimeOfDay } from './dates';
+import { formatFullDate, formatTimeOfDay } from './dates';
 import { formatDays } from './dayTypes';
 import { formatSlotCount } from './history';
 import { formatCount, formatList } from './text';
@@ -58,7 +58,7 @@ export const includeAdditions = (currentGroup, { newMembers, newPositions }) => 
 });
 
 export const formatImportRange = ({ startDate, endDate }) =>
-	[...new Set([startDate, endDate])].map((date) => formatDate(date, 'MMM d, yyyy')).join(' – ');
+	[...new Set([startDate, endDate])].map(formatFullDate).join(' – ');
 
 export const formatEntryCount = (count) => formatCount(count, 'entry', 'entries');
 

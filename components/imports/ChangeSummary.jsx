@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TIME_OFF_TYPES } from '@/constants/timeOff';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { formatDate } from '@/lib/dates';
+import { formatFullDate } from '@/lib/dates';
 import { formatChangedSlot, formatReassignment, formatSlotCount } from '@/lib/history';
 import {
 	formatImportRange,
@@ -135,7 +135,7 @@ export default function ChangeSummary({ preview, choices, onChange }) {
 							key={id}
 							leading={<IconCircle icon={CalendarClock} color="success" />}
 							title={`${name} is a new position`}
-							subtitle={`Its first day is ${formatDate(startDate, 'MMM d, yyyy')}`}
+							subtitle={`Its first day is ${formatFullDate(startDate)}`}
 						/>
 					))}
 				{preview.earlierPositionStarts.map(({ positionId, startDate }) => (
@@ -143,7 +143,7 @@ export default function ChangeSummary({ preview, choices, onChange }) {
 						key={positionId}
 						leading={<IconCircle icon={CalendarClock} color="muted" />}
 						title={`${group.positionsById[positionId]?.name} starts earlier`}
-						subtitle={`Its first day becomes ${formatDate(startDate, 'MMM d, yyyy')}`}
+						subtitle={`Its first day becomes ${formatFullDate(startDate)}`}
 					/>
 				))}
 			</RowGroup>

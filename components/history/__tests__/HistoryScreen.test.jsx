@@ -87,7 +87,7 @@ it('has no Undo for a member who may not undo', async () => {
 	expect(screen.queryByRole('button', { name: 'Undo auto-fill' })).toBeNull();
 });
 
-it('gives the restored and skipped counts before it undoes anything', async () => {
+it('shows the restored and skipped counts before the undo', async () => {
 	const api = await startUndo({
 		restoredSlotCount: 29,
 		skips: [{ reason: 'changed_since', slotCount: 2 }],

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/controls';
 import { GROUP_PATH, buildGroup, buildViewOnlyGroup } from '@/dev/testing/groups';
 import {
 	MATCHED_NAME,
@@ -21,8 +22,6 @@ const UNDECIDED_FIELDS = {
 	names: [{ ...MATCHED_NAME, action: null, memberId: null }],
 	canApply: false,
 };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 const buildApi = (previewFields, readingFields) =>
 	new InMemoryApi()
@@ -89,7 +88,7 @@ it('lists the cells of a row with an invalid date, and warns of them', async () 
 	expect(await screen.findByText('Nov · Row 3, column B')).toBeVisible();
 });
 
-it('asks for the year that the dates lack', async () => {
+it('prompts for the year when the dates have none', async () => {
 	const api = await chooseFile(buildApi({}, { rowCount: 0, needsYear: true }));
 
 	await pressButton(/^Year of the first date/);

@@ -23,7 +23,7 @@ BLANK_NAME_LABEL = "Unnamed member"
 
 
 class DisplayNameText(EncryptedText):
-    """Version 0.1.0 stored names without a visible character, and a migration has no key."""
+    """Reads a stored name without a visible character as a label. Migrations cannot decrypt."""
 
     cache_ok = True
 

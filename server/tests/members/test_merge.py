@@ -78,7 +78,7 @@ def test_merge_keeps_later_year_of_each_prior_holiday(runtime, group, ben_id, du
     assert [(row.member_id, row.year) for row in rows] == [(ben_id, 2024), (ben_id, 2021)]
 
 
-def test_numbered_name_loses_its_number(group, ben_id):
+def test_merge_removes_number_from_name(group, ben_id):
     kept_id = group.add_member("Ben Lindqvist (2)")
 
     send_merge(group, kept_id, ben_id)
@@ -140,11 +140,11 @@ def test_returning_member_has_zero_fair_share_while_removed(group, clock, ben_id
     clock.set_time("2027-02-10T12:00-06:00")
     remove_member(group, ben_id)
     clock.set_time("2027-06-01T12:00-05:00")
-    returner_id = group.add_member("Ben Lindqvist", call_share_percent=50)
+    new_member_id = group.add_member("Ben Lindqvist", call_share_percent=50)
 
-    send_merge(group, returner_id, ben_id)
+    send_merge(group, new_member_id, ben_id)
 
-    shares = fetch_members(group)[returner_id]["callShares"]
+    shares = fetch_members(group)[new_member_id]["callShares"]
     expected = [(None, 100), ("2027-02-11", 0), ("2027-06-01", 50)]
     assert [tuple(share.values()) for share in shares] == expected
 
@@ -153,13 +153,13 @@ def test_hours_after_removal_stay_open(group, clock, ben_id):
     group.assign_days({"2027-02-10": ben_id})
     clock.set_time("2027-02-10T13:00-06:00")
     remove_member(group, ben_id)
-    returner_id = group.add_member("Ben Lindqvist")
+    new_member_id = group.add_member("Ben Lindqvist")
 
-    send_merge(group, returner_id, ben_id)
+    send_merge(group, new_member_id, ben_id)
 
     with group.open_context() as context:
         [call] = load_schedule(context, [date(2027, 2, 10)]).list_staffed_calls()
-    assert call.compute_fractions() == {returner_id: 0.25}
+    assert call.compute_fractions() == {new_member_id: 0.25}
 
 
 @pytest.mark.parametrize(("is_same_user", "expected_note"), [(True, "Surgery"), (False, "")])
