@@ -5,6 +5,7 @@ from collections import Counter, defaultdict
 from collections.abc import Collection, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
+from functools import cache
 
 from evencall.domain.call_shares import DatedShare, get_share_percent
 from evencall.domain.dates import ONE_DAY, DateRange, format_month
@@ -30,12 +31,11 @@ class Participation:
     service_period: DateRange | None = None
 
     def get_weight(self, day: date) -> int:
-        if format_month(day) in self.call_months:
-            is_accruing = True
-        elif any(day in period for period in self.imported_periods):
-            is_accruing = self.service_period is not None and day in self.service_period
+        if self.imported_periods and any(day in period for period in self.imported_periods):
+            is_eligible = self.service_period is not None and day in self.service_period
         else:
-            is_accruing = any(day in period for period in self.eligible_periods)
+            is_eligible = any(day in period for period in self.eligible_periods)
+        is_accruing = is_eligible or format_month(day) in self.call_months
         return get_share_percent(self.call_shares, day) if is_accruing else 0
 
     def list_change_dates(self) -> Iterator[date]:
@@ -66,17 +66,23 @@ def compute_fair_shares(
     change_dates = {day.replace(day=1) for day in amounts_by_date}
     for participation in participations.values():
         change_dates.update(participation.list_change_dates())
-    # Weights are constant between two change dates, so equal days there are divided once.
+    # Weights are constant between two change dates.
     period_starts = sorted(change_dates)
+
+    @cache
+    def compute_weights(period_index: int) -> tuple[int, ...]:
+        day = period_starts[period_index]
+        return tuple(item.get_weight(day) for item in participations.values())
+
+    # Days with equal weights and amounts are divided once.
     day_counts = Counter(
-        (period_starts[bisect_right(period_starts, day) - 1], tuple(sorted(day_amounts.items())))
+        (compute_weights(bisect_right(period_starts, day) - 1), tuple(sorted(day_amounts.items())))
         for day, day_amounts in amounts_by_date.items()
     )
-
     fair_shares: defaultdict[str, float] = defaultdict(float)
-    for (period_start, position_amounts), day_count in sorted(day_counts.items()):
-        weights = {key: item.get_weight(period_start) for key, item in participations.items()}
-        for member_id, load in divide_load(dict(position_amounts), weights).items():
+    for (weights, position_amounts), day_count in sorted(day_counts.items()):
+        weight_by_key = dict(zip(participations, weights, strict=True))
+        for member_id, load in divide_load(dict(position_amounts), weight_by_key).items():
             fair_shares[member_id] += day_count * load
     return fair_shares
 

@@ -1,9 +1,11 @@
 """Divides one day's load among members who can each take some of its positions."""
 
 from collections import Counter, defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from functools import lru_cache
-from itertools import combinations
+
+import numpy as np
+from numpy.typing import NDArray
 
 PositionIds = frozenset[str]
 
@@ -42,19 +44,32 @@ def _compute_load_ratios(
     and they take nothing else. The same then applies to the remaining positions and pools.
     """
     amounts, weights = dict(position_amounts), dict(pool_weights)
-
-    def compute_ratio(position_ids: tuple[str, ...]) -> float:
-        weight = sum(value for pool, value in weights.items() if not pool.isdisjoint(position_ids))
-        return sum(amounts[position_id] for position_id in position_ids) / weight
-
     ratios = {}
     while weights:
-        position_ids = sorted({position_id for pool in weights for position_id in pool})
-        sizes = range(len(position_ids), 0, -1)
-        subsets = (subset for size in sizes for subset in combinations(position_ids, size))
-        max_ratio_ids = max(subsets, key=compute_ratio)
-        ratio = compute_ratio(max_ratio_ids)
-        for pool in [pool for pool in weights if not pool.isdisjoint(max_ratio_ids)]:
+        position_ids, ratio = _find_max_ratio_subset(amounts, weights)
+        for pool in [pool for pool in weights if not pool.isdisjoint(position_ids)]:
             ratios[pool] = ratio
             del weights[pool]
     return ratios
+
+
+def _find_max_ratio_subset(
+    amounts: Mapping[str, float], weights: Mapping[PositionIds, int]
+) -> tuple[list[str], float]:
+    """Return the subset of positions with the most load per unit of eligible weight, and that load.
+
+    12 positions have 4,095 subsets, so each is a bit mask and all are evaluated as one array.
+    """
+    position_ids = sorted(set().union(*weights))
+    bits = {position_id: 1 << index for index, position_id in enumerate(position_ids)}
+    # Descending, so that of subsets with equal ratios, argmax returns their union.
+    subsets = np.arange(sum(bits.values()), 0, -1)
+
+    def compute_overlaps(ids: Iterable[str]) -> NDArray[np.bool_]:
+        return (subsets & sum(bits[position_id] for position_id in ids)).astype(bool)
+
+    subset_amounts = sum(amounts[key] * compute_overlaps([key]) for key in position_ids)
+    subset_weights = sum(weight * compute_overlaps(pool) for pool, weight in weights.items())
+    ratios = np.divide(subset_amounts, subset_weights)
+    index = ratios.argmax()
+    return [key for key in position_ids if subsets[index] & bits[key]], float(ratios[index])

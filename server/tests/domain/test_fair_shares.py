@@ -1,5 +1,6 @@
 from datetime import date
 from fractions import Fraction
+from itertools import combinations
 
 import pytest
 from hypothesis import given
@@ -121,3 +122,35 @@ def test_shared_tally_divides_load_as_evenly_as_eligibility_allows(members_by_po
     }
 
     assert divide_load({"or": 1, "ob": 1}, weights) == pytest.approx(expected)
+
+
+position_sets = st.sets(st.sampled_from("pqrst"), min_size=1)
+pool_maps = st.dictionaries(st.sampled_from("ABCDEF"), position_sets, min_size=1)
+amount_maps = st.fixed_dictionaries(dict.fromkeys("pqrst", st.integers(0, 10)))
+
+
+def build_equal_weights(positions_by_member):
+    items = positions_by_member.items()
+    return {(key, member_id): 100 for member_id, keys in items for key in keys}
+
+
+@given(amount_maps, pool_maps)
+def test_highest_load_equals_that_of_most_loaded_position_subset(amounts, positions_by_member):
+    weights = build_equal_weights(positions_by_member)
+    position_ids = set().union(*positions_by_member.values())
+    expected = max(
+        sum(map(amounts.get, subset))
+        / sum(not keys.isdisjoint(subset) for keys in positions_by_member.values())
+        for size in range(1, len(position_ids) + 1)
+        for subset in combinations(position_ids, size)
+    )
+
+    assert max(divide_load(amounts, weights).values()) == pytest.approx(expected)
+
+
+@given(amount_maps, pool_maps)
+def test_loads_sum_to_amount_of_positions_that_have_a_member(amounts, positions_by_member):
+    weights = build_equal_weights(positions_by_member)
+    expected = sum(map(amounts.get, set().union(*positions_by_member.values())))
+
+    assert sum(divide_load(amounts, weights).values()) == pytest.approx(expected)
