@@ -32,6 +32,9 @@ class ScheduleSnapshot:
     _duties_by_member: dict[str, dict[date, list[Duty]]] = field(
         default_factory=dict, init=False, compare=False
     )
+    _fractions_by_member_and_limit: dict[tuple[str, str], dict[SlotDefinition, float]] = field(
+        default_factory=dict, init=False, compare=False
+    )
 
     @property
     def assignments(self) -> Assignments:
@@ -162,14 +165,10 @@ class ScheduleSnapshot:
             fraction = (duty.ends_at - duty.starts_at) / (definition.ends_at - definition.starts_at)
             windows = limit.list_windows(definition.slot.date, self.rules.tally_start_month)
             span = DateRange(windows[0].start, windows[-1].end)
-            slots = (
-                slot for slot in self.schedule.list_member_slots(member_id) if slot.date in span
-            )
             fractions = {
-                call.definition: worked_fraction
-                for call in filter(None, map(self.schedule.find_call, slots))
-                if limit.counts_slot(call.definition)
-                and (worked_fraction := call.compute_fractions().get(member_id))
+                other: worked_fraction
+                for other, worked_fraction in self._collect_fractions(member_id, limit).items()
+                if other.slot.date in span
             } | {definition: fraction}
             amount = max(
                 limit.compute_amount(
@@ -179,6 +178,17 @@ class ScheduleSnapshot:
             )
             if (amount := round(amount, AMOUNT_DECIMAL_COUNT)) > limit.max_count:
                 yield Conflict(ConflictKind.LIMIT_EXCEEDED, limit_id=limit.id, amount=amount)
+
+    def _collect_fractions(self, member_id: str, limit: Limit) -> dict[SlotDefinition, float]:
+        """Return the part that the member works of each slot that `limit` counts."""
+        key = (member_id, limit.id)
+        if key not in self._fractions_by_member_and_limit:
+            self._fractions_by_member_and_limit[key] = {
+                call.definition: call.compute_fractions()[member_id]
+                for call, _ in self.schedule.list_member_segments(member_id)
+                if limit.counts_slot(call.definition)
+            }
+        return self._fractions_by_member_and_limit[key]
 
     def _is_block_split(self, member_id: str, definition: SlotDefinition) -> bool:
         """Return whether a member other than `member_id` holds another slot of the block."""

@@ -3,13 +3,19 @@
 from bisect import bisect_right
 from collections import defaultdict
 from collections.abc import Callable, Iterable
+from datetime import date
+from functools import cached_property
 
 import numpy as np
 
 from evencall.domain.autofill.calls import CallSet, GroupCall, group_by
 from evencall.domain.autofill.evaluation import FloatArray
-from evencall.domain.dates import ONE_DAY, DateRange, format_month
-from evencall.domain.fair_shares import FAIR_SHARE_DECIMAL_COUNT, compute_fair_shares
+from evencall.domain.dates import ONE_DAY, DateRange
+from evencall.domain.fair_shares import (
+    FAIR_SHARE_DECIMAL_COUNT,
+    Participations,
+    compute_fair_shares,
+)
 from evencall.domain.slot_calendar import SlotDefinition
 from evencall.domain.slots import Slot
 from evencall.domain.tallies import build_participations
@@ -32,18 +38,23 @@ class TallyShares:
             call for call in calls.list_group_calls(year) if call.position_id in position_ids
         ]
         self._excluded_calls = set(self._find_unfillable_calls())
-        # A candidate accrues in the month being filled, as they will once they hold a call in it.
+        self._weights: dict[tuple[str, int, int], FloatArray] = {}
+
+    @cached_property
+    def _participations(self) -> Participations:
+        """A candidate accrues in the month being filled, as they will once they hold a call."""
         slots_by_member = defaultdict(list)
-        for month_calls in group_by(self.calls, lambda call: format_month(call.date)).values():
+        for month_calls in group_by(self.calls, lambda call: call.date.month).values():
             member_ids = {call.member_id for call in month_calls if call.member_id}
             for member_id in member_ids.union(*(call.candidate_ids for call in month_calls)):
                 slots_by_member[member_id].append(month_calls[0].definition.slot)
-        tally_inputs = calls.inputs.tally_inputs
-        self._participations = build_participations(tally_inputs, position_ids, slots_by_member)
-        self._change_dates = sorted(
-            {day for item in self._participations.values() for day in item.list_change_dates()}
-        )
-        self._weights: dict[tuple[str, int, int], FloatArray] = {}
+        tally_inputs = self._calls.inputs.tally_inputs
+        return build_participations(tally_inputs, self.position_ids, slots_by_member)
+
+    @cached_property
+    def _change_dates(self) -> list[date]:
+        participations = self._participations.values()
+        return sorted({day for item in participations for day in item.list_change_dates()})
 
     def sum_amounts(
         self, calls: Iterable[GroupCall], get_amount: Callable[[SlotDefinition], float]

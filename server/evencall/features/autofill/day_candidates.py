@@ -8,7 +8,6 @@ from sqlalchemy import select
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import get_position
 from evencall.core.schedule.selection import SlotSelection, list_editable_slots
-from evencall.core.schedule.snapshot import load_snapshot
 from evencall.domain.autofill.calls import CallSet
 from evencall.domain.autofill.evaluation import Evaluation
 from evencall.domain.autofill.holiday_history import HolidayHistory
@@ -43,7 +42,7 @@ def build_candidates_response(
     member_ids = (
         _rank_members(inputs, position_ids, slots) if inputs.calendar.find_slot(slot) else []
     )
-    assignee_id = inputs.snapshot.assignments.get(slot)
+    assignee_id = inputs.snapshot.schedule.find_holder_id(slot)
     if assignee_id and assignee_id not in member_ids:
         member_ids.append(assignee_id)
     year = next(year for year in inputs.tally_years if slot.date in year)
@@ -52,8 +51,6 @@ def build_candidates_response(
         HolidayHistory(inputs.tally_inputs),
         inputs.calendar.group.list_holidays(dates),
     )
-    # Trying each member in a block copies the schedule, so this one has only the nearby dates.
-    snapshot = load_snapshot(context, dates) if len(slots) > 1 else inputs.snapshot
     candidates = [
         DayCandidateResponse(
             member_id=member_id,
@@ -66,7 +63,7 @@ def build_candidates_response(
                 )
                 for item in holidays
             ],
-            conflicts=snapshot.list_combined_conflicts(member_id, slots),
+            conflicts=inputs.snapshot.list_combined_conflicts(member_id, slots),
         )
         for member_id in member_ids
     ]
