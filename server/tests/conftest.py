@@ -17,7 +17,7 @@ from dev_server.push_service import FakePushService
 from dev_server.settings import IDENTITY_PATH, build_dev_settings
 from evencall.bootstrap.application import declare_api
 from evencall.infrastructure.adapters.interfaces import Adapters
-from evencall.infrastructure.child_processes import preload_module
+from evencall.infrastructure.child_processes import preload_modules
 from evencall.infrastructure.runtime import Runtime
 from evencall.infrastructure.session_factory import SessionFactory
 from evencall.model_service.main import app as model_app
@@ -116,7 +116,7 @@ def adapters(
 @pytest.fixture(scope="session")
 def app():
     """Shared by all tests, since FastAPI takes longer to prepare the routes than most tests run."""
-    preload_module(declare_api.__module__)
+    preload_modules([declare_api.__module__])
     return declare_api()
 
 

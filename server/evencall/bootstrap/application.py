@@ -5,7 +5,7 @@ from fastapi import FastAPI
 from evencall.bootstrap.routers import ROUTERS
 from evencall.bootstrap.write_routes import wrap_write_routes
 from evencall.infrastructure.adapters.interfaces import Adapters
-from evencall.infrastructure.child_processes import preload_module
+from evencall.infrastructure.child_processes import preload_modules
 from evencall.infrastructure.error_handlers import ErrorResponse, register_error_handlers
 from evencall.infrastructure.middleware import (
     PRIVACY_HEADERS,
@@ -36,7 +36,8 @@ def declare_api() -> FastAPI:
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
-    preload_module(__name__)
+    # A child unpickles `settings`, which imports the module of its class.
+    preload_modules([__name__, type(settings).__module__])
     app = declare_api()
     app.state.runtime = Runtime(settings, adapters)
     return app

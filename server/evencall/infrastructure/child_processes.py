@@ -20,9 +20,9 @@ FORK_SERVER = multiprocessing.get_context("forkserver")
 Result = TypeVar("Result")
 
 
-def preload_module(module_name: str) -> None:
-    """Import `module_name` once in the fork server, instead of once in each child."""
-    FORK_SERVER.set_forkserver_preload([module_name])
+def preload_modules(module_names: list[str]) -> None:
+    """Import `module_names` once in the fork server, instead of once in each child."""
+    FORK_SERVER.set_forkserver_preload(module_names)
 
 
 class ChildProcessRunner:

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from functools import partial
+from math import ceil
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Response
@@ -28,6 +29,8 @@ MEDIA_TYPE_BY_EXTENSION = {
     "pdf": "application/pdf",
     "xlsx": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 }
+# The CPU time of a slot in a CSV file or the report, relative to MAX_INLINE_SLOT_COUNT's slots.
+TEXT_SLOT_WEIGHT = 0.25
 
 router = APIRouter(tags=["exports"])
 
@@ -62,7 +65,7 @@ def export_poster_pdf(access: ParticipateAccess) -> Response:
 
 @router.get("/groups/{group_id}/exports/schedule.csv", response_class=Response)
 def export_csv(access: ParticipateAccess, dates: ExportDates) -> Response:
-    content = _run_export(access, operations.build_schedule_csv, dates)
+    content = _run_export(access, operations.build_schedule_csv, dates, TEXT_SLOT_WEIGHT)
     return _build_download(content, _format_file_stem("schedule", dates), "csv")
 
 
@@ -79,12 +82,12 @@ def get_report(
     member_id: Annotated[Id | None, Query(alias="memberId")] = None,
 ) -> ReportResponse:
     build = partial(operations.build_report, dates=dates, member_id=member_id)
-    return run_operation(access, build, partial(estimate_slot_count, day_count=len(dates)))
+    return run_operation(access, build, partial(_count_slots, dates=dates, weight=TEXT_SLOT_WEIGHT))
 
 
 @router.get("/groups/{group_id}/exports/report.csv", response_class=Response)
 def export_report_csv(access: ParticipateAccess, dates: ExportDates) -> Response:
-    content = _run_export(access, operations.build_report_csv, dates)
+    content = _run_export(access, operations.build_report_csv, dates, TEXT_SLOT_WEIGHT)
     return _build_download(content, _format_file_stem("report", dates), "csv")
 
 
@@ -101,14 +104,20 @@ def _open_export_context(access: GroupCaller) -> Iterator[MemberContext]:
         yield context
 
 
-def _run_export(access: GroupCaller, build: Callable[..., bytes], dates: DateRange) -> bytes:
+def _run_export(
+    access: GroupCaller, build: Callable[..., bytes], dates: DateRange, slot_weight: float = 1
+) -> bytes:
     """`build` takes a context and `dates`."""
 
     def count_slots(context: MemberContext) -> int:
         _enforce_export_limit(access, context)
-        return estimate_slot_count(context, len(dates))
+        return _count_slots(context, dates, slot_weight)
 
     return run_operation(access, partial(build, dates=dates), count_slots)
+
+
+def _count_slots(context: MemberContext, dates: DateRange, weight: float) -> int:
+    return ceil(weight * estimate_slot_count(context, len(dates)))
 
 
 def _enforce_export_limit(access: GroupCaller, context: MemberContext) -> None:
