@@ -3,12 +3,24 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import select, union_all
+from sqlalchemy import ARRAY, any_, bindparam, select, union_all
 
 from evencall.infrastructure.events import Event
 from evencall.infrastructure.runtime import Runtime
+from evencall.models.base import ID_TYPE
 from evencall.models.login_session import LoginSession
 from evencall.models.member import Member
+
+ADDRESSEE_IDS = bindparam("addressee_ids", type_=ARRAY(ID_TYPE))
+IS_UNEXPIRED = LoginSession.expires_at > bindparam("now")
+SESSIONS_QUERY = union_all(
+    select(Member.group_id, LoginSession.id)
+    .join(LoginSession, LoginSession.user_id == Member.user_id)
+    .where(Member.group_id == any_(ADDRESSEE_IDS), IS_UNEXPIRED),
+    select(LoginSession.user_id, LoginSession.id).where(
+        LoginSession.user_id == any_(ADDRESSEE_IDS), IS_UNEXPIRED
+    ),
+)
 
 
 def list_recipient_session_ids(runtime: Runtime, events: Sequence[Event]) -> list[set[str]]:
@@ -16,16 +28,8 @@ def list_recipient_session_ids(runtime: Runtime, events: Sequence[Event]) -> lis
     addressee_ids = {addressee_id for event in events for addressee_id in _list_addressees(event)}
     session_ids_by_addressee = defaultdict(set)
     with runtime.begin_transaction(is_read_only=True) as transaction:
-        is_unexpired = LoginSession.expires_at > transaction.now
-        sessions_by_group = (
-            select(Member.group_id, LoginSession.id)
-            .join(LoginSession, LoginSession.user_id == Member.user_id)
-            .where(Member.group_id.in_(addressee_ids), is_unexpired)
-        )
-        sessions_by_user = select(LoginSession.user_id, LoginSession.id).where(
-            LoginSession.user_id.in_(addressee_ids), is_unexpired
-        )
-        rows = transaction.session.execute(union_all(sessions_by_group, sessions_by_user))
+        parameters = {"addressee_ids": list(addressee_ids), "now": transaction.now}
+        rows = transaction.session.connection().execute(SESSIONS_QUERY, parameters)
         for addressee_id, login_session_id in rows:
             session_ids_by_addressee[addressee_id].add(login_session_id)
     return [
