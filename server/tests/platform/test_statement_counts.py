@@ -7,6 +7,7 @@ from tests.support.database import record_statements
 from tests.support.factories import GroupFixture, UserClient
 from tests.support.group_routes import GROUP_ROUTES
 from tests.support.populated_group import create_populated_group
+from tests.support.schedules import assign_owner
 from tests.support.swaps import add_swap_client
 
 USER_PATHS = ["/groups", "/me/deletion", "/me/notices", "/me/schedule", "/me/swap-counts"]
@@ -75,3 +76,23 @@ def test_statement_count_does_not_grow_with_groups(owner, path):
     create_group_with_offer(owner)
 
     assert count_statements(owner, request) == expected
+
+
+def test_statement_count_does_not_grow_with_years(owner, group):
+    period = "startDate=2020-01-01&endDate=2027-12-31"
+    paths = [
+        "/tallies?year=2027",
+        f"/candidates?positionId={group.position_id}&date=2027-12-25",
+        "/open-days",
+        "/history",
+        f"/report?{period}",
+        f"/exports/schedule.csv?{period}",
+    ]
+    requests = [{"method": "GET", "url": group.path + path} for path in paths]
+    assign_owner(group, "2026-12-25")
+    expected = [count_statements(owner, request) for request in requests]
+
+    for year in (2020, 2023, 2027, 2028):
+        assign_owner(group, f"{year}-12-25")
+
+    assert [count_statements(owner, request) for request in requests] == expected
