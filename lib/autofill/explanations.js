@@ -17,7 +17,7 @@ function explainMonth(proposal, month, position, currentGroup) {
 	}
 	if (!listMonthDays(month).some(isWritten)) {
 		return [
-			buildInfo('No upcoming day to fill. Replace all reassigns the shifts that have not begun.'),
+			buildInfo('No upcoming day to fill. “Replace all” can reassign shifts that have not begun'),
 			explainPartlyOpenDays(month),
 			...explainWarnings(month, currentGroup),
 		];

@@ -36,14 +36,21 @@ function formatSpread({ kind, minCallCount, maxCallCount }, positionNames) {
 	return `${prefix}${formatCount(maxCallCount, 'call')} each${scope}${suffix}`;
 }
 
-function explainCoverage({ days, spread }, positionNames) {
+/** Returns " in Backup", or nothing if `month` has one position. */
+const formatPositionScope = (month, positionId, { positionsById }) =>
+	month.positions.length > 1 ? ` in ${positionsById[positionId]?.name}` : '';
+
+function explainCoverage(month, position, currentGroup) {
+	const { positionId, days, spread } = position;
+	const positionNames = listTallyPositionNames(month, position, currentGroup);
+	const scope = formatPositionScope(month, positionId, currentGroup);
 	const coveredCount = days.filter(isCovered).length;
 	const isFull = coveredCount === days.length;
 	const prefix = isFull && days.length > 1 ? 'All' : `${coveredCount} of`;
 	const suffix = spread && coveredCount > 0 ? `, ${formatSpread(spread, positionNames)}` : '';
 	return {
 		tone: isFull ? 'success' : 'info',
-		text: `${prefix} ${formatCount(days.length, 'day')} covered${suffix}`,
+		text: `${prefix} ${formatCount(days.length, 'day')} covered${scope}${suffix}`,
 	};
 }
 
@@ -76,7 +83,7 @@ function explainPreferences({ preferredDayCount, rankedDayCount }) {
 }
 
 export const explainPosition = (month, position, currentGroup) => [
-	explainCoverage(position, listTallyPositionNames(month, position, currentGroup)),
+	explainCoverage(month, position, currentGroup),
 	position.spread?.kind === 'uneven' && explainUnevenSpread(position),
 	...position.holidays.map((holiday) => explainHoliday(holiday, currentGroup)),
 	position.rankedDayCount > 0 && explainPreferences(position),
@@ -91,10 +98,10 @@ export function formatOpenDayCause(days) {
 		: 'nobody takes this call then';
 }
 
-export function explainOpenDays(month, { positionsById }) {
+export function explainOpenDays(month, currentGroup) {
 	return month.positions.map(({ positionId, days }) => {
 		const openDays = days.filter(isUnfilled);
-		const scope = month.positions.length > 1 ? ` in ${positionsById[positionId]?.name}` : '';
+		const scope = formatPositionScope(month, positionId, currentGroup);
 		return {
 			tone: 'error',
 			text: `${formatCount(openDays.length, 'open day')}${scope}, because ${formatOpenDayCause(openDays)}`,

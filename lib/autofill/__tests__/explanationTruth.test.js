@@ -66,7 +66,7 @@ function checkMemberDates(details, keys) {
 		const [name, dates] = detail.split(' (');
 		if (dates.endsWith('days)')) {
 			const memberKeys = [...new Set(keys)].filter((key) => key.startsWith(name));
-			return memberKeys.length === parseInt(dates, 10) ? memberKeys : [detail];
+			return memberKeys.length === Number(dates.match(/\d+/)) ? memberKeys : [detail];
 		}
 		return parseDayNumbers(dates).map((number) => `${name} ${number}`);
 	});

@@ -119,7 +119,7 @@ it('says that the counts of a shared tally are of its positions together', () =>
 	const positions = [buildPositionProposal(), buildPositionProposal({ positionId: 'backup' })];
 
 	expect(listSentences({ positions })).toEqual([
-		'All 30 days covered, 10 calls each in Primary and Backup together',
+		'All 30 days covered in Primary, 10 calls each in Primary and Backup together',
 	]);
 });
 
