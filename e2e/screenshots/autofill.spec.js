@@ -80,8 +80,7 @@ test('Auto-fill Preview of several months for a department', async ({ page }) =>
 	await captureScreen(page, 'autofill-department-day');
 	await tapButton(daySheet, 'Close');
 
-	await page.getByLabel('Ben Lindqvist, Total').scrollIntoViewIfNeeded();
-	await captureScreen(page, 'autofill-department-counts');
+	await captureScreen(page, 'autofill-department-counts', page.getByLabel('Ben Lindqvist, Total'));
 });
 
 test('Auto-fill Preview of weeks, with a pin', async ({ page }) => {
@@ -124,8 +123,7 @@ test('Auto-fill Preview with points, wishes, a limit and Replace all', async ({ 
 	await tapButton(page, /See why/);
 	await captureScreen(page, 'autofill-wishes');
 
-	await page.getByLabel('Felix Tran, Total').scrollIntoViewIfNeeded();
-	await captureScreen(page, 'autofill-points');
+	await captureScreen(page, 'autofill-points', page.getByLabel('Felix Tran, Total'));
 
 	await tapButton(page, 'Apply');
 	await captureScreen(page, 'autofill-overwrite');

@@ -34,7 +34,7 @@ test('points and the tally of a new position', async ({ page }) => {
 	await selectCallKind(page, 'Nights and weekends');
 	await captureScreen(page, 'add-position-nights');
 	await page.getByRole('radio', { name: 'Together with Primary' }).tap();
-	await captureScreen(page, 'position-tally');
+	await captureScreen(page, 'position-tally', page.getByText(/^Counted together/));
 	await tapButton(page, /^Points/);
 	await tapButton(page, 'Increase Saturday');
 	await captureScreen(page, 'position-points');

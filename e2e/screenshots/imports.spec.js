@@ -43,8 +43,7 @@ test('Import', async ({ page }) => {
 	await captureScreen(page, 'import-name');
 	await page.getByRole('radio', { name: /^Ada Okafor/ }).tap();
 	await tapButton(page, 'All past');
-	await page.getByText('What will change').scrollIntoViewIfNeeded();
-	await captureScreen(page, 'import-preview');
+	await captureScreen(page, 'import-preview', page.getByText('What will change'));
 
 	await tapButton(page, /already assigned/);
 	await captureScreen(page, 'import-overwrites');
@@ -64,13 +63,11 @@ test('Import reading', async ({ page }) => {
 	await chooseFile(page, HAND_MADE_FILE);
 	await expect(page.getByText(/will be left out/)).toBeVisible();
 	await captureScreen(page, 'import-summary');
-	await page.getByText('Worth a look').scrollIntoViewIfNeeded();
-	await captureScreen(page, 'import-checks');
+	await captureScreen(page, 'import-checks', page.getByText('1 day still open'));
 
 	await tapButton(page, /^How it was read/);
 	await captureScreen(page, 'import-reading');
-	await page.getByText('Nov 4, 2025 · Call · Chen').scrollIntoViewIfNeeded();
-	await captureScreen(page, 'import-first-rows');
+	await captureScreen(page, 'import-first-rows', page.getByText('Nov 4, 2025 · Call · Chen'));
 	await tapButton(page, 'Done');
 	await tapButton(page, /cells not used/);
 	await captureScreen(page, 'import-unused');

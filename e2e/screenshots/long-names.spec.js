@@ -81,8 +81,7 @@ test('Invite with long names', async ({ page }) => {
 	await tapButton(page, 'Invite by e-mail');
 	const email = 'bartholomew.featherstonehaugh@cardiology.saint-bartholomew.example.org';
 	await page.getByLabel('E-mail addresses').fill(`${SECOND_LONG_NAME} <${email}>`);
-	await page.getByText(`Is this ${SECOND_LONG_NAME}?`).scrollIntoViewIfNeeded();
-	await captureScreen(page, 'long-invite');
+	await captureScreen(page, 'long-invite', page.getByText(`Is this ${SECOND_LONG_NAME}?`));
 });
 
 test('hospital board with long names', async ({ page }) => {

@@ -173,6 +173,9 @@ test('Data deletion', async ({ page }) => {
 	await expect(page.getByText('Ben Lindqvist becomes the Owner.')).toBeVisible();
 	await captureScreen(page, 'deletion-confirmation');
 	await page.getByRole('button', { name: 'Request deletion' }).tap();
-	await page.getByRole('button', { name: 'Cancel deletion' }).scrollIntoViewIfNeeded();
-	await captureScreen(page, 'deletion-requested');
+	await captureScreen(
+		page,
+		'deletion-requested',
+		page.getByRole('button', { name: 'Cancel deletion' }),
+	);
 });

@@ -45,8 +45,7 @@ test('Settings', async ({ page }) => {
 test('Settings without a group', async ({ page }) => {
 	await openApp(page, { account: await createAccount(LONG_NAME) }, '/groups/settings');
 	await expect(page.getByRole('switch', { name: 'Also by e-mail' })).toBeVisible();
-	await page.getByText('Request data deletion').scrollIntoViewIfNeeded();
-	await captureScreen(page, 'settings-end');
+	await captureScreen(page, 'settings-end', page.getByText('Request data deletion'));
 	await page.getByRole('button', { name: 'Sign out', exact: true }).tap();
 	await captureScreen(page, 'settings-sign-out');
 	await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel' }).tap();

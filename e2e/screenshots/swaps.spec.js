@@ -32,8 +32,7 @@ test('Swaps', async ({ page }) => {
 	await page.getByRole('button', { name: 'Cardiology 3 waiting' }).tap();
 	await expect(page.getByText('Asked of you')).toBeVisible();
 	await captureScreen(page, 'swaps');
-	await page.getByText('Declined', { exact: true }).scrollIntoViewIfNeeded();
-	await captureScreen(page, 'swaps-closed');
+	await captureScreen(page, 'swaps-closed', page.getByText('Declined', { exact: true }));
 	await captureLoadStates(page, 'swaps', /\/swaps$/);
 });
 
@@ -79,7 +78,9 @@ test('Call sheet', async ({ page }) => {
 });
 
 test('Swaps, Call sheet and History of a department', async ({ page }) => {
-	const group = await createSwapGroup({ name: LONG_GROUP_NAME, colleagueNames: DEPARTMENT_NAMES });
+	// The first 7 names sign in below, and createSwapGroup adds the next 2.
+	const colleagueNames = DEPARTMENT_NAMES.slice(9);
+	const group = await createSwapGroup({ name: LONG_GROUP_NAME, colleagueNames });
 	const { owner, ben } = group;
 	const month = getRelativeMonth(2);
 	const colleagues = [];

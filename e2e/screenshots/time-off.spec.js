@@ -89,8 +89,7 @@ test('Time Out in a second group', async ({ page }) => {
 	await createGroup(owner.account, { name: 'Electrophysiology', site: 'Lakeside Hospital' });
 	await openApp(page, owner, '/more/time-off');
 	await page.getByRole('button', { name: 'Add time out' }).tap();
-	await page.getByLabel('Note (optional)').scrollIntoViewIfNeeded();
-	await captureScreen(page, 'time-off-sheet-groups');
+	await captureScreen(page, 'time-off-sheet-groups', page.getByLabel('Note (optional)'));
 });
 
 test('the offer of absences on joining a group', async ({ page }) => {

@@ -23,12 +23,16 @@ export async function listSeriousViolations(page) {
 		.map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].html} ${nodes[0].failureSummary}`);
 }
 
-/** Saves the page in both color schemes at both phone sizes, and checks its accessibility. */
-export async function captureScreen(page, name) {
+/**
+ * Saves the page in both color schemes at both phone sizes, and checks its accessibility.
+ * The locator `subject` is scrolled into view at each size.
+ */
+export async function captureScreen(page, name, subject) {
 	for (const colorScheme of ['dark', 'light']) {
 		await page.emulateMedia({ colorScheme });
 		for (const viewport of VIEWPORTS) {
 			await page.setViewportSize(viewport);
+			await subject?.scrollIntoViewIfNeeded();
 			await page.waitForTimeout(LAYOUT_DELAY_MS);
 			await page.screenshot({ path: `screenshots/${name}.${colorScheme}.${viewport.width}.png` });
 		}
