@@ -54,6 +54,7 @@ export const MEMBER_COLORS = {
 	'#4338CA': { name: 'Indigo', light: '#E0E7FF', dark: '#3730A3' },
 };
 
+export const RAISED_SHADOW = { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)' };
 export const FLOATING_SHADOW = { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.22)' };
 
 /** The largest system text scale for labels in a box of fixed size, such as a chip or a tab. */

@@ -5,7 +5,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 
-const ABSENCE_DESCRIPTION = 'Out days. Calls are made up on other days.';
+const ABSENCE_DESCRIPTION = 'Counts as out days. Calls are made up on other days.';
 
 /** Each `description` says what the type does to fairness. */
 export const TIME_OFF_TYPES = {
@@ -15,7 +15,7 @@ export const TIME_OFF_TYPES = {
 	no_call: {
 		label: 'No call',
 		icon: PhoneOff,
-		description: 'Not out days. Calls are made up on other days.',
+		description: 'Doesn’t count as out days. Calls are made up on other days.',
 	},
 	prefer_on: {
 		label: 'Would like call',

@@ -8,7 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { formatList } from '@/lib/text';
+import { formatList, preventDateBreaks } from '@/lib/text';
 
 const COLLAPSED_DETAIL_COUNT = 3;
 
@@ -24,7 +24,7 @@ function ExplanationText({ text, details = [] }) {
 	const hiddenCount = details.length - COLLAPSED_DETAIL_COUNT;
 	if (isExpanded || hiddenCount <= 1) {
 		const sentence = details.length > 0 ? `${text}: ${formatList(details)}` : text;
-		return <Text className="min-w-0 flex-1 text-sm">{sentence}</Text>;
+		return <Text className="min-w-0 flex-1 text-sm">{preventDateBreaks(sentence)}</Text>;
 	}
 	return (
 		<Pressable
@@ -34,7 +34,7 @@ function ExplanationText({ text, details = [] }) {
 			onPress={() => setIsExpanded(true)}
 		>
 			<Text className="text-sm">
-				{text}: {details.slice(0, COLLAPSED_DETAIL_COUNT).join(', ')} and{' '}
+				{text}: {preventDateBreaks(details.slice(0, COLLAPSED_DETAIL_COUNT).join(', '))} and{' '}
 				<Text className="font-semibold text-sm text-tint">{hiddenCount} more</Text>
 			</Text>
 		</Pressable>

@@ -50,9 +50,7 @@ export function ProposalTallyRow({ row: { member, kept, proposed, summary } }) {
 			<MemberAvatar member={member} size={24} />
 			<View className="flex-1">
 				<View className="flex-row items-center">
-					<Text numberOfLines={2} className="min-w-0 flex-1 text-sm">
-						{member.displayName}
-					</Text>
+					<Text className="min-w-0 flex-1 text-sm">{member.displayName}</Text>
 					{COLUMNS.map(({ field, widthClass }) => (
 						<Text
 							key={field}

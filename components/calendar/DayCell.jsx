@@ -115,7 +115,13 @@ export default function DayCell({ date, marking, onPress }) {
 					hasOutText={!isCompact && chipHeights.length === 1}
 				/>
 			)}
-			{!hasFooter && outCount > 0 && <OutDot className="absolute right-0.5 top-0.5" />}
+			{!hasFooter && outCount > 0 && (
+				<OutDot
+					className={
+						day.holidayLabels?.length > 0 ? 'absolute right-0 top-0' : 'absolute right-2 top-1.5'
+					}
+				/>
+			)}
 		</Container>
 	);
 }

@@ -6,6 +6,8 @@ import { mergeClassNames } from '@/lib/classNames';
 
 // Chips of a shared call are half as wide, and "Open" does not fit one.
 const SHORT_OPEN_LABEL = '–';
+// Below this height, the outline of an open chip would cross its label.
+const MIN_OUTLINE_HEIGHT = 16;
 
 /** One call in a day cell: an item of `chips` from buildMonthChips, `height` points high. */
 export default function DayChip({ chip, height, isCompact, isUnscheduled, highlightedId }) {
@@ -36,6 +38,7 @@ export default function DayChip({ chip, height, isCompact, isUnscheduled, highli
 					isSolid={memberId === (highlightedId ?? viewer.id)}
 					isMuted={Boolean(highlightedId) && memberId !== highlightedId}
 					isCompact={isCompact || isShared}
+					hasOutline={height >= MIN_OUTLINE_HEIGHT}
 					className={[
 						'h-full flex-1',
 						memberId && (joinsPrevious || index > 0) && 'rounded-l-none',

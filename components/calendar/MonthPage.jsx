@@ -5,6 +5,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Skeleton } from '@/components/ui/skeleton';
 import { WeekdayHeader } from '@/components/ui/weekday-header';
 import { useMonth } from '@/hooks/schedules';
+import { WEEKDAY_NAMES } from '@/lib/dates';
 import { isUnscheduledMonth } from '@/lib/days';
 import { filterDaysByPosition } from '@/lib/monthChips';
 import { countWeeksInMonth } from '@/lib/periods';
@@ -16,7 +17,11 @@ function MonthSkeleton({ month }) {
 		<View accessible role="progressbar" aria-label="Loading" className="grow px-2 pb-1">
 			<WeekdayHeader />
 			{Array.from({ length: countWeeksInMonth(month) }, (_, index) => (
-				<Skeleton key={index} className="mx-2 my-1 min-h-10 grow rounded-xl bg-card" />
+				<View key={index} className="min-h-11 grow flex-row border-t border-border pt-5">
+					{WEEKDAY_NAMES.map((name) => (
+						<Skeleton key={name} className="mx-[3px] h-[22px] flex-1 bg-card" />
+					))}
+				</View>
 			))}
 		</View>
 	);

@@ -41,7 +41,7 @@ export default function NextStepCard({ needsMembers }) {
 					<Text variant="header">{title}</Text>
 					<Text variant="caption">{message}</Text>
 				</View>
-				{needsMembers && <Button className="min-h-11 max-w-[50%] bg-brand" {...addButtonProps} />}
+				{needsMembers && <Button className="min-h-11 max-w-[50%]" {...addButtonProps} />}
 				{!needsMembers && hasPermission('manage_members') && (
 					<IconButton icon={UserPlus} {...addButtonProps} />
 				)}

@@ -29,7 +29,7 @@ function OtherCallsText({ otherCalls, successor }) {
 		return `${otherCalls.length} more positions`;
 	}
 	return otherCalls.length === 1
-		? `${otherCalls[0].positionName} ${otherCalls[0].name}`
+		? `${otherCalls[0].positionName}: ${otherCalls[0].name}`
 		: `then ${successor.member ? successor.name : 'nobody'}`;
 }
 
@@ -48,10 +48,10 @@ function RunningSummary({ call, otherCalls, successor }) {
 						{joinParts('On call now', positionName)}
 					</Text>
 				</View>
-				<Text variant="header" numberOfLines={2} className={!member && 'text-destructive'}>
+				<Text variant="header" className={!member && 'text-destructive'}>
 					{name}
 				</Text>
-				<Text variant="caption" numberOfLines={3}>
+				<Text variant="caption">
 					{coverLabel ? `${coverLabel} until ${endLabel}` : periodLabel}
 					{(otherCalls.length > 0 || successor) && (
 						<>

@@ -1,5 +1,6 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmationAlert } from '@/components/ui/confirmation-alert';
@@ -23,14 +24,17 @@ export default function UnlockButton({ schedule: { month, status } }) {
 	return (
 		<>
 			{status === 'complete' && hasPermission('unlock_month') && (
-				<Button
-					label="Unlock"
-					icon={LockOpen}
-					variant="link"
-					className="gap-1.5 pr-4"
-					requiresNetwork
-					onPress={() => setIsConfirming(true)}
-				/>
+				<>
+					<View className="h-5 w-px bg-border" />
+					<Button
+						label="Unlock"
+						icon={LockOpen}
+						variant="link"
+						className="gap-1.5 pr-4"
+						requiresNetwork
+						onPress={() => setIsConfirming(true)}
+					/>
+				</>
 			)}
 			{isConfirming && (
 				<ConfirmationAlert

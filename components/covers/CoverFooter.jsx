@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useAssignCover } from '@/hooks/covers';
@@ -27,7 +28,7 @@ export default function CoverFooter({ method, slot, options, hoursInput, draft, 
 	}
 
 	return (
-		<View className="gap-2 border-t border-border px-4 pb-3 pt-2">
+		<Footer>
 			{draft && (
 				<View accessible>
 					<Text variant="label">
@@ -47,6 +48,6 @@ export default function CoverFooter({ method, slot, options, hoursInput, draft, 
 				isLoading={assignment.isPending || creation.isPending}
 				onPress={() => (isRequest ? sendRequest() : sendAssignment()).then(onSent, showErrorToast)}
 			/>
-		</View>
+		</Footer>
 	);
 }

@@ -19,7 +19,7 @@ function DeletedGroupRow({ group }) {
 	return (
 		<ListRow
 			title={group.name}
-			subtitle={joinParts(group.site, `Erased on ${format(group.erasureAt, 'MMM d')}`)}
+			subtitle={joinParts(group.site, `Will be erased on ${format(group.erasureAt, 'MMM d')}`)}
 			leading={<IconCircle icon={Trash} color="muted" />}
 			action={
 				<Button

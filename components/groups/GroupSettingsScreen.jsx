@@ -39,7 +39,7 @@ function OwnerSettings({ onRefresh }) {
 							title="Details and holidays"
 							subtitle={joinParts(
 								usesShiftStart(activePositions) &&
-									`Hand-off at ${formatTimeOfDay(group.shiftStart)}`,
+									`Shift start ${formatTimeOfDay(group.shiftStart)}`,
 								`At most ${formatCount(group.maxConsecutive, 'day')} in a row`,
 								formatCount(group.holidays.length, 'holiday'),
 							)}

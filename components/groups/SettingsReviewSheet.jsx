@@ -64,7 +64,7 @@ export default function SettingsReviewSheet({ change, onConfirm, onClose }) {
 	return (
 		<Sheet title="When does it start?" isFullHeight footer={footer} onClose={onClose}>
 			<ScrollContent>
-				<Section hint="Earlier days keep their settings. You can pick any date, also a past one.">
+				<Section hint="Earlier days keep their settings. You can pick any date, even a past one.">
 					<RowGroup>
 						<DatePickerRow
 							title="Starts"

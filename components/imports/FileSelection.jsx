@@ -3,12 +3,12 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import List from 'lucide-react-native/icons/list';
 import Table from 'lucide-react-native/icons/table';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Footer } from '@/components/ui/footer';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list-row';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -53,7 +53,7 @@ export default function FileSelection({ uploadRequest }) {
 					</RowGroup>
 				</Section>
 			</ScrollContent>
-			<View className="gap-2 px-4 pb-3 pt-2">
+			<Footer>
 				{uploadRequest.isError && (
 					<Callout variant="error" message={formatApiError(uploadRequest.error)} />
 				)}
@@ -63,7 +63,7 @@ export default function FileSelection({ uploadRequest }) {
 					isLoading={uploadRequest.isPending}
 					onPress={() => chooseFile().catch(showErrorToast)}
 				/>
-			</View>
+			</Footer>
 		</>
 	);
 }

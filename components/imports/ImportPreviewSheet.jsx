@@ -5,9 +5,11 @@ import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
 import { DiscardAlert } from '@/components/ui/discard-alert';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ProgressState } from '@/components/ui/progress-state';
 import { QueryView } from '@/components/ui/query-view';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Sheet } from '@/components/ui/sheet';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { useApplyImport, useImportPreview, useImportReading } from '@/hooks/imports';
 import { formatApiError } from '@/lib/errors';
 import { EMPTY_CHOICES } from '@/lib/imports';
@@ -15,7 +17,6 @@ import { EMPTY_CHOICES } from '@/lib/imports';
 import FileSummary from './FileSummary';
 import ImportFooter from './ImportFooter';
 import ImportPreview from './ImportPreview';
-import ReadingProgress from './ReadingProgress';
 
 // After these errors the server has no usable copy of the file.
 const UPLOAD_AGAIN_CODES = ['import_not_found', 'import_reading_failed'];
@@ -114,7 +115,11 @@ export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, o
 				/>
 			)}
 			{!isRead && !readingQuery.isError && (
-				<ReadingProgress fileName={upload.file.name} percent={reading.progressPercent} />
+				<ProgressState
+					title="Reading the file…"
+					message={upload.file.name}
+					percent={reading.progressPercent}
+				/>
 			)}
 			{isRead && (
 				<ScrollContent>
@@ -124,7 +129,7 @@ export default function ImportPreviewSheet({ upload, uploadRequest, onApplied, o
 						onCorrect={correctReading}
 					/>
 					{hasEntries && (
-						<QueryView query={previewQuery}>
+						<QueryView query={previewQuery} skeleton={<ListSkeleton className="p-0" />}>
 							{() => <ImportPreview preview={preview} choices={choices} onChange={setChoices} />}
 						</QueryView>
 					)}

@@ -22,7 +22,7 @@ export default function ImportResult({ result, onClose }) {
 				message={formatImportRange(result) + memberNote}
 			/>
 			<Button
-				label="View calendar"
+				label="Open Calendar"
 				onPress={() => router.navigate(`/?month=${getMonthOfDate(endDate)}`)}
 			/>
 			<UndoButton changeSetId={changeSetId} kind="import" onUndone={onClose} />

@@ -29,7 +29,7 @@ const COMMON_LIMITS = [
 	{ label: 'One weekend a month', limit: buildLimit(1, 'weekends', 'month') },
 	{ label: '3 calls in 14 days', limit: buildLimit(3, 'calls', 'days', 14) },
 	{
-		label: 'At most 7 a month for one member',
+		label: '7 calls a month for one member',
 		limit: buildLimit(7, 'calls', 'month'),
 		asksForMembers: true,
 	},
@@ -76,7 +76,7 @@ export default function LimitsSection() {
 			/>
 			{isMenuOpen && (
 				<ActionMenu
-					title="Start from"
+					title="Limit call to"
 					actions={COMMON_LIMITS.map(({ label, ...props }) => ({
 						label,
 						onPress: () => setSheetProps(props),

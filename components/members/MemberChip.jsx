@@ -9,9 +9,10 @@ import { mergeClassNames } from '@/lib/classNames';
 const DARK_SURFACE_ALPHA = '52';
 const MAX_FULL_SIZE_LABEL_LENGTH = 3;
 
-function getChipColors(member, { isSolid, isMuted }, palette) {
+function getChipColors(member, { isSolid, isMuted, hasOutline }, palette) {
 	if (!member) {
-		return { textColor: palette.destructive };
+		const backgroundColor = hasOutline ? undefined : palette.destructiveSurface;
+		return { backgroundColor, textColor: palette.destructive };
 	}
 	if (isMuted) {
 		return { backgroundColor: palette.card, textColor: palette.muted };
@@ -32,16 +33,21 @@ export default function MemberChip({
 	isSolid = false,
 	isMuted = false,
 	isCompact = false,
+	hasOutline = true,
 	className,
 }) {
-	const { backgroundColor, textColor } = getChipColors(member, { isSolid, isMuted }, usePalette());
+	const { backgroundColor, textColor } = getChipColors(
+		member,
+		{ isSolid, isMuted, hasOutline },
+		usePalette(),
+	);
 	const hasSmallText = isCompact || label.length > MAX_FULL_SIZE_LABEL_LENGTH;
 	return (
 		<View
 			className={mergeClassNames(
 				'items-center justify-center rounded-[7px]',
 				isCompact ? 'h-[18px]' : 'h-[26px]',
-				!member && 'border border-dashed border-destructive',
+				!member && hasOutline && 'border border-dashed border-destructive',
 				className,
 			)}
 			style={{ backgroundColor }}

@@ -6,6 +6,7 @@ import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { mergeClassNames } from '@/lib/classNames';
 import { WEEKDAYS, getShortDayName } from '@/lib/dayTypes';
 import { formatBlock, resolveShifts } from '@/lib/patterns';
+import { preventDateBreaks } from '@/lib/text';
 import {
 	MINUTES_PER_DAY,
 	clipToDay,
@@ -131,7 +132,10 @@ export default function WeekPicture({ patterns, names, otherPatterns, shiftStart
 					<LegendEntry key={index} label={formatBlock(block)} className={getBlockClass(index)} />
 				))}
 				{gaps.length > 0 && (
-					<LegendEntry label={`Nobody on call: ${formatGaps(gaps)}`} className={GAP_CLASS} />
+					<LegendEntry
+						label={preventDateBreaks(`Nobody on call: ${formatGaps(gaps)}`)}
+						className={GAP_CLASS}
+					/>
 				)}
 			</View>
 		</Card>

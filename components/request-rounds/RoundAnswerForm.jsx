@@ -7,6 +7,7 @@ import TimeOffSheet from '@/components/time-off/TimeOffSheet';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { DateRangePicker } from '@/components/ui/date-range-picker';
+import { Footer } from '@/components/ui/footer';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
@@ -37,7 +38,7 @@ function formatInstruction({ isOverdue, viewerStatus }) {
 	const step =
 		viewerStatus === 'answered'
 			? 'You’re done, and can still add days'
-			: 'Tap the days that you need';
+			: 'Tap days to add time out or a wish';
 	return isOverdue ? `${step}. They are marked late.` : `${step}.`;
 }
 
@@ -82,7 +83,7 @@ export default function RoundAnswerForm({ round }) {
 				header={renderHeader(days)}
 				onRefresh={() => Promise.all([daysQuery.refetch(), entriesQuery.refetch()])}
 			/>
-			{footer && <View className="border-t border-border px-4 py-2">{footer}</View>}
+			{footer && <Footer>{footer}</Footer>}
 		</>
 	);
 

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
+import { Footer } from '@/components/ui/footer';
 
 import ColleagueRow from './ColleagueRow';
 import StepHeader from './StepHeader';
@@ -16,14 +15,14 @@ export default function OfferStep({ choice: { call, colleagues }, creation, onSe
 				renderRow={(colleague) => <ColleagueRow colleague={colleague} />}
 				header={<StepHeader title="Offer to everyone" call={call} onBack={onBack} />}
 			/>
-			<View className="px-4 pb-3 pt-2">
+			<Footer>
 				<Button
 					label="Send offer"
 					requiresNetwork
 					isLoading={creation.isPending}
 					onPress={() => onSend(null)}
 				/>
-			</View>
+			</Footer>
 		</>
 	);
 }

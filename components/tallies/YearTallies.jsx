@@ -65,6 +65,7 @@ export default function YearTallies({ query, tableId, onTableChange }) {
 	const unit = selectUnit(rows);
 	const openRow = rows.find((row) => row.memberId === openMemberId);
 	const hasCalls = rows.some((row) => row.callCount > 0);
+	const hasHighlight = rows.some((row) => row.isAboveFairShare);
 	const yearLabel = formatTallyYear(query.data);
 
 	return (
@@ -85,14 +86,14 @@ export default function YearTallies({ query, tableId, onTableChange }) {
 				)}
 				{hasCalls ? <FairShareChart rows={rows} unit={unit} /> : <NoCallsCard year={yearLabel} />}
 				<TallyTable rows={rows} unit={unit} holidays={holidays} onMemberPress={setOpenMemberId} />
-				{hasCalls && (
+				{hasHighlight && (
 					<Text variant="caption" className="mt-2">
 						Highlighted: {table.threshold}.
 					</Text>
 				)}
 				{holidays.length > 0 && (
-					<Text variant="caption" className={!hasCalls && 'mt-2'}>
-						Holidays show the times worked and the last year.
+					<Text variant="caption" className={!hasHighlight && 'mt-2'}>
+						Each holiday shows how often and when it was last worked.
 						{hasPermission('edit_schedule') && ' Tap a member to enter years from before Evencall.'}
 					</Text>
 				)}

@@ -29,7 +29,7 @@ export function Button({
 		<ButtonBase
 			label={label}
 			isLoading={isLoading}
-			className={['min-h-12 flex-row gap-2 rounded-xl px-3 py-1', surfaceClass, className]}
+			className={['min-h-12 flex-row gap-2 rounded-xl px-3 py-2', surfaceClass, className]}
 			{...props}
 		>
 			{isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { usePalette } from '@/context/PaletteProvider';
 import { mergeClassNames } from '@/lib/classNames';
+import { preventDateBreaks } from '@/lib/text';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -43,7 +44,7 @@ export function InlineWarning({ message }) {
 			<View className="pt-0.5">
 				<Icon as={TriangleAlert} color="warning" size={14} />
 			</View>
-			<Text className="flex-1 text-sm text-warning">{message}</Text>
+			<Text className="flex-1 text-sm text-warning">{preventDateBreaks(message)}</Text>
 		</View>
 	);
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { formatCount } from '@/lib/text';
 
 import { Button } from './button';
@@ -6,15 +8,11 @@ import { RowGroup } from './card';
 import { CardList } from './card-list';
 import { ChoiceRow } from './choice-row';
 import { PickerRow } from './picker-row';
+import { MIN_SEARCHABLE_COUNT, NoMatchesState, SearchField, filterOptions } from './search-field';
 import { Sheet } from './sheet';
 
-/** Selects several of `options` (`{ value, label, description, leading }`), each one an `itemNoun`. */
-export function ChecklistRow({ title, itemNoun, note, options, errorMessage, value, onChange }) {
-	const allLabel = `All ${itemNoun}s`;
-	const selectedOptions = options.filter((option) => value.includes(option.value));
-	const areAllSelected = selectedOptions.length === options.length;
-	const countLabel = formatCount(selectedOptions.length, itemNoun);
-	const selectionLabel = selectedOptions.length === 1 ? selectedOptions[0].label : countLabel;
+function ChecklistSheet({ title, subtitle, header, options, value, onChange, onClose }) {
+	const [searchText, setSearchText] = useState('');
 
 	function renderOption(option) {
 		const isSelected = value.includes(option.value);
@@ -34,44 +32,63 @@ export function ChecklistRow({ title, itemNoun, note, options, errorMessage, val
 		);
 	}
 
-	function renderSheet(closeSheet) {
-		const header = (
-			<>
-				{Boolean(note) && <Callout message={note} />}
-				<RowGroup>
-					<ChoiceRow
-						role="checkbox"
-						title={allLabel}
-						isSelected={areAllSelected}
-						onPress={() => onChange(areAllSelected ? [] : options.map((option) => option.value))}
-					/>
-				</RowGroup>
-			</>
-		);
-		return (
-			<Sheet
-				title={title}
-				subtitle={countLabel}
-				isFullHeight
-				footer={<Button label="Done" onPress={closeSheet} />}
-				onClose={closeSheet}
-			>
-				<CardList
-					header={header}
-					sections={[{ data: options }]}
-					keyExtractor={(option) => option.value}
-					renderRow={renderOption}
+	return (
+		<Sheet
+			title={title}
+			subtitle={subtitle}
+			isFullHeight
+			footer={<Button label="Done" onPress={onClose} />}
+			onClose={onClose}
+		>
+			{options.length >= MIN_SEARCHABLE_COUNT && <SearchField onChange={setSearchText} />}
+			<CardList
+				header={searchText ? null : header}
+				sections={[{ data: filterOptions(options, searchText) }]}
+				keyExtractor={(option) => option.value}
+				renderRow={renderOption}
+				empty={<NoMatchesState />}
+			/>
+		</Sheet>
+	);
+}
+
+/** Selects several of `options` (`{ value, label, description, leading }`), each one an `itemNoun`. */
+export function ChecklistRow({ title, itemNoun, note, options, errorMessage, value, onChange }) {
+	const allLabel = `All ${itemNoun}s`;
+	const selectedOptions = options.filter((option) => value.includes(option.value));
+	const areAllSelected = selectedOptions.length === options.length;
+	const countLabel = formatCount(selectedOptions.length, itemNoun);
+	const selectionLabel = selectedOptions.length === 1 ? selectedOptions[0].label : countLabel;
+	const header = (
+		<>
+			{Boolean(note) && <Callout message={note} />}
+			<RowGroup>
+				<ChoiceRow
+					role="checkbox"
+					title={allLabel}
+					isSelected={areAllSelected}
+					onPress={() => onChange(areAllSelected ? [] : options.map((option) => option.value))}
 				/>
-			</Sheet>
-		);
-	}
+			</RowGroup>
+		</>
+	);
 
 	return (
 		<PickerRow
 			title={title}
 			valueLabel={areAllSelected ? allLabel : selectionLabel}
 			errorMessage={errorMessage}
-			renderSheet={renderSheet}
+			renderSheet={(closeSheet) => (
+				<ChecklistSheet
+					title={title}
+					subtitle={countLabel}
+					header={header}
+					options={options}
+					value={value}
+					onChange={onChange}
+					onClose={closeSheet}
+				/>
+			)}
 		/>
 	);
 }

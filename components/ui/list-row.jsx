@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
 import { mergeClassNames } from '@/lib/classNames';
+import { preventDateBreaks } from '@/lib/text';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -41,7 +42,7 @@ export function ListRow({
 					<Text variant="label" className={titleClassName}>
 						{title}
 					</Text>
-					{Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+					{Boolean(subtitle) && <Text variant="caption">{preventDateBreaks(subtitle)}</Text>}
 					{children}
 				</View>
 				{trailing}

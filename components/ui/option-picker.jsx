@@ -8,14 +8,9 @@ import { CardList } from './card-list';
 import { ChoiceRow } from './choice-row';
 import { Icon } from './icon';
 import { PickerRow } from './picker-row';
-import { MIN_SEARCHABLE_COUNT, NoMatchesState, SearchField, matchesSearch } from './search-field';
+import { MIN_SEARCHABLE_COUNT, NoMatchesState, SearchField, filterOptions } from './search-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
-
-const filterOptions = (options, searchText) =>
-	options.filter(({ label, description = '' }) =>
-		matchesSearch(`${label} ${description}`, searchText),
-	);
 
 /** Picks one of `options` (`{ value, label, description, leading }`). A long list has a search field. */
 export function OptionPickerSheet({ title, options, value, onChange, onClose }) {

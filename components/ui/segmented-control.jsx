@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, RAISED_SHADOW } from '@/constants/theme';
 import { mergeClassNames } from '@/lib/classNames';
 
 import { Text } from './text';
@@ -25,6 +25,7 @@ export function SegmentedControl({ label, options, value, onChange, className })
 							'min-h-[34px] grow items-center justify-center rounded-lg px-3 active:opacity-60',
 							isSelected && 'bg-raised',
 						)}
+						style={isSelected ? RAISED_SHADOW : undefined}
 						onPress={() => onChange(option.value)}
 					>
 						<Text

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCloseOnPermissionLoss } from '@/hooks/permissionLoss';
 
+import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { ModalWindow } from './overlay-root';
 import { SyncBanner } from './sync-banner';
@@ -34,7 +35,7 @@ function SheetHeader({ title, subtitle, action, onClose }) {
 					onPress={onClose}
 				/>
 				<View className="flex-1">
-					<Text variant="header" role="heading" numberOfLines={2} className="text-center">
+					<Text variant="header" role="heading" numberOfLines={3} className="text-center">
 						{title}
 					</Text>
 					{Boolean(subtitle) && (
@@ -117,7 +118,7 @@ export function Sheet({
 						</GestureDetector>
 						<SyncBanner query={query} />
 						{children}
-						{footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
+						{footer && <Footer hasDivider={isFullHeight}>{footer}</Footer>}
 					</View>
 				</Animated.View>
 			</KeyboardAvoidingView>

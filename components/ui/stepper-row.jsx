@@ -29,7 +29,10 @@ export function StepperRow({
 				disabled={value <= min}
 				onPress={() => onChange(Math.max(value - step, min))}
 			/>
-			<Text aria-live="polite" className="min-w-7 text-center font-semibold">
+			<Text
+				aria-live="polite"
+				className={['text-center font-semibold', Number.isInteger(step) ? 'min-w-7' : 'min-w-11']}
+			>
 				{formatValue(value)}
 			</Text>
 			<IconButton

@@ -19,7 +19,7 @@ function ToastCard({ icon, color, message }) {
 	return (
 		<View
 			role="status"
-			className="mx-4 max-w-[90%] flex-row items-center gap-2.5 rounded-2xl border border-border bg-card px-4 py-3"
+			className="mx-4 max-w-[90%] flex-row items-center gap-2.5 rounded-2xl border border-border bg-raised px-4 py-3"
 			style={FLOATING_SHADOW}
 		>
 			<Icon as={icon} color={color} />
