@@ -14,6 +14,8 @@ import { Text } from './text';
 
 // Clears the tab bar and the add button.
 const BOTTOM_OFFSET = 140;
+// The default slide crosses the tab bar and a footer's buttons, and would intercept their presses.
+const ANIMATION_CONFIG = { type: 'timing', duration: 0 };
 
 function ToastCard({ icon, color, message }) {
 	return (
@@ -39,6 +41,11 @@ export function ToastHost() {
 	// A toast shown as its sheet closes continues in the host below.
 	useEffect(() => presentLatestToast, []);
 	return (
-		<Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+		<Toast
+			config={TOAST_CONFIG}
+			position="bottom"
+			bottomOffset={insets.bottom + BOTTOM_OFFSET}
+			animationConfig={ANIMATION_CONFIG}
+		/>
 	);
 }
