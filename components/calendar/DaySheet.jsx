@@ -81,7 +81,6 @@ function DayEditor({ day, initialPositionId, onClose, ...sheetProps }) {
 					date={date}
 					assignment={assignment}
 					label="Cover only some hours"
-					variant="secondary"
 					sheetProps={{ initialAssigneeId: chosenId, onSent: () => setChoices(otherChoices) }}
 				/>
 			)}

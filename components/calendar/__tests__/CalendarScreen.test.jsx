@@ -199,6 +199,14 @@ it('leaves a day without a slot blank', async () => {
 	expect(await screen.findByLabelText('Saturday, November 13, No call')).toHaveTextContent('13');
 });
 
+it('offers Get cover in the week for the viewer’s running call', async () => {
+	selectCalendarView('week');
+	const days = buildAssignedDays({ '2027-11-09': 'ben' });
+	await renderCalendar({ days, group: buildViewOnlyGroup() });
+
+	expect(await screen.findByLabelText('Get cover for Tue, Nov 9')).toBeOnTheScreen();
+});
+
 describe('with a cover from 1 PM', () => {
 	const days = { '2027-11-10': { assignments: [buildCoveredAssignment('2027-11-10')] } };
 
