@@ -68,7 +68,8 @@ test('Tallies with long names', async ({ page }) => {
 
 test('Merge with long names', async ({ page }) => {
 	await openApp(page, await createLongNameGroup(), '/more/members');
-	await selectRowAction(page, LONG_NAME, 'Merge');
+	await selectRowAction(page, LONG_NAME, 'Edit details');
+	await tapButton(page, 'Merge with another entry');
 	await captureScreen(page, 'long-merge-picker');
 	await tapButton(page.getByRole('dialog'), SECOND_LONG_NAME);
 	await expect(page.getByRole('progressbar')).toBeHidden();
