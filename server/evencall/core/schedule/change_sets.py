@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import aliased
 
 from evencall.core.contexts import GroupContext
@@ -17,6 +17,13 @@ IS_CHANGE_IN_EFFECT = (ChangeSet.kind != ChangeKind.UNDO) & ~exists().where(
     UndoChange.change_set_id == UndoSet.id,
     UndoChange.date == AssignmentChange.date,
     UndoChange.position_id == AssignmentChange.position_id,
+)
+OtherMember = aliased(Member)
+OTHER_GROUP_IDS_QUERY = (
+    select(OtherMember.group_id)
+    .distinct()
+    .join(Member, Member.user_id == OtherMember.user_id)
+    .where(Member.id.in_(bindparam("member_ids")), OtherMember.group_id != bindparam("group_id"))
 )
 
 
@@ -37,12 +44,6 @@ def record_change_set(context: GroupContext, kind: ChangeKind, **details: object
 
 def publish_to_other_groups(context: GroupContext, member_ids: Collection[str]) -> None:
     """Update the other groups of `member_ids`, whose conflicts depend on these members' calls."""
-    other_member = aliased(Member)
-    group_ids = context.session.scalars(
-        select(other_member.group_id)
-        .distinct()
-        .join(Member, Member.user_id == other_member.user_id)
-        .where(Member.id.in_(member_ids), other_member.group_id != context.group.id)
-    )
-    for group_id in group_ids:
+    parameters = {"member_ids": list(member_ids), "group_id": context.group.id}
+    for group_id in context.session.scalars(OTHER_GROUP_IDS_QUERY, parameters):
         context.transaction.publish_event(Event(type=EventType.SCHEDULE_CHANGED, group_id=group_id))
