@@ -7,7 +7,22 @@ import { invalidateGroupData } from './queryKeys';
 
 const REFETCH_TIMEOUT_MS = 1000;
 
+// The group id of each write that awaits its response.
+const pendingGroupIds = [];
+
 const waitForTimeout = () => new Promise((resolve) => setTimeout(resolve, REFETCH_TIMEOUT_MS));
+
+/** A pending write refetches its group's data when it succeeds or fails. */
+export const hasPendingWrite = (groupId) => pendingGroupIds.includes(groupId);
+
+async function trackPendingWrite(groupId, sendRequest) {
+	pendingGroupIds.push(groupId);
+	try {
+		return await sendRequest();
+	} finally {
+		pendingGroupIds.splice(pendingGroupIds.indexOf(groupId), 1);
+	}
+}
 
 /**
  * A write to the current group; `sendWrite` receives the group id and the mutation's variables.
@@ -17,7 +32,7 @@ export function useGroupMutation(sendWrite) {
 	const { groupId } = useCurrentGroup();
 	const queryClient = useQueryClient();
 	return useMutation({
-		mutationFn: (variables) => sendWrite(groupId, variables),
+		mutationFn: (variables) => trackPendingWrite(groupId, () => sendWrite(groupId, variables)),
 		onSuccess: playSuccessHaptic,
 		// A refusal such as month_locked also means that the cached data is out of date.
 		onSettled: () => Promise.race([invalidateGroupData(queryClient, groupId), waitForTimeout()]),

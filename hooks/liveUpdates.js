@@ -5,6 +5,7 @@ import { EventSocket } from '@/api/EventSocket';
 import { useServices } from '@/context/ServicesContext';
 import { deliverPendingNotices } from '@/services/noticeDelivery';
 
+import { hasPendingWrite } from './groupMutation';
 import { buildMessagesKey, buildUnreadCountKey } from './messages';
 import { showOverwriteToast } from './overwriteToast';
 import { invalidateGroupData } from './queryKeys';
@@ -36,7 +37,10 @@ function handleEvent(queryClient, pushService, { type, groupId, data }) {
 		queryClient.invalidateQueries({ queryKey: buildMessagesKey(groupId) });
 	} else {
 		refetchInitialQueries(queryClient);
-		invalidateGroupData(queryClient, groupId);
+		// A write's own event usually precedes its response, and would fetch everything twice.
+		if (!hasPendingWrite(groupId)) {
+			invalidateGroupData(queryClient, groupId);
+		}
 	}
 	if (type === 'assignment_overwritten') {
 		showOverwriteToast(queryClient, groupId, data);

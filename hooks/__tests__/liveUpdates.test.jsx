@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { FakePushService } from '@/dev/FakePushService';
@@ -7,6 +7,7 @@ import { GROUP_PATH, buildGroup } from '@/dev/testing/groups';
 import { buildNotice, createNoticeApi } from '@/dev/testing/notices';
 import { advanceTime, renderScreen } from '@/dev/testing/rendering';
 
+import { useGroupMutation } from '../groupMutation';
 import { useGroup } from '../groups';
 import {
 	CONNECTED_POLL_INTERVAL_MS,
@@ -23,7 +24,8 @@ let webSocket;
 
 function GroupName() {
 	useLiveUpdates();
-	return <Text>{useGroup('cardiology').data?.name}</Text>;
+	const { mutate } = useGroupMutation((_groupId, response) => response);
+	return <Text onPress={mutate}>{useGroup('cardiology').data?.name}</Text>;
 }
 
 async function renderGroupName(groupResponse = buildGroup()) {
@@ -73,6 +75,50 @@ it('refetches a query whose initial load was in progress when an event arrived',
 	await advanceTime(1);
 
 	expect(screen.getByText('Renamed')).toBeOnTheScreen();
+});
+
+describe('with a pending write', () => {
+	let resolveWrite;
+	let rejectWrite;
+
+	beforeEach(async () => {
+		await renderGroupName();
+		await acceptConnection();
+		const response = new Promise((resolve, reject) => {
+			[resolveWrite, rejectWrite] = [resolve, reject];
+		});
+		await act(async () => fireEvent.press(screen.getByText('Cardiology'), response));
+	});
+
+	it('refetches once for the write and its event', async () => {
+		const previousCount = api.listRequests('GET', GROUP_PATH).length;
+		await emitFrame(GROUP_CHANGED);
+
+		resolveWrite();
+		await advanceTime(1);
+
+		expect(api.listRequests('GET', GROUP_PATH)).toHaveLength(previousCount + 1);
+	});
+
+	it('shows the change of an event when the write fails', async () => {
+		renameGroup();
+		await emitFrame(GROUP_CHANGED);
+
+		rejectWrite(new Error('status=409'));
+		await advanceTime(1);
+
+		expect(screen.getByText('Renamed')).toBeOnTheScreen();
+	});
+
+	it('refetches for an event that follows the response', async () => {
+		resolveWrite();
+		await advanceTime(1);
+		renameGroup();
+
+		await emitFrame(GROUP_CHANGED);
+
+		expect(screen.getByText('Renamed')).toBeOnTheScreen();
+	});
 });
 
 it('refetches after a reconnect', async () => {
