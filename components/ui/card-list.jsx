@@ -6,6 +6,9 @@ import { Divider } from './card';
 import { useRefreshControl } from './refresh-control';
 import { Text } from './text';
 
+// The default of 21 screens renders all of a 200-row list right after it opens.
+const WINDOW_SCREEN_COUNT = 5;
+
 function renderSectionHeader({ section }) {
 	return (
 		<View className="pb-1.5 pt-1">
@@ -60,6 +63,7 @@ export function CardList({
 			ListFooterComponent={footer}
 			ListEmptyComponent={empty}
 			initialNumToRender={16}
+			windowSize={WINDOW_SCREEN_COUNT}
 			stickySectionHeadersEnabled={false}
 			keyboardShouldPersistTaps="handled"
 			refreshControl={refreshControl}
