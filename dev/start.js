@@ -1,5 +1,6 @@
 // Starts the model service, the API and Expo. When one of them exits, the others are stopped.
-// --lan serves phones on the local network; --reset recreates the database first.
+// --lan serves phones on the local network; --reset recreates the database first;
+// --no-app leaves out Expo.
 const { spawn, spawnSync } = require('node:child_process');
 const { existsSync } = require('node:fs');
 const { networkInterfaces } = require('node:os');
@@ -25,7 +26,7 @@ function findLanAddress() {
 }
 
 const { values: flags } = parseArgs({
-	options: { lan: { type: 'boolean' }, reset: { type: 'boolean' } },
+	options: { lan: { type: 'boolean' }, reset: { type: 'boolean' }, 'no-app': { type: 'boolean' } },
 });
 const ports = getPorts(PORT_OFFSET);
 const lanAddress = flags.lan ? findLanAddress() : undefined;
@@ -71,7 +72,9 @@ startUvicorn(
 	'--factory',
 	`--host=${lanAddress ?? '127.0.0.1'}`,
 );
-const expoArgs = ['start', 'dev', `--port=${ports.app}`, flags.lan ? '--lan' : '--localhost'];
-// Expo alone reads the terminal, for its key commands.
-startProcess(process.execPath, [require.resolve('expo/bin/cli'), ...expoArgs], 'inherit');
+if (!flags['no-app']) {
+	const expoArgs = ['start', 'dev', `--port=${ports.app}`, flags.lan ? '--lan' : '--localhost'];
+	// Expo alone reads the terminal, for its key commands.
+	startProcess(process.execPath, [require.resolve('expo/bin/cli'), ...expoArgs], 'inherit');
+}
 console.log(`Inbox and model switch: ${env.DEV_API_URL}/dev`);
