@@ -3,6 +3,7 @@
 import pytest
 
 from tests.support.fill import MemoryGroup, parametrize_solver
+from tests.support.shift_inputs import build_shift
 
 pytestmark = parametrize_solver
 
@@ -46,6 +47,31 @@ def test_block_is_split_rather_than_extend_fixed_run_above_max_consecutive(solve
 
 def test_block_at_range_end_avoids_member_with_external_call_after_it(solve, block_group):
     block_group.add_external_call("a", MONDAY)
+
+    block_group.fill_dates(FRIDAY, solve=solve)
+
+    assert block_group.list_members(FRIDAY) == "b"
+
+
+def test_block_at_range_end_avoids_member_with_overlapping_later_call(solve):
+    group = MemoryGroup("ab", max_consecutive=3)
+    group.set_position("primary", blocks=[{"days": ["fri", "sat", "sun"]}])
+    group.set_position("backup", shifts=[build_shift("09:00", "17:00", ["sun"])])
+    group.assign_days("b", "2027-01-08", "2027-01-10")
+    group.assign_days("a", SUNDAY, position_id="backup")
+
+    group.fill_dates(FRIDAY, solve=solve)
+
+    assert group.list_members(FRIDAY) == "b"
+
+
+def test_block_above_max_consecutive_avoids_member_with_other_call_on_later_date(
+    solve, block_group
+):
+    nights = build_shift("22:00", "02:00", ["fri", "sat", "sun"])
+    block_group.set_position("primary", shifts=[nights], blocks=[{"days": ["fri", "sat", "sun"]}])
+    block_group.set_position("clinic", shifts=[build_shift("11:00", "13:00", ["sun"])])
+    block_group.assign_days("a", SUNDAY, position_id="clinic")
 
     block_group.fill_dates(FRIDAY, solve=solve)
 

@@ -5,7 +5,7 @@ from functools import partial
 from itertools import pairwise
 
 from evencall.domain.autofill.calls import Call, CallSet, GroupCall, group_by, has_open_call
-from evencall.domain.autofill.candidates import is_in_week_block
+from evencall.domain.autofill.candidates import is_in_week_block, list_nearby_dates
 from evencall.domain.autofill.priorities import Rule
 from evencall.domain.autofill.terms.specs import (
     Summand,
@@ -15,7 +15,7 @@ from evencall.domain.autofill.terms.specs import (
     penalize_both,
 )
 from evencall.domain.dates import ONE_DAY, DateRange
-from evencall.domain.rules import RULE_MARGIN_DAYS
+from evencall.domain.rules import RULE_MARGIN_DAYS, build_duty
 from evencall.domain.slots import Slot
 
 
@@ -65,7 +65,24 @@ def generate_block_continuation_terms(calls: CallSet) -> Iterator[TermSpec]:
         if later_slots:
             weights = calls.compute_by_member(partial(_is_unavailable, calls, later_slots))
             yield TermSpec(Rule.BLOCK_CONTINUATION, count_each(block[-1:]), upper=0, weight=weights)
+            incompatible_calls = _list_incompatible_calls(calls, block[-1], later_slots)
+            yield penalize_both(Rule.BLOCK_CONTINUATION, block[-1:], incompatible_calls)
             yield from _generate_later_run_terms(calls, block[-1], later_slots)
+
+
+def _list_incompatible_calls(
+    calls: CallSet, last_call: GroupCall, later_slots: list[Slot]
+) -> list[GroupCall]:
+    """Return the calls outside the block that overlap `later_slots` or lack the rest hours."""
+    definitions = filter(None, map(calls.inputs.calendar.find_slot, later_slots))
+    others = (
+        other
+        for duty in map(build_duty, definitions)
+        for other in calls.list_group_calls(list_nearby_dates(duty.date))
+        if other.block_key != last_call.block_key
+        and not calls.rules.are_compatible(duty, build_duty(other.definition))
+    )
+    return list(dict.fromkeys(others))
 
 
 def _generate_later_run_terms(
@@ -78,7 +95,13 @@ def _generate_later_run_terms(
     span = calls.rules.max_consecutive * ONE_DAY
     for start in DateRange(min(later_dates) - span, max(later_dates)):
         window = DateRange(start, start + span)
-        if not block_dates.issuperset(window) and not later_dates.isdisjoint(window):
+        if later_dates.isdisjoint(window):
+            continue
+        if block_dates.issuperset(window):
+            window_calls = (call for day in window for call in calls.get_calls(day))
+            others = [call for call in window_calls if call.block_key != last_call.block_key]
+            yield penalize_both(Rule.BLOCK_CONTINUATION, [last_call], others)
+        else:
             summands = [
                 count_any([last_call] if day in later_dates else calls.get_calls(day))
                 for day in window
