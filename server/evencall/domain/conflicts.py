@@ -42,7 +42,7 @@ class Conflict:
     day_count: int | None = None
     # The group's setting for those two and for rest_hours.
     limit: int | None = None
-    # Set for time_off. end_date is None for an entry that repeats.
+    # Set for time_off. An entry that repeats is private, so both of its dates are None.
     time_off_type: TimeOffType | None = None
     start_date: date | None = None
     end_date: date | None = None

@@ -113,7 +113,7 @@ class ScheduleSnapshot:
             yield Conflict(
                 ConflictKind.TIME_OFF,
                 time_off_type=period.type,
-                start_date=period.dates.start,
+                start_date=None if period.is_repeating else period.dates.start,
                 end_date=None if period.is_repeating else period.dates.end,
             )
         if availability.external_duties:

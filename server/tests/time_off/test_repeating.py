@@ -121,3 +121,13 @@ def test_wish_is_hidden_from_other_non_editors(owner, requester, add_entry, list
     add_entry(owner, type="prefer_off")
 
     assert list_entries(requester.user) == []
+
+
+def test_conflict_omits_dates_of_repeating_entry(group, owner, requester):
+    owner.fetch_json("POST", f"{group.path}/time-off", WEDNESDAYS)
+    group.assign_days({"2027-03-10": group.owner_member_id})
+
+    month = requester.user.fetch_json("GET", f"{group.path}/assignments?month=2027-03")
+
+    [conflict] = month["days"][9]["assignments"][0]["conflicts"]
+    assert (conflict["startDate"], conflict["endDate"]) == (None, None)
