@@ -92,3 +92,24 @@ def test_list_of_days_is_reported_instead_of_read_as_another_date(text):
     schedule = read_schedule(build_list("11/1/2026", text, "11/20/2026"))
 
     assert text in [cell.text for cell in list_unused_cells(schedule)]
+
+
+def test_two_digits_after_a_comma_are_the_year_if_three_dates_end_in_them():
+    content = build_list("Dec 29, 26", "Dec 30, 26", "Dec 31, 26", "Jan 1, 27")
+
+    dates = sorted(day for day, _, _ in parse_rows(content))
+
+    assert dates == ["2026-12-29", "2026-12-30", "2026-12-31", "2027-01-01"]
+
+
+def test_list_of_days_is_reported_among_dates_with_two_digit_years():
+    schedule = read_schedule(build_list("Nov 3, 26", "Nov 4, 26", "Nov 5, 26", "Nov 2, 16"))
+
+    assert "Nov 2, 16" in [cell.text for cell in list_unused_cells(schedule)]
+    assert len(schedule.entries) == 3
+
+
+def test_file_with_only_lists_of_days_has_no_entry():
+    content = build_list("Nov 2, 16", "Nov 3, 17", "Nov 4, 18", "Nov 9, 16")
+
+    assert read_schedule(content).entries == []

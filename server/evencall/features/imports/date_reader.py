@@ -1,6 +1,7 @@
 """Turns the dates of one sheet into days, with the year and month that they leave out."""
 
 import re
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
 
@@ -32,6 +33,8 @@ MAX_RANGE_DAY_COUNT = 366
 @dataclass
 class DateReader:
     order: DateOrder
+    # The years in which a text such as `Nov 2, 26` is a date, and not a list of two days.
+    evident_years: Collection[int]
     # The year of the previous date without one, or of the title.
     year: int | None = None
     # True if the editor chose `year`.
@@ -112,6 +115,8 @@ class DateReader:
         if parts is None:
             raise row.build_error("import_date_invalid", "{value} is not a date", text)
         year = parse_year(parts.year) if parts.year else None
+        if parts.may_be_day_list and year not in self.evident_years:
+            raise row.build_error("import_date_invalid", "{value} can be a list of days", text)
         if parts.depends_on_order and self.order is DateOrder.DAY_FIRST:
             return year, parts.day, parts.month
         return year, parts.month, parts.day

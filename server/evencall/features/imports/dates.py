@@ -4,6 +4,8 @@ dateutil's parser is unsuitable: it fills in a missing year, and swaps day and m
 """
 
 import re
+from collections import Counter
+from collections.abc import Iterable
 from datetime import date, timedelta
 from enum import StrEnum
 from typing import NamedTuple
@@ -24,6 +26,8 @@ MONTH_PREFIXES = (
 )
 WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 MAX_DATE_LENGTH = 60
+# A day ends this many different lists far more rarely than a year ends this many dates.
+MIN_DATE_COUNT_FOR_YEAR = 3
 EXCEL_EPOCH = date(1899, 12, 30)
 
 MONTH_NAME = (
@@ -48,8 +52,7 @@ DATE_PATTERNS = (
     re.compile(r"(?P<year>20\d\d)(?P<month>[01]\d)(?P<day>[0-3]\d)"),
 )
 DECIMAL_PATTERN = re.compile(r"-?\d+[.,]\d+")
-# `Nov 2, 16` can be two days, so it is not read as a date in 2016.
-DAY_LIST_PATTERN = re.compile(r"\d(?:st|nd|rd|th)? ?, ?\d{1,2}(?!\d)")
+DAY_LIST_PATTERN = re.compile(r"\d(?:st|nd|rd|th)? ?, ?(\d{1,2})(?!\d)")
 SERIAL_DATE_PATTERN = re.compile(r"(\d{5})(?:[.,]\d+)?")
 RANGE_SEPARATOR_PATTERN = re.compile(r" ?[-–—] ?| (?:to|through|thru|until) ")
 DAY_NUMBER = r"\d{1,2}(?:st|nd|rd|th)?"
@@ -86,6 +89,8 @@ class DateParts(NamedTuple):
     day: int
     # True if DAY_FIRST swaps `month` and `day`.
     depends_on_order: bool
+    # True for `Nov 2, 16`, whose `year` can be a second day instead.
+    may_be_day_list: bool = False
 
 
 class MonthTitle(NamedTuple):
@@ -101,13 +106,22 @@ def split_date(text: str) -> DateParts | None:
         return None
     text = WEEKDAY_PATTERN.sub("", text.lower().replace("\n", " "))
     text = TIME_PATTERN.sub("", text.strip(" ,.-'"))
-    if DAY_LIST_PATTERN.search(text):
-        return None
+    day_list = DAY_LIST_PATTERN.search(text)
     for pattern in DATE_PATTERNS:
         if match := pattern.fullmatch(text):
+            if day_list and day_list.span(1) != match.span("year"):
+                return None
             month, day = _parse_month(match["month"]), int(match["day"])
-            return DateParts(match["year"] or "", month, day, pattern is NUMERIC_DATE_PATTERN)
+            depends_on_order = pattern is NUMERIC_DATE_PATTERN
+            return DateParts(match["year"] or "", month, day, depends_on_order, bool(day_list))
     return None
+
+
+def collect_evident_years(dates: Iterable[DateParts]) -> set[int]:
+    """Return the years that many of the dates like `Nov 2, 26` end in, and the adjacent years."""
+    counts = Counter(parse_year(parts.year) for parts in set(dates) if parts.may_be_day_list)
+    years = [year for year, count in counts.items() if count >= MIN_DATE_COUNT_FOR_YEAR]
+    return {year + step for year in years for step in (-1, 0, 1)}
 
 
 def split_date_range(text: str) -> tuple[str, str] | None:

@@ -13,7 +13,9 @@ from evencall.features.imports.date_reader import DateReader
 from evencall.features.imports.dates import (
     MONTH_NAME,
     DateOrder,
+    DateParts,
     MonthTitle,
+    collect_evident_years,
     parse_month_title,
     split_date,
     split_date_range,
@@ -92,12 +94,14 @@ def parse_schedule(
     sheets = read_workbook(content) if is_workbook(content) else [read_delimited_text(content)]
     if not any(sheet.rows for sheet in sheets):
         raise ScheduleFileError("import_no_schedule", "file has no cell with text")
-    orders = _list_date_orders(sheets, options.date_order)
+    written_dates = _list_written_dates(sheets)
+    orders = _list_date_orders(written_dates, options.date_order)
+    years = collect_evident_years(written_dates)
     results: dict[DateOrder, list[SheetReading]] = {order: [] for order in orders}
     step_count = len(orders) * len(sheets)
     report_progress(FILE_READ_PERCENT)
     for order, readings in results.items():
-        for reading in _read_sheets(sheets, order, options, known_names):
+        for reading in _read_sheets(sheets, order, years, options, known_names):
             readings.append(reading)
             limits.ASSIGNMENT_COUNT.check_value(sum(len(item.entries) for item in readings))
             done_count = sum(map(len, results.values()))
@@ -119,11 +123,17 @@ def parse_schedule(
     )
 
 
-def _list_date_orders(sheets: Sequence[Sheet], preferred_order: DateOrder) -> list[DateOrder]:
+def _list_written_dates(sheets: Sequence[Sheet]) -> list[DateParts]:
     cells = {text for sheet in sheets for row in sheet.rows for text in row.cells.values()}
     lines = {text.partition("\n")[0] for text in cells if any(map(str.isdigit, text))}
     texts = (text for line in lines for text in split_date_range(line) or [line])
-    dates = [parts for parts in map(split_date, texts) if parts and parts.depends_on_order]
+    return list(filter(None, map(split_date, texts)))
+
+
+def _list_date_orders(
+    written_dates: Sequence[DateParts], preferred_order: DateOrder
+) -> list[DateOrder]:
+    dates = [parts for parts in written_dates if parts.depends_on_order]
     year_count = len({parts.year for parts in dates if len(parts.year) == 2})
     if year_count > MAX_TWO_DIGIT_YEAR_COUNT:
         detail = f"dates end in {year_count} different two-digit years; expected four-digit years"
@@ -142,12 +152,16 @@ def _list_date_orders(sheets: Sequence[Sheet], preferred_order: DateOrder) -> li
 
 
 def _read_sheets(
-    sheets: Sequence[Sheet], order: DateOrder, options: ReadingOptions, known_names: KnownNames
+    sheets: Sequence[Sheet],
+    order: DateOrder,
+    evident_years: set[int],
+    options: ReadingOptions,
+    known_names: KnownNames,
 ) -> Iterator[SheetReading]:
     previous_dates = None
     for index, sheet in enumerate(sheets):
         correction = options.get_correction(index)
-        dates = DateReader(order, options.year, is_year_fixed=bool(options.year))
+        dates = DateReader(order, evident_years, options.year, is_year_fixed=bool(options.year))
         # Sheets named `Dec` and `Jan` continue one sequence of years.
         if previous_dates and parse_month_title(sheet.name):
             dates.year, dates.previous_month = previous_dates.year, previous_dates.previous_month
