@@ -115,3 +115,28 @@ def test_account_erasure_deletes_suspended_time_off(runtime, group, clock, membe
     erase_due_accounts(runtime)
 
     assert list_stored_dates(runtime, group) == []
+
+
+def test_entry_that_its_member_deleted_after_the_removal_does_not_return(runtime, group, member):
+    other_path = f"{GroupFixture(member.user, name='Lakeside').path}/time-off"
+    body = {"type": "vacation", "startDate": "2027-03-01", "endDate": "2027-03-05"}
+    entry = member.user.fetch_json("POST", other_path, body)
+    remove_member(group, member.id)
+    member.user.fetch_json("DELETE", f"{other_path}/{entry['id']}")
+
+    merge_into(group, group.add_member("Felix Tran"), member.id)
+
+    assert list_stored_dates(runtime, group) == []
+
+
+def test_entry_that_its_member_moved_after_the_removal_does_not_return(runtime, group, member):
+    other_path = f"{GroupFixture(member.user, name='Lakeside').path}/time-off"
+    body = {"type": "vacation", "startDate": "2027-03-01", "endDate": "2027-03-05"}
+    entry = member.user.fetch_json("POST", other_path, body)
+    remove_member(group, member.id)
+    dates = {"startDate": "2027-04-01", "endDate": "2027-04-05"}
+    member.user.fetch_json("PUT", f"{other_path}/{entry['id']}", body | dates)
+
+    merge_into(group, group.add_member("Felix Tran"), member.id)
+
+    assert list_stored_dates(runtime, group) == []

@@ -4,12 +4,13 @@ from collections.abc import Collection
 from dataclasses import replace
 from datetime import date
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 
-from evencall.core.contexts import GroupContext
+from evencall.core.contexts import GroupContext, MemberContext
 from evencall.core.roster.time_off import build_overlap_filter
 from evencall.domain.availability import TimeOffPeriod
 from evencall.domain.dates import ONE_DAY
+from evencall.models.member import Member
 from evencall.models.time_off import TimeOff
 
 
@@ -51,12 +52,21 @@ def restore_time_off(entries: Collection[TimeOff]) -> None:
 
 
 def discard_suspended_time_off(context: GroupContext, member_id: str) -> None:
-    """Delete the hidden days. A shortened entry is unlinked from its copies, which keep theirs."""
-    is_suspended = (
-        (TimeOff.group_id == context.group.id)
-        & (TimeOff.member_id == member_id)
-        & TimeOff.cutoff_date.is_not(None)
-    )
+    is_of_member = (TimeOff.group_id == context.group.id) & (TimeOff.member_id == member_id)
+    _delete_hidden_days(context, is_of_member)
+
+
+def discard_suspended_copies(context: MemberContext, entry: TimeOff) -> None:
+    """A merge must not restore dates that the actor has since changed in their own `entry`."""
+    if entry.member_id == context.actor.id:
+        member_ids = select(Member.id).filter_by(former_user_id=context.actor.user_id)
+        is_copy = (TimeOff.link_id == entry.link_id) & TimeOff.member_id.in_(member_ids)
+        _delete_hidden_days(context, is_copy)
+
+
+def _delete_hidden_days(context: GroupContext, is_selected: ColumnElement[bool]) -> None:
+    """A shortened entry is unlinked from its copies, which keep their days."""
+    is_suspended = is_selected & TimeOff.cutoff_date.is_not(None)
     context.session.execute(
         delete(TimeOff).where(is_suspended, TimeOff.start_date > TimeOff.cutoff_date)
     )

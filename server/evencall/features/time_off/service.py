@@ -12,6 +12,7 @@ from uuid import uuid4
 from evencall.core.contexts import MemberContext
 from evencall.core.group.positions import list_positions
 from evencall.core.roster.availability_access import get_editable_member
+from evencall.core.roster.suspended_time_off import discard_suspended_copies
 from evencall.core.roster.time_off_limit import enforce_time_off_limit
 from evencall.core.stale_forms import require_unchanged
 from evencall.domain.availability import ABSENCE_TYPES
@@ -61,6 +62,8 @@ def update_time_off(context: MemberContext, time_off_id: str, body: TimeOffInput
     changes = editing.collect_changes(entry, body)
     if changes:
         notify_members(context, NoticeKind.TIME_OFF_CHANGED, [entry])
+    if not changes.keys().isdisjoint(editing.PERIOD_FIELDS):
+        discard_suspended_copies(context, entry)
     requests = []
     for item in entries:
         if item.group_id not in group_ids:
@@ -83,6 +86,7 @@ def delete_time_off(context: MemberContext, time_off_id: str) -> None:
     contexts = _load_writable_contexts(context, entry.member_id)
     entries = _list_writable_copies(contexts, entry)
     notify_members(context, NoticeKind.TIME_OFF_CHANGED, [entry])
+    discard_suspended_copies(context, entry)
     for item in entries:
         context.session.delete(item)
     _publish_changes(contexts, {item.group_id for item in entries})
