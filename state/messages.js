@@ -5,7 +5,7 @@ import { session$ } from './session';
 
 // Unsent text outlives a restart, in the secret store, and is erased when the session ends.
 const STORAGE_KEY = 'evencall.unsentText';
-const INTERRUPTED_SEND_TEXT = 'Evencall closed before this was sent.';
+const INTERRUPTED_SEND_TEXT = 'Evencall closed while sending this.';
 
 /** The composer's text by group id. */
 export const drafts$ = observable({});

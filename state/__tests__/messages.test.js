@@ -39,7 +39,7 @@ it('restores a message that was being sent as failed, with its idempotency key',
 	await restartApp('amara');
 
 	expect(unsentMessages$.get()).toEqual([
-		{ ...MESSAGE, errorText: 'Evencall closed before this was sent.' },
+		{ ...MESSAGE, errorText: 'Evencall closed while sending this.' },
 	]);
 });
 
