@@ -24,6 +24,8 @@ SCOPE = "openid profile email offline_access"
 CALLBACK_PATH = "/auth/microsoft/callback"
 INVALID_CLIENT_ERROR = "invalid_client"
 AADSTS_PATTERN = re.compile(r"AADSTS\d+")
+# The account is disabled, is not in its directory, or was deleted from it.
+DISABLED_ACCOUNT_NUMBERS = {"AADSTS50057", "AADSTS50034", "AADSTS500341"}
 MIN_KEY_REFRESH_INTERVAL = timedelta(minutes=5)
 MAX_KEY_AGE = timedelta(hours=24)
 
@@ -103,6 +105,11 @@ class IdentityProviderClient:
             redirect_uri=self._settings.public_url + CALLBACK_PATH,
             code_challenge_method="S256",
         )
+
+
+def is_account_disabled(error: OAuthError) -> bool:
+    """Only the number tells a disabled account from a token that expired or was revoked."""
+    return not DISABLED_ACCOUNT_NUMBERS.isdisjoint(AADSTS_PATTERN.findall(error.description or ""))
 
 
 def log_oauth_error(operation: str, error: OAuthError) -> None:

@@ -84,3 +84,7 @@ class Settings(BaseSettings):
     microsoft_allowed_tenant_ids: TenantIdList = []
     # The only addresses to which a sign-in may hand its one-time code.
     app_redirect_uris: DeepLinkList = ["evencall://sign-in"]
+
+    def allows_tenant(self, tenant_id: str) -> bool:
+        allowed_ids = self.microsoft_allowed_tenant_ids
+        return not allowed_ids or tenant_id in allowed_ids

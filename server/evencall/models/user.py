@@ -18,3 +18,9 @@ class User(Entity):
     verified_upn: Mapped[str | None] = mapped_column(EncryptedText)
     created_at: Mapped[datetime]
     deletion_requested_at: Mapped[datetime | None]
+    # When Microsoft reported the account as disabled or deleted. A sign-in clears it.
+    disabled_at: Mapped[datetime | None]
+
+    @property
+    def tenant_id(self) -> str:
+        return self.auth_subject.partition(":")[0]

@@ -61,8 +61,7 @@ def validate_id_token(
 def _require_allowed_tenant(settings: Settings, tenant_id: str) -> None:
     if tenant_id == PERSONAL_ACCOUNT_TENANT_ID:
         raise UnauthorizedError("personal_account", f"tid={tenant_id} is not an organization")
-    allowed_ids = settings.microsoft_allowed_tenant_ids
-    if allowed_ids and tenant_id not in allowed_ids:
+    if not settings.allows_tenant(tenant_id):
         detail = f"tid={tenant_id} is not in MICROSOFT_ALLOWED_TENANT_IDS"
         raise UnauthorizedError("tenant_not_allowed", detail)
 

@@ -8,7 +8,7 @@ import httpx
 from sqlalchemy import delete, func, select, update
 
 from evencall.core.accounts.login_sessions import RECHECK_INTERVAL
-from evencall.infrastructure.identity_provider import log_oauth_error
+from evencall.infrastructure.identity_provider import is_account_disabled, log_oauth_error
 from evencall.infrastructure.oauth import OAuthError
 from evencall.infrastructure.runtime import Runtime
 from evencall.infrastructure.transaction import Transaction
@@ -79,7 +79,10 @@ def _recheck_session(runtime: Runtime, login_session: LoginSession) -> None:
             raise
         log_oauth_error(f"ending a session: recheck of user_id={login_session.user_id}", error)
         with runtime.begin_transaction() as transaction:
-            transaction.session.execute(delete(LoginSession).where(is_this_session))
+            if is_account_disabled(error):
+                _disable_user(transaction, login_session.user_id)
+            else:
+                transaction.session.execute(delete(LoginSession).where(is_this_session))
         return
     with runtime.begin_transaction() as transaction:
         transaction.session.execute(
@@ -87,3 +90,10 @@ def _recheck_session(runtime: Runtime, login_session: LoginSession) -> None:
             .where(is_this_session)
             .values(refresh_token=token, recheck_at=transaction.now + RECHECK_INTERVAL)
         )
+
+
+def _disable_user(transaction: Transaction, user_id: str) -> None:
+    """End every session, since only a new sign-in clears disabled_at."""
+    session = transaction.session
+    session.execute(update(User).filter_by(id=user_id).values(disabled_at=transaction.now))
+    session.execute(delete(LoginSession).filter_by(user_id=user_id))

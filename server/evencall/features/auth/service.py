@@ -74,6 +74,7 @@ def upsert_user(transaction: Transaction, identity: Identity) -> str:
         "email": identity.email,
         "verified_email": identity.verified_email,
         "verified_upn": identity.verified_upn,
+        "disabled_at": None,
     }
     return transaction.session.execute(
         insert(User)

@@ -20,10 +20,11 @@ from evencall.models.feed import Feed
 from evencall.models.group import Group
 from evencall.models.history import ChangeSet
 from evencall.models.member import Member
+from evencall.models.user import User
 
 HISTORY_WINDOW = timedelta(days=90)
 
-FEED_QUERY = select(Feed).where(Feed.token_hash == bindparam("token_hash"))
+FEED_QUERY = select(Feed, User).join(User).where(Feed.token_hash == bindparam("token_hash"))
 MEMBERSHIPS_QUERY = (
     select(Group, Member.id)
     .join(Member, Member.group_id == Group.id)
@@ -40,18 +41,22 @@ STATUS_CHANGE_COUNTS_QUERY = (
 
 def load_calendar(transaction: Transaction, token: str) -> Calendar:
     session = transaction.session
-    feed = session.scalar(FEED_QUERY, {"token_hash": hash_token(token)})
-    if feed is None:
+    row = session.execute(FEED_QUERY, {"token_hash": hash_token(token)}).first()
+    if row is None:
         raise NotFoundError("feed_not_found", "no feed has this token")
-    memberships = dict(session.execute(MEMBERSHIPS_QUERY, {"user_id": feed.user_id}).all())
+    feed, user = row
+    # An empty calendar clears a subscriber's copy, which a 404 would preserve.
+    empty_calendar = Calendar("Evencall", transaction.now, [])
+    if user.disabled_at or not transaction.settings.allows_tenant(user.tenant_id):
+        return empty_calendar
+    memberships = dict(session.execute(MEMBERSHIPS_QUERY, {"user_id": user.id}).all())
 
     if feed.group_id is None:
         return Calendar("My call", transaction.now, _load_events(transaction, feed, memberships))
     if group := next((item for item in memberships if item.id == feed.group_id), None):
         events = _load_events(transaction, feed, {group: None})
         return Calendar(f"{group.name} call", transaction.now, events)
-    # The user left the group. An empty calendar clears their copy, which a 404 would preserve.
-    return Calendar("Evencall", transaction.now, [])
+    return empty_calendar
 
 
 def _load_events(
