@@ -61,6 +61,8 @@ class Member(Entity):
     merged_user_id: Mapped[str | None] = mapped_column(
         ID_TYPE, ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    # With merged_user_id: phone_number came from that account, and was not entered for this entry.
+    has_merged_phone_number: Mapped[bool] = mapped_column(server_default="false")
     display_name: Mapped[str] = mapped_column(DisplayNameText)
     phone_number: Mapped[str | None] = mapped_column(EncryptedText)
     role: Mapped[Role]
@@ -89,6 +91,11 @@ class Member(Entity):
     def data_owner_user_id(self) -> str | None:
         """The account to which the member's messages, notes and phone number belong."""
         return self.account_user_id or self.merged_user_id
+
+    @property
+    def has_account_phone_number(self) -> bool:
+        """Whether phone_number belongs to data_owner_user_id."""
+        return bool(self.account_user_id) or self.has_merged_phone_number
 
 
 class CallShare(Entity):

@@ -40,6 +40,8 @@ class TimeOff(Entity):
     end_date: Mapped[date | None]
     # Set while the member is removed: the last date on which the entry applies.
     cutoff_date: Mapped[date | None]
+    # With Member.merged_user_id: the note came from that account.
+    has_merged_note: Mapped[bool] = mapped_column(server_default="false")
     # An empty list selects every position, weekday or week of the month.
     position_ids: Mapped[list[str]] = mapped_column(ARRAY(ID_TYPE), server_default="{}")
     days: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")

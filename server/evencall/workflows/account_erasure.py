@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import delete, or_, select, true, update
 
 from evencall.core.accounts.addresses import hash_verified_addresses
 from evencall.core.accounts.locking import lock_user
@@ -62,9 +62,10 @@ def _list_memberships(transaction: Transaction, user_id: str) -> list[Member]:
 
 
 def erase_personal_data(context: GroupContext, member: Member) -> None:
-    """Erase what the member's account entered: phone number, ranking, messages and notes."""
+    """Erase the phone number, ranking, messages and notes of member.data_owner_user_id."""
     session, group_id = context.session, context.group.id
-    member.phone_number = None
+    if member.has_account_phone_number:
+        member.phone_number = None
     member.weekday_rank = None
     session.execute(
         delete(Message).where(Message.group_id == group_id, Message.sender_member_id == member.id)
@@ -72,6 +73,7 @@ def erase_personal_data(context: GroupContext, member: Member) -> None:
     session.execute(
         update(TimeOff)
         .where(TimeOff.group_id == group_id, TimeOff.member_id == member.id)
+        .where(true() if member.account_user_id else TimeOff.has_merged_note)
         .values(note="")
     )
 

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from datetime import date
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from evencall.core.contexts import GroupContext, MemberContext
 from evencall.core.group.positions import list_current_eligibilities
@@ -27,6 +27,7 @@ from evencall.models.invite import IS_UNANSWERED, Invite
 from evencall.models.member import CallShare, Member
 from evencall.models.prior_holiday import PriorHoliday
 from evencall.models.schedule_import import ImportedMember
+from evencall.models.time_off import TimeOff
 from evencall.workflows.account_erasure import erase_personal_data
 from evencall.workflows.merge_plans import ALL_DATES, MergePlan
 from evencall.workflows.merge_restoration import restore_calls
@@ -38,9 +39,12 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
         erase_personal_data(context, merged)
     if plan.holds_personal_data:
         kept.merged_user_id = merged.data_owner_user_id
+        _mark_account_notes(context, merged)
     kept.display_name = plan.display_name
     context.group.revision += 1
-    kept.phone_number = kept.phone_number or merged.phone_number
+    if not kept.phone_number:
+        kept.phone_number = merged.phone_number
+        kept.has_merged_phone_number = plan.holds_personal_data and merged.has_account_phone_number
     kept.weekday_rank = kept.weekday_rank or merged.weekday_rank
     close_swaps_for_member(context, merged.id)
     _store_open_hours(context, plan)
@@ -62,6 +66,13 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
     queue_notice(context, NoticeKind.MEMBER_MERGED, {kept.id} - {context.actor.id})
     context.publish_change(EventType.GROUP_CHANGED)
     publish_to_other_groups(context, [kept.id])
+
+
+def _mark_account_notes(context: GroupContext, merged: Member) -> None:
+    """An erasure of the account's notes must spare those of the kept entry."""
+    if merged.account_user_id:
+        entries = update(TimeOff).filter_by(group_id=context.group.id, member_id=merged.id)
+        context.session.execute(entries.values(has_merged_note=True))
 
 
 def _store_open_hours(context: GroupContext, plan: MergePlan) -> None:

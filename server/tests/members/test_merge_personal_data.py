@@ -11,12 +11,20 @@ from tests.support.invites import send_invite_email
 from tests.support.members import fetch_members, remove_member
 
 
+def set_phone_number(group, member_id, phone_number):
+    member = fetch_members(group)[member_id]
+    body = {name: member[name] for name in ("displayName", "color", "isCovering")}
+    path = f"{group.path}/members/{member_id}"
+    group.owner.fetch_json("PUT", path, {**body, "phoneNumber": phone_number})
+
+
 @pytest.fixture
 def removed(group):
     member = group.add_signed_in_member()
     group.add_time_off(member.id, "2027-03-01", "2027-03-05", note="Surgery")
     message = {"idempotencyKey": str(uuid4()), "body": "On my way"}
     member.user.fetch_json("POST", f"{group.path}/messages", message)
+    set_phone_number(group, member.id, "555-010-0111")
     remove_member(group, member.id)
     return member
 
@@ -71,3 +79,45 @@ def test_account_erasure_erases_data_and_keeps_entry(runtime, group, clock, remo
 
     assert list_personal_texts(runtime) == []
     assert not fetch_members(group)[kept_id]["isRemoved"]
+
+
+def test_resaved_phone_number_is_erased_when_another_account_joins(client, group, mailer, kept_id):
+    set_phone_number(group, kept_id, "555-010-0111")
+
+    accept_invite(group, mailer, UserClient(client), kept_id)
+
+    assert fetch_members(group)[kept_id]["phoneNumber"] == ""
+
+
+def test_data_entered_before_merge_survives_erasure(runtime, group, owner, clock, removed):
+    kept_id = group.add_member("Felix Tran")
+    set_phone_number(group, kept_id, "555-010-0122")
+    group.add_time_off(kept_id, "2027-05-01", "2027-05-05", note="Boards")
+    owner.fetch_json("POST", f"{group.path}/members/{kept_id}/merges/{removed.id}", {})
+    removed.user.fetch_json("POST", "/me/deletion")
+    clock.advance_time(days=14)
+
+    erase_due_accounts(runtime)
+
+    assert list_personal_texts(runtime) == ["Boards"]
+    assert fetch_members(group)[kept_id]["phoneNumber"] == "555-010-0122"
+
+
+def test_data_entered_after_merge_survives_another_account(runtime, client, group, mailer, kept_id):
+    set_phone_number(group, kept_id, "555-010-0122")
+    group.add_time_off(kept_id, "2027-05-01", "2027-05-05", note="Boards")
+
+    accept_invite(group, mailer, UserClient(client), kept_id)
+
+    assert list_personal_texts(runtime) == ["Boards"]
+    assert fetch_members(group)[kept_id]["phoneNumber"] == "555-010-0122"
+
+
+def test_data_is_erased_after_a_further_merge(runtime, client, group, owner, mailer, kept_id):
+    last_id = group.add_member("Felix T")
+    owner.fetch_json("POST", f"{group.path}/members/{last_id}/merges/{kept_id}", {})
+
+    accept_invite(group, mailer, UserClient(client), last_id)
+
+    assert list_personal_texts(runtime) == []
+    assert fetch_members(group)[last_id]["phoneNumber"] == ""

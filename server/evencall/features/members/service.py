@@ -57,8 +57,8 @@ def update_profile(context: MemberContext, member_id: str, body: MemberProfileIn
     if normalize_display_name(body.display_name) != normalize_display_name(member.display_name):
         require_unused_names(context, [body.display_name])
     member.display_name = body.display_name
-    if body.phone_number is not None:
-        member.phone_number = body.phone_number or None
+    if body.phone_number not in (None, member.phone_number):
+        member.phone_number, member.has_merged_phone_number = body.phone_number or None, False
     member.color = body.color
     member.is_covering = body.is_covering
     context.group.revision += 1
