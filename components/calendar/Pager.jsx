@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -60,7 +60,11 @@ export default function Pager({ index, maxIndex, onIndexChange, renderPage }) {
 			}
 		});
 
-	const pageIndexes = [index - 1, index, index + 1].filter((item) => item >= 0 && item <= maxIndex);
+	// A newly adjacent page mounts in a background render, after the current one is on screen.
+	const deferredIndex = useDeferredValue(index, Infinity);
+	const pageIndexes = [index - 1, index, index + 1]
+		.filter((item) => item >= 0 && item <= maxIndex)
+		.filter((item) => item === index || Math.abs(item - deferredIndex) <= 1);
 	return (
 		<GestureDetector gesture={dragGesture} touchAction="pan-y">
 			<View collapsable={false} className="shrink grow overflow-hidden">
