@@ -39,5 +39,6 @@ module.exports = {
 	globalSetup: '<rootDir>/dev/testing/compileStylesheet.js',
 	// A worker retains about 100 MB for each file; one with a large heap misses Jest's exit deadline.
 	workerIdleMemoryLimit: '700MB',
+	maxWorkers: '100%',
 	testTimeout: 60_000,
 };
