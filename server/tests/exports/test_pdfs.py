@@ -5,11 +5,14 @@ import pytest
 from pypdf import PdfReader
 
 from evencall.domain.dates import get_month_range
+from evencall.features.exports.pdf.fallback_fonts import find_cjk_font_path
 from evencall.features.exports.pdf.text import split_runs
 from tests.support.exports import fetch_export, send_export
 from tests.support.members import remove_member
 from tests.support.shift_inputs import WORKDAYS, build_shift
 
+REQUIRES_CJK_FONT = pytest.mark.skipif(not find_cjk_font_path(), reason="Noto Sans CJK is missing")
+CJK_NAMES = [pytest.param(name, marks=REQUIRES_CJK_FONT) for name in ("李明", "김민준", "さくら")]
 SIX_WEEK_MONTH = "2027-05"
 LONG_NAME = "María de los Ángeles {:03} Fernández-Villalobos y Castellanos"
 
@@ -48,7 +51,7 @@ def test_month_composes_combining_accents(group):
     assert "Jos\u00e9" in fetch_text(group)
 
 
-@pytest.mark.parametrize("name", ["李明", "김민준", "さくら", "محمد", "דוד", "अमित", "สมชาย"])
+@pytest.mark.parametrize("name", [*CJK_NAMES, "محمد", "דוד", "अमित", "สมชาย"])
 def test_month_draws_name_in_a_fallback_font(group, name):
     group.assign_days({"2027-05-03": group.add_member(name)})
 

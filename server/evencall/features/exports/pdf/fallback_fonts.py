@@ -5,7 +5,7 @@ blank in a viewer that lacks it. Lengths are in em.
 """
 
 from functools import cache
-from importlib.resources import files
+from pathlib import Path
 from typing import NamedTuple
 
 import pymupdf_fonts
@@ -15,6 +15,8 @@ from reportlab.pdfgen.pathobject import PDFPathObject
 
 # The contours of a glyph can overlap, which the default even-odd rule would leave unfilled.
 NON_ZERO_FILL_MODE = 1
+SYSTEM_FONT_DIRECTORY = Path("/usr/share/fonts")
+CJK_FONT_FILE_NAME = "NotoSansCJK-Regular.ttc"
 
 
 class FallbackRun(NamedTuple):
@@ -53,14 +55,17 @@ def find_fallback_font(character: str) -> uharfbuzz.Font | None:
     return next((font for font in _load_fonts() if font.get_nominal_glyph(ord(character))), None)
 
 
+def find_cjk_font_path() -> Path | None:
+    """Return None unless the system has Noto Sans CJK, as from Debian's fonts-noto-cjk."""
+    return next(SYSTEM_FONT_DIRECTORY.rglob(CJK_FONT_FILE_NAME), None)
+
+
 @cache
 def _load_fonts() -> list[uharfbuzz.Font]:
     """FiraGO has Arabic, Hebrew, Devanagari, Thai and Georgian."""
-    cjk_path = files("noto_cjk_sans_jp_regular") / "NotoSansCJKjp-Regular.otf"
-    blobs = [
-        uharfbuzz.Blob(pymupdf_fonts.myfont("figo")),
-        uharfbuzz.Blob.from_file_path(str(cjk_path)),
-    ]
+    blobs = [uharfbuzz.Blob(pymupdf_fonts.myfont("figo"))]
+    if cjk_path := find_cjk_font_path():
+        blobs.append(uharfbuzz.Blob.from_file_path(str(cjk_path)))
     return [uharfbuzz.Font(uharfbuzz.Face(blob)) for blob in blobs]
 
 
