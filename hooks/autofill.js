@@ -12,7 +12,9 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
 
-const POLL_INTERVAL_MS = 300;
+// A small group's month is ready within 200 ms, so the interval starts short and grows.
+const MIN_POLL_INTERVAL_MS = 50;
+const MAX_POLL_INTERVAL_MS = 300;
 
 const isPollingNeeded = ({ data, error }) => !error && (!data || data.status === 'pending');
 
@@ -43,7 +45,8 @@ export function useAutofillRun(options) {
 		queryKey: buildGroupKey(groupId, 'autofill', runId),
 		queryFn: () => fetchAutofillRun(groupId, runId),
 		enabled: ({ state }) => Boolean(runId) && isPollingNeeded(state),
-		refetchInterval: POLL_INTERVAL_MS,
+		refetchInterval: ({ state }) =>
+			Math.min(MIN_POLL_INTERVAL_MS * (state.dataUpdateCount + 1), MAX_POLL_INTERVAL_MS),
 		gcTime: 0,
 	});
 	const runError = run?.error && { code: run.error };

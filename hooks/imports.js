@@ -14,7 +14,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { useGroupMutation } from './groupMutation';
 import { buildGroupKey } from './queryKeys';
 
-const MIN_POLL_INTERVAL_MS = 250;
+const MIN_POLL_INTERVAL_MS = 100;
 const MAX_POLL_INTERVAL_MS = 1500;
 
 /**
