@@ -14,16 +14,18 @@ export const getSiteLabel = (call) => call.site || call.groupName;
 const groupCalls = (calls, getKey) => groupIntoSections(calls, getKey).map(({ data }) => data);
 
 /**
- * Returns `{ index, label }` by group id. A lone group has no label, and groups at one site also have
- * their names.
+ * Returns `{ index, label, hasCoveringLabel }` by group id. A lone group has no label, and groups at
+ * one site also have their names. "Covering" is omitted if it applies to every group.
  */
 export function describeSites(calls) {
 	const groups = groupCalls(calls, (call) => call.groupId).map(([call]) => call);
 	groups.sort((first, second) => first.groupId.localeCompare(second.groupId));
+	const isCoveringEverywhere = groups.every((group) => group.isCovering);
 	const entries = groups.map((group, index) => {
 		const isSiteShared = groups.some((other) => other !== group && other.site === group.site);
 		const label = isSiteShared ? joinParts(group.site, group.groupName) : getSiteLabel(group);
-		return [group.groupId, { index, label: groups.length > 1 ? label : null }];
+		const hasCoveringLabel = group.isCovering && !isCoveringEverywhere;
+		return [group.groupId, { index, label: groups.length > 1 ? label : null, hasCoveringLabel }];
 	});
 	return Object.fromEntries(entries);
 }

@@ -2,9 +2,8 @@
 export const formatCount = (count, singular, plural = `${singular}s`) =>
 	`${count} ${count === 1 ? singular : plural}`;
 
-// Matches "7:00 AM", "5 days", "Nov 6", "Nov 6 – 12" and "Jul 1, 2028".
-const UNBREAKABLE_PATTERN =
-	/\d (?:[AP]M|days?)\b|\b[A-Z][a-z]{2} \d\d?\b(?!:)(?: – \d\d?\b)?(?:, \d{4})?/g;
+// Matches "7:00 AM", "5 days", "Nov 6" and "Jul 1, 2028".
+const UNBREAKABLE_PATTERN = /\d (?:[AP]M|days?)\b|\b[A-Z][a-z]{2} \d\d?\b(?!:)(?:, \d{4})?/g;
 
 /** Replaces the spaces within each date, time and day count of `text` with no-break spaces. */
 export const preventDateBreaks = (text) =>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import MemberAvatar from '@/components/members/MemberAvatar';
 import { Text } from '@/components/ui/text';
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
+import { getColumnName } from '@/lib/memberNames';
 
 const COLUMNS = [
 	{ field: 'callCount', label: 'Total', widthClass: 'min-w-[56px]' },
@@ -12,7 +13,7 @@ const COLUMNS = [
 
 export function ProposalTallyHeader({ heading, title }) {
 	return (
-		<View className="gap-1 px-1.5 pb-1.5">
+		<View className="gap-1 bg-background p-1.5">
 			{Boolean(heading) && (
 				<Text role="heading" className="font-semibold text-sm">
 					{heading}
@@ -50,7 +51,7 @@ export function ProposalTallyRow({ row: { member, kept, proposed, summary } }) {
 			<MemberAvatar member={member} size={24} />
 			<View className="flex-1">
 				<View className="flex-row items-center">
-					<Text className="min-w-0 flex-1 text-sm">{member.displayName}</Text>
+					<Text className="min-w-0 flex-1 text-sm">{getColumnName(member)}</Text>
 					{COLUMNS.map(({ field, widthClass }) => (
 						<Text
 							key={field}

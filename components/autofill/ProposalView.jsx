@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import { ChipPicker } from '@/components/ui/chip-picker';
 import { IconButton } from '@/components/ui/icon-button';
@@ -89,13 +89,13 @@ export default function ProposalView({
 				onChange={(fillsPastDays) => onOptionsChange({ fillsPastDays })}
 			/>
 			<ProposalGrid month={month} position={position} onDateSelect={setOpenDate} />
-			{rows.length > 0 && (
-				<ProposalTallyHeader
-					heading={heading}
-					title={months.length > 1 ? 'So far + all new' : 'Year so far + new'}
-				/>
-			)}
 		</View>
+	);
+	const renderTallyHeader = () => (
+		<ProposalTallyHeader
+			heading={heading}
+			title={months.length > 1 ? 'So far + all new' : 'Year so far + new'}
+		/>
 	);
 
 	return (
@@ -107,11 +107,13 @@ export default function ProposalView({
 					onChange={(index) => onSelectionChange({ month: months[index].month })}
 				/>
 			)}
-			<FlatList
+			<SectionList
 				tabIndex={0}
-				data={rows}
+				sections={rows.length > 0 ? [{ data: rows }] : []}
 				keyExtractor={(row) => row.memberId}
 				renderItem={renderTally}
+				renderSectionHeader={renderTallyHeader}
+				stickySectionHeadersEnabled
 				ListHeaderComponent={header}
 				contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
 			/>

@@ -25,7 +25,7 @@ export default function UnlockButton({ schedule: { month, status } }) {
 		<>
 			{status === 'complete' && hasPermission('unlock_month') && (
 				<>
-					<View className="h-5 w-px bg-border" />
+					<View className="h-6 w-px bg-outline opacity-50" />
 					<Button
 						label="Unlock"
 						icon={LockOpen}

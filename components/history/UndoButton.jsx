@@ -30,7 +30,7 @@ function describePreview(preview, currentGroup) {
 			`${formatSlotCount(preview.restoredSlotCount, currentGroup)} will be restored to the earlier name, or left open if there was none.`,
 		removals && `${removals} that it added will be removed.`,
 		...preview.positionStarts.map((start) => formatPositionStart(start, currentGroup)),
-		skips.length > 0 && `Undo leaves alone ${formatList(skips)}.`,
+		skips.length > 0 && `Not undone: ${formatList(skips)}.`,
 		preview.skips.some((skip) => skip.reason === 'month_complete') &&
 			'Once a month is unlocked, its days can be undone in History.',
 	];

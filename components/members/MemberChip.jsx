@@ -11,8 +11,9 @@ const MAX_FULL_SIZE_LABEL_LENGTH = 3;
 
 function getChipColors(member, { isSolid, isMuted, hasOutline }, palette) {
 	if (!member) {
-		const backgroundColor = hasOutline ? undefined : palette.destructiveSurface;
-		return { backgroundColor, textColor: palette.destructive };
+		return hasOutline
+			? { textColor: palette.destructive }
+			: { backgroundColor: palette.destructive, textColor: palette.background };
 	}
 	if (isMuted) {
 		return { backgroundColor: palette.card, textColor: palette.muted };

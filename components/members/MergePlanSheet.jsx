@@ -23,7 +23,7 @@ function ClashList({ clashes }) {
 	}
 	return (
 		<Section
-			title={formatCount(clashes.length, 'clash', 'clashes')}
+			title={formatCount(clashes.length, 'conflict')}
 			hint="These calls stay as they are. A scheduler can reassign them afterwards."
 		>
 			<RowGroup>

@@ -69,7 +69,7 @@ export default function CallRow({ row, site, now, hasDraftLabel, isLost, onPress
 	const details = joinParts(
 		site.label,
 		row.positionName,
-		site.label && row.isCovering && !row.isCover && 'Covering',
+		site.hasCoveringLabel && !row.isCover && 'Covering',
 		hasDraftLabel && !isLost && 'Draft',
 	);
 	const isInProgress = !isLost && row.calls.some((call) => isShiftInProgress(call.shift, now));

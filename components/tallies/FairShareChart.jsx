@@ -6,13 +6,12 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
+import { getColumnName } from '@/lib/memberNames';
 import { formatExcess, selectLargestDeviations } from '@/lib/tallies';
 
 const COLLAPSED_ROW_COUNT = 8;
 // The axis spans at least this many calls each way, so that a fair year has short bars.
 const MIN_AXIS_LIMIT = 2.5;
-// A longer name would be cut off before its last name.
-const MAX_FULL_NAME_LENGTH = 16;
 
 function ExcessBar({ row, axisLimit }) {
 	const member = useCurrentGroup().getMember(row.memberId);
@@ -24,7 +23,7 @@ function ExcessBar({ row, axisLimit }) {
 	return (
 		<View accessible className="min-h-[27px] flex-row items-center gap-2">
 			<Text numberOfLines={1} className="w-[36%] text-sm">
-				{member.displayName.length > MAX_FULL_NAME_LENGTH ? member.shortName : member.displayName}
+				{getColumnName(member)}
 			</Text>
 			<View className="flex-1 justify-center self-stretch">
 				<View className="absolute bottom-0 left-1/2 top-0 w-px bg-outline opacity-40" />

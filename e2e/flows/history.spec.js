@@ -15,7 +15,7 @@ test('undoing an auto-fill keeps the day that was edited since', async ({ page }
 
 	await page.getByRole('button', { name: /^Auto-fill By/ }).tap();
 	await page.getByRole('button', { name: 'Undo auto-fill' }).tap();
-	await expect(page.getByText(/leaves alone 1 day changed since/)).toBeVisible();
+	await expect(page.getByText(/Not undone: 1 day changed since/)).toBeVisible();
 	await page.getByRole('button', { name: 'Undo', exact: true }).tap();
 
 	await expect(page.getByText('Auto-fill undone')).toBeVisible();
