@@ -20,11 +20,11 @@ export const TIME_OFF_TYPES = {
 	prefer_on: {
 		label: 'Would like call',
 		icon: ThumbsUp,
-		description: 'A wish, granted if fair. It adds no extra calls.',
+		description: 'A wish, granted if fair. Your number of calls stays the same.',
 	},
 	prefer_off: {
 		label: 'Rather not',
 		icon: ThumbsDown,
-		description: 'A wish, granted if fair. It means no fewer calls.',
+		description: 'A wish, granted if fair. Your number of calls stays the same.',
 	},
 };

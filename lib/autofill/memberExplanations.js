@@ -61,7 +61,7 @@ function formatRelaxation({ kind, limitId }, currentGroup) {
 function formatWarningDates(dates) {
 	const runs = formatDateRuns(dates);
 	return runs.length > MAX_LISTED_RUN_COUNT
-		? `on ${formatCount(new Set(dates).size, 'day')}`
+		? formatCount(new Set(dates).size, 'call day')
 		: runs.join(', ');
 }
 
