@@ -70,6 +70,8 @@ class Member(Entity):
     is_covering: Mapped[bool]
     # The ranks of Monday to Sunday; 1 is the first choice.
     weekday_rank: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
+    # With merged_user_id: weekday_rank came from that account, and was not set for this entry.
+    has_merged_weekday_rank: Mapped[bool] = mapped_column(server_default="false")
     sort_order: Mapped[int]
     joined_at: Mapped[datetime]
     # When the member first had access through an account.
@@ -96,6 +98,11 @@ class Member(Entity):
     def has_account_phone_number(self) -> bool:
         """Whether phone_number belongs to data_owner_user_id."""
         return bool(self.account_user_id) or self.has_merged_phone_number
+
+    @property
+    def has_account_weekday_rank(self) -> bool:
+        """Whether weekday_rank belongs to data_owner_user_id."""
+        return bool(self.account_user_id) or self.has_merged_weekday_rank
 
 
 class CallShare(Entity):

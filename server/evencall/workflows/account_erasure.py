@@ -66,7 +66,8 @@ def erase_personal_data(context: GroupContext, member: Member) -> None:
     session, group_id = context.session, context.group.id
     if member.has_account_phone_number:
         member.phone_number = None
-    member.weekday_rank = None
+    if member.has_account_weekday_rank:
+        member.weekday_rank = None
     session.execute(
         delete(Message).where(Message.group_id == group_id, Message.sender_member_id == member.id)
     )

@@ -45,7 +45,9 @@ def apply_merge(context: MemberContext, plan: MergePlan) -> None:
     if not kept.phone_number:
         kept.phone_number = merged.phone_number
         kept.has_merged_phone_number = plan.holds_personal_data and merged.has_account_phone_number
-    kept.weekday_rank = kept.weekday_rank or merged.weekday_rank
+    if not kept.weekday_rank:
+        kept.weekday_rank = merged.weekday_rank
+        kept.has_merged_weekday_rank = plan.holds_personal_data and merged.has_account_weekday_rank
     close_swaps_for_member(context, merged.id)
     _store_open_hours(context, plan)
     restore_time_off(plan.restored_time_off)

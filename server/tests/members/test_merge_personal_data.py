@@ -10,12 +10,19 @@ from tests.support.factories import UserClient
 from tests.support.invites import send_invite_email
 from tests.support.members import fetch_members, remove_member
 
+ACCOUNT_RANK = [1, 2, 3, 4, 5, 6, 7]
+EDITOR_RANK = [7, 6, 5, 4, 3, 2, 1]
+
 
 def set_phone_number(group, member_id, phone_number):
     member = fetch_members(group)[member_id]
     body = {name: member[name] for name in ("displayName", "color", "isCovering")}
     path = f"{group.path}/members/{member_id}"
     group.owner.fetch_json("PUT", path, {**body, "phoneNumber": phone_number})
+
+
+def set_weekday_rank(group, user, member_id, rank):
+    user.fetch_json("PATCH", f"{group.path}/members/{member_id}/preferences", {"weekdayRank": rank})
 
 
 @pytest.fixture
@@ -25,6 +32,7 @@ def removed(group):
     message = {"idempotencyKey": str(uuid4()), "body": "On my way"}
     member.user.fetch_json("POST", f"{group.path}/messages", message)
     set_phone_number(group, member.id, "555-010-0111")
+    set_weekday_rank(group, member.user, member.id, ACCOUNT_RANK)
     remove_member(group, member.id)
     return member
 
@@ -78,6 +86,7 @@ def test_account_erasure_erases_data_and_keeps_entry(runtime, group, clock, remo
     erase_due_accounts(runtime)
 
     assert list_personal_texts(runtime) == []
+    assert fetch_members(group)[kept_id]["weekdayRank"] is None
     assert not fetch_members(group)[kept_id]["isRemoved"]
 
 
@@ -93,6 +102,7 @@ def test_data_entered_before_merge_survives_erasure(runtime, group, owner, clock
     kept_id = group.add_member("Felix Tran")
     set_phone_number(group, kept_id, "555-010-0122")
     group.add_time_off(kept_id, "2027-05-01", "2027-05-05", note="Boards")
+    set_weekday_rank(group, owner, kept_id, EDITOR_RANK)
     owner.fetch_json("POST", f"{group.path}/members/{kept_id}/merges/{removed.id}", {})
     removed.user.fetch_json("POST", "/me/deletion")
     clock.advance_time(days=14)
@@ -101,6 +111,20 @@ def test_data_entered_before_merge_survives_erasure(runtime, group, owner, clock
 
     assert list_personal_texts(runtime) == ["Boards"]
     assert fetch_members(group)[kept_id]["phoneNumber"] == "555-010-0122"
+    assert fetch_members(group)[kept_id]["weekdayRank"] == EDITOR_RANK
+
+
+@pytest.mark.parametrize(("rank", "expected"), [(EDITOR_RANK, EDITOR_RANK), (ACCOUNT_RANK, None)])
+def test_rank_saved_after_merge_survives_erasure_only_if_changed(
+    runtime, group, owner, clock, removed, kept_id, rank, expected
+):
+    set_weekday_rank(group, owner, kept_id, rank)
+    removed.user.fetch_json("POST", "/me/deletion")
+    clock.advance_time(days=14)
+
+    erase_due_accounts(runtime)
+
+    assert fetch_members(group)[kept_id]["weekdayRank"] == expected
 
 
 def test_data_entered_after_merge_survives_another_account(runtime, client, group, mailer, kept_id):

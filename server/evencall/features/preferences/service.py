@@ -22,7 +22,8 @@ def update_preferences(context: MemberContext, member_id: str, body: Preferences
         detail = f"member_id={member.id} has an account; only that member may set weekdayRank"
         raise ForbiddenError("weekday_rank_not_editable", detail)
     require_unchanged(body, get_preferences(context, member_id))
-    member.weekday_rank = body.weekday_rank
+    if body.weekday_rank != member.weekday_rank:
+        member.weekday_rank, member.has_merged_weekday_rank = body.weekday_rank, False
     context.publish_change(EventType.GROUP_CHANGED)
 
 
