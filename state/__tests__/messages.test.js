@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import {
@@ -58,4 +59,32 @@ it('restores nothing for another account', async () => {
 	await restartApp('ben');
 
 	expect(unsentMessages$.get()).toEqual([]);
+});
+
+describe('when the secret store rejects a write', () => {
+	const error = new Error('value is too large');
+
+	beforeEach(() => {
+		jest.spyOn(console, 'error').mockImplementation(() => {});
+		AsyncStorage.setItem.mockRejectedValueOnce(error);
+	});
+
+	it('keeps the draft and the message in memory', async () => {
+		drafts$.cardiology.set('Can you cover?');
+
+		addUnsentMessage(MESSAGE);
+
+		await waitFor(() => expect(console.error).toHaveBeenCalledWith(error));
+		expect(drafts$.get()).toEqual({ cardiology: 'Can you cover?' });
+		expect(unsentMessages$.get()).toEqual([MESSAGE]);
+	});
+
+	it('writes again when the app goes to the background', async () => {
+		addUnsentMessage({ ...MESSAGE, body: 'Running late' });
+		notifyAppStateChange('background');
+
+		await restartApp('amara');
+
+		expect(unsentMessages$.get()).toMatchObject([{ body: 'Running late' }]);
+	});
 });
