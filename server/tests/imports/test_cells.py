@@ -88,3 +88,8 @@ def test_cell_of_ignored_column_is_listed_with_its_letter():
     [cell] = list_unused_cells(read_schedule(b"Date,Name,,Notes\n11/30/2026,Doe,,Roe covers"))
 
     assert (cell.column_letter, cell.text, cell.reason) == ("D", "Roe covers", "column_ignored")
+
+
+@pytest.mark.parametrize("text", ["(open)", "T.B.D.", "TBD?", "**OPEN**"])
+def test_open_day_marker_with_punctuation_is_not_a_name(text):
+    assert list_unused_texts(read_calendar_cell(text)) == [(4, text, "open_day")]

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.imports import (
     build_csv,
+    build_workbook,
     capture_parse_error,
     list_unused_cells,
     parse_rows,
@@ -79,6 +80,31 @@ def test_dates_without_year_continue_from_title_into_next_year():
     content = b"Call 2026-27\nDate,Name\nDec 31,Doe\nJan 1,Doe"
 
     assert {day for day, _, _ in parse_rows(content)} == {"2026-12-31", "2027-01-01"}
+
+
+@pytest.mark.parametrize("title", ["Call 2026-27", "Call 2026 – 2027", "March Call 2026/27"])
+def test_file_that_starts_in_spring_under_two_year_title_needs_year(title):
+    content = build_csv([[title], ["Date", "Name"], ["Mar 3", "Doe"], ["Jul 1", "Roe"]])
+
+    schedule = read_schedule(content)
+
+    assert schedule.entries == []
+    assert capture_parse_error(content).code == "import_year_missing"
+
+
+def test_chosen_year_applies_under_two_year_title():
+    [entry] = read_schedule(b"Call 2026-27\nDate,Name\nMar 3,Doe", year=2027).entries
+
+    assert str(entry.date) == "2027-03-03"
+
+
+def test_repeated_two_year_title_does_not_return_to_first_year():
+    months = ("Dec", "Jan", "Feb")
+    sheets = {name: [["Call 2026-27"], ["Date", "Name"], [f"{name} 5", "Doe"]] for name in months}
+
+    dates = {day for day, _, _ in parse_rows(build_workbook(sheets))}
+
+    assert dates == {"2026-12-05", "2027-01-05", "2027-02-05"}
 
 
 def test_year_of_date_above_header_is_not_year_of_title():

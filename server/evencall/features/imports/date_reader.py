@@ -13,6 +13,7 @@ from evencall.features.imports.dates import (
     DateOrder,
     MonthTitle,
     find_year,
+    has_year_span,
     is_title_text,
     parse_month_title,
     parse_weekday,
@@ -28,6 +29,8 @@ MONTH_NUMBER_PATTERN = re.compile(r"0?[1-9]|1[0-2]")
 # Months further apart than this, as December and January are, belong to adjacent years.
 MAX_MONTH_STEP = 9
 MAX_RANGE_DAY_COUNT = 366
+# Under a title such as `2026-27`, an earlier month can be in either year.
+ACADEMIC_YEAR_FIRST_MONTH = 7
 
 
 @dataclass
@@ -42,6 +45,10 @@ class DateReader:
     # The month of day numbers.
     title: MonthTitle | None = None
     previous_month: int | None = None
+    # True if the title names `year` and the next one.
+    is_year_span: bool = False
+    # True if dates without a year precede the title.
+    has_earlier_dates: bool = False
     # What the sheet left out, so that the editor is offered to set it.
     needs_year: bool = False
     needs_month: bool = False
@@ -50,6 +57,8 @@ class DateReader:
     def read_title(self, text: str) -> None:
         self.title = parse_month_title(text) or self.title
         if (year := find_year(text)) and not self.is_year_fixed:
+            self.is_year_span = has_year_span(text)
+            self.has_earlier_dates |= self.previous_month is not None
             self.year, self.previous_month = year, None
 
     def read_month_cell(self, row: Row, text: str) -> None:
@@ -123,6 +132,9 @@ class DateReader:
 
     def _assume_year(self, row: Row, text: str, month: int) -> int:
         self.needs_year = True
+        is_first_in_span = self.is_year_span and self.previous_month is None
+        if self.year and is_first_in_span and month < ACADEMIC_YEAR_FIRST_MONTH:
+            self.year = self.year + 1 if self.has_earlier_dates else None
         if self.year is None:
             raise row.build_error("import_year_missing", "dates have no year; value={value}", text)
         if month <= 12:

@@ -75,6 +75,7 @@ DAY_OF_MONTH_PATTERN = re.compile(
 )
 EMBEDDED_DATE_PATTERN = re.compile(r"\d[-/.]\d{1,2}[-/.]\d")
 FULL_YEAR_PATTERN = re.compile(r"(?<![\d/-])20\d\d(?!\d)")
+YEAR_SPAN_PATTERN = re.compile(r"\b20(\d\d) ?[-–—/] ?(?:20)?(\d\d)\b")
 
 
 class DateOrder(StrEnum):
@@ -176,7 +177,7 @@ def parse_month_title(text: str) -> MonthTitle | None:
     months = {_parse_month(name) for name in MONTH_WORD_PATTERN.findall(text)}
     if len(months) != 1 or DAY_OF_MONTH_PATTERN.search(text):
         return None
-    return MonthTitle(months.pop(), find_year(text))
+    return MonthTitle(months.pop(), None if has_year_span(text) else find_year(text))
 
 
 def is_title_text(text: str) -> bool:
@@ -188,6 +189,12 @@ def find_year(text: str) -> int | None:
     has_date = DAY_OF_MONTH_PATTERN.search(text.lower()) or EMBEDDED_DATE_PATTERN.search(text)
     match = None if has_date else FULL_YEAR_PATTERN.search(text)
     return int(match[0]) if match else None
+
+
+def has_year_span(text: str) -> bool:
+    """Return whether a title names two consecutive years, as `Call 2026-27` does."""
+    match = YEAR_SPAN_PATTERN.search(text)
+    return match is not None and int(match[2]) == int(match[1]) + 1
 
 
 def split_serial_date(text: str) -> DateParts | None:

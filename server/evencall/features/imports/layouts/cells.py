@@ -50,8 +50,13 @@ def is_footer(row: Row) -> bool:
     return bool(FOOTER_PATTERN.match(next(iter(row.cells.values()), "")))
 
 
+def _has_open_day_word(text: str) -> bool:
+    """Ignore the punctuation of `(open)`, `TBD?` and `T.B.D.`."""
+    return text.lower().replace(".", "").strip("()[]*?!-– ") in OPEN_DAY_MARKERS
+
+
 def _is_open_day_marker(text: str) -> bool:
-    return text.lower() in OPEN_DAY_MARKERS or not any(map(str.isalnum, text))
+    return _has_open_day_word(text) or not any(map(str.isalnum, text))
 
 
 def is_placeholder(text: str) -> bool:
@@ -93,7 +98,7 @@ def read_tasks(reading: SheetReading, row: Row, index: int, text: str) -> list[s
     for line in text.splitlines():
         if ERROR_VALUE_PATTERN.fullmatch(line):
             reading.reject_text(row, index, line, UnusedReason.ERROR_VALUE)
-        elif line.lower() in OPEN_DAY_MARKERS or not line.strip("-–—."):
+        elif _has_open_day_word(line) or not line.strip("-–—."):
             reading.reject_text(row, index, line, UnusedReason.OPEN_DAY)
         else:
             tasks.append(line)
