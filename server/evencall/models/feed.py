@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,3 +21,7 @@ class Feed(Entity):
     is_all_day: Mapped[bool] = mapped_column(server_default="false")
     # Increases by 1 with each change of is_all_day. Part of each event's SEQUENCE.
     revision: Mapped[int] = mapped_column(server_default="0")
+    # Copied from a login session, so that the account is still rechecked after its last session.
+    # Both are null if Microsoft issued no refresh token or refused it.
+    refresh_token: Mapped[str | None] = mapped_column(EncryptedText, deferred=True)
+    recheck_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -27,7 +27,8 @@ def refuse_recheck(flow, owner, runtime, clock, token_replies, feed_urls):
     def refuse_with(number):
         flow.get_credentials(email=owner.email)
         reply = {"error": "invalid_grant", "error_description": f"{number}: Refused."}
-        token_replies.append(httpx.Response(400, json=reply))
+        # One reply for the session, and one for each feed.
+        token_replies[:] = [httpx.Response(400, json=reply) for _ in range(1 + len(feed_urls))]
         clock.advance_time(hours=12)
         recheck_accounts(runtime)
 
@@ -57,6 +58,37 @@ def test_sign_out_keeps_feeds(owner, list_feed_dates):
     owner.fetch_json("DELETE", "/auth/sessions")
 
     assert list_feed_dates() == [CALL_DATE, CALL_DATE]
+
+
+def test_account_disabled_after_sign_out_has_empty_feeds(
+    flow, owner, runtime, clock, identity_provider, list_feed_dates
+):
+    flow.get_credentials(email=owner.email)
+    owner.fetch_json("DELETE", "/auth/sessions")
+    clock.advance_time(hours=12)
+    recheck_accounts(runtime)
+    assert list_feed_dates() == [CALL_DATE, CALL_DATE]
+    identity_provider.disabled_emails.add(owner.email)
+
+    clock.advance_time(hours=12)
+    recheck_accounts(runtime)
+
+    assert list_feed_dates() == []
+
+
+def test_feed_created_after_sign_in_is_rechecked_without_a_session(
+    flow, client, owner, group, runtime, clock, identity_provider
+):
+    assign_owner(group, CALL_DATE)
+    flow.get_credentials(email=owner.email)
+    feed_url = create_feed_url(owner, group)
+    owner.fetch_json("DELETE", "/auth/sessions")
+    identity_provider.disabled_emails.add(owner.email)
+
+    clock.advance_time(hours=12)
+    recheck_accounts(runtime)
+
+    assert list_event_dates(client, feed_url) == []
 
 
 def test_sign_in_restores_feeds(flow, owner, refuse_recheck, list_feed_dates):

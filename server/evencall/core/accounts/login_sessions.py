@@ -3,11 +3,12 @@
 from datetime import datetime, timedelta
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 
 from evencall.infrastructure.errors import UnauthorizedError
 from evencall.infrastructure.settings import Settings
 from evencall.infrastructure.transaction import Transaction
+from evencall.models.feed import Feed
 from evencall.models.login_session import LoginSession
 from evencall.models.user import User
 
@@ -33,6 +34,18 @@ def issue_bearer_token(
     transaction.session.add(login_session)
     claims = {"sid": login_session.id, "exp": login_session.expires_at}
     return jwt.encode(claims, transaction.settings.session_secret.get_secret_value(), ALGORITHM)
+
+
+def copy_refresh_token_to_feeds(transaction: Transaction, user_id: str) -> None:
+    """Give each of the user's feeds the refresh token of the newest session that has one."""
+    newest = transaction.session.execute(
+        select(LoginSession.refresh_token, LoginSession.recheck_at)
+        .where(LoginSession.user_id == user_id, LoginSession.refresh_token.is_not(None))
+        .order_by(LoginSession.expires_at.desc())
+    ).first()
+    if newest:
+        feeds = update(Feed).filter_by(user_id=user_id)
+        transaction.session.execute(feeds.values(newest._asdict()))
 
 
 def decode_bearer_token(settings: Settings, token: str, now: datetime) -> str:

@@ -1,8 +1,8 @@
 """Ends the login sessions that have expired, or that Microsoft or the operator no longer allows."""
 
 import logging
-from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
+from typing import NamedTuple
 
 import httpx
 from sqlalchemy import delete, func, select, update
@@ -12,6 +12,7 @@ from evencall.infrastructure.identity_provider import is_account_disabled, log_o
 from evencall.infrastructure.oauth import OAuthError
 from evencall.infrastructure.runtime import Runtime
 from evencall.infrastructure.transaction import Transaction
+from evencall.models.feed import Feed
 from evencall.models.login_session import LoginSession
 from evencall.models.sign_in_attempt import SignInAttempt, SignInCode
 from evencall.models.user import User
@@ -22,6 +23,17 @@ RECHECK_BATCH_SIZE = 20
 RECHECK_RETRY_DELAY = timedelta(minutes=15)
 # The errors that concern the account. Any other is Microsoft's or this server's, and ends nothing.
 ACCOUNT_ERRORS = {"invalid_grant", "interaction_required", "consent_required"}
+CLEAR_FEED_TOKENS = update(Feed).values(refresh_token=None, recheck_at=None)
+
+TokenModel = type[LoginSession] | type[Feed]
+
+
+class TokenClaim(NamedTuple):
+    model: TokenModel
+    row_id: str
+    user_id: str
+    refresh_token: str | None
+    retry_at: datetime | None
 
 
 def delete_expired_credentials(runtime: Runtime) -> None:
@@ -42,11 +54,13 @@ def delete_disallowed_sessions(runtime: Runtime) -> None:
 
 def recheck_accounts(runtime: Runtime) -> None:
     """Redeem the refresh tokens that are due, which makes Microsoft evaluate each account."""
-    with runtime.begin_transaction() as transaction:
-        login_sessions = _claim_due_sessions(transaction)
-    for login_session in login_sessions:
+    claims = []
+    for model in (LoginSession, Feed):
+        with runtime.begin_transaction() as transaction:
+            claims += _claim_due_tokens(transaction, model)
+    for claim in claims:
         try:
-            _recheck_session(runtime, login_session)
+            _recheck_token(runtime, claim)
         except httpx.HTTPError as error:
             logger.warning("account recheck could not reach the identity provider: %r", error)
             return
@@ -54,40 +68,44 @@ def recheck_accounts(runtime: Runtime) -> None:
             log_oauth_error("account recheck", error)
 
 
-def _claim_due_sessions(transaction: Transaction) -> Sequence[LoginSession]:
-    """Schedule the retry first, so that a session that keeps failing delays no other."""
+def _claim_due_tokens(transaction: Transaction, model: TokenModel) -> list[TokenClaim]:
+    """Schedule the retry first, so that a token that keeps failing delays no other."""
     due_ids = (
-        select(LoginSession.id)
-        .where(LoginSession.recheck_at <= transaction.now)
-        .order_by(LoginSession.recheck_at)
+        select(model.id)
+        .where(model.recheck_at <= transaction.now)
+        .order_by(model.recheck_at)
         .limit(RECHECK_BATCH_SIZE)
     )
-    return transaction.session.scalars(
-        update(LoginSession)
-        .where(LoginSession.id.in_(due_ids))
+    rows = transaction.session.execute(
+        update(model)
+        .where(model.id.in_(due_ids))
         .values(recheck_at=transaction.now + RECHECK_RETRY_DELAY)
-        .returning(LoginSession)
-    ).all()
+        .returning(model.id, model.user_id, model.refresh_token, model.recheck_at)
+    )
+    return [TokenClaim(model, *row) for row in rows]
 
 
-def _recheck_session(runtime: Runtime, login_session: LoginSession) -> None:
-    is_this_session = LoginSession.id == login_session.id
+def _recheck_token(runtime: Runtime, claim: TokenClaim) -> None:
+    # A sign-in that has replaced a feed's token since the claim has changed recheck_at too.
+    is_claimed = (claim.model.id == claim.row_id) & (claim.model.recheck_at == claim.retry_at)
     try:
-        token = runtime.identity_provider.redeem_refresh_token(str(login_session.refresh_token))
+        token = runtime.identity_provider.redeem_refresh_token(str(claim.refresh_token))
     except OAuthError as error:
         if error.error not in ACCOUNT_ERRORS:
             raise
-        log_oauth_error(f"ending a session: recheck of user_id={login_session.user_id}", error)
+        log_oauth_error(f"recheck of {claim.model.__name__} of user_id={claim.user_id}", error)
         with runtime.begin_transaction() as transaction:
             if is_account_disabled(error):
-                _disable_user(transaction, login_session.user_id)
+                _disable_user(transaction, claim.user_id)
+            elif claim.model is LoginSession:
+                transaction.session.execute(delete(LoginSession).where(is_claimed))
             else:
-                transaction.session.execute(delete(LoginSession).where(is_this_session))
+                transaction.session.execute(CLEAR_FEED_TOKENS.where(is_claimed))
         return
     with runtime.begin_transaction() as transaction:
         transaction.session.execute(
-            update(LoginSession)
-            .where(is_this_session)
+            update(claim.model)
+            .where(is_claimed)
             .values(refresh_token=token, recheck_at=transaction.now + RECHECK_INTERVAL)
         )
 
@@ -97,3 +115,4 @@ def _disable_user(transaction: Transaction, user_id: str) -> None:
     session = transaction.session
     session.execute(update(User).filter_by(id=user_id).values(disabled_at=transaction.now))
     session.execute(delete(LoginSession).filter_by(user_id=user_id))
+    session.execute(CLEAR_FEED_TOKENS.filter_by(user_id=user_id))

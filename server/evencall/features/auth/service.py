@@ -7,7 +7,11 @@ from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
-from evencall.core.accounts.login_sessions import LOGIN_SESSION_LIFETIME, issue_bearer_token
+from evencall.core.accounts.login_sessions import (
+    LOGIN_SESSION_LIFETIME,
+    copy_refresh_token_to_feeds,
+    issue_bearer_token,
+)
 from evencall.core.contexts import UserContext
 from evencall.features.auth.id_tokens import Identity
 from evencall.features.auth.schemas import CredentialsResponse, RedeemCodeInput, StartSignInInput
@@ -102,6 +106,7 @@ def redeem_code(transaction: Transaction, body: RedeemCodeInput) -> CredentialsR
     # Without a refresh token, only the next sign-in can recheck the account.
     lifetime = LOGIN_SESSION_LIFETIME if code.refresh_token else UNCHECKED_SESSION_LIFETIME
     bearer_token = issue_bearer_token(transaction, code.user_id, code.refresh_token, lifetime)
+    copy_refresh_token_to_feeds(transaction, code.user_id)
     return CredentialsResponse(bearer_token=bearer_token, user_id=code.user_id)
 
 

@@ -4,6 +4,7 @@ from typing import NamedTuple
 
 from sqlalchemy import delete, select
 
+from evencall.core.accounts.login_sessions import copy_refresh_token_to_feeds
 from evencall.core.contexts import MemberContext, UserContext
 from evencall.features.feeds.schemas import FeedInput, FeedLinkResponse, FeedResponse
 from evencall.infrastructure.encryption import generate_token, hash_token
@@ -38,6 +39,7 @@ def create_feed(context: FeedContext) -> FeedResponse:
     if _find_feed(context) is None:
         scope, token = _get_scope(context), generate_token()
         context.session.add(Feed(**scope._asdict(), token=token, token_hash=hash_token(token)))
+        copy_refresh_token_to_feeds(context.transaction, scope.user_id)
         _publish_change(context)
     return get_feed(context)
 
