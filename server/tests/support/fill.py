@@ -63,6 +63,8 @@ class MemoryGroup:
         self.members = {key: Availability([DatedShare(date.min, 100)]) for key in member_ids}
         self.weekday_ranks = dict.fromkeys(member_ids)
         self.has_holiday_cap = True
+        # The date from which a member accrues fair share, by member id.
+        self.accrual_starts = {}
         self.positions, self.stored_calls, self.limits = {}, {}, []
         self.set_position("primary")
 
@@ -110,7 +112,9 @@ class MemoryGroup:
             {member_id: item.call_shares for member_id, item in self.members.items()},
             removed_member_ids=(),
             eligible_periods={
-                (position_id, member_id): [DateRange(date.min, date.max)]
+                (position_id, member_id): [
+                    DateRange(self.accrual_starts.get(member_id, date.min), date.max)
+                ]
                 for member_id, item in self.members.items()
                 for position_id in item.position_ids
             },

@@ -44,7 +44,8 @@ class TallyShares:
     def _participations(self) -> Participations:
         """A candidate accrues in the month being filled, as they will once they hold a call."""
         slots_by_member = defaultdict(list)
-        for month_calls in group_by(self.calls, lambda call: call.date.month).values():
+        calls_by_key = group_by(self.calls, lambda call: (call.position_id, call.date.month))
+        for month_calls in calls_by_key.values():
             member_ids = {call.member_id for call in month_calls if call.member_id}
             for member_id in member_ids.union(*(call.candidate_ids for call in month_calls)):
                 slots_by_member[member_id].append(month_calls[0].definition.slot)

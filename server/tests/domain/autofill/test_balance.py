@@ -1,7 +1,7 @@
 """Totals, weekends and holidays. March 2027 starts on a Monday, and 2028 on a Saturday."""
 
 from calendar import FRIDAY
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from random import Random
 
 import pytest
@@ -96,6 +96,18 @@ def test_shared_tally_gives_equal_totals_to_members_with_one_or_two_positions(so
     group.fill_dates("2027-04", solve=solve)
 
     assert set(group.count_calls("2027-04").values()) == {5}
+
+
+@parametrize_solver
+def test_newcomer_to_second_position_of_shared_tally_gets_share_of_refilled_month(solve):
+    group = MemoryGroup("abcdef")
+    group.set_position("primary", "abcde")
+    group.set_position("backup", tally_id="primary")
+    group.accrual_starts["f"] = date(2027, 5, 1)
+
+    group.fill_dates("2027-04", solve=solve)
+
+    assert group.count_calls("2027-04") == dict.fromkeys("abcdef", 10)
 
 
 def test_shared_tally_balances_the_mix_of_positions():
