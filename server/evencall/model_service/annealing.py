@@ -64,7 +64,8 @@ class _Search:
         self._evaluation = evaluation
         self._deadline = deadline
         self._slots = tables.build_slot_tables(evaluation)
-        self._terms = tables.build_term_tables(evaluation)
+        self._window_terms = tables.build_term_tables(evaluation, tables.IS_WINDOW_RULE)
+        self._other_terms = tables.build_term_tables(evaluation, ~tables.IS_WINDOW_RULE)
         self._open_slots_by_term = tables.list_open_slots_by_term(evaluation)
         self._slots_by_term = tables.build_lists(self._open_slots_by_term)
         self._has_open_slot = np.diff(self._slots_by_term.starts) > 0
@@ -112,7 +113,8 @@ class _Search:
                 focus_rows=self._find_rows_with_cost(state, is_violated),
                 slots_by_term=self._slots_by_term,
             )
-            if run_round(self._slots, self._terms, state, options, best_member_indexes, best_costs):
+            problem_tables = (self._slots, self._window_terms, self._other_terms)
+            if run_round(*problem_tables, state, options, best_member_indexes, best_costs):
                 last_round_index = round_index
         self._evaluation.assign_all(best_member_indexes.tolist())
         return last_round_index

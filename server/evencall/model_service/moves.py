@@ -1,6 +1,6 @@
 """The inner loop of the search, which Numba compiles: draw a move, then keep it or undo it."""
 
-from math import exp
+from math import log
 from random import random, seed
 from typing import NamedTuple
 
@@ -9,7 +9,7 @@ from numba import config, njit
 
 from evencall.domain.autofill.evaluation import FloatArray, IntArray
 from evencall.model_service.compilation_cache import build_cache_directory
-from evencall.model_service.tables import RaggedArray, SlotTables, State, TermTables
+from evencall.model_service.tables import IS_WINDOW_RULE, RaggedArray, SlotTables, State, TermTables
 
 config.CACHE_DIR = build_cache_directory(config.CACHE_DIR)  # type: ignore[attr-defined]
 
@@ -35,45 +35,54 @@ class Round(NamedTuple):
     slots_by_term: RaggedArray
 
 
-@njit()
+@njit(forceinline=True)
 def _draw_index(count: int) -> int:
     return int(random() * count)
 
 
-@njit()
+@njit(forceinline=True)
 def _draw_item(lists: RaggedArray, index: int) -> int:
     start = lists.starts[index]
     return int(lists.values[start + _draw_index(lists.starts[index + 1] - start)])
 
 
-@njit()
-def _compute_cost(row: np.void, is_squared: bool) -> float:
-    distance = max(row["total"] - row["upper"], row["lower"] - row["total"], 0.0)
-    return float(row["weight"] * distance * (distance if is_squared else 1.0))
+@njit(forceinline=True)
+def _compute_cost_change(row: np.void, old_total: float, is_squared: bool) -> float:
+    old = max(old_total - row["upper"], row["lower"] - old_total, 0.0)
+    new = max(row["total"] - row["upper"], row["lower"] - row["total"], 0.0)
+    return float(row["weight"] * (new * new - old * old if is_squared else new - old))
 
 
-@njit()
-def _assign_slot(terms: TermTables, state: State, slot: int, new_member: int) -> None:
+@njit(forceinline=True)
+def _update_totals(
+    terms: TermTables, counts: IntArray, state: State, move: IntArray, is_undo: bool
+) -> None:
+    """Apply `move` to the totals and costs of `terms`. An undo restores the totals only."""
     indicators, term_lists = terms.indicators_by_slot, terms.terms_by_indicator
-    for member, step in ((state.member_indexes[slot], -1), (new_member, 1)):
-        for index in range(indicators.starts[slot], indicators.starts[slot + 1]):
-            indicator = indicators.values[index]
-            old_count = state.counts[member, indicator]
-            state.counts[member, indicator] += step
-            if max(old_count, old_count + step) != terms.min_counts[indicator]:
-                continue
-            for entry in range(term_lists.starts[indicator], term_lists.starts[indicator + 1]):
-                term = term_lists.values[entry]
-                if term >= state.rows.shape[1]:
-                    break
-                row, is_squared = state.rows[member, term], terms.is_squared[term]
-                old_cost = _compute_cost(row, is_squared)
-                row["total"] += step * terms.coefficients[entry]
-                state.costs[terms.rule_indexes[term]] += _compute_cost(row, is_squared) - old_cost
-    state.member_indexes[slot] = new_member
+    sign = -1 if is_undo else 1
+    for move_index in range(len(move)):
+        slot = move[move_index, SLOT]
+        for column, step in ((OLD_MEMBER, -sign), (NEW_MEMBER, sign)):
+            member = move[move_index, column]
+            for index in range(indicators.starts[slot], indicators.starts[slot + 1]):
+                indicator = indicators.values[index]
+                old_count = counts[member, indicator]
+                counts[member, indicator] += step
+                if max(old_count, old_count + step) != terms.min_counts[indicator]:
+                    continue
+                for entry in range(term_lists.starts[indicator], term_lists.starts[indicator + 1]):
+                    term = term_lists.values[entry]
+                    if term >= state.rows.shape[1]:
+                        break
+                    row = state.rows[member, term]
+                    old_total = row["total"]
+                    row["total"] += step * terms.coefficients[entry]
+                    if not is_undo:
+                        change = _compute_cost_change(row, old_total, terms.is_squared[term])
+                        state.costs[terms.rule_indexes[term]] += change
 
 
-@njit()
+@njit(forceinline=True)
 def _append_block(
     slots: SlotTables,
     members: IntArray,
@@ -100,7 +109,7 @@ def _append_block(
     return new_size
 
 
-@njit()
+@njit(forceinline=True)
 def _draw_range_exchange(
     slots: SlotTables, members: IntArray, move: IntArray, slot: int, receiver: int
 ) -> int:
@@ -115,7 +124,7 @@ def _draw_range_exchange(
     return size
 
 
-@njit()
+@njit(forceinline=True)
 def _draw_held_slot(members: IntArray, near_slot: int, member: int) -> int:
     """Return a slot of `member`, most often a near one."""
     radius = MIN_RADIUS + int(len(members) * random() ** 3)
@@ -127,7 +136,7 @@ def _draw_held_slot(members: IntArray, near_slot: int, member: int) -> int:
     return NOT_FOUND
 
 
-@njit()
+@njit(forceinline=True)
 def _draw_exchange(
     slots: SlotTables,
     members: IntArray,
@@ -147,7 +156,7 @@ def _draw_exchange(
     return _append_block(slots, members, move, size, other, members[slot], is_split)
 
 
-@njit()
+@njit(forceinline=True)
 def _draw_transfer(slots: SlotTables, state: State, options: Round) -> tuple[int, int]:
     """Return a slot and its next member: at random, or so as to lower a cost in the focus."""
     if len(options.focus_rows) == 0 or random() >= FOCUS_PROBABILITY:
@@ -165,7 +174,7 @@ def _draw_transfer(slots: SlotTables, state: State, options: Round) -> tuple[int
     return slot, _draw_item(slots.candidates, slot)
 
 
-@njit()
+@njit(forceinline=True)
 def _compute_penalty(
     penalties: FloatArray, old_costs: FloatArray, costs: FloatArray, best_costs: FloatArray
 ) -> float:
@@ -177,7 +186,7 @@ def _compute_penalty(
     return float(penalty)
 
 
-@njit()
+@njit(forceinline=True)
 def _is_lower(costs: FloatArray, other_costs: FloatArray) -> bool:
     for index in range(len(costs)):
         if abs(costs[index] - other_costs[index]) > COST_TOLERANCE:
@@ -188,7 +197,8 @@ def _is_lower(costs: FloatArray, other_costs: FloatArray) -> bool:
 @njit(cache=True, nogil=True)
 def run_round(
     slots: SlotTables,
-    terms: TermTables,
+    window_terms: TermTables,
+    other_terms: TermTables,
     state: State,
     options: Round,
     best_member_indexes: IntArray,
@@ -197,29 +207,38 @@ def run_round(
     """Try moves on `state`. Return whether one improved on the two `best_` arrays."""
     seed(options.seed)
     is_improved = False
-    members, costs, old_costs = state.member_indexes, state.costs, state.costs.copy()
-    move = np.empty((2 * len(members), 3), np.int64)
+    members, costs, penalties = state.member_indexes, state.costs, options.penalties
+    old_costs, min_costs = costs.copy(), costs.copy()
+    buffer = np.empty((2 * len(members), 3), np.int64)
     for _ in range(options.move_count):
         slot, receiver = _draw_transfer(slots, state, options)
         if receiver == members[slot]:
             continue
         if random() < RANGE_EXCHANGE_PROBABILITY:
-            size = _draw_range_exchange(slots, members, move, slot, receiver)
+            size = _draw_range_exchange(slots, members, buffer, slot, receiver)
         else:
-            size = _draw_exchange(slots, members, move, slot, receiver, options.split_probability)
-        for rule in range(len(costs)):
-            old_costs[rule] = costs[rule]
+            size = _draw_exchange(slots, members, buffer, slot, receiver, options.split_probability)
+        move, max_penalty = buffer[:size], -log(1 - random())
+        old_costs[:] = costs
         for index in range(size):
             move[index, OLD_MEMBER] = members[move[index, SLOT]]
-            _assign_slot(terms, state, move[index, SLOT], move[index, NEW_MEMBER])
-        penalty = _compute_penalty(options.penalties, old_costs, costs, best_costs)
-        if penalty > 0 and random() >= exp(-penalty):
-            for index in range(size - 1, -1, -1):
-                _assign_slot(terms, state, move[index, SLOT], move[index, OLD_MEMBER])
-        elif _is_lower(costs, best_costs):
-            is_improved = True
-            for rule in range(len(costs)):
-                best_costs[rule] = costs[rule]
-            for index in range(len(members)):
-                best_member_indexes[index] = members[index]
+            members[move[index, SLOT]] = move[index, NEW_MEMBER]
+
+        # Most moves are refused even if the window rules cost 0, so their many terms come second.
+        _update_totals(other_terms, state.other_counts, state, move, False)
+        for rule in range(len(costs)):
+            min_costs[rule] = 0 if IS_WINDOW_RULE[rule] else costs[rule]
+        if _compute_penalty(penalties, old_costs, min_costs, best_costs) <= max_penalty:
+            _update_totals(window_terms, state.window_counts, state, move, False)
+            if _compute_penalty(penalties, old_costs, costs, best_costs) <= max_penalty:
+                if _is_lower(costs, best_costs):
+                    is_improved = True
+                    best_costs[:] = costs
+                    best_member_indexes[:] = members
+                continue
+            _update_totals(window_terms, state.window_counts, state, move, True)
+        _update_totals(other_terms, state.other_counts, state, move, True)
+        costs[:] = old_costs
+        for index in range(size - 1, -1, -1):
+            members[move[index, SLOT]] = move[index, OLD_MEMBER]
     return is_improved

@@ -8,6 +8,10 @@ import numpy as np
 from numpy.typing import NDArray
 
 from evencall.domain.autofill.evaluation import BoolArray, Evaluation, FloatArray, IntArray
+from evencall.domain.autofill.priorities import RULES, Rule
+
+# These rules have a term for each window of days, so a slot is in dozens of their terms.
+IS_WINDOW_RULE = np.isin(RULES, [Rule.CONSTRAINT, Rule.LIMITS, Rule.DAYS_BETWEEN_CALLS])
 
 
 class RaggedArray(NamedTuple):
@@ -39,7 +43,9 @@ class State(NamedTuple):
     """The fields of an Evaluation. `rows` has only the terms of the rules so far."""
 
     member_indexes: IntArray
-    counts: IntArray
+    # The terms of the window rules and of the others are updated separately.
+    window_counts: IntArray
+    other_counts: IntArray
     rows: NDArray[np.void]
     # By rule.
     costs: FloatArray
@@ -63,10 +69,17 @@ def build_slot_tables(evaluation: Evaluation) -> SlotTables:
     )
 
 
-def build_term_tables(evaluation: Evaluation) -> TermTables:
-    columns = evaluation.coefficients_by_indicator
+def build_term_tables(evaluation: Evaluation, is_rule_included: BoolArray) -> TermTables:
+    is_included = is_rule_included[evaluation.rule_indexes].tolist()
+    columns = [
+        {term: value for term, value in column.items() if is_included[term]}
+        for column in evaluation.coefficients_by_indicator
+    ]
+    indicators_by_slot = [
+        [index for index in indexes if columns[index]] for indexes in evaluation.indicators_by_slot
+    ]
     return TermTables(
-        indicators_by_slot=build_lists(evaluation.indicators_by_slot),
+        indicators_by_slot=build_lists(indicators_by_slot),
         min_counts=evaluation.min_counts,
         terms_by_indicator=build_lists(columns),
         coefficients=np.array([value for item in columns for value in item.values()], np.float64),
@@ -91,6 +104,7 @@ def build_state(evaluation: Evaluation, last_rule_index: int) -> State:
     term_count = np.searchsorted(evaluation.rule_indexes, last_rule_index, side="right")
     return State(
         np.array(evaluation.member_indexes, np.int64),
+        evaluation.counts.copy(),
         evaluation.counts.copy(),
         evaluation.rows[:, :term_count].copy(),
         np.array(evaluation.compute_score()[: last_rule_index + 1]),
