@@ -40,7 +40,11 @@ module.exports = defineConfig({
 		actionTimeout: 30_000,
 		screenshot: 'only-on-failure',
 		contextOptions: { reducedMotion: 'reduce' },
-		launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+		launchOptions: {
+			executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+			// A phone does not round letters to whole pixels.
+			args: ['--font-render-hinting=none'],
+		},
 	},
 	webServer: {
 		command: 'node dev/start.js --reset',

@@ -73,7 +73,8 @@ export const test = appTest.extend({
 	launchOptions: [
 		({ launchOptions, apiProcess }, runTests) => {
 			const rule = `MAP 127.0.0.1:${PORTS.api} 127.0.0.1:${apiProcess.port}`;
-			return runTests({ ...launchOptions, args: [`--host-resolver-rules=${rule}`] });
+			const args = [...launchOptions.args, `--host-resolver-rules=${rule}`];
+			return runTests({ ...launchOptions, args });
 		},
 		{ scope: 'worker' },
 	],
