@@ -3,12 +3,14 @@
 import unicodedata
 
 # Blank or default-ignorable code points outside the Unicode category Cf.
-BLANK_CHARACTERS = frozenset(
-    map(
-        chr,
-        (0x034F, 0x115F, 0x1160, 0x17B4, 0x17B5, 0x2800, 0x3164, 0xFFA0, *range(0xFE00, 0xFE10)),
-    )
+BLANK_CODE_POINTS = (
+    *(0x034F, 0x115F, 0x1160, 0x17B4, 0x17B5, 0x2065, 0x2800, 0x3164, 0xFFA0),
+    *range(0x180B, 0x1810),
+    *range(0xFE00, 0xFE10),
+    *range(0xFFF0, 0xFFF9),
+    *range(0xE0000, 0xE1000),
 )
+BLANK_CHARACTERS = frozenset(map(chr, BLANK_CODE_POINTS))
 # Persian and the Indic scripts spell words with these.
 JOINERS = "\N{ZERO WIDTH NON-JOINER}\N{ZERO WIDTH JOINER}"
 

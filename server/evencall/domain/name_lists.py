@@ -16,11 +16,16 @@ LIST_MARKER_PATTERN = re.compile(r"^([-*•]|\d+[.)]) ")
 
 
 def split_name_list(text: str) -> list[str]:
-    """Names are separated by line breaks, semicolons or commas."""
-    lines = (
-        LIST_MARKER_PATTERN.sub("", clean_person_name(line)) for line in re.split("[\r\n;]", text)
-    )
-    return [name for line in lines for name in _split_at_commas(line)]
+    """Names are separated by line breaks, semicolons, commas or tabs."""
+    cells = (cell for line in re.split("[\r\n;]", text) for cell in _split_at_tabs(line))
+    return [name for cell in cells for name in _split_at_commas(LIST_MARKER_PATTERN.sub("", cell))]
+
+
+def _split_at_tabs(line: str) -> list[str]:
+    """Split a spreadsheet row of whole names, but not one of a given name and a surname."""
+    cells = list(filter(None, map(clean_person_name, line.split("\t"))))
+    names = (LIST_MARKER_PATTERN.sub("", cell)[:MAX_DISPLAY_NAME_LENGTH] for cell in cells)
+    return cells if all(map(_is_whole_name, names)) else [" ".join(cells)]
 
 
 def _split_at_commas(line: str) -> list[str]:

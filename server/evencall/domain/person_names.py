@@ -9,16 +9,16 @@ from evencall.domain.invisible_characters import JOINERS, remove_invisible_chara
 TITLE_PATTERN = re.compile(r"^(?:(?:dr|doctor|prof|professor|mr|mrs|ms)(?:\. ?| ))+(?=\S)", re.I)
 DEGREES = (
     r"m\.?d|ph\.?d|d\.o|mbbs|mbchb|mph|msc|fac[cps]|facog|aprn|crna|cnm|[df]?np(?:-b?c)?|rn|pa-c"
-    r"|dds|dmd|dpm|pharm\.?d|[bm]sn"
+    r"|dds|dmd|dpm|pharm\.?d|psy\.?d|[bm]sn|(?:a[cr]|ag[ap]c|[cnp]|pmh|wh)np(?:-[ab]?c)?|esq"
 )
 JOB_TITLES = r"locums?|fellow|resident|attending|chief|pgy-?\d|\w+olog(?:y|ist)"
 # These are also names, so they are removed only in capitals after a mixed-case name.
-AMBIGUOUS_DEGREES = r"DO|PA|M\.?B\.?A|MHA|MS|F[AR][A-Z]{2,3}"
+AMBIGUOUS_DEGREES = r"DO|PA|M\.?B\.?A|MHA|MS|JD|CAA|CNS|F[AR][A-Z]{2,3}"
 CREDENTIAL_PATTERN = re.compile(
-    rf"(?:(?i:(?:, ?| )(?:{DEGREES})|, ?(?:do|pa|mba|{JOB_TITLES}))"
+    rf"(?:(?i:(?:, ?|[ /])(?:{DEGREES})|, ?(?:do|pa|mba|{JOB_TITLES}))"
     rf"|(?<=[a-z.]) (?:{AMBIGUOUS_DEGREES})|, ?(?:MHA|F[AR]C[A-Z]{{1,2}}|FA[AH][AP]))\.?$"
 )
-ABBREVIATION_PATTERN = re.compile(r" ?[A-Z][A-Z-]{2,7}")
+ABBREVIATION_PATTERN = re.compile(r" ?(?:[A-Z][A-Z-]{2,7}|JD|MS)")
 GENERATION_PATTERN = re.compile(r",? (jr|sr|ii|iii|iv)\.?$", re.I)
 REMARK_PATTERN = re.compile(r" \([^()]*\)")
 SURNAME_PARTICLES = frozenset(

@@ -6,6 +6,7 @@ from datetime import date
 from evencall.core.contexts import GroupContext
 from evencall.core.group.positions import list_positions
 from evencall.core.group.settings_inputs import MAX_ACTIVE_POSITION_COUNT, NamedPatternInput
+from evencall.core.roster.names import normalize_display_name
 from evencall.domain.patterns import PositionPattern
 from evencall.domain.timeline import create_timeline
 from evencall.infrastructure.errors import ConflictError
@@ -45,8 +46,9 @@ def create_positions(
 
 
 def require_unique_name(other_positions: Sequence[Position], name: str) -> None:
+    key = normalize_display_name(name)
     for other in other_positions:
-        if other.end_date is None and other.name.casefold() == name.casefold():
+        if other.end_date is None and normalize_display_name(other.name) == key:
             raise ConflictError("position_name_taken", f"position_id={other.id} has the same name")
 
 
