@@ -93,6 +93,24 @@ def assert_spreadsheet_agrees(group, segments):
         assert f"{members[segment.member_id]['displayName']} " in text_by_date[segment.date]
 
 
+def assert_open_days_agree(group, now):
+    calls = group.owner.fetch_json("GET", f"{group.path}/open-days")["firstCalls"]
+    # A draft month without any call is not listed.
+    listed_months = {call["date"][:7] for call in calls}
+    expected = [
+        (day["date"], assignment["segments"])
+        for month in (fetch_month(group, month) for month in MONTHS)
+        if month["status"] == "complete" or month["month"] in listed_months
+        for day in month["days"]
+        for assignment in day["assignments"]
+        if any(
+            item["memberId"] is None and parse_interval(item)[1] > now
+            for item in assignment["segments"]
+        )
+    ]
+    assert [(call["date"], call["assignment"]["segments"]) for call in calls] == expected
+
+
 @pytest.mark.parametrize("seed", range(3))
 def test_all_readers_agree_after_random_actions(group, clock, model_transport, seed):
     model_transport.is_failing = True
@@ -110,6 +128,7 @@ def test_all_readers_agree_after_random_actions(group, clock, model_transport, s
         assert_my_schedule_agrees(group, segments, clock.now)
         assert_tallies_agree(group, segments)
         assert_spreadsheet_agrees(group, segments)
+        assert_open_days_agree(group, clock.now)
 
 
 @pytest.mark.parametrize("seed", range(2))

@@ -50,6 +50,22 @@ def test_list_has_a_call_that_is_covered_only_in_part(group, ben_id):
     assert fetch_open_dates(group) == ["2027-03-10"]
 
 
+def test_list_has_a_call_whose_earlier_cover_was_removed(group, ben_id):
+    fill_month(group, "2027-03")
+    group.add_cover("2027-03-10", ben_id)
+    group.add_cover("2027-03-10", group.add_member("Carmen Ruiz"), "2027-03-10T13:00-06:00")
+
+    group.owner.fetch_json("DELETE", f"{group.path}/members/{ben_id}")
+
+    assert fetch_open_dates(group) == ["2027-03-10"]
+
+
+def test_draft_month_with_only_a_cover_has_open_days(group, ben_id):
+    group.add_cover("2027-03-10", ben_id)
+
+    assert fetch_open_days(group)["dayCount"] == 30
+
+
 def test_draft_month_without_a_call_has_no_open_days(group):
     assert fetch_open_days(group)["dayCount"] == 0
 

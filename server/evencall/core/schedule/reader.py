@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, aliased
 
 from evencall.core.contexts import GroupContext
 from evencall.domain.dates import ONE_DAY, DateRange
+from evencall.domain.open_days import SparseSchedule
 from evencall.domain.schedule import Schedule, StoredCall
 from evencall.domain.segments import CoverPeriod
 from evencall.domain.slot_calendar import PositionDefinition, SlotCalendar
@@ -64,6 +65,24 @@ MEMBERS_RANGE_QUERY = RANGE_QUERY.where(
         MemberCover.member_id.in_(bindparam("member_ids")),
     )
 )
+IS_FILLED = (
+    Assignment.member_id.is_not(None)
+    & Holder.removed_at.is_(None)
+    & CoveringMember.removed_at.is_(None)
+)
+# One row for each slot that names a holder or a cover.
+NAMED_SLOTS = (
+    RANGE_QUERY.with_only_columns(
+        Assignment.position_id, Assignment.date, func.bool_and(IS_FILLED).label("is_filled")
+    )
+    .where(Assignment.member_id.is_not(None) | Cover.id.is_not(None))
+    .group_by(Assignment.position_id, Assignment.date)
+    .order_by(None)
+    .subquery()
+)
+NAMED_DATES_QUERY = select(
+    NAMED_SLOTS.c.position_id, NAMED_SLOTS.c.is_filled, func.array_agg(NAMED_SLOTS.c.date)
+).group_by(NAMED_SLOTS.c.position_id, NAMED_SLOTS.c.is_filled)
 
 
 def load_schedule(
@@ -85,6 +104,18 @@ def load_schedules(
     With `member_ids`, only the slots that those members hold or cover are loaded.
     """
     return load_calls(session, load_slot_calendars(session, groups), dates, member_ids)
+
+
+def load_sparse_schedule(
+    context: GroupContext, dates: DateRange, required_dates: DateRange
+) -> SparseSchedule:
+    """Load the calls of `required_dates`, and those of `dates` that can have open hours."""
+    filled_dates: dict[str, set[date]] = defaultdict(set)
+    loaded_dates = set(required_dates)
+    parameters = {"group_ids": [context.group.id], "start": dates.start, "end": dates.end}
+    for position_id, is_filled, days in context.session.execute(NAMED_DATES_QUERY, parameters):
+        (filled_dates[position_id] if is_filled else loaded_dates).update(days)
+    return SparseSchedule(load_schedule(context, loaded_dates), filled_dates)
 
 
 def load_slot_calendar(context: GroupContext) -> SlotCalendar:

@@ -4,13 +4,12 @@ from datetime import datetime
 
 from evencall.core.contexts import GroupContext
 from evencall.core.schedule.months import find_complete_months
-from evencall.core.schedule.reader import HORIZON, load_schedule
+from evencall.core.schedule.reader import HORIZON, load_sparse_schedule
 from evencall.domain.dates import DateRange, format_month, get_month_range
 from evencall.domain.open_days import (
     ALERT_PERIOD,
-    collect_scheduled_months,
+    compute_imminent_dates,
     list_imminent_open_calls,
-    list_open_calls,
 )
 from evencall.features.schedules.month_view import build_assignment_response
 from evencall.features.schedules.schemas import OpenCallResponse, OpenDaysResponse
@@ -28,10 +27,11 @@ def compute_loaded_dates(now: datetime, last_instant: datetime) -> DateRange:
 def build_open_days_response(context: GroupContext) -> OpenDaysResponse:
     now = context.now
     dates = compute_loaded_dates(now, now + HORIZON)
-    schedule = load_schedule(context, dates)
-    complete_months = find_complete_months(context, map(format_month, dates))
-    months = complete_months | collect_scheduled_months(schedule)
-    calls = list_open_calls(schedule, months, now)
+    sparse_schedule = load_sparse_schedule(context, dates, compute_imminent_dates(now))
+    schedule, all_months = sparse_schedule.schedule, set(map(format_month, dates))
+    complete_months = find_complete_months(context, all_months)
+    months = complete_months | sparse_schedule.find_scheduled_months(all_months)
+    calls = sparse_schedule.list_open_calls(months, now)
     imminent_calls = list_imminent_open_calls(schedule, months, now)
     imminent_months = {format_month(call.slot.date) for call in imminent_calls}
     return OpenDaysResponse(
