@@ -119,3 +119,14 @@ def test_remark_that_restricts_call_leaves_name_undecided(group, ben_id, remark)
     [name] = fetch_preview(group, upload_path)["names"]
 
     assert (name["action"], name["candidateMemberIds"]) == (None, [ben_id])
+
+
+@pytest.mark.parametrize(
+    "remark", ["(Amara Okafor)", "(Okafor covering)", "[AO]", "(covered by X)"]
+)
+def test_remark_that_names_another_person_leaves_name_undecided(group, ben_id, remark):
+    upload_path = upload_rows(group, [["2027-06-12", f"Ben Lindqvist {remark}"]])
+
+    [name] = fetch_preview(group, upload_path)["names"]
+
+    assert (name["action"], name["candidateMemberIds"]) == (None, [ben_id])

@@ -21,10 +21,11 @@ ADD_ACTIONS = (NameAction.ADD_MEMBER, NameAction.ADD_PAST_MEMBER)
 MAX_CANDIDATE_COUNT = 20
 # A footnote mark or a remark such as `(swap)`. One with a digit may be a time, and is kept.
 ANNOTATION_PATTERN = re.compile(r"[*†‡]+|\([^()\d]*\)|\[[^\[\]\d]*\]")
+WORD_PATTERN = re.compile(r"\w[\w'’]+")
 # Such a remark says that the person works part of the shift or none, so the editor decides.
 RESTRICTION_PATTERN = re.compile(
     r"\b([ap]\.?m|morning|afternoon|evening|days?|nights?|half|until|till?|from|after|before|only"
-    r"|off|out|away|vac|vacation|pto|cme|leave|sick|no|not|cancell?ed|back ?up)\b",
+    r"|off|out|away|vac|vacation|pto|cme|leave|sick|no|not|cancell?ed|covered|back ?up)\b",
     re.IGNORECASE,
 )
 
@@ -115,15 +116,23 @@ class NameResolver:
 
     def _apply_match(self, index: int) -> tuple[NameAction | None, str | None]:
         """`Doe` is not matched to the member Jane Doe if the file also has a John Doe."""
-        if self._names[index] != (written_name := self._written_names[index]) and any(
-            map(RESTRICTION_PATTERN.search, ANNOTATION_PATTERN.findall(written_name))
-        ):
-            return None, None
         member_id = self._matches[index].person_id
+        if member_id is None or self._has_ambiguous_remark(index, member_id):
+            return None, None
         is_exact = bool(self._member_index.find_exact_ids(self._names[index]))
-        if member_id and (is_exact or not self._list_longer_names(index)):
+        if is_exact or not self._list_longer_names(index):
             return NameAction.MATCH, member_id
         return None, None
+
+    def _has_ambiguous_remark(self, index: int, member_id: str) -> bool:
+        """Return whether a remark restricts the call, or names a member who may work it instead."""
+        if self._names[index] == self._written_names[index]:
+            return False
+        remarks = " ".join(ANNOTATION_PATTERN.findall(self._written_names[index]))
+        matches = map(self._member_index.match_name, WORD_PATTERN.findall(remarks))
+        return bool(RESTRICTION_PATTERN.search(remarks)) or any(
+            match.candidate_ids and member_id not in match.candidate_ids for match in matches
+        )
 
     def _list_longer_names(self, index: int) -> list[int]:
         """Return the file's unmatched names that this one can abbreviate. Ties go to the first."""
