@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 from sqlalchemy import delete
 
+from evencall.features.schedules.month_view import render_month_json
 from evencall.models.member import Member
 from evencall.models.position import Eligibility, Position
 from tests.support.factories import GroupFixture
@@ -138,6 +139,35 @@ def test_shift_in_progress_is_open_from_the_removal_of_its_member(group, ben_id,
         (ben_id, "07:00"),
         (None, "12:00"),
     ]
+
+
+@pytest.mark.parametrize(
+    ("now", "expected"),
+    [
+        ("2027-01-15T12:00Z", ["consecutive_limit"]),
+        ("2027-04-01T22:59-11:00", ["consecutive_limit"]),
+        ("2027-04-01T23:00-11:00", []),
+        ("2027-06-01T12:00Z", []),
+    ],
+)
+def test_undated_conflict_of_last_date_ends_with_its_shift(owner, clock, now, expected):
+    group = GroupFixture(owner, timeZone="Pacific/Pago_Pago", shiftStart="23:00", maxConsecutive=1)
+    group.assign_days(dict.fromkeys(["2027-03-30", "2027-03-31"], group.owner_member_id))
+
+    clock.set_time(now)
+
+    assert fetch_conflict_kinds(group, "2027-03-31") == expected
+
+
+@pytest.mark.parametrize("month", ["2026-12", "2027-02"])
+def test_unchanged_past_or_future_month_is_serialized_once(group, clock, month):
+    with group.open_context() as context:
+        first_body = render_month_json(context, month)
+
+    clock.advance_time(days=1)
+
+    with group.open_context() as context:
+        assert render_month_json(context, month) is first_body
 
 
 def test_position_is_listed_only_on_its_active_dates(group):

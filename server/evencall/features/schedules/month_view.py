@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
-from datetime import date, datetime
+from datetime import UTC, date, datetime, time
 from functools import lru_cache
 
 from evencall.core.contexts import GroupContext
@@ -22,6 +22,8 @@ from evencall.features.schedules.schemas import DayAssignmentResponse, DayRespon
 from evencall.models.schedule import MonthStatus
 
 CACHED_MONTH_COUNT = 128
+# A shift ends within this many days of its date's midnight in UTC, in any time zone.
+SHIFT_MARGIN_DAYS = 3
 
 
 @dataclass(frozen=True)
@@ -32,7 +34,7 @@ class MonthInputs:
     status: MonthStatus
     # In display order, which a comparison of two snapshots ignores.
     position_ids: tuple[str, ...]
-    # The current time without its seconds. It decides only which conflicts are of past hours.
+    # The result of _clamp_minute. It decides only which conflicts are of past hours.
     minute: datetime
     snapshot: ScheduleSnapshot = field(hash=False)
 
@@ -42,8 +44,15 @@ def render_month_json(context: GroupContext, month: str) -> str:
     snapshot = load_snapshot(context, get_month_range(month), includes_limits=False)
     status = MonthStatus.COMPLETE if find_complete_months(context, [month]) else MonthStatus.DRAFT
     position_ids = tuple(snapshot.schedule.calendar.positions)
-    minute = context.now.replace(second=0, microsecond=0)
+    minute = _clamp_minute(context.now, month)
     return _serialize_month(MonthInputs(month, status, position_ids, minute, snapshot))
+
+
+def _clamp_minute(now: datetime, month: str) -> datetime:
+    """Return `now` without its seconds, or a constant while no shift of `month` can end."""
+    dates = get_month_range(month).add_margin(SHIFT_MARGIN_DAYS)
+    start, end = (datetime.combine(day, time.min, UTC) for day in (dates.start, dates.end))
+    return min(max(now.replace(second=0, microsecond=0), start), end)
 
 
 @lru_cache(CACHED_MONTH_COUNT)
