@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date, datetime
 from enum import StrEnum
 
@@ -6,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from evencall.domain.covers import Interval, get_shift_interval
 from evencall.domain.dates import format_month
+from evencall.domain.segments import build_cover
 from evencall.domain.slot_calendar import SlotCalendar, SlotDefinition
 from evencall.domain.slots import Slot
 from evencall.domain.swaps import Call
@@ -112,6 +114,12 @@ class SwapRequest(Entity):
     def compute_cover_interval(self, definition: SlotDefinition) -> Interval:
         shift = get_shift_interval(definition)
         return shift.compute_overlap(self.cover_starts_at, self.cover_ends_at)
+
+    def set_cover_hours(self, definition: SlotDefinition, intervals: Sequence[Interval]) -> None:
+        """Store the span of `intervals`, which are in order and not empty."""
+        starts_at, ends_at = intervals[0].starts_at, intervals[-1].ends_at
+        cover = build_cover(definition, self.requester_member_id, starts_at, ends_at)
+        self.cover_starts_at, self.cover_ends_at = cover.starts_at, cover.ends_at
 
     def compute_status(self, calendar: SlotCalendar, now: datetime) -> SwapStatus:
         """Return shift_started or expired from that instant, before the scheduled job stores it."""

@@ -50,6 +50,16 @@ def test_cover_of_a_running_shift_starts_at_acceptance(group, holder, colleague,
     assert list_segments(group) == [(holder.id, "07:00"), (colleague.id, "14:20")]
 
 
+def test_applied_request_reports_the_hours_from_acceptance(holder, colleague, clock):
+    clock.set_time(DURING_SHIFT)
+    swap_id = create_cover_request(holder, startsNow=True, endTime="22:00")
+    clock.advance_time(minutes=20)
+
+    hours = colleague.send_action(swap_id, "accept").json()["coverHours"]
+
+    assert (hours["startTime"], hours["endTime"]) == ("14:20", "22:00")
+
+
 def test_editor_sees_a_cover_that_needed_no_approval(holder, colleague, editor, clock):
     clock.set_time(DURING_SHIFT)
 

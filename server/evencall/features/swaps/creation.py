@@ -10,7 +10,6 @@ from evencall.core.swaps.queries import list_unresolved_swaps
 from evencall.domain.covers import list_member_intervals
 from evencall.domain.notices import NoticeKind
 from evencall.domain.schedule import Schedule
-from evencall.domain.segments import build_cover
 from evencall.domain.slots import Slot
 from evencall.domain.swaps import Call, list_movable_calls
 from evencall.features.swaps.schemas import SwapCallInput, SwapInput
@@ -97,10 +96,8 @@ def _set_cover_hours(
     if not own_intervals:
         detail = f"member_id={context.actor.id} has no hours left in {interval}"
         raise ConflictError("cover_no_hours", detail)
-    starts_at, ends_at = own_intervals[0].starts_at, own_intervals[-1].ends_at
-    cover = build_cover(call.definition, context.actor.id, starts_at, ends_at)
     swap.dates = [slot.date]
-    swap.cover_starts_at, swap.cover_ends_at = cover.starts_at, cover.ends_at
+    swap.set_cover_hours(call.definition, own_intervals)
 
 
 def _find_overlapping_swap(context: GroupContext, swap: SwapRequest) -> SwapRequest | None:

@@ -72,6 +72,10 @@ def _apply_swap(context: MemberContext, policy: SwapPolicy, swap: SwapRequest) -
     transfers = policy.list_transfers(swap, swap.recipient_member_id)
     policy.require_eligible_receivers(transfers)
     updates, covers = build_updates(policy.snapshot.schedule, transfers)
+    if intervals := transfers[0].cover_intervals:
+        # Fewer hours than were requested can be left, as when the cover has begun.
+        call = policy.snapshot.schedule.staffed_calls[swap.slots[0]]
+        swap.set_cover_hours(call.definition, intervals)
     # Resolved before the write, which closes the unresolved requests for these slots.
     swap.status = SwapStatus.APPLIED
     swap.resolved_at = context.now
