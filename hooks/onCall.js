@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
-import { getPhoneDate } from '@/lib/dates';
+import { addDaysToDate, getPhoneDate } from '@/lib/dates';
 import { listOnCallMonths, resolveOnCall } from '@/lib/onCall';
 import { isShiftInProgress } from '@/lib/shifts';
 
@@ -29,15 +29,24 @@ export function useToday() {
 	return days.findLast((day) => Date.parse(day.shift.dateStartsAt) <= now).date;
 }
 
+/** A position's hours can differ from the group's, so a call of an adjacent date can be running. */
+const hasAdjacentDays = (days, date) =>
+	[-1, 1]
+		.map((dayCount) => addDaysToDate(date, dayCount))
+		.every((adjacentDate) => days.some((day) => day.date === adjacentDate));
+
 /**
- * Returns the result of resolveOnCall for this minute. Unless `isKnown`, a month that could have a
+ * Returns the result of resolveOnCall for this minute. Unless `isKnown`, a day that could have a
  * running call has not loaded.
  */
 export function useOnCall() {
 	const { positions } = useCurrentGroup().group;
 	const { query, now, days, currentDay } = useCurrentShift();
 	const onCall = useMemo(() => resolveOnCall(days, positions, now), [days, positions, now]);
-	const isKnown = Boolean(currentDay && (onCall.running.length > 0 || query.data));
+	const isKnown = Boolean(
+		currentDay &&
+		(onCall.running.length > 0 || query.data || hasAdjacentDays(days, currentDay.date)),
+	);
 	return { ...onCall, isKnown, query, now, days };
 }
 

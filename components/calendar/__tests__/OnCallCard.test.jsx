@@ -109,6 +109,26 @@ it('says when the next call begins on a Saturday without a slot', async () => {
 	expect(screen.queryByText('Not assigned')).toBeNull();
 });
 
+it('says offline that no call is running in the last saved month', async () => {
+	const days = { ...DAYS, '2027-04-10': { assignments: [] } };
+	await renderOfflineCard('2027-03-02T12:00:00-06:00', { days });
+
+	jest.setSystemTime(new Date('2027-04-10T12:00:00-05:00'));
+	await advanceOneMinute();
+
+	expect(await screen.findByText('No call right now')).toBeOnTheScreen();
+});
+
+it('cannot tell who is on call while an adjacent date is not saved', async () => {
+	const days = { ...DAYS, '2027-04-30': { assignments: [] } };
+	await renderOfflineCard('2027-03-02T12:00:00-06:00', { days });
+
+	jest.setSystemTime(new Date('2027-04-30T12:00:00-05:00'));
+	await advanceOneMinute();
+
+	expect(await screen.findByText('Can’t tell who is on call')).toBeOnTheScreen();
+});
+
 it('lists who is next when pressed', async () => {
 	await renderOfflineCard('2027-03-01T12:00:00-06:00');
 
