@@ -16,14 +16,19 @@ import CallButton from './CallButton';
 import OnCallSheet from './OnCallSheet';
 
 const CARD_CLASSES = 'min-h-[70px] flex-row items-center gap-3 py-1';
+// A longer name wraps, so the card is condensed to leave room for a six-week month.
+const MAX_SHORT_NAME_LENGTH = 30;
 
 /** Names the other running positions or, if there are none, who takes over. */
-function OtherCallsText({ otherCalls, successor }) {
+function OtherCallsText({ otherCalls, successor, isCondensed }) {
 	const openCalls = otherCalls.filter((call) => !call.member);
 	if (openCalls.length > 0) {
 		const subject =
 			openCalls.length > 1 ? `${openCalls.length} positions` : openCalls[0].positionName;
 		return <Text className="font-medium text-sm text-destructive">{subject} not assigned</Text>;
+	}
+	if (isCondensed && otherCalls.length > 0) {
+		return `${otherCalls.length} more`;
 	}
 	if (otherCalls.length > 1) {
 		return `${otherCalls.length} more positions`;
@@ -35,6 +40,7 @@ function OtherCallsText({ otherCalls, successor }) {
 
 function RunningSummary({ call, otherCalls, successor }) {
 	const { member, name, positionName, coverLabel, endLabel, periodLabel } = call;
+	const isCondensed = name.length > MAX_SHORT_NAME_LENGTH;
 	return (
 		<>
 			<AssigneeAvatar member={member} size={44} />
@@ -48,7 +54,10 @@ function RunningSummary({ call, otherCalls, successor }) {
 						{joinParts('On call now', positionName)}
 					</Text>
 				</View>
-				<Text variant="header" className={!member && 'text-destructive'}>
+				<Text
+					variant="header"
+					className={[isCondensed && 'text-md', !member && 'text-destructive']}
+				>
 					{name}
 				</Text>
 				<Text variant="caption">
@@ -56,7 +65,11 @@ function RunningSummary({ call, otherCalls, successor }) {
 					{(otherCalls.length > 0 || successor) && (
 						<>
 							{' · '}
-							<OtherCallsText otherCalls={otherCalls} successor={successor} />
+							<OtherCallsText
+								otherCalls={otherCalls}
+								successor={successor}
+								isCondensed={isCondensed}
+							/>
 						</>
 					)}
 				</Text>

@@ -6,6 +6,7 @@ import { assignRotation, getDayCell } from '../support/calendar';
 import { getDateFromToday, getRelativeMonth } from '../support/dates';
 import { swipeHorizontally } from '../support/gestures';
 import { createOwnedGroup } from '../support/groups';
+import { LONG_NAME } from '../support/names';
 
 // The status bar and the home indicator, which the browser does not have.
 const SAFE_AREA_HEIGHT = 47 + 34;
@@ -85,6 +86,34 @@ test('a six-week month with two positions and an open day fits 360 x 640', async
 
 	await expect(page.getByRole('button', { name: /open days/ })).toBeVisible();
 	await expect(getDayCell(page, '2027-05-31')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a six-week month fits 360 x 640 while a member with a long name is on call', async ({
+	page,
+}) => {
+	const group = await createOwnedGroup({
+		site: 'Riverside Medical Center',
+		colleagueNames: [LONG_NAME],
+	});
+	const { positions } = await group.sendRequest('POST', '/positions', {
+		name: 'Backup',
+		startDate: getDateFromToday(-1),
+	});
+	for (const date of [getDateFromToday(-1), getDateFromToday(0)]) {
+		await group.assignDay(date, group.colleagueIds[0]);
+		await group.assignDay(date, group.memberId, positions[1].id);
+	}
+	await group.sendRequest('PUT', `/positions/${group.positionId}/call-in-line`, {
+		callInLine: '555-0100',
+	});
+	await group.assignDay('2032-05-31', group.memberId);
+	await page.setViewportSize({ width: 360, height: 640 });
+
+	await openApp(page, group, '/?month=2032-05');
+
+	await expect(page.getByRole('button', { name: /On call now/ })).toContainText(LONG_NAME);
+	await expect(page.getByRole('button', { name: /open days/ })).toBeVisible();
+	await expect(getDayCell(page, '2032-05-31')).toBeInViewport({ ratio: 0.99 });
 });
 
 test('a Schedule Editor covers a sick call of a final month in 4 taps', async ({ page }) => {
