@@ -62,7 +62,7 @@ export default function ReportList({ report, dimension, onDimensionChange, onRef
 					<EmptyState
 						icon={ClipboardList}
 						title="No calls on these dates"
-						message="Choose other dates, or fill the month on the Calendar."
+						message="Choose dates that have been scheduled."
 					/>
 				}
 				onRefresh={onRefresh}
