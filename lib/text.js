@@ -2,12 +2,27 @@
 export const formatCount = (count, singular, plural = `${singular}s`) =>
 	`${count} ${count === 1 ? singular : plural}`;
 
-// Matches "7:00 AM", "5 days", "Nov 6" and "Jul 1, 2028".
-const UNBREAKABLE_PATTERN = /\d (?:[AP]M|days?)\b|\b[A-Z][a-z]{2} \d\d?\b(?!:)(?:, \d{4})?/g;
+const UNBREAKABLE_PATTERNS = [
+	// "7:00 AM", "Sat 7 AM"
+	/(?:\b(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun) )?\d\d?(?::\d\d)? [AP]M\b/,
+	// "5 days"
+	/\d days?\b/,
+	// "Nov 6", "Jul 1, 2028", "Nov 6 – 9", "Nov 29 – Dec 3, 2028"
+	/\b[A-Z][a-z]{2} \d\d?\b(?!:)(?: – (?:[A-Z][a-z]{2} )?\d\d?\b(?!:))?(?:, \d{4})?/,
+];
+const UNBREAKABLE_PATTERN = new RegExp(
+	UNBREAKABLE_PATTERNS.map(({ source }) => source).join('|'),
+	'g',
+);
 
-/** Replaces the spaces within each date, time and day count of `text` with no-break spaces. */
+/**
+ * Prevents line breaks within each date, short date range, time and day count of `text`. A line
+ * can break between a dash and a no-break space, so a zero-width no-break space follows the dash.
+ */
 export const preventDateBreaks = (text) =>
-	text.replace(UNBREAKABLE_PATTERN, (match) => match.replaceAll(' ', '\u00A0'));
+	text.replace(UNBREAKABLE_PATTERN, (match) =>
+		match.replaceAll(' ', '\u00A0').replace('–', '–\uFEFF'),
+	);
 
 /** Joins the non-empty parts with a middle dot. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');

@@ -13,7 +13,7 @@ import { useTimeOffDecision } from '@/hooks/timeOffDecision';
 import { formatDateRuns } from '@/lib/autofill/days';
 import { formatRequestPeriod } from '@/lib/autofill/memberExplanations';
 import { getMonthOfDate } from '@/lib/dates';
-import { formatList, joinParts } from '@/lib/text';
+import { formatList, joinParts, preventDateBreaks } from '@/lib/text';
 
 const formatHolidayHistory = ({ holidayLabel, lastYear }) =>
 	lastYear ? `Last had ${holidayLabel} in ${lastYear}` : `Has not had ${holidayLabel} before`;
@@ -31,7 +31,9 @@ function RequestRow({ item, month, onDecided }) {
 				leading={<MemberAvatar member={member} />}
 				className="items-start py-3"
 			>
-				<Text className="pt-0.5 text-sm">Could take {formatList(formatDateRuns(openDates))}</Text>
+				<Text className="pt-0.5 text-sm">
+					Could take {preventDateBreaks(formatList(formatDateRuns(openDates)))}
+				</Text>
 				{Boolean(holidayLabel) && <Text className="text-sm">{formatHolidayHistory(item)}</Text>}
 			</ListRow>
 			<DecisionButtons

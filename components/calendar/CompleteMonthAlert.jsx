@@ -17,7 +17,7 @@ import {
 	formatMonthNames,
 } from '@/lib/monthProblems';
 import { isSupportedDate } from '@/lib/periods';
-import { formatCount } from '@/lib/text';
+import { formatCount, preventDateBreaks } from '@/lib/text';
 import { showToast } from '@/state/toasts';
 
 const MAX_LATER_MONTH_COUNT = 11;
@@ -99,7 +99,7 @@ export default function CompleteMonthAlert({ schedule, onUnreached, onClose }) {
 				<Section title={formatCount(openDayCount, 'open day')}>
 					{describeOpenDays(days, currentGroup).map((line, index) => (
 						<Text key={index} className="text-sm text-destructive">
-							{line}
+							{preventDateBreaks(line)}
 						</Text>
 					))}
 				</Section>

@@ -7,6 +7,7 @@ import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { formatMemberConflicts } from '@/lib/conflicts';
 import { formatCoverLabel } from '@/lib/days';
 import { formatShiftInterval, isShiftInProgress } from '@/lib/shifts';
+import { preventDateBreaks } from '@/lib/text';
 
 import AssigneeAvatar from './AssigneeAvatar';
 
@@ -33,7 +34,7 @@ export default function SegmentRow({ date, assignment, segment, now, hasPosition
 					<Text className="text-sm">{positionsById[assignment.positionId]?.name}</Text>
 				)}
 				<Text variant="caption">
-					{formatShiftInterval({ date, shift: segment }, group.timeZone)}
+					{preventDateBreaks(formatShiftInterval({ date, shift: segment }, group.timeZone))}
 				</Text>
 				{coverLabel && <Text variant="caption">{coverLabel}</Text>}
 				{children}

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { useCurrentGroup } from '@/context/CurrentGroupProvider';
 import { buildColleagueSections, formatCallDates } from '@/lib/swaps';
+import { preventDateBreaks } from '@/lib/text';
 
 import ColleagueRow from './ColleagueRow';
 import OfferRow from './OfferRow';
@@ -21,7 +22,9 @@ export default function RecipientStep({ choice: { call, colleagues }, onSelect, 
 		<>
 			{children}
 			{hasColleagues && (
-				<Text variant="description">Ask a colleague to take or trade {formatCallDates(call)}.</Text>
+				<Text variant="description">
+					Ask a colleague to take or trade {preventDateBreaks(formatCallDates(call))}.
+				</Text>
 			)}
 			<OfferRow
 				title="Offer to everyone"
