@@ -104,6 +104,12 @@ def assign_cover(scenario, day):
     return create_cover(scenario.group, scenario.bob.id, day=day, startTime="09:00")
 
 
+def replace_cover(scenario, day):
+    assign_cover(scenario, day)
+    scenario.delete_notices()
+    create_cover(scenario.group, scenario.cy.id, day=day, startTime="09:00")
+
+
 def change_cover(scenario, day, method, suffix):
     path = assign_cover(scenario, day)
     scenario.delete_notices()
@@ -211,6 +217,7 @@ CASES = [
     (apply_swap, [FAR], ["ann swap_applied", "bob swap_applied"]),
     (overwrite_swap, [FAR], BOTH_CALLS),
     (assign_cover, [FAR], BOTH_COVERS),
+    (replace_cover, [FAR], [*BOTH_COVERS, "cy cover_changed"]),
     (change_cover, [TODAY, "POST", "/end"], BOTH_COVERS),
     (change_cover, [FAR, "DELETE", ""], BOTH_COVERS),
     (accept_cover, [TODAY], [*BOTH_COVERS, "eve swap_applied", "owner swap_applied"]),

@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, select
 from evencall.core.contexts import GroupContext
 from evencall.core.outbox import queue_notice
 from evencall.core.roster.members import list_member_ids_with_permission
-from evencall.domain.covers import list_member_intervals
+from evencall.domain.covers import Interval, list_member_intervals
 from evencall.domain.dates import format_month
 from evencall.domain.notices import NoticeKind
 from evencall.domain.permissions import Permission
@@ -97,12 +97,15 @@ def _find_changes(
             continue
         old_member_ids = _collect_member_ids(old_call)
         for member_id in sorted(old_member_ids | _collect_member_ids(new_call)):
-            old_part, new_part = (
-                (call.member_id == member_id, list_member_intervals(call, member_id))
-                for call in (old_call, new_call)
-            )
-            if old_part != new_part:
+            if _describe_part(old_call, member_id) != _describe_part(new_call, member_id):
                 yield _CallChange(member_id, old_call.definition, member_id in old_member_ids)
+
+
+def _describe_part(call: ResolvedCall, member_id: str) -> tuple[bool, dict[str, list[Interval]]]:
+    """Return whether the member holds `call`, and their hours. A holder's include every cover's."""
+    is_holder = call.member_id == member_id
+    member_ids = _collect_member_ids(call) if is_holder else {member_id}
+    return is_holder, {item: list_member_intervals(call, item) for item in member_ids}
 
 
 def _collect_member_ids(call: ResolvedCall) -> set[str]:
