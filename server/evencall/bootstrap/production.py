@@ -5,6 +5,7 @@ from email.utils import parseaddr
 import httpx
 from limits.storage import RedisStorage
 from pydantic import Field, SecretStr, ValidationError, ValidationInfo, field_validator
+from redis import ConnectionPool
 
 from evencall.features.notifications.stored_push_service import StoredPushService
 from evencall.infrastructure.adapters.celery_job_queue import CeleryJobQueue
@@ -30,6 +31,16 @@ class ProductionSettings(Settings):
     smtp_oauth_client_secret: SecretStr | None = None
     smtp_oauth_token_url: HttpUrlText | None = None
     smtp_oauth_scope: str = "https://outlook.office365.com/.default"
+
+    @field_validator("redis_url")
+    @classmethod
+    def validate_redis_url(cls, redis_url: str) -> str:
+        try:
+            ConnectionPool.from_url(redis_url)
+        except ValueError:
+            # The parser's message can quote a part of the password.
+            raise ValueError("expected a URL with a numeric port and valid options") from None
+        return redis_url
 
     @field_validator("smtp_sender")
     @classmethod

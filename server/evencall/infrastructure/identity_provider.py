@@ -107,14 +107,18 @@ class IdentityProviderClient:
         )
 
 
+def _list_error_numbers(error: OAuthError) -> list[str]:
+    return AADSTS_PATTERN.findall(str(error.description))
+
+
 def is_account_disabled(error: OAuthError) -> bool:
     """Only the number tells a disabled account from a token that expired or was revoked."""
-    return not DISABLED_ACCOUNT_NUMBERS.isdisjoint(AADSTS_PATTERN.findall(error.description or ""))
+    return not DISABLED_ACCOUNT_NUMBERS.isdisjoint(_list_error_numbers(error))
 
 
 def log_oauth_error(operation: str, error: OAuthError) -> None:
     """Log Microsoft's AADSTS number, and not its description, which can name the user."""
-    numbers = AADSTS_PATTERN.findall(error.description or "")
+    numbers = _list_error_numbers(error)
     if error.error == INVALID_CLIENT_ERROR:
         advice = "MICROSOFT_CLIENT_SECRET has expired or is wrong; create a new secret"
         logger.error("%s failed with error=%s %s: %s", operation, error.error, numbers, advice)

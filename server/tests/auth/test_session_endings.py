@@ -56,6 +56,7 @@ def test_expired_client_secret_ends_no_session(
         httpx.Response(503),
         httpx.Response(400, text="<html>"),
         httpx.Response(400, json={"error": "temporarily_unavailable"}),
+        httpx.Response(400, json={"error": "temporarily_unavailable", "error_description": [1]}),
     ],
 )
 def test_provider_outage_postpones_recheck(

@@ -35,6 +35,7 @@ def test_startup_error_contains_no_secret_value(startup_result):
         ("DATABASE_POOL_SIZE", "-3"),
         ("DATABASE_URL", "nonsense"),
         ("REDIS_URL", "nonsense"),
+        ("REDIS_URL", "redis://127.0.0.1:port"),
         ("SMTP_PORT", "70000"),
         ("SMTP_SENDER", "Evencall"),
         ("SMTP_MESSAGES_PER_MINUTE", "0"),
