@@ -3,9 +3,9 @@
 import logging
 from collections.abc import Callable
 from concurrent.futures import Future, ThreadPoolExecutor, wait
-from contextlib import closing
 from dataclasses import dataclass
 from time import monotonic
+from typing import Self
 
 import httpx
 from pydantic import ValidationError
@@ -49,7 +49,10 @@ class ModelCall:
             report_progress(self.progress_percent)
         return self._future.result(timeout=0)
 
-    def close(self) -> None:
+    def __enter__(self) -> Self:
+        return self
+
+    def __exit__(self, *_: object) -> None:
         """Disconnect at the reply's next line, which stops the model's search."""
         self._is_closed = True
 
@@ -75,7 +78,7 @@ def solve_with_fallback(
     timeout_seconds: float = MODEL_TIMEOUT_SECONDS,
 ) -> SolverResult:
     """`report_progress` gets a percentage about twice a second, and can raise to stop solving."""
-    with closing(ModelCall(model_client, problem, timeout_seconds)) as model_call:
+    with ModelCall(model_client, problem, timeout_seconds) as model_call:
         evaluation = Evaluation(problem)
         greedy_solver = GreedySolver(evaluation)
         greedy_solver.fill_blocks()
