@@ -66,11 +66,12 @@ async function fetchDaySheet(groupId, selection) {
 }
 
 /** The data is a DayCandidatesResponse with the date's `commitments`, so neither shows alone. */
-export function useCandidates(selection) {
+export function useCandidates(selection, { enabled = true } = {}) {
 	const { groupId } = useCurrentGroup();
 	return useQuery({
 		queryKey: buildGroupKey(groupId, 'candidates', selection),
 		queryFn: () => fetchDaySheet(groupId, selection),
+		enabled,
 		// A cached list would show old conflicts, then reorder during a tap.
 		gcTime: 0,
 		// Keeps the block switch on screen while the list for its new value loads.

@@ -47,7 +47,9 @@ function DayEditor({ day, initialPositionId, onClose, ...sheetProps }) {
 	const [blockChoices, setBlockChoices] = useState({});
 	const isBlockIncluded = (id) => blockChoices[id] ?? true;
 	const includesBlock = isBlockIncluded(positionId);
-	const query = useCandidates({ positionId, date, includesBlock });
+	// A successful save closes the sheet, and would otherwise wait for this list to be refetched.
+	const enabled = !update.isPending && !update.isSuccess;
+	const query = useCandidates({ positionId, date, includesBlock }, { enabled });
 	const assignment = assignments.find((item) => item.positionId === positionId);
 	const inputs = Object.entries(choices).map(([id, memberId]) => ({
 		positionId: id,

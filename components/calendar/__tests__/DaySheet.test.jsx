@@ -151,6 +151,25 @@ it('keeps the choice and shows the error when the save fails', async () => {
 	expect(screen.getByRole('radio', { name: /Ben Lindqvist/ })).toBeChecked();
 });
 
+it('does not refetch the candidates after a successful save', async () => {
+	const sheet = await renderDaySheet();
+	await pressText('Ben Lindqvist');
+
+	await saveAndListInputs(sheet);
+
+	expect(sheet.api.listRequests('GET', `${GROUP_PATH}/candidates`)).toHaveLength(1);
+});
+
+it('refetches the candidates after a failed save', async () => {
+	const { api } = await renderDaySheet();
+	api.setError('PATCH', ASSIGNMENTS_PATH, 403, 'month_locked');
+	await pressText('Ben Lindqvist');
+
+	fireEvent.press(screen.getByLabelText('Save'));
+
+	await waitFor(() => expect(api.listRequests('GET', `${GROUP_PATH}/candidates`)).toHaveLength(2));
+});
+
 it('closes with the overwrite toast when a later save replaced the day', async () => {
 	const sheet = await renderDaySheet();
 	const laterChange = { date: DATE, positionId: PRIMARY.id };
