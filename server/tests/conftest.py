@@ -9,7 +9,7 @@ from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 from limits.storage import MemoryStorage
 
-from dev_server.database import drop_database, get_database_url, prepare_database
+from dev_server.database import create_database, drop_database, get_database_url, prepare_database
 from dev_server.identity_provider import FakeIdentityProvider
 from dev_server.identity_routes import create_identity_app
 from dev_server.model_switch import SwitchableModelTransport
@@ -35,6 +35,15 @@ hypothesis_settings.load_profile("seeded")
 def database_url():
     url = get_database_url(f"_test_{os.getpid()}")
     prepare_database(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture
+def empty_database_url():
+    """A second database, without tables."""
+    url = get_database_url(f"_empty_{os.getpid()}")
+    create_database(url)
     yield url
     drop_database(url)
 

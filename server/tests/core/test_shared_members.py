@@ -32,7 +32,15 @@ def test_second_of_two_concurrent_applies_is_stale(groups):
     ]
 
 
-def test_concurrent_writes_do_not_deadlock(groups):
+def test_concurrent_manual_saves_do_not_deadlock(groups):
+    def assign_days(group):
+        days = (f"2027-03-{day:02}" for day in range(1, 11))
+        return {send_assignment(group, day, group.doctor_ids[0]).status_code for day in days}
+
+    assert run_concurrently(*(partial(assign_days, group) for group in groups)) == [{204}, {204}]
+
+
+def test_concurrent_month_completions_do_not_deadlock(groups):
     def complete_months(group):
         months = (f"2027-{number:02}" for number in range(1, 11))
         return {send_month_action(group, month, "complete").status_code for month in months}

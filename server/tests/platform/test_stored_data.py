@@ -1,4 +1,3 @@
-import os
 import subprocess
 
 import pytest
@@ -9,9 +8,6 @@ from sqlalchemy import inspect
 
 from dev_server.database import (
     build_alembic_config,
-    create_database,
-    drop_database,
-    get_database_url,
 )
 from evencall.infrastructure.database import create_database_engine
 from evencall.models.metadata import load_metadata
@@ -19,14 +15,6 @@ from tests.support import populated_group
 from tests.support.database import read_all_rows
 from tests.support.routes.messages import MESSAGE_BODY
 from tests.support.routes.time_off import TIME_OFF_NOTE
-
-
-@pytest.fixture
-def empty_database_url():
-    url = get_database_url(f"_restore_{os.getpid()}")
-    create_database(url)
-    yield url
-    drop_database(url)
 
 
 @pytest.fixture

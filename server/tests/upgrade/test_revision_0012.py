@@ -1,32 +1,19 @@
 """Revision 0011 cannot hold suspended time off or a second undo, so a downgrade converts them."""
 
-import os
 import subprocess
 
-import pytest
 from alembic import command
 from sqlalchemy import NullPool, create_engine, text
 
 from dev_server.database import (
     build_alembic_config,
-    create_database,
-    drop_database,
-    get_database_url,
 )
 from evencall.infrastructure.database import parse_database_url
 from tests.support.history import write_change_set
 from tests.support.members import remove_member
 
 
-@pytest.fixture
-def copy_url():
-    url = get_database_url(f"_revision_0012_{os.getpid()}")
-    create_database(url)
-    yield url
-    drop_database(url)
-
-
-def test_data_migrates_down_to_0011_and_up(owner, group, ben_id, database_url, copy_url):
+def test_data_migrates_down_to_0011_and_up(owner, group, ben_id, database_url, empty_database_url):
     group.add_time_off(ben_id, "2027-01-10", "2027-01-20")
     group.add_time_off(ben_id, "2027-03-01", "2027-03-05")
     remove_member(group, ben_id)
@@ -36,12 +23,14 @@ def test_data_migrates_down_to_0011_and_up(owner, group, ben_id, database_url, c
     for path in (undo_path, f"{group.path}/months/2027-06/unlock", undo_path):
         owner.fetch_json("POST", path)
     dump = subprocess.check_output(["pg_dump", database_url])
-    subprocess.run(["psql", copy_url], input=dump, check=True, capture_output=True)
+    subprocess.run(["psql", empty_database_url], input=dump, check=True, capture_output=True)
 
-    command.downgrade(build_alembic_config(copy_url), "0011")
-    command.upgrade(build_alembic_config(copy_url), "0012")
+    command.downgrade(build_alembic_config(empty_database_url), "0011")
+    command.upgrade(build_alembic_config(empty_database_url), "0012")
 
-    with create_engine(parse_database_url(copy_url), poolclass=NullPool).connect() as connection:
+    with create_engine(
+        parse_database_url(empty_database_url), poolclass=NullPool
+    ).connect() as connection:
         entries = connection.execute(text("SELECT end_date::text, cutoff_date FROM time_off")).all()
         kinds = connection.scalars(text("SELECT kind FROM change_sets ORDER BY id")).all()
     assert entries == [("2027-01-15", None)]
